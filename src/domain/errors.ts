@@ -1,0 +1,44 @@
+const TITLES = {
+  unsupportedType: 'Unsupported file type',
+  cannotOpen: 'Cannot open this file',
+  notEnoughSpace: 'Not enough space',
+  overLimit: 'Too large',
+  invalidName: 'Choose another name',
+  missing: 'File not found',
+  cannotSave: 'Could not save',
+  cannotShare: 'Could not share',
+  cameraFailed: 'Could not take the photo',
+  readerFailed: 'The PDF reader stopped',
+  interrupted: 'Stopped before it finished',
+  cancelled: 'Cancelled',
+  libraryUnreadable: 'Cannot open your library',
+  libraryTooNew: 'Update Deckle',
+  unexpected: 'Something went wrong',
+} as const;
+
+export type ErrorCode = keyof typeof TITLES;
+
+/** A failure in the user's words: `message` is the headline, `reason` the cause and the way on. */
+export class AppError extends Error {
+  readonly code: ErrorCode;
+  readonly reason: string;
+
+  constructor(code: ErrorCode, reason: string, cause?: unknown) {
+    super(TITLES[code], { cause });
+    this.name = 'AppError';
+    this.code = code;
+    this.reason = reason;
+  }
+}
+
+/** Keeps an `AppError`, and wraps anything else so that no library's raw message is shown. */
+export function toAppError(
+  error: unknown,
+  code: ErrorCode = 'unexpected',
+  reason = 'Nothing was lost. Try again.',
+): AppError {
+  return error instanceof AppError ? error : new AppError(code, reason, error);
+}
+
+export const hasCode = (error: unknown, code: ErrorCode): error is AppError =>
+  error instanceof AppError && error.code === code;

@@ -1,0 +1,12 @@
+import type { Skia, SkSurface } from '@shopify/react-native-skia';
+
+import type { PixelSize } from '../geometry';
+
+export interface Graphics {
+  skia: typeof Skia;
+  /**
+   * Lends a cleared surface of at least this size. The phone lends the same one to everybody,
+   * so `draw` must finish with it, reading back what it needs, before it returns.
+   */
+  withSurface<Result>(size: PixelSize, draw: (surface: SkSurface) => Result): Result;
+}
