@@ -20,3 +20,28 @@ export const WHOLE_PHOTO: Corners = [
   [1, 1],
   [0, 1],
 ];
+
+// Anything thinner holds no readable line, and makes the perspective of a crop unstable.
+const MIN_CROP_DEPTH = 0.01;
+
+/** True for corners inside the photo that run clockwise around a shape with no dent or crossing. */
+export function isValidCrop(corners: Corners): boolean {
+  'worklet';
+  return corners.every(([x, y], index) => {
+    const [nextX, nextY] = corners[(index + 1) % 4];
+    const length = Math.hypot(nextX - x, nextY - y);
+    const isInward = ([otherX, otherY]: PhotoPoint) =>
+      ((nextX - x) * (otherY - y) - (nextY - y) * (otherX - x)) / length >= MIN_CROP_DEPTH;
+    const isInPhoto = x >= 0 && x <= 1 && y >= 0 && y <= 1;
+    return isInPhoto && isInward(corners[(index + 2) % 4]) && isInward(corners[(index + 3) % 4]);
+  });
+}
+
+/** The size after a reduction that brings the longer side within a limit. */
+export function fitWithin({ widthPx, heightPx }: PixelSize, maxSidePx: number): PixelSize {
+  const scale = Math.min(1, maxSidePx / Math.max(widthPx, heightPx));
+  return {
+    widthPx: Math.max(1, Math.round(widthPx * scale)),
+    heightPx: Math.max(1, Math.round(heightPx * scale)),
+  };
+}
