@@ -4,7 +4,13 @@ import { AppError } from '@/domain/errors';
 import type { PixelSize } from '@/domain/geometry';
 import type { Graphics } from '@/domain/ports/graphics';
 
-import { ALPHA_PREMULTIPLIED, COLOR_RGBA_8888, FILTER_LINEAR, MIPMAP_LINEAR } from './skiaEnums';
+import {
+  ALPHA_OPAQUE,
+  ALPHA_PREMULTIPLIED,
+  COLOR_RGBA_8888,
+  FILTER_LINEAR,
+  MIPMAP_LINEAR,
+} from './skiaEnums';
 
 export interface Pixels extends PixelSize {
   /** Four bytes a pixel, row by row. */
@@ -48,4 +54,17 @@ export function readScaled(graphics: Graphics, image: SkImage, size: PixelSize):
     );
     return readCanvas(canvas, size);
   });
+}
+
+/** An opaque image of these pixels, for the caller to dispose of. */
+export function makeImage({ skia }: Graphics, { widthPx, heightPx, rgba }: Pixels): SkImage {
+  const data = skia.Data.fromBytes(rgba);
+  const image = skia.Image.MakeImage(
+    { width: widthPx, height: heightPx, colorType: COLOR_RGBA_8888, alphaType: ALPHA_OPAQUE },
+    data,
+    widthPx * 4,
+  );
+  data.dispose();
+  if (!image) throw new Error('Skia made no image');
+  return image;
 }

@@ -7,6 +7,7 @@ import type {
   MipmapMode,
 } from '@shopify/react-native-skia';
 
+export const ALPHA_OPAQUE: AlphaType.Opaque = 1;
 export const ALPHA_PREMULTIPLIED: AlphaType.Premul = 2;
 export const COLOR_RGBA_8888: ColorType.RGBA_8888 = 4;
 export const FILTER_LINEAR: FilterMode.Linear = 1;

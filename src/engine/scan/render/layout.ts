@@ -1,0 +1,86 @@
+import { AppError } from '@/domain/errors';
+import type { Corners, PageSize, PixelSize } from '@/domain/geometry';
+import type { Rotation } from '@/domain/scan';
+
+import { compose, scaling, squareToPhoto, type Homography } from './homography';
+import { recoverAspect } from './proportions';
+
+export const POINTS_PER_INCH = 72;
+const A4 = { shortPt: 595, longPt: 842 };
+const LETTER = { shortPt: 612, longPt: 792 };
+const PAPER_TOLERANCE = 0.02;
+// The width of a till roll: a long receipt grows past A4 before it gets narrower than this.
+const NARROWEST_PT = (80 / 25.4) * POINTS_PER_INCH;
+// Paper is never quite straight and its edge is blurred, so a cut on the line shows some desk.
+const EDGE_TRIM = 0.006;
+const LEAST_TRIM_PX = 2;
+const MOST_TRIM = 0.02;
+
+const TURNS: Record<Rotation, Homography> = {
+  0: [1, 0, 0, 0, 1, 0, 0, 0, 1],
+  90: [0, 1, 0, -1, 0, 1, 0, 0, 1],
+  180: [-1, 0, 1, 0, -1, 1, 0, 0, 1],
+  270: [0, -1, 1, 1, 0, 0, 0, 0, 1],
+};
+
+/** A crop laid flat and turned. Its pixels are those that the photo has of it. */
+export interface PageLayout extends PageSize, PixelSize {
+  /** Takes the page, as a unit square, to the photo's pixels. */
+  toPhoto: Homography;
+}
+
+function paperFor(aspect: number): PageSize {
+  const slimness = Math.min(aspect, 1 / aspect);
+  const ownShortPt = Math.max(NARROWEST_PT, Math.min(A4.shortPt, A4.longPt * slimness));
+  const { shortPt, longPt } = [A4, LETTER].find(
+    (paper) => Math.abs((slimness * paper.longPt) / paper.shortPt - 1) <= PAPER_TOLERANCE,
+  ) ?? { shortPt: ownShortPt, longPt: ownShortPt / slimness };
+  return aspect > 1
+    ? { widthPt: longPt, heightPt: shortPt }
+    : { widthPt: shortPt, heightPt: longPt };
+}
+
+const isConvex = (corners: Corners) =>
+  corners.every(([x, y], index) => {
+    const [nextX, nextY] = corners[(index + 1) % 4];
+    const [lastX, lastY] = corners[(index + 3) % 4];
+    return (nextX - x) * (lastY - y) - (nextY - y) * (lastX - x) > 0;
+  });
+
+/** For the top, right, bottom and left: whether the side was cut, or is the photo's own edge. */
+const cutSides = ([topLeft, topRight, bottomRight, bottomLeft]: Corners) => [
+  topLeft[1] > 0 || topRight[1] > 0,
+  topRight[0] < 1 || bottomRight[0] < 1,
+  bottomRight[1] < 1 || bottomLeft[1] < 1,
+  bottomLeft[0] > 0 || topLeft[0] > 0,
+];
+
+export function layOutPage(corners: Corners, photo: PixelSize, rotation: Rotation): PageLayout {
+  if (!isConvex(corners)) {
+    throw new AppError('cannotSave', 'The corners of a page cross over. Crop that page again.');
+  }
+  const [topPx, rightPx, bottomPx, leftPx] = corners.map(([x, y], index) => {
+    const [nextX, nextY] = corners[(index + 1) % 4];
+    return Math.hypot((nextX - x) * photo.widthPx, (nextY - y) * photo.heightPx);
+  });
+  const aspect = recoverAspect(corners, photo);
+  // The nearer sides count, so that the sharper end of a tilted page keeps its detail.
+  const sidePx = Math.sqrt(Math.max(topPx, bottomPx) * Math.max(leftPx, rightPx));
+  const trim = Math.min(MOST_TRIM, Math.max(EDGE_TRIM, LEAST_TRIM_PX / sidePx));
+  const [top, right, bottom, left] = cutSides(corners).map((isCut) => (isCut ? trim : 0));
+  const turnedAspect = rotation % 180 === 0 ? aspect : 1 / aspect;
+  return {
+    ...paperFor(turnedAspect),
+    ...scaleSize({ widthPx: turnedAspect, heightPx: 1 }, sidePx / Math.sqrt(turnedAspect)),
+    toPhoto: compose(
+      squareToPhoto(corners, photo),
+      scaling(1 - left - right, 1 - top - bottom, left, top),
+      TURNS[rotation],
+    ),
+  };
+}
+
+export const scaleSize = ({ widthPx, heightPx }: PixelSize, scale: number): PixelSize => ({
+  widthPx: Math.max(1, Math.round(widthPx * scale)),
+  heightPx: Math.max(1, Math.round(heightPx * scale)),
+});
