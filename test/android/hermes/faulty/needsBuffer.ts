@@ -1,0 +1,1 @@
+export const cases = { base64: () => Buffer.from('Deckle').toString('base64') };
