@@ -1,0 +1,70 @@
+import { readSync } from 'node:fs';
+import fs from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+
+import { encode } from 'jpeg-js';
+
+import type { Files } from '@/domain/ports/files';
+import {
+  closedPdfError,
+  missingFileError,
+  RENDER_PREFIX,
+  type PdfReader,
+} from '@/domain/ports/pdfReader';
+
+import { openDocument, type HostDocument } from '../../../pdf-host/document';
+import { JPEG_QUALITY, type PagePixels } from '../../../pdf-host/draw';
+import { startPdfium, type Pdfium } from '../../../pdf-host/pdfium';
+
+let loading: Promise<Pdfium> | undefined;
+
+export function loadNodePdfium() {
+  const wasmPath = createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm');
+  return (loading ??= fs
+    .readFile(wasmPath)
+    .then((wasm) => startPdfium(new Uint8Array(wasm).buffer)));
+}
+
+function toDataUri({ widthPx, heightPx, rgba }: PagePixels) {
+  const jpeg = encode({ width: widthPx, height: heightPx, data: rgba }, JPEG_QUALITY * 100);
+  return RENDER_PREFIX + jpeg.data.toString('base64');
+}
+
+/** The host's code, called directly. */
+export function createNodePdfReader(files: Files): PdfReader {
+  return {
+    async open(path) {
+      const sizeBytes = await files.sizeOf(path);
+      if (sizeBytes === null) throw missingFileError();
+      const pdfium = await loadNodePdfium();
+      const file = await fs.open(fileURLToPath(files.uriOf(path)));
+      let document: HostDocument | undefined;
+
+      function readInto(target: Uint8Array, offset: number) {
+        const bytesRead = readSync(file.fd, target, 0, target.length, offset);
+        if (bytesRead < target.length) throw new RangeError('Read past the end of the file');
+      }
+
+      try {
+        document = openDocument(pdfium, { sizeBytes, readInto });
+      } catch (error) {
+        await file.close();
+        throw error;
+      }
+
+      return {
+        pages: document.pages,
+        async renderPage(request) {
+          if (!document) throw closedPdfError();
+          return toDataUri(document.draw(request));
+        },
+        async close() {
+          document?.close();
+          document = undefined;
+          await file.close();
+        },
+      };
+    },
+  };
+}

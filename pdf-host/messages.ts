@@ -1,0 +1,30 @@
+// What the app and the host say to each other. Each message travels as one JSON string.
+import type { PageRequest } from '@/domain/engine';
+import type { ErrorCode } from '@/domain/errors';
+import type { PageSize } from '@/domain/geometry';
+
+interface Calls {
+  open: { params: { documentId: number; uri: string; sizeBytes: number }; result: PageSize[] };
+  render: { params: { documentId: number; request: PageRequest }; result: string };
+  close: { params: { documentId: number }; result: null };
+}
+
+export type Method = keyof Calls;
+export type ParamsOf<M extends Method> = Calls[M]['params'];
+export type ResultOf<M extends Method> = Calls[M]['result'];
+
+export interface HostCall<M extends Method = Method> {
+  id: number;
+  method: M;
+  params: ParamsOf<M>;
+}
+
+export type HostMessage =
+  | { kind: 'ready' }
+  | { kind: 'result'; id: number; result: ResultOf<Method> }
+  /** The call failed, and the host is sound. */
+  | { kind: 'refusal'; id: number; code: ErrorCode; reason: string }
+  /** The host cannot be trusted any more, and must be replaced. */
+  | { kind: 'crash'; detail: string };
+
+export const encodeMessage = (message: HostMessage) => JSON.stringify(message);
