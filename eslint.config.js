@@ -25,6 +25,7 @@ module.exports = defineConfig([
   {
     files: APP,
     rules: {
+      'deckle/no-blocked-permission': 'error',
       'deckle/no-disk-cache': 'error',
       'deckle/no-platform': 'error',
       'deckle/runs-on-hermes': 'error',

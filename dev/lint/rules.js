@@ -46,6 +46,19 @@ const noNetwork = ban(
   },
 );
 
+const noBlockedPermission = ban('This call needs a permission that app.json blocks.', {
+  members: [
+    // VIBRATE. `performAndroidHapticsAsync` needs none.
+    'impactAsync',
+    'notificationAsync',
+    'selectionAsync',
+    'Vibration',
+    // Storage. The system's photo picker needs none.
+    'requestMediaLibraryPermissionsAsync',
+    'useMediaLibraryPermissions',
+  ],
+});
+
 const ITERATOR_HELPER = /^(map|filter|flatMap|find|some|every|reduce|forEach|take|drop|toArray)$/;
 const SET_METHOD =
   /^(union|intersection|difference|symmetricDifference|is(SubsetOf|SupersetOf|DisjointFrom))$/;
@@ -116,6 +129,7 @@ const noDiskCache = ban(
 module.exports = {
   layers,
   'no-network': noNetwork,
+  'no-blocked-permission': noBlockedPermission,
   'runs-on-hermes': runsOnHermes,
   'no-platform': noPlatform,
   'theme-colours': themeColours,

@@ -63,6 +63,11 @@ const REFUSED: Record<string, Example[]> = {
     ['pdf-host/page.ts', `new XMLHttpRequest();`],
     ['pdf-host/localFile.ts', `fetch(address);`],
   ],
+  'deckle/no-blocked-permission': within(
+    'src/device/a.ts',
+    `import { impactAsync } from 'expo-haptics';`,
+    `ImagePicker.requestMediaLibraryPermissionsAsync();`,
+  ),
   'deckle/runs-on-hermes': within(
     'src/engine/a.ts',
     `Buffer.from(text);`,
