@@ -1,0 +1,18 @@
+import type { EnginePorts } from '@/domain/ports';
+
+import { createFolderFiles } from './files';
+import { loadNodeGraphics } from './graphics';
+import { createNodePdfReader } from './pdfReader';
+import { createNodePhotoCodec } from './photoCodec';
+
+/** All that the engine needs under Node, with private storage in the folder `root`. */
+export async function createNodeEnginePorts(root: string): Promise<EnginePorts> {
+  const files = createFolderFiles(root);
+  const graphics = await loadNodeGraphics();
+  return {
+    files,
+    graphics,
+    photoCodec: createNodePhotoCodec(files, graphics),
+    pdfReader: createNodePdfReader(files),
+  };
+}

@@ -1,0 +1,19 @@
+/** Reading past its end throws, which is how a damaged header shows. */
+export const viewOf = (bytes: Uint8Array) =>
+  new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+
+/** Whether a format's tag, written one character to a byte, stands at this offset. */
+export function hasTag(bytes: Uint8Array, offset: number, tag: string): boolean {
+  for (let index = 0; index < tag.length; index++) {
+    if (bytes[offset + index] !== tag.charCodeAt(index)) return false;
+  }
+  return true;
+}
+
+/** The offset of a tag, or -1. */
+export function findTag(bytes: Uint8Array, tag: string, from = 0): number {
+  const first = tag.charCodeAt(0);
+  let offset = bytes.indexOf(first, from);
+  while (offset >= 0 && !hasTag(bytes, offset, tag)) offset = bytes.indexOf(first, offset + 1);
+  return offset;
+}

@@ -1,0 +1,63 @@
+import type { FileReader } from '../fileReader';
+import { hasTag, viewOf } from './bytes';
+import { cutShortPicture, damagedPicture, type PictureFormat } from './pictureFormat';
+
+const SIGNATURE = '\x89PNG\r\n\x1a\n';
+// A chunk is a length, a type, its data and a checksum.
+const FIELD_BYTES = 4;
+
+const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
+  let crc = byte;
+  for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? 0xedb88320 ^ (crc >>> 1) : crc >>> 1;
+  return crc;
+});
+
+function continueCrc(start: number, bytes: Uint8Array): number {
+  let crc = start;
+  for (let index = 0, count = bytes.length; index < count; index++) {
+    crc = CRC_TABLE[(crc ^ bytes[index]) & 0xff] ^ (crc >>> 8);
+  }
+  return crc;
+}
+
+/** The span that each picture chunk's checksum covers. Rejects a file with no IEND. */
+async function findPictureChunks(file: FileReader) {
+  const chunks: { start: number; end: number }[] = [];
+  for (let offset = SIGNATURE.length; ;) {
+    const head = await file.read(offset, 2 * FIELD_BYTES);
+    if (head.length < 2 * FIELD_BYTES) throw cutShortPicture();
+    if (hasTag(head, FIELD_BYTES, 'IEND')) return chunks;
+    const end = offset + head.length + viewOf(head).getUint32(0);
+    if (hasTag(head, FIELD_BYTES, 'IDAT')) chunks.push({ start: offset + FIELD_BYTES, end });
+    offset = end + FIELD_BYTES;
+  }
+}
+
+export async function checkPngEnd(file: FileReader): Promise<void> {
+  const lastType = await file.read(file.sizeBytes - 2 * FIELD_BYTES, FIELD_BYTES);
+  if (!hasTag(lastType, 0, 'IEND')) await findPictureChunks(file);
+}
+
+/** Decoders leave the rows after a fault blank and report nothing, so the checksums are read. */
+export async function checkPngData(file: FileReader): Promise<void> {
+  for (const { start, end } of await findPictureChunks(file)) {
+    let crc = -1;
+    for (let offset = start; offset < end;) {
+      const part = (await file.readAtLeast(offset, 1)).subarray(0, end - offset);
+      if (part.length === 0) throw cutShortPicture();
+      crc = continueCrc(crc, part);
+      offset += part.length;
+    }
+    if (~crc !== viewOf(await file.read(end, FIELD_BYTES)).getInt32(0)) throw damagedPicture();
+  }
+}
+
+export const PNG: PictureFormat = {
+  matches: (head) => hasTag(head, 0, SIGNATURE),
+  async readHeader(file) {
+    const head = await file.read(0, 24);
+    if (!hasTag(head, 12, 'IHDR')) throw damagedPicture();
+    const view = viewOf(head);
+    return { widthPx: view.getUint32(16), heightPx: view.getUint32(20), isSurelyOpaque: false };
+  },
+};
