@@ -1,0 +1,72 @@
+import { parse } from 'node:path';
+
+import { FILE_KINDS } from '@/domain/document';
+import type { PreparedPage } from '@/domain/engine';
+import { AppError } from '@/domain/errors';
+import { WHOLE_PHOTO } from '@/domain/geometry';
+import { DEFAULT_FILTER, ROTATIONS, SCAN_FILTERS, SCAN_FORMATS } from '@/domain/scan';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { pageFileNames } from '@/services/scans/pageFileNames';
+
+import { choose, type Command, UsageError } from '../command';
+import { findCorners, takePhotoIn } from '../photos';
+import { reportFailure } from '../report';
+
+const CROPS = ['auto', 'none'] as const;
+
+function chooseFilters(list: string, pageCount: number) {
+  const filters = list.split(',').map((name) => choose('filter', name, SCAN_FILTERS));
+  if (filters.length === 1) return Array.from({ length: pageCount }, () => filters[0]);
+  if (filters.length === pageCount) return filters;
+  throw new UsageError(`--filter lists ${filters.length} filters for ${pageCount} page(s).`);
+}
+
+export const scan: Command = {
+  options: {
+    format: SCAN_FORMATS.join('|'),
+    filter: `${SCAN_FILTERS.join('|')},...`,
+    crop: CROPS.join('|'),
+    rotate: ROTATIONS.join('|'),
+  },
+  resultFor: 'all files',
+  configure(options, inputCount) {
+    const format = choose('format', options.format ?? DEFAULT_SETTINGS.defaultExport, SCAN_FORMATS);
+    const filters = chooseFilters(options.filter ?? DEFAULT_FILTER, inputCount);
+    const crop = choose('crop', options.crop ?? 'auto', CROPS);
+    const rotation = choose('rotate', options.rotate ?? '0', ROTATIONS);
+
+    return async (workbench, inputs) => {
+      const { engine, task, freshPath } = workbench;
+      const pages: PreparedPage[] = [];
+      for (const [index, input] of inputs.entries()) {
+        try {
+          const photo = await takePhotoIn(workbench, input);
+          const corners =
+            crop === 'auto' ? await findCorners(workbench, photo.sourcePath) : WHOLE_PHOTO;
+          const page = { ...photo, corners, rotation, filter: filters[index] };
+          pages.push(
+            await engine.prepareScanPage(page, { format, size: 'full' }, freshPath(), task),
+          );
+        } catch (error) {
+          reportFailure(input, error);
+        }
+      }
+      if (pages.length === 0) return null;
+
+      const paths = format === 'pdf' ? [freshPath()] : pages.map(({ path }) => path);
+      if (format === 'pdf') await engine.assembleScanPdf(pages, paths[0], task);
+      for (const path of paths) {
+        const { warning } = await engine.inspect(path);
+        if (warning) throw new AppError('cannotSave', warning);
+      }
+
+      const names = pageFileNames(parse(inputs[0]).name, paths.length);
+      const { extension } = FILE_KINDS[format];
+      const files = paths.map((path, index) => ({
+        path,
+        fileName: `${names[index]}.${extension}`,
+      }));
+      return { outputs: await workbench.handOut(files) };
+    };
+  },
+};
