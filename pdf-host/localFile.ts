@@ -1,3 +1,4 @@
+// All that the host reads, it reads here. `fetch` would refuse `file:` addresses.
 import { AppError } from '@/domain/errors';
 
 import type { ByteSource } from './file';
@@ -10,24 +11,40 @@ const KEPT_BLOCKS = 64;
 // A large stream is copied in by pieces, so that it is never in memory twice.
 const PIECE_BYTES = 4_000_000;
 
-function isLocal(uri: string) {
+function requireLocal(uri: string) {
   const { protocol, host, origin } = new URL(uri);
-  if (protocol === 'file:') return host === '';
-  return origin !== 'null' && origin === self.location.origin;
+  const isOwnOrigin = origin !== 'null' && origin === self.location.origin;
+  const isLocal = protocol === 'file:' ? host === '' : isOwnOrigin;
+  if (!isLocal) throw new AppError('cannotOpen', 'It is not stored on this phone.');
 }
 
-/** Blocks, as only a worker may. `fetch` refuses `file:` addresses, and cannot block. */
-function request(uri: string, range?: { start: number; end: number }): ArrayBuffer {
+function prepareRequest(uri: string, isAsync: boolean) {
   const xhr = new XMLHttpRequest();
-  xhr.open('GET', uri, false);
+  xhr.open('GET', uri, isAsync);
   xhr.responseType = 'arraybuffer';
+  return xhr;
+}
+
+export function loadLocalFile(uri: string) {
+  requireLocal(uri);
+  return new Promise<ArrayBuffer>((resolve, reject) => {
+    const xhr = prepareRequest(uri, true);
+    xhr.onload = () => resolve(xhr.response);
+    xhr.onerror = () => reject(new Error(`Could not load ${uri}`));
+    xhr.send();
+  });
+}
+
+function request(uri: string, range?: { start: number; end: number }): ArrayBuffer {
+  const xhr = prepareRequest(uri, false);
   if (range) xhr.setRequestHeader('Range', `bytes=${range.start}-${range.end - 1}`);
   xhr.send();
   return xhr.response;
 }
 
+/** Its reads block, as only a worker's may. */
 export function openLocalFile(uri: string, sizeBytes: number): ByteSource {
-  if (!isLocal(uri)) throw new AppError('cannotOpen', 'It is not stored on this phone.');
+  requireLocal(uri);
   const blocks = new Map<number, Uint8Array>();
   let whole: Uint8Array | undefined;
 

@@ -1,16 +1,5 @@
+import { loadLocalFile } from './localFile';
 import { encodeMessage } from './messages';
-
-// `fetch` refuses `file:` addresses.
-function load(url: URL) {
-  return new Promise<ArrayBuffer>((resolve, reject) => {
-    const xhr = new XMLHttpRequest();
-    xhr.open('GET', url.href);
-    xhr.responseType = 'arraybuffer';
-    xhr.onload = () => resolve(xhr.response);
-    xhr.onerror = () => reject(new Error(`Could not load ${url.href}`));
-    xhr.send();
-  });
-}
 
 /** Starts the host from the files beside `baseUrl`. Send nothing before it says that it is ready. */
 export function startWorker(baseUrl: string, onMessage: (message: string) => void) {
@@ -20,8 +9,8 @@ export function startWorker(baseUrl: string, onMessage: (message: string) => voi
 
   async function start() {
     const [script, wasmBinary] = await Promise.all([
-      load(new URL('worker.js', baseUrl)),
-      load(new URL('pdfium.wasm', baseUrl)),
+      loadLocalFile(new URL('worker.js', baseUrl).href),
+      loadLocalFile(new URL('pdfium.wasm', baseUrl).href),
     ]);
     if (isStopped) return;
     // A worker made from a blob is bound by the page's Content-Security-Policy; one made from a
