@@ -1,0 +1,23 @@
+/** In the order that the stand-in camera shows them. */
+export const SAMPLE_PHOTOS = ['lease', 'leaflet', 'receipt', 'payslip', 'notes', 'letter'] as const;
+
+export type SamplePhoto = (typeof SAMPLE_PHOTOS)[number];
+
+export interface SampleDocument {
+  /** Its place under files/. */
+  file: string;
+  /** What the library is handed as its file name. */
+  name: string;
+  summary: string;
+}
+
+export const SAMPLE_DOCUMENTS: SampleDocument[] = [
+  { file: 'pdf/lease.pdf', name: 'Lease.pdf', summary: '12 pages, ready to sign' },
+  { file: 'pdf/invoice.pdf', name: 'Invoice.pdf', summary: '1 page with a table' },
+  { file: 'images/harbour.png', name: 'Harbour.png', summary: 'A picture' },
+];
+
+/** Where the dev server offers a file of files/. */
+export const sampleUrl = (file: string) => `/generated/samples/${file}`;
+
+export const samplePhotoUrl = (photo: SamplePhoto) => sampleUrl(`photos/${photo}.jpg`);
