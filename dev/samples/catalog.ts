@@ -9,12 +9,29 @@ export interface SampleDocument {
   /** What the library is handed as its file name. */
   name: string;
   summary: string;
+  /** A picture of it, under files/. */
+  cover: string;
 }
 
 export const SAMPLE_DOCUMENTS: SampleDocument[] = [
-  { file: 'pdf/lease.pdf', name: 'Lease.pdf', summary: '12 pages, ready to sign' },
-  { file: 'pdf/invoice.pdf', name: 'Invoice.pdf', summary: '1 page with a table' },
-  { file: 'images/harbour.png', name: 'Harbour.png', summary: 'A picture' },
+  {
+    file: 'pdf/lease.pdf',
+    name: 'Lease.pdf',
+    summary: '12 pages, ready to sign',
+    cover: 'covers/lease.png',
+  },
+  {
+    file: 'pdf/invoice.pdf',
+    name: 'Invoice.pdf',
+    summary: '1 page with a table',
+    cover: 'covers/invoice.png',
+  },
+  {
+    file: 'images/harbour.png',
+    name: 'Harbour.png',
+    summary: 'A picture',
+    cover: 'images/harbour.png',
+  },
 ];
 
 /** Where the dev server offers a file of files/. */

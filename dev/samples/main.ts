@@ -16,6 +16,10 @@ import type { Print } from './studio/sheet';
 const MM_PER_INCH = 25.4;
 /** A little finer than the camera resolves. */
 const DESK_PRINT_DPI = 240;
+/** Makes it 1600 by 1200 pixels. */
+const PICTURE_DPI = 192;
+/** Enough for the dev page's list of documents. */
+const COVER_DPI = 24;
 /** Chromium writes the time of printing, which would make every run's PDFs differ. */
 const PDF_DATE = new Date('2026-08-24T09:00:00Z');
 
@@ -37,7 +41,7 @@ async function save(file: string, content: Uint8Array | string) {
 }
 
 async function printPaper(press: Press, paper: string, dpi: number): Promise<Print> {
-  const pixels = await decode(await press.printPng(`${paper}.html`, dpi));
+  const pixels = await decode(await press.printPng([`${paper}.html`], dpi));
   return { ...pixels, pxPerMm: dpi / MM_PER_INCH };
 }
 
@@ -76,7 +80,13 @@ const MAKERS: Record<string, (press: Press) => Promise<void>> = {
   },
 
   async images(press) {
-    await save('images/harbour.png', await press.printPng('harbour.svg', 192));
+    await save('images/harbour.png', await press.printPng(['harbour.svg'], PICTURE_DPI));
+  },
+
+  async covers(press) {
+    for (const [name, { parts }] of Object.entries(PDFS)) {
+      await save(`covers/${name}.png`, await press.printPng(parts, COVER_DPI));
+    }
   },
 };
 

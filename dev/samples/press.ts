@@ -26,8 +26,9 @@ export function createPress(browser: Browser) {
   }
 
   return {
-    printPng: (paper: string, dpi: number) =>
-      set([paper], dpi, (page) => page.locator('body > :not(style)').screenshot()),
+    /** The first sheet only. */
+    printPng: (parts: string[], dpi: number) =>
+      set(parts, dpi, (page) => page.locator('body > :not(style)').first().screenshot()),
 
     printPdf: (parts: string[]) =>
       set(parts, CSS_PX_PER_INCH, (page) =>
