@@ -1,3 +1,5 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+
 import type { Cases } from '../../../../dev/hermes/cases';
 
 const decode = (encoding: string, ...bytes: number[]) =>
@@ -9,4 +11,5 @@ export const cases: Cases = {
   'Latin-1': () => decode('latin1', 0x63, 0x61, 0x66, 0xe9),
   'UTF-16': () => [decode('utf-16le', 0x14, 0x04), decode('utf-16be', 0xd8, 0x3d, 0xdc, 0xc4)],
   'Shift JIS': () => decode('shift_jis', 0x93, 0xfa, 0x96, 0x7b),
+  'Base64, as pages come from the PDF host': () => fromBase64(`${'/9j/4AAQ'.repeat(5000)}2Q==`),
 };
