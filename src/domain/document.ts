@@ -34,6 +34,11 @@ export interface Folder {
   deletedAt: Timestamp | null;
 }
 
+export interface ListedFolder extends Folder {
+  /** The documents and folders directly inside it. */
+  itemCount: number;
+}
+
 interface FileKind {
   extension: string;
   mimeType: string;

@@ -18,6 +18,9 @@ const TITLES = {
 
 export type ErrorCode = keyof typeof TITLES;
 
+export const isErrorCode = (code: unknown): code is ErrorCode =>
+  typeof code === 'string' && code in TITLES;
+
 /** A failure in the user's words: `message` is the headline, `reason` the cause and the way on. */
 export class AppError extends Error {
   readonly code: ErrorCode;
@@ -42,3 +45,13 @@ export function toAppError(
 
 export const hasCode = (error: unknown, code: ErrorCode): error is AppError =>
   error instanceof AppError && error.code === code;
+
+// As Android, Node, SQLite and browsers word it.
+const DISK_FULL = /ENOSPC|no space left|disk is full|QuotaExceeded/i;
+
+/** What to say when a file or a row could not be written. */
+export function toSaveError(error: unknown): AppError {
+  return DISK_FULL.test(String(error))
+    ? toAppError(error, 'notEnoughSpace', 'Free up some space on your phone, then try again.')
+    : toAppError(error, 'cannotSave', 'Nothing was changed. Try again.');
+}

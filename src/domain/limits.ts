@@ -1,7 +1,9 @@
-const MEGABYTE = 1_000_000;
+export const MEGABYTE = 1_000_000;
 
 export const LIMITS = {
+  importBytes: 500 * MEGABYTE,
   toolInputBytes: 200 * MEGABYTE,
+  toolInputPages: 5_000,
   picturePixels: 250_000_000,
   scanPages: 500,
 } as const;

@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
+import { toSaveError } from '@/domain/errors';
 import type { Files, StoredPath } from '@/domain/ports/files';
 
 const unlessMissing =
@@ -11,13 +12,20 @@ const unlessMissing =
     throw error;
   };
 
+const sizeAt = (location: string) =>
+  fs.stat(location).then((stats) => (stats.isFile() ? stats.size : null), unlessMissing(null));
+
 /** Private storage as a folder on the disk. */
 export function createFolderFiles(root: string): Files {
   const locate = (path: StoredPath) => join(root, path);
 
-  async function prepare(path: StoredPath) {
-    await fs.mkdir(dirname(locate(path)), { recursive: true });
-    return locate(path);
+  async function writing(path: StoredPath, write: (location: string) => Promise<void>) {
+    try {
+      await fs.mkdir(dirname(locate(path)), { recursive: true });
+      await write(locate(path));
+    } catch (error) {
+      throw toSaveError(error);
+    }
   }
 
   return {
@@ -36,24 +44,18 @@ export function createFolderFiles(root: string): Files {
         await file.close();
       }
     },
-    write: async (path, bytes) => fs.writeFile(await prepare(path), bytes),
-    async writeInParts(path, produce) {
-      const file = await fs.open(await prepare(path), 'w');
-      try {
-        await produce((bytes) => file.appendFile(bytes));
-      } finally {
-        await file.close();
-      }
-    },
-    copy: async (from, to) => fs.copyFile(locate(from), await prepare(to)),
-    takeIn: async (uri, to) => fs.copyFile(fileURLToPath(uri), await prepare(to)),
-    sizeOf: (path) => fs.stat(locate(path)).then(({ size }) => size, unlessMissing(null)),
-    async list(folder) {
-      const entries = await fs
-        .readdir(locate(folder), { withFileTypes: true })
-        .catch(unlessMissing([]));
-      return entries.map((entry) => ({ name: entry.name, isFolder: entry.isDirectory() }));
-    },
+    write: (path, bytes) => writing(path, (location) => fs.writeFile(location, bytes)),
+    writeInParts: (path, produce) =>
+      writing(path, async (location) => {
+        const file = await fs.open(location, 'w');
+        await produce((bytes) => file.appendFile(bytes)).finally(() => file.close());
+      }),
+    copy: (from, to) => writing(to, (location) => fs.copyFile(locate(from), location)),
+    move: (from, to) => writing(to, (location) => fs.rename(locate(from), location)),
+    sizeOfIncoming: (uri) => sizeAt(fileURLToPath(uri)),
+    takeIn: (uri, to) => writing(to, (location) => fs.copyFile(fileURLToPath(uri), location)),
+    sizeOf: (path) => sizeAt(locate(path)),
+    list: (folder) => fs.readdir(locate(folder)).catch(unlessMissing([])),
     remove: (path) => fs.rm(locate(path), { recursive: true, force: true }),
     uriOf: (path) => pathToFileURL(locate(path)).href,
     freeBytes: () => fs.statfs(root).then(({ bavail, bsize }) => bavail * bsize),

@@ -10,11 +10,6 @@ export interface IncomingFile {
   name: string;
 }
 
-export interface FileEntry {
-  name: string;
-  isFolder: boolean;
-}
-
 /** Each write makes the folders that it needs, and fails with `notEnoughSpace` on a full disk. */
 export interface Files {
   read(path: StoredPath): Promise<Uint8Array>;
@@ -27,12 +22,15 @@ export interface Files {
     produce: (append: (bytes: Uint8Array) => Promise<void>) => Promise<void>,
   ): Promise<void>;
   copy(from: StoredPath, to: StoredPath): Promise<void>;
+  move(from: StoredPath, to: StoredPath): Promise<void>;
+  /** The size that an outside file declares, or null when it declares none. */
+  sizeOfIncoming(uri: string): Promise<number | null>;
   /** Copies an outside file in. One that a picker left in our cache is moved, leaving no trace. */
   takeIn(uri: string, to: StoredPath): Promise<void>;
   /** Null when there is no such file. */
   sizeOf(path: StoredPath): Promise<number | null>;
-  /** Empty when there is no such folder. */
-  list(folder: StoredPath): Promise<FileEntry[]>;
+  /** The names of its files and folders. Empty when there is no such folder. */
+  list(folder: StoredPath): Promise<string[]>;
   /** Removes a file, or a folder with its contents. A missing one is no error. */
   remove(path: StoredPath): Promise<void>;
   /** An address that image views, the PDF reader and the share sheet can load. */

@@ -1,0 +1,114 @@
+import { type Document, FILE_KINDS, type Timestamp } from '@/domain/document';
+import { AppError } from '@/domain/errors';
+import { nameKey, searchKey } from '@/domain/names';
+import type { StoredPath } from '@/domain/ports/files';
+
+import { LIST, type Sql } from './database';
+import { liveFolderOrRoot } from './folders';
+import { findFreeName } from './freeName';
+import { requestThumbnail, THUMBNAIL_TRIES } from './thumbnails';
+
+export type DocumentFile = Pick<Document, 'path' | 'sizeBytes' | 'pageCount' | 'warning'>;
+
+export interface NewDocument
+  extends
+    DocumentFile,
+    Pick<Document, 'id' | 'name' | 'type' | 'folderId' | 'origin' | 'createdAt'> {
+  /** False when the type is a guess and the page count unknown. */
+  isInspected?: boolean;
+}
+
+export interface DocumentQuery {
+  folderId: string | null;
+  limit?: number;
+  offset?: number;
+}
+
+type DocumentRow = Omit<Document, 'isFavorite'> & { isFavorite: number };
+
+const COLUMNS = `id, name, type, path, thumbnailPath, folderId, sizeBytes, pageCount, warning,
+  isFavorite, createdAt, modifiedAt, lastOpenedAt, deletedAt, origin`;
+const NO_LIMIT = -1;
+
+function toDocument(row: DocumentRow): Document {
+  const document = { ...row, isFavorite: row.isFavorite === 1 };
+  if (row.type in FILE_KINDS) return document;
+  return { ...document, type: 'txt', warning: 'Its entry in the library is damaged.' };
+}
+
+const select = async (sql: Sql, clauses: string, params: (string | number | null)[]) =>
+  (await sql.all<DocumentRow>(`SELECT ${COLUMNS} FROM documents ${clauses}`, params)).map(
+    toDocument,
+  );
+
+export const selectDocument = async (sql: Sql, id: string): Promise<Document | null> =>
+  (await select(sql, 'WHERE id = ?', [id]))[0] ?? null;
+
+export async function requireDocument(sql: Sql, id: string): Promise<Document> {
+  const document = await selectDocument(sql, id);
+  if (!document) throw new AppError('missing', 'This document is no longer in your library.');
+  return document;
+}
+
+export const selectDocumentAt = async (sql: Sql, path: StoredPath): Promise<Document | null> =>
+  (await select(sql, 'WHERE path = ?', [path]))[0] ?? null;
+
+/** In the order of `ids`, without those that are deleted or gone. */
+export async function selectDocumentsById(sql: Sql, ids: string[]): Promise<Document[]> {
+  if (ids.length === 0) return [];
+  const found = await select(sql, `WHERE id IN ${LIST} AND deletedAt IS NULL`, [
+    JSON.stringify(ids),
+  ]);
+  const byId = new Map(found.map((document) => [document.id, document]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
+/** Newest first, and by name among those made together. */
+export const selectDocuments = (sql: Sql, { folderId, limit, offset }: DocumentQuery) =>
+  select(
+    sql,
+    'WHERE folderId IS ? AND deletedAt IS NULL ORDER BY modifiedAt DESC, searchKey LIMIT ? OFFSET ?',
+    [folderId, limit ?? NO_LIMIT, offset ?? 0],
+  );
+
+export const selectRecents = (sql: Sql, limit: number) =>
+  select(
+    sql,
+    'WHERE lastOpenedAt IS NOT NULL AND deletedAt IS NULL ORDER BY lastOpenedAt DESC LIMIT ?',
+    [limit],
+  );
+
+/** Gives a duplicate name its suffix. */
+export async function insertDocument(tx: Sql, wanted: NewDocument): Promise<Document> {
+  const folderId = await liveFolderOrRoot(tx, wanted.folderId);
+  const name = await findFreeName(tx, 'documents', folderId, wanted.name);
+  const { id, type, path, sizeBytes, pageCount, warning, origin, createdAt } = wanted;
+  const values = Object.entries({
+    ...{ id, type, path, sizeBytes, pageCount, warning, origin, createdAt, folderId, name },
+    nameKey: nameKey(name),
+    searchKey: searchKey(name),
+    modifiedAt: createdAt,
+    isInspected: Number(wanted.isInspected ?? true),
+    thumbnailTriesLeft: warning === null ? THUMBNAIL_TRIES : 0,
+  });
+  const [row] = await tx.all<DocumentRow>(
+    `INSERT INTO documents (${values.map(([column]) => column).join()})
+     VALUES (${values.map(() => '?').join()}) RETURNING ${COLUMNS}`,
+    values.map(([, value]) => value),
+  );
+  return toDocument(row);
+}
+
+export async function updateDocumentFile(tx: Sql, id: string, file: DocumentFile, now: Timestamp) {
+  await tx.run(
+    'UPDATE documents SET path = ?, sizeBytes = ?, pageCount = ?, warning = ?, modifiedAt = ? WHERE id = ?',
+    [file.path, file.sizeBytes, file.pageCount, file.warning, now, id],
+  );
+  await requestThumbnail(tx, id);
+}
+
+export const updateLastOpened = (sql: Sql, id: string, now: Timestamp) =>
+  sql.run('UPDATE documents SET lastOpenedAt = ? WHERE id = ?', [now, id]);
+
+export const deleteDocuments = (tx: Sql, ids: string[]) =>
+  tx.run(`DELETE FROM documents WHERE id IN ${LIST}`, [JSON.stringify(ids)]);

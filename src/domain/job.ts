@@ -1,0 +1,38 @@
+import type { Document, Folder, Timestamp } from './document';
+import type { AppError } from './errors';
+
+export type JobKind = 'export' | 'convert' | 'merge' | 'split' | 'compress' | 'imagesToPdf' | 'ocr';
+export type JobStatus = 'queued' | 'running' | 'done' | 'failed';
+
+export interface JobRequest<Params = unknown> {
+  kind: JobKind;
+  /** What its card is called: the name of the file being made. */
+  title: string;
+  /** The documents or the scan that it reads. Erasing one of them erases the job. */
+  inputIds: string[];
+  /** Stored as JSON, so that Retry works after a restart. */
+  params: Params;
+}
+
+export interface Job<Params = unknown> extends JobRequest<Params> {
+  id: string;
+  status: JobStatus;
+  outputIds: string[];
+  /** Set when the job made a folder for its outputs. */
+  outputFolderId: string | null;
+  /** What was left out or replaced, in the user's words. */
+  notes: string[];
+  error: AppError | null;
+  createdAt: Timestamp;
+  seenAt: Timestamp | null;
+}
+
+export interface JobCard extends Job {
+  documents: Document[];
+  folder: Folder | null;
+}
+
+export interface JobProgress {
+  done: number;
+  total: number;
+}

@@ -1,0 +1,59 @@
+import {
+  type DocumentQuery,
+  selectDocument,
+  selectDocuments,
+  selectRecents,
+  updateLastOpened,
+} from '@/db/documents';
+import { insertFolder, selectBreadcrumb, selectFolder, selectFolders } from '@/db/folders';
+import type { Document, Folder } from '@/domain/document';
+import { toSaveError } from '@/domain/errors';
+import { acceptName } from '@/domain/names';
+import type { IncomingFile } from '@/domain/ports/files';
+
+import type { Core } from '../core';
+import { addFile } from './addFile';
+import { replaceFile, type WriteVersion } from './replaceFile';
+import type { Thumbnails } from './thumbnails';
+
+const RECENTS_SHOWN = 10;
+
+export function createLibrary(core: Core, thumbnails: Thumbnails) {
+  const { db, changes, clock, newId } = core;
+
+  async function announce(saving: Promise<Document>): Promise<Document> {
+    const document = await saving.catch((error: unknown) => {
+      throw toSaveError(error);
+    });
+    changes.emit('library');
+    thumbnails.catchUp();
+    return document;
+  }
+
+  return {
+    getDocument: (id: string) => selectDocument(db, id),
+    getFolder: (id: string) => selectFolder(db, id),
+    listFolders: (parentId: string | null) => selectFolders(db, parentId),
+    listDocuments: (query: DocumentQuery) => selectDocuments(db, query),
+    breadcrumb: (folderId: string | null) => selectBreadcrumb(db, folderId),
+    recents: () => selectRecents(db, RECENTS_SHOWN),
+
+    /** Never rejects: a document must open on a full disk too. */
+    async markOpened(id: string): Promise<void> {
+      await updateLastOpened(db, id, clock.now()).catch(() => {});
+      changes.emit('library');
+    },
+
+    async createFolder(name: string, parentId: string | null): Promise<Folder> {
+      const wanted = { id: newId(), name: acceptName(name), parentId, createdAt: clock.now() };
+      const folder = await db.transaction((tx) => insertFolder(tx, wanted));
+      changes.emit('library');
+      return folder;
+    },
+
+    addFile: (file: IncomingFile, folderId: string | null) =>
+      announce(addFile(core, file, folderId)),
+    replaceFile: (id: string, writeVersion: WriteVersion) =>
+      announce(replaceFile(core, id, writeVersion)),
+  };
+}
