@@ -35,6 +35,6 @@ export const SAMPLE_DOCUMENTS: SampleDocument[] = [
 ];
 
 /** Where the dev server offers a file of files/. */
-export const sampleUrl = (file: string) => `/generated/samples/${file}`;
+export const sampleUrl = (file: string) => `${location.origin}/generated/samples/${file}`;
 
 export const samplePhotoUrl = (photo: SamplePhoto) => sampleUrl(`photos/${photo}.jpg`);
