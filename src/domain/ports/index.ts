@@ -4,7 +4,7 @@ import type { Files } from './files';
 import type { Graphics } from './graphics';
 import type { PdfReader } from './pdfReader';
 import type { Gallery, PhotoCodec } from './photos';
-import type { Clock, Haptics, ScreenLock, ShareSheet } from './system';
+import type { BackButton, Clock, Haptics, ScreenLock, ShareSheet, SystemTheme } from './system';
 
 export interface EnginePorts {
   files: Files;
@@ -26,6 +26,8 @@ export interface ScreenPorts {
   camera: Camera;
   gallery: Gallery;
   haptics: Haptics;
+  systemTheme: SystemTheme;
+  backButton: BackButton;
 }
 
 /** All that an entry hands in. */

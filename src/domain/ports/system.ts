@@ -1,4 +1,5 @@
 import type { Timestamp } from '../document';
+import type { ThemeChoice } from '../settings';
 import type { StoredPath } from './files';
 
 export interface Clock {
@@ -17,4 +18,14 @@ export interface ScreenLock {
 export interface Haptics {
   tick(): void;
   success(): void;
+}
+
+export interface BackButton {
+  /** Takes Back away from navigation until the returned function is called. The latest wins. */
+  intercept(onBack: () => void): () => void;
+}
+
+export interface SystemTheme {
+  /** Brings what the system draws for the app, such as its window, in line with the app's theme. */
+  match(choice: ThemeChoice, pageColor: string): void;
 }

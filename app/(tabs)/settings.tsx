@@ -1,0 +1,1 @@
+export { SettingsList as default } from '@/components/settings/SettingsList';

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { JobStatusCard } from '@/components/jobs/JobStatusCard';
+import { UnfinishedScanCard } from '@/components/scan/UnfinishedScanCard';
+import { Screen } from '@/components/ui/Screen';
+import { pageEditorOf } from '@/hooks/navigation';
+import { useServices } from '@/hooks/useServices';
+import { useJobs } from '@/store/jobs';
+import { attempt } from '@/store/notices';
+import { useScans } from '@/store/scans';
+import { SPACE } from '@/theme/metrics';
+
+import { Band } from './Band';
+import { Recents } from './Recents';
+import { ToolTiles } from './ToolTiles';
+
+export function Home() {
+  const { jobs } = useServices();
+  const cards = useJobs((state) => state.cards);
+  const unfinished = useScans((state) => state.unfinished);
+
+  return (
+    <Screen isTab hasBand>
+      <Band />
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.cards}>
+          {cards.map((card) => (
+            <JobStatusCard
+              key={card.id}
+              card={card}
+              onDismiss={() => attempt(jobs.dismiss(card.id))}
+            />
+          ))}
+          {unfinished.map((scan) => (
+            <UnfinishedScanCard
+              key={scan.session.id}
+              scan={scan}
+              onResume={(id) => router.navigate(pageEditorOf(id))}
+            />
+          ))}
+          <ToolTiles />
+        </View>
+        <Recents />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACE.xxl, paddingTop: SPACE.lg, paddingBottom: SPACE.huge },
+  cards: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
+});

@@ -1,0 +1,16 @@
+import type { JobCard } from '@/domain/job';
+
+import { FailureCard } from './FailureCard';
+import { ProgressCard } from './ProgressCard';
+import { ResultCard } from './ResultCard';
+
+interface JobStatusCardProps {
+  card: JobCard;
+  onDismiss?(): void;
+}
+
+export function JobStatusCard({ card, onDismiss }: JobStatusCardProps) {
+  if (card.status === 'done') return <ResultCard card={card} onDismiss={onDismiss} />;
+  if (card.status === 'failed') return <FailureCard card={card} onDismiss={onDismiss} />;
+  return <ProgressCard card={card} />;
+}

@@ -1,0 +1,51 @@
+import { Fragment, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useTrail } from '@/hooks/library/useFolder';
+import { TOUCH_TARGET } from '@/theme/metrics';
+
+export const ROOT_NAME = 'All files';
+
+interface BreadcrumbProps {
+  folderId: string | null;
+  onOpen(folderId: string | null): void;
+}
+
+export function Breadcrumb({ folderId, onOpen }: BreadcrumbProps) {
+  const scroller = useRef<ScrollView>(null);
+  const crumbs = [{ id: null, name: ROOT_NAME }, ...useTrail(folderId)];
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      style={styles.scroller}
+      contentContainerStyle={styles.trail}
+    >
+      {crumbs.slice(0, -1).map(({ id, name }) => (
+        <Fragment key={id ?? ROOT_NAME}>
+          <Touchable onPress={() => onOpen(id)} style={styles.link}>
+            <Text variant="label" color="primary" numberOfLines={1} style={styles.name}>
+              {name}
+            </Text>
+          </Touchable>
+          <Icon name="chevron-forward" size={14} color="faintText" />
+        </Fragment>
+      ))}
+      <Text variant="strong" numberOfLines={1} style={styles.name}>
+        {crumbs[crumbs.length - 1].name}
+      </Text>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  trail: { minHeight: TOUCH_TARGET, alignItems: 'center', gap: 6 },
+  link: { justifyContent: 'center' },
+  name: { maxWidth: 220 },
+});

@@ -1,0 +1,31 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+
+import type { Scan } from '@/domain/scan';
+import { useScanExport } from '@/hooks/scan/useScanExport';
+import { useServices } from '@/hooks/useServices';
+import { attempt, hideToast } from '@/store/notices';
+
+import { PageEditor } from './editor/PageEditor';
+import { ExportSheet } from './export/ExportSheet';
+
+export function ScanEditing({ scan }: { scan: Scan }) {
+  const { scans } = useServices();
+  const scanExport = useScanExport(scan);
+  // The result waits under the viewer, so that Back returns to Edit pages.
+  const isFocused = useIsFocused();
+  const { id } = scan.session;
+  useEffect(() => attempt(scans.markEditing(id)), [scans, id]);
+
+  function openExport() {
+    hideToast();
+    scanExport.open();
+  }
+
+  return (
+    <>
+      <PageEditor scan={scan} onExport={openExport} />
+      {scanExport.isOpen && isFocused && <ExportSheet scan={scan} scanExport={scanExport} />}
+    </>
+  );
+}

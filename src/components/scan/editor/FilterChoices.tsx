@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SCAN_FILTERS, type ScanFilter, type ScanPage } from '@/domain/scan';
+import { RADIUS, SPACE } from '@/theme/metrics';
+import { useColors } from '@/theme/palette';
+
+import { PageThumbnail } from '../PageThumbnail';
+import { FILTER_LABELS } from './filterLabels';
+
+interface FilterChoicesProps {
+  page: ScanPage;
+  isCompact: boolean;
+  onChoose(filter: ScanFilter): void;
+}
+
+export function FilterChoices({ page, isCompact, onChoose }: FilterChoicesProps) {
+  const colors = useColors();
+  const size = { width: 68, height: isCompact ? 32 : 48 };
+  const resting = { backgroundColor: colors.inset, borderColor: colors.inset };
+  const active = { backgroundColor: colors.primaryTint, borderColor: colors.primary };
+  return (
+    <View role="radiogroup" aria-label="Filter" style={styles.row}>
+      {SCAN_FILTERS.map((filter) => {
+        const isChosen = filter === page.filter;
+        return (
+          <Touchable
+            key={filter}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChoose(filter)}
+            style={[styles.choice, isChosen ? active : resting]}
+          >
+            <PageThumbnail page={page} filter={filter} size={size} isCloseUp />
+            <Text
+              variant="caption"
+              color={isChosen ? 'onPrimaryTint' : 'secondText'}
+              maxFontSizeMultiplier={1.15}
+            >
+              {FILTER_LABELS[filter]}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACE.lg },
+  choice: {
+    alignItems: 'center',
+    gap: 3,
+    padding: 3,
+    borderWidth: 2,
+    borderRadius: RADIUS.control,
+  },
+});

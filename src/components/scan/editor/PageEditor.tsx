@@ -1,0 +1,105 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { Toggle } from '@/components/ui/Toggle';
+import type { Scan } from '@/domain/scan';
+import { openCamera, openCrop } from '@/hooks/navigation';
+import { usePageEditor } from '@/hooks/scan/usePageEditor';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { SPACE } from '@/theme/metrics';
+
+import { FilterChoices } from './FilterChoices';
+import { PageStage } from './PageStage';
+import { PageStepper } from './PageStepper';
+import { PageStrip } from './PageStrip';
+import { PageTools } from './PageTools';
+
+interface PageEditorProps {
+  scan: Scan;
+  onExport(): void;
+}
+
+// Below this, full-size controls would leave the page less than half of the screen.
+const ROOMY_HEIGHT = 700;
+
+export function PageEditor({ scan, onExport }: PageEditorProps) {
+  const editor = usePageEditor(scan);
+  const [room, onLayout] = useLayoutSize();
+  const { session, pages } = scan;
+  const { page, index } = editor;
+  const isCompact = room !== null && room.height < ROOMY_HEIGHT;
+  const isWide = room !== null && room.width > room.height;
+  const addPage = () => openCamera({ scan: session.id });
+
+  if (!page) {
+    return (
+      <Screen>
+        <Header title="Edit pages" />
+        <EmptyState
+          icon="documents-outline"
+          title="No pages"
+          hint="Add a page to go on with this scan."
+        >
+          <Button label="Add page" icon="camera-outline" onPress={addPage} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const crop = () => openCrop(session.id, page.id);
+  return (
+    <Screen>
+      <Header title="Edit pages">
+        <Button label="Export" onPress={onExport} />
+      </Header>
+      <View onLayout={onLayout} style={[styles.body, isWide && styles.sideBySide]}>
+        <PageStage page={page} onStep={(step) => editor.select(index + step)} onCrop={crop} />
+        <View style={isWide && styles.sidePanel}>
+          <PageStrip
+            pages={pages}
+            currentIndex={index}
+            isCompact={isCompact}
+            onSelect={editor.select}
+            onMove={editor.move}
+          />
+          <View style={styles.line}>
+            <PageStepper index={index} count={pages.length} onSelect={editor.select} />
+            <Toggle
+              label="Apply to all"
+              isOn={editor.isApplyAll}
+              onChange={(isOn) => editor.setApplyAll(page, isOn)}
+            />
+          </View>
+          <FilterChoices
+            page={page}
+            isCompact={isCompact}
+            onChoose={(filter) => editor.setFilter(page, filter)}
+          />
+          <PageTools
+            isCompact={isCompact}
+            onCrop={crop}
+            onRotate={() => editor.rotate(page)}
+            onRetake={() => openCamera({ scan: session.id, retake: page.id })}
+            onAdd={addPage}
+            onDelete={() => editor.remove(page)}
+          />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  sidePanel: { width: 360, justifyContent: 'center' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingRight: SPACE.lg,
+  },
+});

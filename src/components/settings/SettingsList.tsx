@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { TYPE_LOOKS } from '@/components/library/documentLooks';
+import type { Choice } from '@/components/ui/ChoiceDialog';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { TabTitle } from '@/components/ui/TabTitle';
+import { SCAN_FORMATS } from '@/domain/scan';
+import type { ThemeChoice } from '@/domain/settings';
+import { useServices } from '@/hooks/useServices';
+import { attempt } from '@/store/notices';
+import { useSettings } from '@/store/settings';
+import { SPACE } from '@/theme/metrics';
+
+import { ChoiceSetting } from './ChoiceSetting';
+
+const THEMES: Choice<ThemeChoice>[] = [
+  { value: 'light', label: 'Light slate', icon: 'sunny-outline' },
+  { value: 'dark', label: 'Dark slate', icon: 'moon-outline' },
+  { value: 'system', label: 'System', icon: 'phone-portrait-outline' },
+];
+
+const FORMATS = SCAN_FORMATS.map((value) => ({ value, ...TYPE_LOOKS[value] }));
+
+export function SettingsList() {
+  const { settings } = useServices();
+  const { theme, defaultExport } = useSettings();
+  return (
+    <Screen isTab>
+      <TabTitle title="Settings" />
+      <ScrollView contentContainerStyle={styles.content}>
+        <Section title="Appearance">
+          <ChoiceSetting
+            label="Theme"
+            icon="color-palette-outline"
+            accent="violet"
+            choices={THEMES}
+            chosen={theme}
+            onChoose={(chosen) => attempt(settings.update({ theme: chosen }))}
+          />
+        </Section>
+        <Section title="Scanning">
+          <ChoiceSetting
+            label="Default export format"
+            icon="document-outline"
+            accent="blue"
+            choices={FORMATS}
+            chosen={defaultExport}
+            onChoose={(chosen) => attempt(settings.update({ defaultExport: chosen }))}
+          />
+        </Section>
+        <Section title="About">
+          <Row
+            icon="shield-checkmark-outline"
+            accent="green"
+            label="Privacy"
+            detail="No account, no internet, no backup"
+            onPress={() => router.navigate('/privacy')}
+          />
+        </Section>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACE.xxl, padding: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.huge },
+});

@@ -1,0 +1,62 @@
+import { hide as hideSplash } from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useInterruptedPick } from '@/hooks/scan/useInterruptedPick';
+import { useAppFonts } from '@/hooks/useAppFonts';
+import { useChosenPalette } from '@/hooks/useChosenPalette';
+import { usePorts } from '@/hooks/usePorts';
+import { ServicesContext, useServices } from '@/hooks/useServices';
+import { startUp, useStartUp } from '@/store/startUp';
+import { PaletteContext } from '@/theme/palette';
+
+import { Breakdown } from './Breakdown';
+import { OverlayHost } from './OverlayHost';
+import { QuestionDialog } from './QuestionDialog';
+import { ToastBar } from './ToastBar';
+
+/** Opens the library and loads the fonts behind the splash, then shows the screens. */
+export function AppShell({ children }: { children: ReactNode }) {
+  const ports = usePorts();
+  const start = useStartUp();
+  const palette = useChosenPalette();
+  const isReady = useAppFonts() && (start.stage === 'open' || start.stage === 'failed');
+
+  useEffect(() => void startUp(ports), [ports]);
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
+
+  return (
+    <PaletteContext value={palette}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
+        {isReady && start.stage === 'failed' && (
+          <Breakdown error={start.error} actionLabel="Try again" onAction={() => startUp(ports)} />
+        )}
+        {isReady && start.stage === 'open' && (
+          <ServicesContext value={start.services}>
+            <OpenApp>{children}</OpenApp>
+          </ServicesContext>
+        )}
+      </GestureHandlerRootView>
+    </PaletteContext>
+  );
+}
+
+function OpenApp({ children }: { children: ReactNode }) {
+  const { darkroom } = useServices().scans;
+  useInterruptedPick();
+  return (
+    <View
+      style={{ flex: 1 }}
+      onTouchStart={() => darkroom.setTouching(true)}
+      onTouchEnd={() => darkroom.setTouching(false)}
+      onTouchCancel={() => darkroom.setTouching(false)}
+    >
+      <OverlayHost>{children}</OverlayHost>
+      <QuestionDialog />
+      <ToastBar />
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useReorder } from '@/hooks/useReorder';
+import { SPACE } from '@/theme/metrics';
+import type { Size } from '@/utils/fit';
+
+interface ReorderStripProps<Item> {
+  items: readonly Item[];
+  itemSize: Size;
+  /** Kept in view. */
+  currentIndex: number;
+  renderItem(item: Item, index: number): ReactElement;
+  onMove(item: Item, toIndex: number): Promise<void>;
+}
+
+const GAP = SPACE.md;
+const PADDING = SPACE.lg - GAP / 2;
+const HOLD_MS = 250;
+
+/** A sideways list whose items are dragged into order: after a hold, or at once if all fit. */
+export function ReorderStrip<Item extends { id: string }>(props: ReorderStripProps<Item>) {
+  const { items, itemSize, currentIndex, renderItem, onMove } = props;
+  const list = useRef<FlashListRef<Item>>(null);
+  const [view, onLayout] = useLayoutSize();
+  const viewLength = view?.width ?? 0;
+  const pitch = itemSize.width + GAP;
+  const touchedAt = useSharedValue(0);
+  const { shownItems, dragged, finger, pickUp, drop, onScrolled } = useReorder({
+    items,
+    pitch,
+    padding: PADDING,
+    viewLength,
+    onMove,
+    scrollTo: (offset) => list.current?.scrollToOffset({ offset, animated: false }),
+  });
+
+  useEffect(() => {
+    const offset = Math.max(0, PADDING + (currentIndex + 0.5) * pitch - viewLength / 2);
+    if (viewLength > 0) list.current?.scrollToOffset({ offset, animated: true });
+  }, [currentIndex, pitch, viewLength]);
+
+  const dragging = () =>
+    Gesture.Pan()
+      .maxPointers(1)
+      .onBegin(({ x }) => touchedAt.set(x))
+      .onStart(({ x }) => {
+        finger.set(x);
+        scheduleOnRN(pickUp, touchedAt.get());
+      })
+      .onUpdate(({ x }) => finger.set(x))
+      .onEnd((_, isFinished) => scheduleOnRN(drop, finger.get(), isFinished));
+  const allFit = items.length * pitch + 2 * PADDING <= viewLength;
+  const gesture = Gesture.Race(
+    dragging().activateAfterLongPress(HOLD_MS),
+    dragging().activeOffsetX([-SPACE.sm, SPACE.sm]).enabled(allFit),
+  );
+
+  const lifted = useAnimatedStyle(() => ({
+    transform: [{ translateX: finger.get() - pitch / 2 }, { translateY: -6 }, { scale: 1.08 }],
+  }));
+
+  return (
+    <GestureDetector gesture={gesture} touchAction={allFit ? 'none' : 'pan-x'}>
+      <View collapsable={false} onLayout={onLayout} style={{ height: itemSize.height }}>
+        <FlashList
+          ref={list}
+          horizontal
+          data={shownItems}
+          keyExtractor={(item) => item.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          scrollEnabled={!allFit}
+          showsHorizontalScrollIndicator={false}
+          onScroll={({ nativeEvent }) => onScrolled(nativeEvent.contentOffset.x)}
+          scrollEventThrottle={16}
+          contentContainerStyle={styles.content}
+          renderItem={({ item, index }) => (
+            <View style={[styles.slot, item.id === dragged?.id && styles.vacated]}>
+              {renderItem(item, index)}
+            </View>
+          )}
+        />
+        {dragged && (
+          <Animated.View aria-hidden style={[styles.slot, styles.ghost, lifted]}>
+            {renderItem(
+              dragged,
+              shownItems.findIndex(({ id }) => id === dragged.id),
+            )}
+          </Animated.View>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: PADDING },
+  slot: { paddingHorizontal: GAP / 2 },
+  vacated: { opacity: 0.25 },
+  ghost: { position: 'absolute', pointerEvents: 'none' },
+});

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { RADIUS, SPACE } from '@/theme/metrics';
+import { useColors } from '@/theme/palette';
+
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose(): void;
+  children: ReactNode;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
+}
+
+export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps) {
+  const colors = useColors();
+  const paddingBottom = useBottomClearance() + SPACE.lg;
+  return (
+    <Overlay place="bottom" onClose={onClose}>
+      <View
+        role="dialog"
+        aria-label={title}
+        aria-modal
+        style={[styles.sheet, { backgroundColor: colors.card, paddingBottom }]}
+      >
+        <View style={styles.head}>
+          <View style={styles.titles}>
+            <Text role="heading" variant="title" numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? <Text color="secondText">{subtitle}</Text> : null}
+          </View>
+          <IconButton icon="close" label="Close" color="secondText" onPress={onClose} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: SPACE.xl,
+    paddingBottom: SPACE.sm,
+    paddingLeft: SPACE.xxl,
+    paddingRight: SPACE.md,
+  },
+  titles: { flex: 1, gap: 2 },
+  scroller: { flexGrow: 0 },
+  content: { gap: SPACE.lg, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.xxl },
+  footer: { gap: SPACE.md, paddingTop: SPACE.md, paddingHorizontal: SPACE.xxl },
+});

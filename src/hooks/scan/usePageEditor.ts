@@ -1,0 +1,66 @@
+import { useEffect, useState } from 'react';
+
+import type { Scan, ScanFilter, ScanPage } from '@/domain/scan';
+import { attempt, hideToast, showToast } from '@/store/notices';
+
+import { useServices } from '../useServices';
+
+/** Follows its page through a reorder, moves to a page that arrives, and stays put after a delete. */
+function useCurrentPage(pages: ScanPage[]) {
+  const [known, setKnown] = useState({ pages, index: 0 });
+  let { index } = known;
+  if (known.pages !== pages) {
+    const knownIds = new Set(known.pages.map(({ id }) => id));
+    const places = [
+      pages.findIndex(({ id }) => !knownIds.has(id)),
+      pages.findIndex(({ id }) => id === known.pages[known.index]?.id),
+      Math.min(known.index, pages.length - 1),
+    ];
+    index = places.find((place) => place >= 0) ?? 0;
+    setKnown({ pages, index });
+  }
+  return [index, (to: number) => setKnown({ pages, index: to })] as const;
+}
+
+export function usePageEditor({ session, pages }: Scan) {
+  const { scans } = useServices();
+  const [index, setIndex] = useCurrentPage(pages);
+  const page = pages.at(index);
+  // The switch is on only for the page where it was turned on.
+  const [applyAllOn, setApplyAllOn] = useState<string | null>(null);
+  const pageId = page?.id;
+  if (applyAllOn && applyAllOn !== pageId) setApplyAllOn(null);
+
+  useEffect(() => {
+    if (pageId) scans.darkroom.focus(pageId);
+  }, [scans, pageId]);
+  useEffect(() => hideToast, []);
+
+  async function deletePage({ id }: ScanPage) {
+    await scans.deletePage(id);
+    showToast({
+      text: `Page ${index + 1} deleted`,
+      action: { label: 'Undo', run: () => attempt(scans.restorePage(id)) },
+    });
+  }
+
+  return {
+    page,
+    index,
+    isApplyAll: applyAllOn !== null,
+    select(to: number) {
+      if (to < 0 || to >= pages.length) return;
+      setApplyAllOn(null);
+      setIndex(to);
+    },
+    setApplyAll({ id, filter }: ScanPage, isOn: boolean) {
+      setApplyAllOn(isOn ? id : null);
+      if (isOn) attempt(scans.setFilterForAll(session.id, filter));
+    },
+    setFilter: ({ id }: ScanPage, filter: ScanFilter) =>
+      attempt(applyAllOn ? scans.setFilterForAll(session.id, filter) : scans.setFilter(id, filter)),
+    rotate: ({ id }: ScanPage) => attempt(scans.rotate(id)),
+    move: ({ id }: ScanPage, toIndex: number) => scans.movePage(id, toIndex),
+    remove: (target: ScanPage) => attempt(deletePage(target)),
+  };
+}
