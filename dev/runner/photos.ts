@@ -1,5 +1,5 @@
 import type { StoredPath } from '@/domain/ports/files';
-import { cropOf } from '@/services/scans/cropOf';
+import { cropOf } from '@/domain/scan';
 
 import type { Workbench } from './workbench';
 

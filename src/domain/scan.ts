@@ -1,5 +1,5 @@
 import type { Timestamp } from './document';
-import type { Corners, PixelSize } from './geometry';
+import { type Corners, isValidCrop, type PixelSize, WHOLE_PHOTO } from './geometry';
 import type { StoredPath } from './ports/files';
 
 export const SCAN_FILTERS = ['original', 'grayscale', 'bw', 'enhance'] as const;
@@ -45,4 +45,21 @@ export interface Detection {
   /** The whole photo when the picture is already a flat page, or when unsure. */
   corners: Corners;
   isSure: boolean;
+}
+
+export interface Scan {
+  session: ScanSession;
+  /** In order, without the deleted ones. */
+  pages: ScanPage[];
+}
+
+export type Crop = Pick<ScanPage, 'corners' | 'cropSource'>;
+
+export const UNSURE_CROP: Crop = { corners: WHOLE_PHOTO, cropSource: 'unsure' };
+
+export const cropOf = ({ corners, isSure }: Detection): Crop =>
+  isValidCrop(corners) ? { corners, cropSource: isSure ? 'detected' : 'unsure' } : UNSURE_CROP;
+
+export interface Picture extends PixelSize {
+  path: StoredPath;
 }

@@ -10,6 +10,7 @@ import { createJobs } from './jobs/jobs';
 import { createLedger } from './jobs/ledger';
 import { createLibrary } from './library/library';
 import { createThumbnails } from './library/thumbnails';
+import { createScans } from './scans/scans';
 import { createSettings } from './settings';
 import { createSharing } from './sharing/sharing';
 import { mendLibrary, tidyInBackground } from './startUp';
@@ -33,9 +34,11 @@ export async function openServices(ports: ServicePorts, engine: Engine) {
   const ledger = createLedger(core);
   const jobs = createJobs(core, ledger, thumbnails);
   const eraser = createEraser(core, jobs);
+  const { scans, resumeScans } = createScans(core, jobs, eraser);
 
   // Job handlers are registered above this line, so that they hear of their interrupted jobs.
   const notices = await mendLibrary(core, ledger);
+  await resumeScans();
   tidyInBackground(core);
   thumbnails.catchUp();
 
@@ -46,6 +49,7 @@ export async function openServices(ports: ServicePorts, engine: Engine) {
     settings: createSettings(core),
     library: createLibrary(core, thumbnails),
     sharing: createSharing(core),
+    scans,
     jobs,
     eraser,
     /** Held while a camera or picker is open, so that no erase takes its files from under it. */

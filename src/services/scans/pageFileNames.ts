@@ -1,4 +1,4 @@
-const MAX_NAME_LENGTH = 120;
+import { MAX_NAME_LENGTH } from '@/domain/names';
 
 /** `Lease` for one file. `Lease 01`, `Lease 02` and so on for more, so that they sort by name. */
 export function pageFileNames(name: string, count: number): string[] {
