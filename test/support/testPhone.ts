@@ -45,6 +45,9 @@ export function createPhoneWith<Disk extends Files, ItsEngine extends Engine>(
     shareFailure: null as Error | null,
     interceptor: ((_step, proceed) => proceed()) as Interceptor,
 
+    /** The files as the running app reaches them: through the interceptor, and only until a kill. */
+    filesOfApp: (): Files => app.files,
+
     start(): Promise<Services> {
       const { files, guard, engine } = app;
       const ports = {

@@ -39,7 +39,8 @@ CREATE UNIQUE INDEX documentsByName ON documents (ifnull(folderId, ''), nameKey)
 CREATE INDEX documentsByFolder ON documents (folderId, deletedAt, modifiedAt DESC, searchKey);
 CREATE INDEX documentsByOpening ON documents (lastOpenedAt) WHERE lastOpenedAt IS NOT NULL;
 CREATE INDEX documentsByDeletion ON documents (deletedAt) WHERE deletedAt IS NOT NULL;
-CREATE INDEX documentsAwaitingThumbnail ON documents (modifiedAt) WHERE thumbnailTriesLeft > 0;
+CREATE INDEX documentsAwaitingThumbnail ON documents (modifiedAt DESC)
+  WHERE thumbnailTriesLeft > 0;
 
 CREATE TABLE scanSessions (
   id TEXT PRIMARY KEY NOT NULL,

@@ -78,8 +78,7 @@ export function createJobs(core: Core, ledger: Ledger, thumbnails: Thumbnails) {
       const job = await getJob(id);
       if (!job) return;
       await db.transaction(async (tx) => {
-        const isUnwritten = job.error !== null && (await selectJob(tx, id))?.error === null;
-        if (isUnwritten) await ledger.record(tx, job, 'failed', job.error ?? undefined);
+        await ledger.recordUnwrittenFailure(tx, job);
         await markJobSeen(tx, id, clock.now());
       });
       changes.emit('jobs');

@@ -44,6 +44,11 @@ export function createLedger({ db, changes }: Core) {
       });
     },
 
+    async recordUnwrittenFailure(tx: Sql, job: Job): Promise<void> {
+      const error = unwrittenFailures.get(job.id);
+      if (error) await record(tx, job, 'failed', error);
+    },
+
     /** The job as it really stands. */
     current(job: Job): Job {
       const error = unwrittenFailures.get(job.id);

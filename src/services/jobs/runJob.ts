@@ -1,3 +1,4 @@
+import type { Sql } from '@/db/database';
 import { type DocumentFile, insertDocument } from '@/db/documents';
 import { insertFolder } from '@/db/folders';
 import { updateJobOutputs } from '@/db/jobs';
@@ -9,56 +10,56 @@ import type { Task } from '@/domain/task';
 import type { Core } from '../core';
 import { checkOutput } from '../library/checkOutput';
 import { requireSpaceFor } from '../storage/space';
+import type { JobOutput, JobResult } from './handler';
 import type { Ledger } from './ledger';
+
+type CheckedOutput = JobOutput & DocumentFile;
+
+async function insertOutputs(
+  tx: Sql,
+  { clock, newId }: Core,
+  { origin, folderId, newFolderName }: JobResult,
+  outputs: CheckedOutput[],
+) {
+  const createdAt = clock.now();
+  let outputFolderId: string | null = null;
+  if (newFolderName !== undefined) {
+    const folder = { id: newId(), name: mendName(newFolderName), parentId: folderId, createdAt };
+    outputFolderId = (await insertFolder(tx, folder)).id;
+  }
+  const common = { folderId: outputFolderId ?? folderId, origin, createdAt };
+  const outputIds: string[] = [];
+  for (const output of outputs) {
+    const document = { ...output, ...common, id: newId(), name: mendName(output.name) };
+    outputIds.push((await insertDocument(tx, document)).id);
+  }
+  return { outputIds, outputFolderId };
+}
 
 /** Takes a job from queued to done, or rejects and leaves nothing of its work. */
 export async function runJob(core: Core, ledger: Ledger, job: Job, task: Task): Promise<void> {
-  const { files, storage, clock, newId } = core;
   const handler = ledger.handlerOf(job.kind);
   // The jobs ahead of it may have used the space that was free when it was queued.
-  await requireSpaceFor(files, await handler.estimateBytes(job));
+  await requireSpaceFor(core.files, await handler.estimateBytes(job));
   await ledger.move(job, 'running');
 
-  await storage.write(async (write) => {
-    const {
-      outputs,
-      origin,
-      folderId,
-      newFolderName,
-      notes = [],
-    } = await handler.run(job, {
+  await core.storage.write(async (write) => {
+    const result = await handler.run(job, {
       task,
       newOutputPath: (type) => write.newPath('documents', FILE_KINDS[type].extension),
       newScratchPath: () => write.newPath('scratch'),
     });
 
-    const checked: DocumentFile[] = [];
-    for (const output of outputs) {
+    const outputs: CheckedOutput[] = [];
+    for (const output of result.outputs) {
       await task.checkpoint();
-      checked.push(await checkOutput(core, output));
+      outputs.push({ ...output, ...(await checkOutput(core, output)) });
     }
     await task.checkpoint();
 
     await write.commit(async (tx) => {
-      const createdAt = clock.now();
-      const outputFolderId = newFolderName === undefined ? null : newId();
-      if (outputFolderId !== null) {
-        const name = mendName(newFolderName ?? '');
-        await insertFolder(tx, { id: outputFolderId, name, parentId: folderId, createdAt });
-      }
-      const outputIds = outputs.map(() => newId());
-      for (const [index, { name, type }] of outputs.entries()) {
-        await insertDocument(tx, {
-          ...checked[index],
-          id: outputIds[index],
-          name: mendName(name),
-          type,
-          folderId: outputFolderId ?? folderId,
-          origin,
-          createdAt,
-        });
-      }
-      await updateJobOutputs(tx, job.id, { outputIds, outputFolderId, notes });
+      const inserted = await insertOutputs(tx, core, result, outputs);
+      await updateJobOutputs(tx, job.id, { ...inserted, notes: result.notes ?? [] });
       await ledger.record(tx, job, 'done');
     });
   });

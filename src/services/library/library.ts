@@ -7,7 +7,6 @@ import {
 } from '@/db/documents';
 import { insertFolder, selectBreadcrumb, selectFolder, selectFolders } from '@/db/folders';
 import type { Document, Folder } from '@/domain/document';
-import { toSaveError } from '@/domain/errors';
 import { acceptName } from '@/domain/names';
 import type { IncomingFile } from '@/domain/ports/files';
 
@@ -21,10 +20,7 @@ const RECENTS_SHOWN = 10;
 export function createLibrary(core: Core, thumbnails: Thumbnails) {
   const { db, changes, clock, newId } = core;
 
-  async function announce(saving: Promise<Document>): Promise<Document> {
-    const document = await saving.catch((error: unknown) => {
-      throw toSaveError(error);
-    });
+  function announce(document: Document): Document {
     changes.emit('library');
     thumbnails.catchUp();
     return document;
@@ -52,8 +48,8 @@ export function createLibrary(core: Core, thumbnails: Thumbnails) {
     },
 
     addFile: (file: IncomingFile, folderId: string | null) =>
-      announce(addFile(core, file, folderId)),
+      addFile(core, file, folderId).then(announce),
     replaceFile: (id: string, writeVersion: WriteVersion) =>
-      announce(replaceFile(core, id, writeVersion)),
+      replaceFile(core, id, writeVersion).then(announce),
   };
 }

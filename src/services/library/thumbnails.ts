@@ -5,20 +5,27 @@ import {
   updateFacts,
   updateThumbnail,
 } from '@/db/thumbnails';
+import { hasCode } from '@/domain/errors';
 import type { StoredPath } from '@/domain/ports/files';
 import { nextTurn } from '@/utils/task';
 
 import type { Core } from '../core';
 
+// Each announcement makes the lists read their rows again.
+const ANNOUNCE_EVERY_MS = 500;
+
 export type Thumbnails = ReturnType<typeof createThumbnails>;
 
 /** Makes each document's thumbnail once, one at a time. A document works without one. */
-export function createThumbnails({ db, engine, storage, changes, background }: Core) {
+export function createThumbnails({ db, engine, storage, changes, background, clock }: Core) {
   const failedPaths: StoredPath[] = [];
   let lastRound: Promise<unknown> = Promise.resolve();
 
-  async function inspect(path: StoredPath) {
-    const facts = await engine.inspect(path);
+  async function inspect({ path, type }: AwaitingThumbnail) {
+    const facts = await engine.inspect(path).catch((error: unknown) => {
+      if (!hasCode(error, 'unsupportedType')) throw error;
+      return { type, pageCount: null, warning: 'It is damaged, or was never fully saved.' };
+    });
     await updateFacts(db, path, facts);
     return facts;
   }
@@ -28,7 +35,7 @@ export function createThumbnails({ db, engine, storage, changes, background }: C
     // The card or row that announces the document is drawn first.
     await nextTurn();
     await countThumbnailTry(db, path);
-    const { type, warning } = document.isInspected ? document : await inspect(path);
+    const { type, warning } = document.isInspected ? document : await inspect(document);
     await storage.write(async (write) => {
       const target = write.newPath('thumbnails', 'jpg');
       const isMade = warning === null && (await engine.makeThumbnail(path, type, target));
@@ -37,10 +44,14 @@ export function createThumbnails({ db, engine, storage, changes, background }: C
   }
 
   async function makeAll() {
-    for (;;) {
-      const document = await selectAwaitingThumbnail(db, failedPaths);
-      if (!document) return;
-      await make(document).catch(() => failedPaths.push(document.path));
+    let announcedAt = 0;
+    let next = await selectAwaitingThumbnail(db, failedPaths);
+    while (next) {
+      const { path } = next;
+      await make(next).catch(() => failedPaths.push(path));
+      next = await selectAwaitingThumbnail(db, failedPaths);
+      if (next && Math.abs(clock.now() - announcedAt) < ANNOUNCE_EVERY_MS) continue;
+      announcedAt = clock.now();
       changes.emit('library', 'jobs');
     }
   }

@@ -7,10 +7,13 @@ const HEADROOM = 2;
 
 export const megabytes = (bytes: number) => `${Math.ceil(bytes / MEGABYTE)} MB`;
 
-export async function requireSpaceFor(files: Files, outputBytes: number, headroom = HEADROOM) {
-  const shortBytes = outputBytes * headroom - (await files.freeBytes());
+export async function requireFreeBytes(files: Files, neededBytes: number): Promise<void> {
+  const shortBytes = neededBytes - (await files.freeBytes());
   if (shortBytes > 0) {
     const reason = `Free up at least ${megabytes(shortBytes)} on your phone, then try again.`;
     throw new AppError('notEnoughSpace', reason);
   }
 }
+
+export const requireSpaceFor = (files: Files, outputBytes: number) =>
+  requireFreeBytes(files, outputBytes * HEADROOM);

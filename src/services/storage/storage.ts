@@ -1,7 +1,7 @@
 import type { Database, Sql } from '@/db/database';
 import { selectUnowned, takeReleased } from '@/db/fileOwners';
 import { forgetFlushedFiles, forgetFreshFiles, withFreshFiles } from '@/db/freshFiles';
-import { AppError } from '@/domain/errors';
+import { AppError, toSaveError } from '@/domain/errors';
 import type { ServicePorts } from '@/domain/ports';
 import type { StoredPath } from '@/domain/ports/files';
 
@@ -74,6 +74,8 @@ export function createStorage(
         },
         commit: (changeRows) => commitWithFiles(lasting, changeRows),
       });
+    } catch (error) {
+      throw toSaveError(error);
     } finally {
       // The rows decide what stays, since a commit that reported an error may still have landed.
       const unowned = await selectUnowned(db, lasting).catch(() => []);
