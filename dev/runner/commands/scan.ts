@@ -7,6 +7,7 @@ import { WHOLE_PHOTO } from '@/domain/geometry';
 import { DEFAULT_FILTER, ROTATIONS, SCAN_FILTERS, SCAN_FORMATS } from '@/domain/scan';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { pageFileNames } from '@/services/scans/pageFileNames';
+import { countOf } from '@/utils/wording';
 
 import { choose, type Command, UsageError } from '../command';
 import { findCorners, takePhotoIn } from '../photos';
@@ -18,7 +19,9 @@ function chooseFilters(list: string, pageCount: number) {
   const filters = list.split(',').map((name) => choose('filter', name, SCAN_FILTERS));
   if (filters.length === 1) return Array.from({ length: pageCount }, () => filters[0]);
   if (filters.length === pageCount) return filters;
-  throw new UsageError(`--filter lists ${filters.length} filters for ${pageCount} page(s).`);
+  throw new UsageError(
+    `--filter lists ${filters.length} filters for ${countOf(pageCount, 'page')}.`,
+  );
 }
 
 export const scan: Command = {
