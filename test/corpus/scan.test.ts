@@ -13,6 +13,10 @@ import { reduceByArea } from '../../dev/standins/node/resample';
 import { cameraJpeg, halfTransparentPng, quartersOf } from '../support/pictures';
 import { askReader, runEngine, temporaryFolder } from './runEngine';
 
+interface QpdfPages {
+  pages: { images: { object: string; filter: string[]; bitspercomponent: number }[] }[];
+}
+
 const AS_IT_IS = ['--crop', 'none', '--filter', 'original'];
 const smallPhotos = corpusFiles('photos')
   .sort((a, b) => statSync(a).size - statSync(b).size)
@@ -49,10 +53,10 @@ test('a PDF with a page under each filter is sound, and little larger than its p
     'No syntax or stream encoding errors',
   );
 
-  const { pages } = JSON.parse(String(askReader('qpdf', '--json', '--json-key=pages', pdf)));
-  const pictures: { object: string; filter: string[]; bitspercomponent: number }[] = pages.flatMap(
-    ({ images }: any) => images,
+  const listing: QpdfPages = JSON.parse(
+    String(askReader('qpdf', '--json', '--json-key=pages', pdf)),
   );
+  const pictures = listing.pages.flatMap(({ images }) => images);
   expect(pictures.map(({ filter, bitspercomponent }) => `${filter} ${bitspercomponent}`)).toEqual([
     '/DCTDecode 8',
     '/DCTDecode 8',

@@ -4,7 +4,8 @@ import type { FileReader } from '../fileReader';
 import { hasTag } from './bytes';
 import { isExif, readOrientation, UPRIGHT } from './exif';
 import { isSrgbProfile } from './iccProfile';
-import { type JpegSegment, MARKER, readJpegFrame, readSegmentBody } from './jpeg';
+import { isMetadata, type JpegSegment, MARKER, readSegmentBody } from './jpeg';
+import { isPlainlyCoded } from './jpegTables';
 import { cutShortPicture } from './pictureFormat';
 
 const ICC_PREFIX = 'ICC_PROFILE\0';
@@ -16,9 +17,6 @@ const BARE_START = Uint8Array.from(
   (character) => character.charCodeAt(0),
 );
 
-const isMetadata = ({ marker }: JpegSegment) =>
-  (marker >= MARKER.APP0 && marker <= MARKER.APP15) || marker === MARKER.COM;
-
 async function changesTheLook(file: FileReader, segment: JpegSegment): Promise<boolean> {
   // Adobe's segment says how the colours are coded.
   if (segment.marker === MARKER.APP14) return true;
@@ -29,21 +27,10 @@ async function changesTheLook(file: FileReader, segment: JpegSegment): Promise<b
 
 /** Whether every decoder reads this JPEG, and shows the same picture without its metadata. */
 export async function looksTheSameBare(file: FileReader, segments: JpegSegment[]) {
-  const frame = await readJpegFrame(file, segments);
-  const needed = [frame.marker, MARKER.DQT, MARKER.DHT, MARKER.SOS, MARKER.EOI];
-  const found = segments.filter((one) => !isMetadata(one)).map(({ marker }) => marker);
-  const isOrdinary =
-    frame.marker <= MARKER.SOF2 &&
-    frame.bitsPerSample === 8 &&
-    (frame.componentCount === 1 || frame.componentCount === 3) &&
-    needed.every((marker) => found.includes(marker)) &&
-    found.every((marker) => needed.includes(marker) || marker === MARKER.DRI);
-  if (!isOrdinary) return false;
-
   for (const segment of segments.filter(isMetadata)) {
     if (await changesTheLook(file, segment)) return false;
   }
-  return true;
+  return isPlainlyCoded(file, segments);
 }
 
 /** Copies the coded picture byte for byte, without its metadata or what follows its end. */

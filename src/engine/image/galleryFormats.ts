@@ -1,4 +1,4 @@
-// Formats that a gallery hands over but the library does not keep. Only their headers are read.
+// Formats that a gallery hands over but the library does not keep.
 import type { FileReader } from '../fileReader';
 import { findTag, hasTag, viewOf } from './bytes';
 import { cutShortPicture, damagedPicture, type PictureFormat } from './pictureFormat';
@@ -67,9 +67,28 @@ const WEBP: PictureFormat = {
   },
 };
 
+const GIF_FRAME = 0x2c;
+const paletteBytes = (flags: number) => (flags & 0x80 ? 6 << (flags & 7) : 0);
+
+/** A GIF declares no length, so its blocks are walked to the end of the first frame. */
+async function checkGifEnd(file: FileReader): Promise<void> {
+  async function byteAt(offset: number) {
+    const [byte] = await file.read(offset, 1);
+    if (byte === undefined) throw cutShortPicture();
+    return byte;
+  }
+  let offset = 13 + paletteBytes(await byteAt(10));
+  for (let isFrame = false; !isFrame; offset++) {
+    isFrame = (await byteAt(offset)) === GIF_FRAME;
+    offset += isFrame ? 11 + paletteBytes(await byteAt(offset + 9)) : 2;
+    for (let length; (length = await byteAt(offset)) > 0;) offset += 1 + length;
+  }
+}
+
 const GIF: PictureFormat = {
   matches: (head) => hasTag(head, 0, 'GIF87a') || hasTag(head, 0, 'GIF89a'),
   async readHeader(file) {
+    await checkGifEnd(file);
     const view = viewOf(await file.read(6, 4));
     const [widthPx, heightPx] = [view.getUint16(0, true), view.getUint16(2, true)];
     return { widthPx, heightPx, isSurelyOpaque: false };

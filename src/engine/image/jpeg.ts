@@ -72,18 +72,8 @@ export const readSegmentBody = (file: FileReader, { start, end }: JpegSegment) =
 const isFrame = ({ marker }: JpegSegment) =>
   marker <= MARKER.SOF15 && ![MARKER.DHT, MARKER.JPG, MARKER.DAC].includes(marker);
 
-export async function readJpegFrame(file: FileReader, segments: JpegSegment[]) {
-  const segment = segments.find(isFrame);
-  if (!segment) throw damagedPicture();
-  const body = viewOf(await readSegmentBody(file, segment));
-  return {
-    marker: segment.marker,
-    bitsPerSample: body.getUint8(0),
-    heightPx: body.getUint16(1),
-    widthPx: body.getUint16(3),
-    componentCount: body.getUint8(5),
-  };
-}
+export const isMetadata = ({ marker }: JpegSegment) =>
+  (marker >= MARKER.APP0 && marker <= MARKER.APP15) || marker === MARKER.COM;
 
 /** Decoders fill a missing end with grey and report nothing, so it is looked for here. */
 export async function checkJpegEnd(file: FileReader): Promise<void> {
@@ -94,8 +84,9 @@ export async function checkJpegEnd(file: FileReader): Promise<void> {
 export const JPEG: PictureFormat = {
   matches: (head) => hasTag(head, 0, '\xff\xd8\xff'),
   async readHeader(file) {
-    const segments = await readJpegSegments(file, MARKER.SOS);
-    const { widthPx, heightPx } = await readJpegFrame(file, segments);
-    return { widthPx, heightPx, isSurelyOpaque: true };
+    const frame = (await readJpegSegments(file, MARKER.SOS)).find(isFrame);
+    if (!frame) throw damagedPicture();
+    const body = viewOf(await readSegmentBody(file, frame));
+    return { widthPx: body.getUint16(3), heightPx: body.getUint16(1), isSurelyOpaque: true };
   },
 };

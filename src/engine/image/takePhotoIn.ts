@@ -1,4 +1,4 @@
-import { toAppError } from '@/domain/errors';
+import { AppError } from '@/domain/errors';
 import type { PixelSize } from '@/domain/geometry';
 import type { EnginePorts } from '@/domain/ports';
 import type { StoredPath } from '@/domain/ports/files';
@@ -40,7 +40,8 @@ export async function takePhotoIn(
       quality: SOURCE_QUALITY,
     });
   } catch (error) {
+    if (error instanceof AppError && error.code !== 'cannotOpen') throw error;
     const reason = 'The picture is damaged, or stored in a way that this phone cannot read.';
-    throw toAppError(error, 'cannotOpen', reason);
+    throw new AppError('cannotOpen', reason, error);
   }
 }

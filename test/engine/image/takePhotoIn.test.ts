@@ -1,6 +1,10 @@
 import { expect, test } from 'vitest';
 
-import { decodePixels } from '../../../dev/standins/node/photoCodec';
+import { takePhotoIn } from '@/engine/image/takePhotoIn';
+
+import { loadNodeGraphics } from '../../../dev/standins/node/graphics';
+import { createNodePhotoCodec, decodePixels } from '../../../dev/standins/node/photoCodec';
+import { createMemoryFiles } from '../../support/memoryFiles';
 import {
   bigEndian,
   bytesOf,
@@ -138,13 +142,36 @@ test.each([
     'cannotOpen',
     /damaged/,
   ],
-  ['a GIF with no picture', bytesOf('GIF89a\x10\0\x10\0'), 'cannotOpen', /damaged/],
+  ['a GIF with no picture', bytesOf('GIF89a\x10\0\x10\0'), 'cannotOpen', /cut short/],
 ])('%s is refused with its cause', async (_, bytes, code, reason) => {
   const { takeIn } = await openRealEngine();
   await expect(takeIn(bytes)).rejects.toMatchObject({
     code,
     reason: expect.stringMatching(reason),
   });
+});
+
+test('with any one byte of its header wrong, a JPEG is either refused or can be decoded', async () => {
+  const [files, graphics] = [createMemoryFiles(), await loadNodeGraphics()];
+  const photoCodec = createNodePhotoCodec(files, graphics);
+  async function takeIn(bytes: Uint8Array) {
+    await files.write('data/in', bytes);
+    await takePhotoIn({ files, photoCodec }, 'data/in', 'data/out');
+    return files.read('data/out');
+  }
+
+  const bare = await takeIn(cameraJpeg({ widthPx: 16, heightPx: 16 }));
+  const headerBytes = textOf(bare).indexOf('\xff\xda') + 14;
+  let refusedCount = 0;
+  for (let wrong = 0; wrong < headerBytes; wrong++) {
+    const taken = await takeIn(bare.map((byte, at) => (at === wrong ? byte ^ 0x5b : byte))).catch(
+      () => null,
+    );
+    if (taken) expect(() => decodePixels(graphics, taken), `byte ${wrong}`).not.toThrow();
+    else refusedCount++;
+  }
+  expect(refusedCount).toBeGreaterThan(100);
+  expect(refusedCount).toBeLessThan(headerBytes / 2);
 });
 
 const box = (type: string, ...parts: Uint8Array[]) =>
@@ -173,7 +200,10 @@ test.each([
     'extended WebP',
     webp('VP8X', [0, 0, 0, 0], littleEndian(SIDE - 1, 3), littleEndian(SIDE - 1, 3)),
   ],
-  ['GIF', bytesOf('GIF89a', littleEndian(SIDE, 2), littleEndian(SIDE, 2))],
+  [
+    'GIF',
+    bytesOf('GIF89a', littleEndian(SIDE, 2), littleEndian(SIDE, 2), '\0\0\0,', new Uint8Array(11)),
+  ],
   [
     'BMP',
     bytesOf(
