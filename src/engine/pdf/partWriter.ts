@@ -5,13 +5,14 @@ import {
   type PDFObject,
   PDFObjectStream,
   type PDFRef,
+  type PDFStream,
   PDFTrailer,
   typedArrayFor,
 } from '@cantoo/pdf-lib';
 
 type Part = string | Pick<PDFObject, 'sizeInBytes' | 'copyBytesInto'>;
 
-function serialize(parts: Part[]): Uint8Array {
+function serialize(...parts: Part[]): Uint8Array {
   const sizes = parts.map((part) => (typeof part === 'string' ? part.length : part.sizeInBytes()));
   const bytes = new Uint8Array(sizes.reduce((sum, size) => sum + size, 0));
   let offset = 0;
@@ -32,16 +33,19 @@ export async function startPdf(context: PDFContext, append: (bytes: Uint8Array) 
   const crossReferences = PDFCrossRefStream.create(trailer);
   let writtenBytes = 0;
 
-  async function write(...parts: Part[]) {
-    const bytes = serialize(parts);
+  function write(bytes: Uint8Array) {
     writtenBytes += bytes.length;
-    await append(bytes);
+    return append(bytes);
   }
 
-  async function addStream(stream: PDFObject): Promise<PDFRef> {
+  async function addStream(stream: PDFStream): Promise<PDFRef> {
     const ref = context.nextRef();
     crossReferences.addUncompressedEntry(ref, writtenBytes);
-    await write(`${ref.objectNumber} 0 obj\n`, stream, '\nendobj\n');
+    stream.updateDict();
+    await write(serialize(`${ref.objectNumber} 0 obj\n`, stream.dict, '\nstream\n'));
+    // pdf-lib would copy the contents byte by byte, at 15 MB a second on Hermes.
+    await write(stream.getContents());
+    await write(serialize('\nendstream\nendobj\n'));
     return ref;
   }
 
@@ -55,10 +59,10 @@ export async function startPdf(context: PDFContext, append: (bytes: Uint8Array) 
     for (const [key, value] of entries) trailer.set(key, value);
     const tableOffset = writtenBytes;
     await addStream(crossReferences);
-    await write(PDFTrailer.forLastCrossRefSectionOffset(tableOffset), '\n');
+    await write(serialize(PDFTrailer.forLastCrossRefSectionOffset(tableOffset), '\n'));
   }
 
   // Object streams came with version 1.5.
-  await write(PDFHeader.forVersion(1, 5), '\n');
+  await write(serialize(PDFHeader.forVersion(1, 5), '\n'));
   return { addStream, finish };
 }
