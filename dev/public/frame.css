@@ -75,12 +75,25 @@ body,
     flex: none;
     width: 390px;
     height: min(844px, 100% - 48px);
+    overflow: visible;
+  }
+
+  /* Less round than the bezel, which so covers the pale fringe that clipping leaves. */
+  #root > * {
+    overflow: clip;
+    border-radius: 18px;
+  }
+
+  #root::after {
+    content: '';
+    position: absolute;
+    inset: 0;
     border-radius: 26px;
-    background: var(--bezel);
     box-shadow:
       0 0 0 9px var(--bezel),
       0 0 0 11px var(--rim),
       0 28px 56px rgb(2 6 23 / 0.32);
+    pointer-events: none;
   }
 }
 

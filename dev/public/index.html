@@ -22,7 +22,7 @@
       <aside class="panel" aria-label="Samples and camera">
         <header>
           <h1><img src="/favicon.png" alt="" width="44" height="44" />Deckle</h1>
-          <p>An offline scanner for Android, running in your browser.</p>
+          <p>The offline Android scanner, run in your browser.</p>
         </header>
         <section>
           <div class="heading">
@@ -30,12 +30,12 @@
             <button class="add-all">Add all</button>
           </div>
           <ul class="documents"></ul>
-          <p class="note" role="status">Add one to see it in the library.</p>
+          <p class="note" role="status">Add one to see it in the Library tab.</p>
         </section>
         <section>
           <div class="heading">
             <h2>Sample photos</h2>
-            <p class="note">Download, then pick in Scan › Gallery</p>
+            <p class="note">Download for Scan › Gallery</p>
           </div>
           <ul class="photos"></ul>
         </section>

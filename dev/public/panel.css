@@ -132,7 +132,7 @@ body > .panel {
 
   .photos {
     display: grid;
-    grid-template-columns: repeat(6, 1fr);
+    grid-template-columns: repeat(6, minmax(0, 1fr));
     gap: 8px;
 
     a {

@@ -17,7 +17,7 @@ export const SAMPLE_DOCUMENTS: SampleDocument[] = [
   {
     file: 'pdf/lease.pdf',
     name: 'Lease.pdf',
-    summary: '12 pages, ready to sign',
+    summary: '12 pages of text',
     cover: 'covers/lease.png',
   },
   {
