@@ -16,7 +16,7 @@ import { markChanged, requireSessionIdOf, type ScanCore } from './scanCore';
 
 /** Each edit joins the database's queue as it is called, so quick taps land in their order. */
 export function createEdits({ db, clock, darkroom, announce }: ScanCore) {
-  async function edit(changeRows: (tx: Sql) => Promise<string>): Promise<void> {
+  async function save(changeRows: (tx: Sql) => Promise<string>): Promise<void> {
     const sessionId = await db.transaction(async (tx) => {
       const changedId = await changeRows(tx);
       await markChanged(tx, changedId);
@@ -24,6 +24,9 @@ export function createEdits({ db, clock, darkroom, announce }: ScanCore) {
     });
     await announce(sessionId);
   }
+
+  // Each query is a turn of the thread, and the darkroom would take a slice between every two.
+  const edit: typeof save = (changeRows) => save(changeRows).finally(darkroom.standBack());
 
   const editPage = (pageId: string, changeRows: (tx: Sql, sessionId: string) => Promise<void>) =>
     edit(async (tx) => {

@@ -19,20 +19,9 @@ export interface Intake {
   rejected: { name: string; error: AppError }[];
 }
 
-export function createIntake({
-  db,
-  files,
-  engine,
-  storage,
-  leftovers,
-  newId,
-  darkroom,
-  announce,
-  inLine,
-}: ScanCore) {
-  /** The user waits for this, so the darkroom pauses meanwhile. */
-  const withRightOfWay = <Result>(sessionId: string, work: () => Promise<Result>) =>
-    inLine(sessionId, () => work().finally(darkroom.standBack()));
+export function createIntake(scanCore: ScanCore) {
+  const { db, files, engine, storage, leftovers, newId } = scanCore;
+  const { announce, inLine, withRightOfWay } = scanCore;
 
   async function store<Result>(
     sessionId: string,

@@ -25,12 +25,17 @@ export function createScanCore(core: Core) {
     return scan;
   }
 
+  const inLine = createLines();
+
   return {
     ...core,
     darkroom,
     announce,
     /** By session id, so that neither an export nor a tidy-up overtakes photos on their way in. */
-    inLine: createLines(),
+    inLine,
+    /** In line too, for work that the user waits for: the darkroom pauses meanwhile. */
+    withRightOfWay: <Result>(sessionId: string, work: () => Promise<Result>) =>
+      inLine(sessionId, () => work().finally(darkroom.standBack())),
   };
 }
 

@@ -22,7 +22,7 @@ const isUnfinished = ({ session, pages }: Scan) =>
 
 export function createScans(core: Core, jobs: Jobs, eraser: Eraser) {
   const scanCore = createScanCore(core);
-  const { db, clock, newId, darkroom, announce, inLine } = scanCore;
+  const { db, clock, newId, darkroom, announce, withRightOfWay } = scanCore;
   const { hold, isHeld, discard, tidy, resume } = createLifetime(scanCore, eraser);
   const { focus, setOutput, setTouching, picturesOf, estimateBytes } = darkroom;
   jobs.register('export', createExportHandler(scanCore, tidy));
@@ -56,7 +56,7 @@ export function createScans(core: Core, jobs: Jobs, eraser: Eraser) {
     darkroom: { focus, setOutput, setTouching, picturesOf, estimateBytes },
     hold,
     discard,
-    get: (sessionId: string) => selectScan(db, sessionId),
+    get: (sessionId: string) => selectScan(db, sessionId).finally(darkroom.standBack()),
 
     /** The scans to offer again, newest first. */
     async listUnfinished(): Promise<Scan[]> {
@@ -83,7 +83,7 @@ export function createScans(core: Core, jobs: Jobs, eraser: Eraser) {
 
     /** The job's id. Rejects with `invalidName` or `notEnoughSpace`, and then nothing was started. */
     startExport: (sessionId: string, request: ExportRequest): Promise<string> =>
-      inLine(sessionId, () => queueExport(sessionId, request)),
+      withRightOfWay(sessionId, () => queueExport(sessionId, request)),
   };
 
   return { scans, resumeScans: resume };

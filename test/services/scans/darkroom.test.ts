@@ -1,8 +1,8 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { WHOLE_PHOTO } from '@/domain/geometry';
+import { nextTurn } from '@/utils/task';
 
-import { FAKE_PAGE_BYTES } from '../../support/fakeEngine';
 import { exportAs, startScanning, startStalledAt, until } from './scanning';
 
 afterEach(() => vi.useRealTimers());
@@ -153,13 +153,39 @@ test('no full page is made on a guess when space is tight, or for a scan that is
   expect(phone.files.pathsIn('cache')).toHaveLength(2);
 });
 
-test('the size estimate becomes exact as pages are prepared', async () => {
-  const { services, scans, id } = await startScanning(['a', 'b']);
-  await services.whenIdle();
+test('the size estimate is exact for prepared pages, and learns from them for the other size', async () => {
+  const { services, scans, id } = await startScanning(['a', 'b'], (engine) => {
+    engine.estimateScanPage = (_page, { size }) => (size === 'full' ? 1000 : 500);
+  });
   const scan = (await scans.get(id))!;
+  const estimates = () =>
+    (['full', 'email'] as const).map((size) =>
+      scans.darkroom.estimateBytes(scan, { format: 'pdf', size }),
+    );
+  expect(estimates()).toEqual([2000, 1000]);
 
-  expect(scans.darkroom.estimateBytes(scan, exportAs('pdf').output)).toBe(
-    2 * '%JPEG enhance 0 a'.length,
-  );
-  expect(scans.darkroom.estimateBytes(scan, exportAs('png').output)).toBe(2 * FAKE_PAGE_BYTES);
+  await services.whenIdle();
+  const pageBytes = '%JPEG enhance 0 a'.length;
+  expect(estimates()).toEqual([2 * pageBytes, pageBytes]);
+});
+
+test('a render takes no slice between the queries of an edit or of the Export tap', async () => {
+  let sliceCount = 0;
+  let isEndless = true;
+  const { phone, scans, id, pages } = await startScanning(['a', 'b'], (engine) => {
+    const { prepareScanPage } = engine;
+    engine.prepareScanPage = async (page, output, target, task) => {
+      for (; isEndless; sliceCount++) await task.giveWay();
+      return prepareScanPage(page, output, target, task);
+    };
+  });
+  await until(() => sliceCount > 0);
+  phone.interceptor = (_step, proceed) => nextTurn().then(proceed);
+
+  const before = sliceCount;
+  await scans.rotate(pages[1].id);
+  await scans.get(id);
+  await scans.startExport(id, exportAs('pdf'));
+  expect(sliceCount).toBe(before);
+  isEndless = false;
 });

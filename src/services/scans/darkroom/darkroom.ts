@@ -17,6 +17,7 @@ import type { Core } from '../../core';
 import { scanCacheOf } from '../../storage/layout';
 import { removeAll } from '../../storage/leftovers';
 import { pageGoneError, photoGoneError } from '../errors';
+import { estimateScan } from './estimate';
 import { createGate } from './gate';
 import { type Order, planNextStep, RANK, type Roll } from './plan';
 import { createSteps, type Step } from './steps';
@@ -63,6 +64,9 @@ export function createDarkroom(
       isSpaceTight = (await files.freeBytes().catch(() => 0)) < AMPLE_BYTES;
     },
   });
+
+  const preparedBytes = ({ id }: ScanPage, output: ScanOutput) =>
+    trays.get(id)?.prints.made[outputKey(output)]?.sizeBytes;
 
   /** Forgets what the system has taken from the cache, and lets what failed be tried again. */
   async function recheck(tray: Tray) {
@@ -158,12 +162,8 @@ export function createDarkroom(
         error: tray?.photo.error ?? tray?.previews.error,
       };
     },
-    /** Exact for the pages that are prepared. */
-    estimateBytes: ({ pages }: Scan, output: ScanOutput): number =>
-      pages.reduce((sum, page) => {
-        const print = trays.get(page.id)?.prints.made[outputKey(output)];
-        return sum + (print?.sizeBytes ?? engine.estimateScanPage(page, output));
-      }, 0),
+    estimateBytes: ({ pages }: Scan, output: ScanOutput) =>
+      estimateScan(engine, preparedBytes, pages, output),
 
     detect: (pageId: string): Promise<Detection> =>
       order(pageId, {
