@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { createApp } from '@/createApp';
+import type { Services } from '@/services/openServices';
 import { useStartUp } from '@/store/startUp';
 
 import { chosenCamera, mountDevPage } from './page';
@@ -8,12 +9,11 @@ import { keepHeldTouchesFromScrolling } from './standins/browser/heldTouch';
 import { createBrowserPorts } from './standins/browser/ports';
 
 export async function startApp() {
+  const opening = new Promise<Services>((resolve) =>
+    useStartUp.subscribe((start) => start.stage === 'open' && resolve(start.services)),
+  );
   mountDevPage({
-    async addSample(file) {
-      const start = useStartUp.getState();
-      if (start.stage !== 'open') throw new Error('The library is not open');
-      await start.services.library.addFile(file, null);
-    },
+    addSample: async (file) => void (await (await opening).library.addFile(file, null)),
   });
   keepHeldTouchesFromScrolling();
   registerRootComponent(createApp(await createBrowserPorts(chosenCamera())));

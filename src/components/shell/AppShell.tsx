@@ -51,6 +51,7 @@ function OpenApp({ children }: { children: ReactNode }) {
     <View
       style={{ flex: 1 }}
       onTouchStart={() => darkroom.setTouching(true)}
+      onTouchMove={() => darkroom.setTouching(true)}
       onTouchEnd={() => darkroom.setTouching(false)}
       onTouchCancel={() => darkroom.setTouching(false)}
     >

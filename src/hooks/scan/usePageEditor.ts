@@ -4,6 +4,7 @@ import type { Scan, ScanFilter, ScanPage } from '@/domain/scan';
 import { attempt, hideToast, showToast } from '@/store/notices';
 
 import { useServices } from '../useServices';
+import { useFilteredPages } from './useFilteredPages';
 
 /** Follows its page through a reorder, moves to a page that arrives, and stays put after a delete. */
 function useCurrentPage(pages: ScanPage[]) {
@@ -22,8 +23,9 @@ function useCurrentPage(pages: ScanPage[]) {
   return [index, (to: number) => setKnown({ pages, index: to })] as const;
 }
 
-export function usePageEditor({ session, pages }: Scan) {
+export function usePageEditor(scan: Scan) {
   const { scans } = useServices();
+  const { pages, setFilter } = useFilteredPages(scan);
   const [index, setIndex] = useCurrentPage(pages);
   const page = pages.at(index);
   // The switch is on only for the page where it was turned on.
@@ -45,6 +47,7 @@ export function usePageEditor({ session, pages }: Scan) {
   }
 
   return {
+    pages,
     page,
     index,
     isApplyAll: applyAllOn !== null,
@@ -55,10 +58,10 @@ export function usePageEditor({ session, pages }: Scan) {
     },
     setApplyAll({ id, filter }: ScanPage, isOn: boolean) {
       setApplyAllOn(isOn ? id : null);
-      if (isOn) attempt(scans.setFilterForAll(session.id, filter));
+      if (isOn) setFilter(filter, 'all');
     },
     setFilter: ({ id }: ScanPage, filter: ScanFilter) =>
-      attempt(applyAllOn ? scans.setFilterForAll(session.id, filter) : scans.setFilter(id, filter)),
+      setFilter(filter, applyAllOn ? 'all' : { id }),
     rotate: ({ id }: ScanPage) => attempt(scans.rotate(id)),
     move: ({ id }: ScanPage, toIndex: number) => scans.movePage(id, toIndex),
     remove: (target: ScanPage) => attempt(deletePage(target)),

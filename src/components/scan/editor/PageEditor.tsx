@@ -28,8 +28,8 @@ const ROOMY_HEIGHT = 700;
 export function PageEditor({ scan, onExport }: PageEditorProps) {
   const editor = usePageEditor(scan);
   const [room, onLayout] = useLayoutSize();
-  const { session, pages } = scan;
-  const { page, index } = editor;
+  const { session } = scan;
+  const { pages, page, index } = editor;
   const isCompact = room !== null && room.height < ROOMY_HEIGHT;
   const isWide = room !== null && room.width > room.height;
   const addPage = () => openCamera({ scan: session.id });

@@ -1,0 +1,99 @@
+import type { Page } from '@playwright/test';
+
+import { decodeJpeg, makeJpeg } from '../../support/pictures';
+import { control, tap } from '../app';
+import { expect, test } from '../fixtures';
+import { centreOf, drag, touch } from '../touch';
+import { editPhotos, exportedPages, file, pick, sample, shoot, thumbnails } from './scanning';
+
+/** A blank page whose shade of grey is its number. */
+const numbered = (number: number) =>
+  file(
+    `${number}.jpg`,
+    makeJpeg(60, 80, () => Array(3).fill(number * 20)),
+  );
+
+async function exportedNumbers(page: Page) {
+  await tap(page, 'Apply to all', 'switch');
+  await tap(page, 'Original', 'radio');
+  return (await exportedPages(page)).map(({ picture }) =>
+    Math.round(decodeJpeg(picture).data[0] / 20),
+  );
+}
+
+test('a thumbnail is dragged into another place', async ({ page }) => {
+  await editPhotos(page, [1, 2, 3].map(numbered));
+  await drag(
+    page,
+    await centreOf(control(page, /^Page 1,/, 'tab')),
+    await centreOf(control(page, /^Page 3,/, 'tab')),
+  );
+
+  await expect(page.getByText('Page 3 of 3')).toBeVisible();
+  expect(await exportedNumbers(page)).toEqual([2, 3, 1]);
+});
+
+test('in a long strip a held thumbnail is carried past the edge of the screen', async ({
+  page,
+}) => {
+  await editPhotos(page, [1, 2, 3, 4, 5, 6, 7, 8, 9].map(numbered));
+  const start = await centreOf(control(page, /^Page 2,/, 'tab'));
+  const finger = await touch(page, start);
+  await expect(page.getByLabel(/^Page 2,/)).toHaveCount(2);
+  await finger.moveTo({ x: 385, y: start.y });
+  await expect(page.getByLabel(/^Page 9,/)).toHaveCount(2);
+  await finger.lift();
+
+  expect(await exportedNumbers(page)).toEqual([1, 3, 4, 5, 6, 7, 8, 9, 2]);
+});
+
+test('a deleted page returns to its place with Undo, and a retake replaces only its own', async ({
+  page,
+}) => {
+  await editPhotos(page, [1, 2, 3, 4].map(numbered));
+  await tap(page, 'Next page');
+  await tap(page, 'Delete');
+  await expect(page.getByText('Page 2 of 3')).toBeVisible();
+  await tap(page, 'Undo');
+  await expect(page.getByText('Page 2 of 4')).toBeVisible();
+
+  const preview = await centreOf(control(page, /^Preview/, 'img'));
+  await drag(page, preview, { x: preview.x - 150, y: preview.y });
+  await expect(page.getByText('Page 3 of 4')).toBeVisible();
+  await tap(page, 'Retake');
+  await pick(page, [numbered(9)]);
+
+  expect(await exportedNumbers(page)).toEqual([1, 2, 9, 4]);
+});
+
+test('deleting the only page and restarting gives a plain empty Home', async ({ page }) => {
+  await editPhotos(page, [numbered(1)]);
+  await tap(page, 'Delete');
+  await expect(page.getByText('No pages')).toBeVisible();
+
+  await page.goto('/');
+  await expect(page.getByText('No recent files. Scan or import to start.')).toBeVisible();
+  await expect(page.getByText('Unfinished scan')).toBeHidden();
+});
+
+test('a page added later takes the filter that was applied to all', async ({ page }) => {
+  await editPhotos(page, [numbered(9)]);
+  await tap(page, 'Grayscale', 'radio');
+  await tap(page, 'Apply to all', 'switch');
+  await tap(page, 'Add page');
+  await shoot(page, 1, 1);
+  await tap(page, 'Done');
+
+  await expect(control(page, 'Page 2, Grayscale', 'tab')).toHaveAttribute('aria-selected', 'true');
+  await expect(thumbnails(page)).toHaveCount(2);
+});
+
+test('an untouched photo of A4 comes out as A4, and Rotate turns it', async ({ page }) => {
+  await editPhotos(page, [sample('lease'), sample('letter'), sample('receipt')]);
+  await tap(page, 'Rotate');
+
+  const [turned, upright, receipt] = await exportedPages(page);
+  expect([turned.width, turned.height].map(Math.round)).toEqual([842, 595]);
+  expect(upright.height).toBeGreaterThan(upright.width);
+  expect(receipt.height / receipt.width).toBeGreaterThan(2);
+});
