@@ -61,6 +61,8 @@ export function loadFile(pdfium: Pdfium, source: ByteSource) {
     releaseSource();
     throw readFailure ?? new AppError('cannotOpen', reason);
   }
+  // Mending a broken index reads the whole file, but keeps none of it.
+  bytesRead = 0;
   // Filled fields are drawn only through a form environment. This one has no callbacks, so a
   // document's actions have nothing to call.
   const formInfo = pdfium.PDFiumExt_OpenFormFillInfo();
@@ -73,6 +75,7 @@ export function loadFile(pdfium: Pdfium, source: ByteSource) {
   }
 
   return {
+    /** Since the file was opened. */
     bytesRead: () => bytesRead,
     /** PDFium leaves out what it could not read, so a result counts only while this is unset. */
     readFailure: () => readFailure,

@@ -16,6 +16,7 @@ import { createSharing } from './sharing/sharing';
 import { mendLibrary, tidyInBackground } from './startUp';
 import { createLeftovers } from './storage/leftovers';
 import { createStorage } from './storage/storage';
+import { createViewing } from './viewing';
 
 export type Services = Awaited<ReturnType<typeof openServices>>;
 
@@ -49,6 +50,7 @@ export async function openServices(ports: ServicePorts, engine: Engine) {
     settings: createSettings(core),
     library: createLibrary(core, thumbnails),
     sharing: createSharing(core),
+    viewing: createViewing(core),
     scans,
     jobs,
     eraser,

@@ -18,7 +18,7 @@ const { files, graphics } = ports;
 afterEach(() => files.remove('data/thumbnails'));
 afterAll(() => rm(root, { recursive: true }));
 
-const writtenNames = async () => (await files.list('data/thumbnails')).map(({ name }) => name);
+const writtenNames = () => files.list('data/thumbnails');
 
 async function thumbnailOf(bytes: Uint8Array, type: DocumentType) {
   await files.write('data/document', bytes);

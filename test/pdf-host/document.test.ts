@@ -178,6 +178,17 @@ describe('large files', () => {
     expect(document.pages).toEqual(Array(1000).fill(PAGE));
   });
 
+  it('mends a broken index once, and not again for each page', async () => {
+    const withoutIndexAddress = (await heavyPdf(40)).subarray(0, -20);
+    const source = sourceOf(withoutIndexAddress);
+    const document = openSource(source);
+    expect(source.bytesRead).toBeGreaterThan(source.sizeBytes / 2);
+
+    source.bytesRead = 0;
+    for (const pageIndex of [1, 2, 3]) document.draw({ pageIndex, widthPx: 10 });
+    expect(source.bytesRead).toBeLessThan(4_000_000);
+  });
+
   it('keeps memory level through 150 MB of pages', async () => {
     const document = openSource(sourceOf(await heavyPdf(150)));
     const memoryBefore = pdfium.pdfium.HEAPU8.length;

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Dialog } from '@/components/ui/Dialog';
+import { TextField } from '@/components/ui/TextField';
+import { parsePageNumber } from '@/hooks/viewer/pageNumber';
+
+interface GoToPageDialogProps {
+  pageCount: number;
+  onGo(pageIndex: number): void;
+  onClose(): void;
+}
+
+export function GoToPageDialog({ pageCount, onGo, onClose }: GoToPageDialogProps) {
+  const [typed, setTyped] = useState('');
+  const [error, setError] = useState<string | null>(null);
+
+  function go() {
+    const pageIndex = parsePageNumber(typed, pageCount);
+    if (pageIndex === null) return setError(`Enter a number from 1 to ${pageCount}.`);
+    onClose();
+    onGo(pageIndex);
+  }
+
+  const footer = (
+    <ButtonRow>
+      <Button label="Cancel" look="plain" onPress={onClose} />
+      <Button label="Go" onPress={go} />
+    </ButtonRow>
+  );
+  return (
+    <Dialog title="Go to page" onClose={onClose} footer={footer}>
+      <TextField
+        label="Page number"
+        initialText=""
+        placeholder={`1–${pageCount}`}
+        error={error}
+        autoFocus
+        inputMode="numeric"
+        returnKeyType="go"
+        submitBehavior="submit"
+        onSubmitEditing={go}
+        onChangeText={(text) => {
+          setTyped(text);
+          setError(null);
+        }}
+      />
+    </Dialog>
+  );
+}

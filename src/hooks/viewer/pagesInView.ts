@@ -1,0 +1,47 @@
+import { PAGE_GAP, pageIndexAt, type PageLayout } from './pageLayout';
+import { keptInBounds, scrollRanges, type Viewpoint } from './viewpoint';
+
+/** The pages on the stage, with those that lie within `reach` above or below it. */
+export function pagesInView({ frames, extent }: PageLayout, viewpoint: Viewpoint, reach = 0) {
+  const { zoom, scrollY } = viewpoint;
+  const first = pageIndexAt(frames, (scrollY - reach) / zoom + PAGE_GAP);
+  const last = pageIndexAt(frames, (scrollY + extent.stage.height + reach) / zoom);
+  return Array.from({ length: Math.max(1, last - first + 1) }, (_, offset) => first + offset);
+}
+
+/** The page that is shown most fully. Among equals it is the first, but at the very end the last. */
+export function currentPageIndex(layout: PageLayout, viewpoint: Viewpoint): number {
+  const { frames, extent } = layout;
+  const { zoom, scrollY } = viewpoint;
+  const [start, end] = scrollRanges(extent, zoom).down;
+  if (scrollY > start && scrollY > end - 1) return frames.length - 1;
+
+  function percentShown(pageIndex: number) {
+    const top = frames[pageIndex].top * zoom - scrollY;
+    const height = frames[pageIndex].height * zoom;
+    const shown = Math.min(top + height, extent.stage.height) - Math.max(top, 0);
+    return Math.round((100 * shown) / Math.min(height, extent.stage.height));
+  }
+
+  return pagesInView(layout, viewpoint).reduce((best, pageIndex) =>
+    percentShown(pageIndex) > percentShown(best) ? pageIndex : best,
+  );
+}
+
+export function atTopOfPage({ frames, extent }: PageLayout, from: Viewpoint, pageIndex: number) {
+  return keptInBounds(extent, { ...from, scrollY: frames[pageIndex].top * from.zoom - PAGE_GAP });
+}
+
+/** The viewpoint that has the same line at the top of the stage as `from` had in the old layout. */
+export function samePlaceIn(layout: PageLayout, old: PageLayout, from: Viewpoint): Viewpoint {
+  const { zoom, scrollX, scrollY } = from;
+  const pageIndex = pageIndexAt(old.frames, scrollY / zoom + PAGE_GAP);
+  const [before, after] = [old.frames[pageIndex], layout.frames[pageIndex]];
+  const growth = after.width / before.width;
+  const depth = scrollY - before.top * zoom;
+  return keptInBounds(layout.extent, {
+    zoom,
+    scrollX: scrollX * growth,
+    scrollY: after.top * zoom + (depth > 0 ? depth * growth : depth),
+  });
+}

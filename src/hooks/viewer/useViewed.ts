@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+
+import type { Document } from '@/domain/document';
+import { type AppError, toAppError } from '@/domain/errors';
+import type { Viewed } from '@/services/viewing';
+
+import { useServices } from '../useServices';
+
+type Opening = { kind: 'opening' } | { kind: 'failed'; error: AppError } | Viewed;
+
+/** Keeps a document open for as long as the caller is mounted, and puts it among the recents. */
+export function useViewed({ id, type, path }: Document): Opening {
+  const { viewing, library } = useServices();
+  const [opening, setOpening] = useState<Opening>({ kind: 'opening' });
+
+  useEffect(() => {
+    let isLeft = false;
+    const outcome: Promise<Opening> = viewing
+      .open({ type, path })
+      .catch((error: unknown) => ({ kind: 'failed', error: toAppError(error) }));
+
+    void outcome.then((opened) => {
+      if (isLeft) return;
+      setOpening(opened);
+      if (opened.kind !== 'failed') void library.markOpened(id);
+    });
+    return () => {
+      isLeft = true;
+      void outcome.then((opened) => (opened.kind === 'pdf' ? opened.pdf.close() : undefined));
+    };
+  }, [viewing, library, id, type, path]);
+
+  return opening;
+}
