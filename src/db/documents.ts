@@ -32,7 +32,7 @@ const NO_LIMIT = -1;
 
 function toDocument(row: DocumentRow): Document {
   const document = { ...row, isFavorite: row.isFavorite === 1 };
-  if (row.type in FILE_KINDS) return document;
+  if (Object.keys(FILE_KINDS).includes(row.type)) return document;
   return { ...document, type: 'txt', warning: 'Its entry in the library is damaged.' };
 }
 

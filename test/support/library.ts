@@ -1,3 +1,4 @@
+import type { ScanFormat } from '@/domain/scan';
 import type { JobHandler, JobResult } from '@/services/jobs/handler';
 import type { Services } from '@/services/openServices';
 
@@ -79,3 +80,29 @@ export const insertManyDocuments = (phone: TestPhone, count: number) =>
      FROM numbers`,
     [count],
   );
+
+export const shot = (phone: TestPhone, text: string) =>
+  phone.files.incoming('Photo', `%JPEG ${text}`, 'cache/Camera');
+
+/** A scan with one page for each text. */
+export async function shootScan({ phone, services }: Running, ...texts: string[]) {
+  const { session } = await services.scans.start();
+  const photos = texts.map((text) => shot(phone, text));
+  const { added } = await services.scans.addPhotos(session.id, photos);
+  return { sessionId: session.id, pages: added };
+}
+
+/** Rejects with the job's error if the export fails. */
+export async function exportScan(
+  { services }: Running,
+  sessionId: string,
+  name: string,
+  format: ScanFormat,
+) {
+  const output = { format, size: 'full' } as const;
+  const jobId = await services.scans.startExport(sessionId, { name, folderId: null, output });
+  await services.whenIdle();
+  const card = (await services.jobs.getCard(jobId))!;
+  if (card.status !== 'done') throw card.error;
+  return card.documents;
+}

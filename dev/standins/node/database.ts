@@ -11,13 +11,25 @@ export interface DatabaseFile {
   close(): void;
 }
 
+/** Every page as it is stored, free ones included. Null for a file that SQLite cannot read. */
+function committedPages(db: Database): Uint8Array | null {
+  try {
+    db.exec('PRAGMA page_count');
+  } catch {
+    return null;
+  }
+  // The savepoint makes the rollback valid with or without an open transaction.
+  db.exec('SAVEPOINT ending; ROLLBACK');
+  return db.export();
+}
+
 export function createDatabaseFile(bytes: Uint8Array = new Uint8Array()): DatabaseFile {
   let current: Database | null = null;
 
   const file: DatabaseFile = {
     bytes,
     close() {
-      if (current) file.bytes = current.export();
+      if (current) file.bytes = committedPages(current) ?? file.bytes;
       current?.close();
       current = null;
     },
