@@ -4,6 +4,7 @@ import type { Graphics } from '@/domain/ports/graphics';
 export function createCpuGraphics(skia: Graphics['skia']): Graphics {
   return {
     skia,
+    decode: (data) => skia.Image.MakeImageFromEncoded(data),
     withSurface({ widthPx, heightPx }, draw) {
       const surface = skia.Surface.Make(widthPx, heightPx);
       if (!surface) throw new Error(`Skia made no ${widthPx}×${heightPx} surface`);

@@ -1,10 +1,5 @@
 import { Skia } from '@shopify/react-native-skia';
 
-import type { Graphics } from '@/domain/ports/graphics';
+import { createGpuGraphics } from './gpuGraphics';
 
-import { createSurfaceLender } from './surfaceLender';
-
-export const createDeviceGraphics = (): Graphics => ({
-  skia: Skia,
-  withSurface: createSurfaceLender(Skia.Surface),
-});
+export const createDeviceGraphics = () => createGpuGraphics(Skia);

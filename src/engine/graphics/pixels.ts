@@ -1,4 +1,4 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkData, SkImage } from '@shopify/react-native-skia';
 
 import { AppError } from '@/domain/errors';
 import type { PixelSize } from '@/domain/geometry';
@@ -7,6 +7,7 @@ import type { Graphics } from '@/domain/ports/graphics';
 import {
   ALPHA_OPAQUE,
   ALPHA_PREMULTIPLIED,
+  COLOR_GRAY_8,
   COLOR_RGBA_8888,
   FILTER_LINEAR,
   MIPMAP_LINEAR,
@@ -17,13 +18,24 @@ export interface Pixels extends PixelSize {
   rgba: Uint8Array;
 }
 
-/** The caller disposes of the image: the collector frees its pixels too late. */
-export function decodeImage({ skia }: Graphics, bytes: Uint8Array): SkImage {
+export interface GreyPixels extends PixelSize {
+  grey: Uint8Array;
+}
+
+function withData<Result>({ skia }: Graphics, bytes: Uint8Array, read: (data: SkData) => Result) {
   // Native Skia copies a view's whole buffer, whatever its offset and length.
   const exact = bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
   const data = skia.Data.fromBytes(exact);
-  const image = skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
+  try {
+    return read(data);
+  } finally {
+    data.dispose();
+  }
+}
+
+/** The caller disposes of the image: the collector frees its pixels too late. */
+export function decodeImage(graphics: Graphics, bytes: Uint8Array): SkImage {
+  const image = withData(graphics, bytes, graphics.decode);
   if (!image) throw new AppError('cannotOpen', 'The picture is damaged.');
   return image;
 }
@@ -57,14 +69,14 @@ export function readScaled(graphics: Graphics, image: SkImage, size: PixelSize):
 }
 
 /** An opaque image of these pixels, for the caller to dispose of. */
-export function makeImage({ skia }: Graphics, { widthPx, heightPx, rgba }: Pixels): SkImage {
-  const data = skia.Data.fromBytes(rgba);
-  const image = skia.Image.MakeImage(
-    { width: widthPx, height: heightPx, colorType: COLOR_RGBA_8888, alphaType: ALPHA_OPAQUE },
-    data,
-    widthPx * 4,
+export function makeImage(graphics: Graphics, pixels: Pixels | GreyPixels): SkImage {
+  const { widthPx: width, heightPx: height } = pixels;
+  const [bytes, colorType] =
+    'rgba' in pixels ? [pixels.rgba, COLOR_RGBA_8888] : [pixels.grey, COLOR_GRAY_8];
+  const info = { width, height, colorType, alphaType: ALPHA_OPAQUE };
+  const image = withData(graphics, bytes, (data) =>
+    graphics.skia.Image.MakeImage(info, data, bytes.length / height),
   );
-  data.dispose();
   if (!image) throw new Error('Skia made no image');
   return image;
 }

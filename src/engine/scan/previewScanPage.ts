@@ -1,34 +1,34 @@
 import type { PreviewRequest } from '@/domain/engine';
-import type { EnginePorts } from '@/domain/ports';
 import type { Task } from '@/domain/task';
+import { toHalfSizeGrey } from '@/engine/graphics/bilevel';
 import { encodePixels } from '@/engine/graphics/encode';
-import { decodeImage } from '@/engine/graphics/pixels';
 
-import { drawPage } from './render/drawPage';
+import { createPageDrawer } from './render/drawPage';
 import { layOutPage, scaleSize } from './render/layout';
+import { withPhoto, type RenderPorts } from './render/withPhoto';
 
-export async function previewScanPage(
-  { files, graphics }: Pick<EnginePorts, 'files' | 'graphics'>,
+// About as many pixels as a page has on a phone's screen.
+const LONG_SIDE_PX = 1280;
+const JPEG_QUALITY = 88;
+
+export function previewScanPage(
+  ports: RenderPorts,
   request: PreviewRequest,
   task: Task,
 ): Promise<void> {
-  const photo = decodeImage(graphics, await files.read(request.photoPath));
-  try {
-    const layout = layOutPage(
-      request.corners,
-      { widthPx: photo.width(), heightPx: photo.height() },
-      0,
-    );
-    const size = scaleSize(layout, 1280 / Math.max(layout.widthPx, layout.heightPx));
+  const { files, graphics } = ports;
+  return withPhoto(ports, request.photoPath, task, async (photo) => {
+    const photoSize = { widthPx: photo.width(), heightPx: photo.height() };
+    const layout = layOutPage(request.corners, photoSize, 0);
+    const size = scaleSize(layout, LONG_SIDE_PX / Math.max(layout.widthPx, layout.heightPx));
+    const draw = createPageDrawer({ graphics, photo, layout, task });
     for (const { filter, path } of request.targets) {
-      await task.giveWay();
-      await files.write(
-        path,
-        encodePixels(graphics, drawPage(graphics, photo, layout, size, filter), 'jpeg', 85),
-      );
+      // At screen size one bit would look far rougher than the export, so B&W is drawn finer.
+      const drawn = await draw(filter, filter === 'bw' ? scaleSize(size, 2) : size);
+      const pixels = 'rows' in drawn ? await toHalfSizeGrey(drawn, task) : drawn;
+      await task.checkpoint();
+      await files.write(path, encodePixels(graphics, pixels, 'jpeg', JPEG_QUALITY));
       request.onWritten(filter, size);
     }
-  } finally {
-    photo.dispose();
-  }
+  });
 }

@@ -56,3 +56,14 @@ export function squareToPhoto(corners: Corners, { widthPx, heightPx }: PixelSize
   ].flat();
   return compose(scaling(widthPx, heightPx), toShares);
 }
+
+/** The matrix without perspective that agrees with this one around a point. */
+export function tangentAt(matrix: Homography, x: number, y: number): Homography {
+  const depth = matrix[6] * x + matrix[7] * y + matrix[8];
+  const to = project(matrix, x, y);
+  const a = (matrix[0] - matrix[6] * to[0]) / depth;
+  const b = (matrix[1] - matrix[7] * to[0]) / depth;
+  const c = (matrix[3] - matrix[6] * to[1]) / depth;
+  const d = (matrix[4] - matrix[7] * to[1]) / depth;
+  return [a, b, to[0] - a * x - b * y, c, d, to[1] - c * x - d * y, 0, 0, 1];
+}

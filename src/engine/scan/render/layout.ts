@@ -1,5 +1,5 @@
 import { AppError } from '@/domain/errors';
-import type { Corners, PageSize, PixelSize } from '@/domain/geometry';
+import { isValidCrop, type Corners, type PageSize, type PixelSize } from '@/domain/geometry';
 import type { Rotation } from '@/domain/scan';
 
 import { compose, scaling, squareToPhoto, type Homography } from './homography';
@@ -11,8 +11,11 @@ const LETTER = { shortPt: 612, longPt: 792 };
 const PAPER_TOLERANCE = 0.02;
 // The width of a till roll: a long receipt grows past A4 before it gets narrower than this.
 const NARROWEST_PT = (80 / 25.4) * POINTS_PER_INCH;
+// PDF readers refuse a page longer than 200 inches.
+const LONGEST_PT = 14_400;
 // Paper is never quite straight and its edge is blurred, so a cut on the line shows some desk.
-const EDGE_TRIM = 0.006;
+// As a share of the short side: about 2 mm of A4.
+const EDGE_TRIM = 0.01;
 const LEAST_TRIM_PX = 2;
 const MOST_TRIM = 0.02;
 
@@ -29,23 +32,23 @@ export interface PageLayout extends PageSize, PixelSize {
   toPhoto: Homography;
 }
 
+const slimnessOf = (aspect: number) => Math.min(aspect, 1 / aspect);
+
+const standardPaper = (aspect: number) =>
+  [A4, LETTER].find(
+    ({ shortPt, longPt }) =>
+      Math.abs((slimnessOf(aspect) * longPt) / shortPt - 1) <= PAPER_TOLERANCE,
+  );
+
 function paperFor(aspect: number): PageSize {
-  const slimness = Math.min(aspect, 1 / aspect);
-  const ownShortPt = Math.max(NARROWEST_PT, Math.min(A4.shortPt, A4.longPt * slimness));
-  const { shortPt, longPt } = [A4, LETTER].find(
-    (paper) => Math.abs((slimness * paper.longPt) / paper.shortPt - 1) <= PAPER_TOLERANCE,
-  ) ?? { shortPt: ownShortPt, longPt: ownShortPt / slimness };
+  const slimness = slimnessOf(aspect);
+  const fittedPt = Math.min(A4.longPt, A4.shortPt / slimness);
+  const ownPt = Math.min(LONGEST_PT, Math.max(fittedPt, NARROWEST_PT / slimness));
+  const { shortPt, longPt } = standardPaper(aspect) ?? { shortPt: ownPt * slimness, longPt: ownPt };
   return aspect > 1
     ? { widthPt: longPt, heightPt: shortPt }
     : { widthPt: shortPt, heightPt: longPt };
 }
-
-const isConvex = (corners: Corners) =>
-  corners.every(([x, y], index) => {
-    const [nextX, nextY] = corners[(index + 1) % 4];
-    const [lastX, lastY] = corners[(index + 3) % 4];
-    return (nextX - x) * (lastY - y) - (nextY - y) * (lastX - x) > 0;
-  });
 
 /** For the top, right, bottom and left: whether the side was cut, or is the photo's own edge. */
 const cutSides = ([topLeft, topRight, bottomRight, bottomLeft]: Corners) => [
@@ -56,18 +59,21 @@ const cutSides = ([topLeft, topRight, bottomRight, bottomLeft]: Corners) => [
 ];
 
 export function layOutPage(corners: Corners, photo: PixelSize, rotation: Rotation): PageLayout {
-  if (!isConvex(corners)) {
+  if (!isValidCrop(corners)) {
     throw new AppError('cannotSave', 'The corners of a page cross over. Crop that page again.');
   }
   const [topPx, rightPx, bottomPx, leftPx] = corners.map(([x, y], index) => {
     const [nextX, nextY] = corners[(index + 1) % 4];
     return Math.hypot((nextX - x) * photo.widthPx, (nextY - y) * photo.heightPx);
   });
-  const aspect = recoverAspect(corners, photo);
+  const aspect = recoverAspect(corners, photo, (shape) => !!standardPaper(shape));
   // The nearer sides count, so that the sharper end of a tilted page keeps its detail.
   const sidePx = Math.sqrt(Math.max(topPx, bottomPx) * Math.max(leftPx, rightPx));
-  const trim = Math.min(MOST_TRIM, Math.max(EDGE_TRIM, LEAST_TRIM_PX / sidePx));
-  const [top, right, bottom, left] = cutSides(corners).map((isCut) => (isCut ? trim : 0));
+  const trimPx = Math.max(LEAST_TRIM_PX, EDGE_TRIM * sidePx * Math.sqrt(slimnessOf(aspect)));
+  const spansPx = [sidePx / Math.sqrt(aspect), sidePx * Math.sqrt(aspect)];
+  const [top, right, bottom, left] = cutSides(corners).map((isCut, side) =>
+    isCut ? Math.min(MOST_TRIM, trimPx / spansPx[side % 2]) : 0,
+  );
   const turnedAspect = rotation % 180 === 0 ? aspect : 1 / aspect;
   return {
     ...paperFor(turnedAspect),

@@ -1,11 +1,12 @@
 import type { Corners, PixelSize } from '@/domain/geometry';
 
-// A phone's main camera is about 26 mm in 35 mm terms: 0.6 of the photo's diagonal.
+// In diagonals of the photo: 28 mm in 35 mm terms, about a phone's main camera.
 const USUAL_FOCAL = 0.65;
 // Wide enough, as a logarithm, for clear evidence to reach an ultra-wide or a 3× lens.
 const FOCAL_SPREAD = 0.3;
-const FOCAL_STEPS = 80;
-const FOCAL_STEP = 0.02;
+const LOG_FOCALS = Array.from({ length: 61 }, (_, step) => (step - 22) * 0.04);
+// Most sheets are of a standard size, so a lens that makes this one so is the likelier.
+const USUAL_SHAPE_CREDIT = 1;
 // How far a corner may lie from the truth, in diagonals: a thumb's aim, or a lifted corner.
 const CORNER_NOISE = 0.0025;
 
@@ -41,21 +42,19 @@ function misfit(points: number[], logFocal: number) {
  * A sheet's true width over its height. The focal length that makes its corners square decides
  * that; a sheet seen head on, or tilted one way only, says nothing of it and gets the usual lens.
  */
-export function recoverAspect(corners: Corners, { widthPx, heightPx }: PixelSize): number {
+export function recoverAspect(
+  corners: Corners,
+  { widthPx, heightPx }: PixelSize,
+  isUsual: (aspect: number) => boolean,
+): number {
   const diagonalPx = Math.hypot(widthPx, heightPx);
   const points = corners.flatMap(([x, y]) => [
     ((x - 0.5) * widthPx) / diagonalPx,
     ((y - 0.5) * heightPx) / diagonalPx,
   ]);
-  let logFocal = 0;
-  let least = misfit(points, 0);
-  for (const step of [FOCAL_STEP, -FOCAL_STEP]) {
-    for (let taken = 0; taken < FOCAL_STEPS; taken++) {
-      const next = misfit(points, logFocal + step);
-      if (!(next < least)) break;
-      least = next;
-      logFocal += step;
-    }
-  }
-  return unproject(points, USUAL_FOCAL * Math.exp(logFocal)).aspect;
+  const lenses = LOG_FOCALS.map((logFocal) => {
+    const { aspect } = unproject(points, USUAL_FOCAL * Math.exp(logFocal));
+    return { aspect, cost: misfit(points, logFocal) - (isUsual(aspect) ? USUAL_SHAPE_CREDIT : 0) };
+  });
+  return lenses.reduce((best, lens) => (lens.cost < best.cost ? lens : best)).aspect;
 }

@@ -1,0 +1,75 @@
+import { fillGaps } from './fillGaps';
+import { blur, erode, quantile, type Field } from './grid';
+import type { Sheet } from './painter';
+import { findPaper } from './paper';
+import { surveyPage, type Colours, type Survey } from './survey';
+
+// A picture without paper is only brightened, and by no more than this level's gap to white.
+const DIMMEST_WHITE = 170;
+// Any deeper, and what covers a whole page is print.
+const COARSEST_GRAIN = 0.06;
+// In levels, so that it counts for more in the shade.
+const SENSOR_NOISE = 3;
+
+/** The one estimate that Enhance, Grayscale and B&W share. */
+export interface Light extends Survey {
+  /** The colour that bare paper has, or would have, in each cell. */
+  paper: Colours;
+  isPaper: Uint8Array | null;
+  /** How far each cell's darkest pixel lies under its ground, 0–1. */
+  depth: Field;
+  /** The depth of the quietest place nearby: noise and texture, or else print too dense for gaps. */
+  roughness: Field;
+  /** The part of the roughness that is surely not print. */
+  grain: Field;
+}
+
+function lightOver(survey: Survey, channel: Field, isPaper: Uint8Array) {
+  const known = new Float64Array(channel.length);
+  for (let at = 0, end = known.length; at < end; at++) if (isPaper[at]) known[at] = channel[at];
+  fillGaps(survey, known);
+  return known;
+}
+
+function evenLight({ groundColour: [red, green, blue] }: Survey): Colours {
+  let white = DIMMEST_WHITE;
+  for (let at = 0; at < red.length; at++) white = Math.max(white, red[at], green[at], blue[at]);
+  const level = new Float64Array(red.length).fill(white);
+  return [level, level, level];
+}
+
+function measureDepth({ ground, darkest }: Survey) {
+  const depth = new Float64Array(ground.length);
+  for (let at = 0, end = depth.length; at < end; at++) {
+    const share = 1 - (darkest[at] >>> 24) / ground[at];
+    if (share > 0) depth[at] = share;
+  }
+  return depth;
+}
+
+function measureGrain(survey: Survey, depth: Field) {
+  const { ground } = survey;
+  const busy = blur(survey, depth, 1);
+  const roughness = erode(survey, busy, 3, 6);
+  const grain = roughness.slice();
+  const bound = Math.min(COARSEST_GRAIN, 2 * quantile(busy, 0.04));
+  for (let at = 0, end = grain.length; at < end; at++) {
+    const most = bound + SENSOR_NOISE / ground[at];
+    if (grain[at] > most) grain[at] = most;
+  }
+  return { roughness, grain };
+}
+
+export async function estimateLight(sheet: Sheet): Promise<Light> {
+  const { task } = sheet;
+  const survey = await surveyPage(sheet);
+  await task.checkpoint();
+  const isPaper = await findPaper(survey, task);
+  await task.checkpoint();
+  const paper = isPaper
+    ? (survey.groundColour.map((channel) => lightOver(survey, channel, isPaper)) as Colours)
+    : evenLight(survey);
+  await task.checkpoint();
+  const depth = measureDepth(survey);
+  return { ...survey, paper, isPaper, depth, ...measureGrain(survey, depth) };
+}

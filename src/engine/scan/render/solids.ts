@@ -1,0 +1,57 @@
+import { erode, type Field } from './grid';
+import type { Light } from './light';
+
+// A filled area darker than this share of the paper is black, unless that would bury print on it.
+const PLAIN_FILL = 0.62;
+const PRINTED_FILL = 0.28;
+const PRINT_ON_FILL = 0.72;
+const LEAST_PRINTED_SHARE = 0.03;
+// What is lighter than its fill by this share of white is lettering, and stays white.
+const LIGHT_LETTERING = 0.11;
+
+/** The threshold that keeps each dark filled area black, and 0 elsewhere. */
+export function findSolids(light: Light): Field {
+  const { columns, ground, darkest, isPaper } = light;
+  const [red, green, blue] = light.paper;
+  const count = ground.length;
+  const thresholds = new Float64Array(count);
+  const waiting = new Uint8Array(count);
+  const whiteAt = (at: number) => (red[at] + 2 * green[at] + blue[at]) / 4;
+  for (let at = 0; at < count; at++) {
+    if (!isPaper?.[at] && ground[at] < PLAIN_FILL * whiteAt(at)) waiting[at] = 1;
+  }
+  if (!waiting.includes(1)) return thresholds;
+
+  function takeArea(start: number) {
+    const area: number[] = [];
+    const take = (at: number) => {
+      if (!waiting[at]) return;
+      waiting[at] = 0;
+      area.push(at);
+    };
+    take(start);
+    for (const at of area) {
+      if (at % columns > 0) take(at - 1);
+      if ((at + 1) % columns > 0) take(at + 1);
+      take(at - columns);
+      take(at + columns);
+    }
+    return area;
+  }
+
+  // White lettering lifts the ground around it, so print must be darker than the fill beyond.
+  const fill = erode(light, ground, 3);
+  for (let start = waiting.indexOf(1); start >= 0; start = waiting.indexOf(1, start)) {
+    const area = takeArea(start);
+    let printed = 0;
+    for (const at of area) if ((darkest[at] >>> 24) + 8 < fill[at] * PRINT_ON_FILL) printed++;
+    const limit = printed > area.length * LEAST_PRINTED_SHARE ? PRINTED_FILL : PLAIN_FILL;
+    for (const at of area) {
+      const white = whiteAt(at);
+      if (ground[at] >= limit * white) continue;
+      const step = LIGHT_LETTERING * white;
+      thresholds[at] = Math.min(ground[at], (darkest[at] >>> 24) + step / 2) + step;
+    }
+  }
+  return thresholds;
+}

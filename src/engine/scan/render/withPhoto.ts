@@ -1,0 +1,24 @@
+import type { SkImage } from '@shopify/react-native-skia';
+
+import type { EnginePorts } from '@/domain/ports';
+import type { StoredPath } from '@/domain/ports/files';
+import type { Task } from '@/domain/task';
+import { decodeImage } from '@/engine/graphics/pixels';
+
+export type RenderPorts = Pick<EnginePorts, 'files' | 'graphics'>;
+
+export async function withPhoto<Result>(
+  { files, graphics }: RenderPorts,
+  path: StoredPath,
+  task: Task,
+  draw: (photo: SkImage) => Promise<Result>,
+): Promise<Result> {
+  const bytes = await files.read(path);
+  await task.giveWay();
+  const photo = decodeImage(graphics, bytes);
+  try {
+    return await draw(photo);
+  } finally {
+    photo.dispose();
+  }
+}
