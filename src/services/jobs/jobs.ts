@@ -77,10 +77,8 @@ export function createJobs(core: Core, ledger: Ledger, thumbnails: Thumbnails) {
     async dismiss(id: string): Promise<void> {
       const job = await getJob(id);
       if (!job) return;
-      await db.transaction(async (tx) => {
-        await ledger.recordUnwrittenFailure(tx, job);
-        await markJobSeen(tx, id, clock.now());
-      });
+      await ledger.saveUnwrittenFailure(job);
+      await markJobSeen(db, id, clock.now());
       changes.emit('jobs');
     },
 

@@ -44,9 +44,9 @@ export function createLedger({ db, changes }: Core) {
       });
     },
 
-    async recordUnwrittenFailure(tx: Sql, job: Job): Promise<void> {
+    async saveUnwrittenFailure(job: Job): Promise<void> {
       const error = unwrittenFailures.get(job.id);
-      if (error) await record(tx, job, 'failed', error);
+      if (error) await move(job, 'failed', error);
     },
 
     /** The job as it really stands. */

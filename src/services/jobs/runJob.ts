@@ -13,7 +13,7 @@ import { requireSpaceFor } from '../storage/space';
 import type { JobOutput, JobResult } from './handler';
 import type { Ledger } from './ledger';
 
-type CheckedOutput = JobOutput & DocumentFile;
+type CheckedOutput = Pick<JobOutput, 'name' | 'type'> & DocumentFile;
 
 async function insertOutputs(
   tx: Sql,

@@ -8,6 +8,7 @@ import type { ScanPage } from '@/domain/scan';
 import type { Task } from '@/domain/task';
 import { createTask } from '@/utils/task';
 
+import { takeIn } from '../storage/takeIn';
 import { scanFullError, scanGoneError } from './errors';
 import { markChanged, requireSessionIdOf, type ScanCore } from './scanCore';
 
@@ -30,7 +31,7 @@ export function createIntake(scanCore: ScanCore) {
   ) {
     const result = await storage.write(async (write) => {
       const arrived = write.newPath('scratch');
-      await files.takeIn(file.uri, arrived);
+      await takeIn(files, file, arrived);
       const sourcePath = write.newPath('scanPhotos');
       const sourceSize = await inLine(DECODER_LINE, () => engine.takePhotoIn(arrived, sourcePath));
       return write.commit(async (tx) => {
