@@ -165,3 +165,8 @@ export function pdfHost({ appFolder }: Release): string[] {
     .filter((file) => !existsSync(path.join(appFolder, 'src/main/assets', page, '..', file)))
     .map((file) => `The PDF host lacks ${file}.`);
 }
+
+export function direction({ manifest }: Release): string[] {
+  const [{ attributes }] = findAll(manifest, 'application');
+  return unless(attributes.supportsRtl === 'false', 'A right-to-left phone mirrors the layout.');
+}

@@ -62,6 +62,7 @@ const PROMISES: [promise: string, audit: (release: Release) => string[], ifBroke
     audits.pdfHost,
     ['lacks index.html', 'lacks pdfium.wasm'],
   ],
+  ['left is left on every phone', audits.direction, ['mirrors']],
   [
     'all native code is reviewed',
     unreviewedCode,
