@@ -11,6 +11,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { main } from '../../../package.json';
 import { startOnHollowPhone } from './hollowPhone';
 import { buildBundle, compileBundle, type Bundle } from './releaseBundle';
+import { callsAcrossThreads } from './worklets';
 
 const NOT_FOR_RELEASE =
   /^\/(dev|test)\/|\/node_modules\/(canvaskit-wasm|react-native-web|sql\.js)\//;
@@ -26,12 +27,20 @@ let faulty: Bundle;
 
 beforeAll(async () => {
   release = await buildBundle(main, path.join(scratch, 'release'));
-  faulty = await buildBundle(path.join(__dirname, 'faultyEntry.ts'), path.join(scratch, 'faulty'));
+  faulty = await buildBundle(path.join(__dirname, 'faulty/entry.ts'), path.join(scratch, 'faulty'));
 });
 
 afterAll(() => rmSync(scratch, { recursive: true }));
 
 const strays = ({ sources }: Bundle) => sources.filter((source) => NOT_FOR_RELEASE.test(source));
+
+/** Routes and tools load on first use, so starting the app does not reach them all. */
+function loadEveryFile(bundle: Bundle) {
+  const phone = startOnHollowPhone(bundle);
+  for (const { source } of bundle.modules)
+    if (!source.includes('/node_modules/')) phone.load(source);
+  return phone;
+}
 
 const decodeLatin1 = (bundle: Bundle) =>
   startOnHollowPhone(bundle).evaluate(`new TextDecoder('latin1').decode(Uint8Array.of(0xe9))`);
@@ -70,11 +79,12 @@ describe('the release bundle', UNLESS_STUCK, () => {
   });
 
   test('registers the app, and every file of ours loads', () => {
-    const { load } = startOnHollowPhone(release);
+    const { load } = loadEveryFile(release);
     expect(load<typeof ReactNative>(REACT_NATIVE).AppRegistry.getAppKeys()).toContain('main');
-    for (const source of release.sources.filter((file) => /^\/(app|src)\//.test(file))) {
-      expect(() => load(source), source).not.toThrow();
-    }
+  });
+
+  test('has worklets that call only other worklets', () => {
+    expect(callsAcrossThreads(release)).toEqual([]);
   });
 
   test("ends up with our TextDecoder, not Expo's", () => {
@@ -92,10 +102,11 @@ describe('the release bundle', UNLESS_STUCK, () => {
 describe('a faulty bundle is caught', UNLESS_STUCK, () => {
   test('holding what is not for release', () => {
     expect(strays(faulty)).toEqual([
-      '/test/android/bundle/faultyEntry.ts',
+      '/test/android/bundle/faulty/entry.ts',
       '/node_modules/canvaskit-wasm/package.json',
       '/node_modules/react-native-web/package.json',
       '/dev/hermes/cases.ts',
+      '/test/android/bundle/faulty/needsBuffer.ts',
     ]);
   });
 
@@ -104,7 +115,11 @@ describe('a faulty bundle is caught', UNLESS_STUCK, () => {
   });
 
   test("needing Node's globals to load", () => {
-    expect(() => startOnHollowPhone(faulty)).toThrow('Buffer is not defined');
+    expect(() => loadEveryFile(faulty)).toThrow('Buffer is not defined');
+  });
+
+  test.each(['onMove', 'halve', 'runCases'])('calling %s from a worklet', (name) => {
+    expect(callsAcrossThreads(faulty).join()).toContain(`a worklet calls ${name}.`);
   });
 
   test('never running the polyfills', () => {

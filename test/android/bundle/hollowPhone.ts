@@ -30,7 +30,7 @@ const SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
  * Starts a bundle with none of Node's globals, on native modules that do nothing. Nothing is drawn,
  * and the engine is V8: this shows only that the Android code loads, in Android's order.
  */
-export function startOnHollowPhone({ code, sources }: Bundle, openedByLink: string | null = null) {
+export function startOnHollowPhone({ code, modules }: Bundle, openedByLink: string | null = null) {
   const phone = createContext({
     // What Hermes has built in.
     HermesInternal: { hasPromise: () => true },
@@ -61,9 +61,7 @@ export function startOnHollowPhone({ code, sources }: Bundle, openedByLink: stri
   const throwOnCrash = 'ErrorUtils.reportFatalError = (error) => { throw error; };';
   runInContext(code.replace(/^__r\(/m, `${throwOnCrash}$&`), phone);
 
-  // The polyfills come first. The modules follow, numbered in order.
-  const modules = sources.slice(-[...code.matchAll(/^__d\(/gm)].length);
   const load = <Exports>(sourceStart: string): Exports =>
-    phone.__r(modules.findIndex((source) => source.startsWith(sourceStart)));
+    phone.__r(modules.findIndex(({ source }) => source.startsWith(sourceStart)));
   return { load, evaluate: (script: string): unknown => runInContext(script, phone) };
 }

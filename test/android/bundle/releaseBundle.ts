@@ -12,6 +12,8 @@ export interface Bundle {
   code: string;
   /** Each file in it, from the source map, as `/src/createApp.tsx`. */
   sources: string[];
+  /** In the order of their numbers. */
+  modules: { source: string; code: string }[];
 }
 
 /** Builds with the flags that Gradle gives for a release. */
@@ -27,7 +29,13 @@ export async function buildBundle(entry: string, folder: string): Promise<Bundle
     `--assets-dest=${folder}`,
   ]);
   const { sources } = JSON.parse(readFileSync(`${file}.map`, 'utf8'));
-  return { file, code: readFileSync(file, 'utf8'), sources };
+  const code = readFileSync(file, 'utf8');
+  // The polyfills come first, and are not modules.
+  const modules = code
+    .split(/^(?=__d\()/m)
+    .slice(1)
+    .map((module, index, all) => ({ source: sources.at(index - all.length), code: module }));
+  return { file, code, sources, modules };
 }
 
 /** Compiles with the `hermesc` that React Native pins, which refuses some code that Metro passes. */
