@@ -11,6 +11,8 @@ export interface Colour {
   yellow: number;
 }
 
+export const CHANNELS = ['light', 'red', 'yellow'] as const;
+
 export type ColourPlanes = PixelSize & Record<keyof Colour, Float32Array>;
 
 // White paper often differs from a white desk by tint alone, so there tint counts 1.3 times.
@@ -40,6 +42,24 @@ export async function splitColours(pixels: Pixels, task: Task): Promise<ColourPl
   const planes = createPlanes(pixels.widthPx, pixels.heightPx);
   await inSlices(task, 0, pixels.heightPx, (y) => splitRow(pixels.rgba, planes, y));
   return planes;
+}
+
+/** The planes at half the width and height. */
+export async function halve(planes: ColourPlanes, task: Task): Promise<ColourPlanes> {
+  const { widthPx, heightPx } = planes;
+  const half = createPlanes(widthPx >> 1, heightPx >> 1);
+  await inSlices(task, 0, half.heightPx, (y) => {
+    const end = (y + 1) * half.widthPx;
+    for (const channel of CHANNELS) {
+      const source = planes[channel];
+      const target = half[channel];
+      for (let at = y * half.widthPx, from = 2 * y * widthPx; at < end; at++, from += 2) {
+        const below = from + widthPx;
+        target[at] = (source[from] + source[from + 1] + source[below] + source[below + 1]) / 4;
+      }
+    }
+  });
+  return half;
 }
 
 /** The index of the pixel under a point, or of the nearest one when the point is outside. */

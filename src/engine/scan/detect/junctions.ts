@@ -17,6 +17,7 @@ import { inSlices } from './slices';
 
 /** Where courses cross, and a rough score for each stretch between two crossings. */
 export interface Junctions {
+  profiles: Profile[];
   /** For courses a and b of n, at `a * n + b`. */
   corners: (Point | undefined)[];
   /** For course a between b and c, at `(a * n + b) * n + c`. 0 where that is no side. */
@@ -26,7 +27,7 @@ export interface Junctions {
 // The sine of 37°. Perspective that makes a corner sharper leaves the page unreadable.
 const MIN_CORNER_SINE = 0.6;
 // How far outside the photo a cut-off corner may lie, as a share of its size.
-const OVERHANG = 0.15;
+const OVERHANG = 0.25;
 const MIN_SIDE_STOPS = 7;
 // A hand, glare or a white desk may hide the rest of a side.
 const MIN_EDGE_SHARE = 0.25;
@@ -41,11 +42,12 @@ function readJunction(profile: Profile, other: number, corner: Point) {
   const { totals } = profile;
   const stop = stopAt(profile, along(profile.course.axis, corner));
   const at = stop * READING_SIZE;
+  const edge = (totals[at + ON.edge] + totals[at + ON.softEdge]) / 2;
   return {
     other,
     stop,
-    edge: totals[at + ON.edge],
-    evidence: (totals[at + ON.edge] + totals[at + ON.clean]) * 0.7 + totals[at + ON.step] * 0.2,
+    edge,
+    evidence: (edge + totals[at + ON.clean]) * 0.7 + totals[at + ON.step] * 0.2,
     enclosure: (totals[at + RIGHT + BESIDE.enclosure] - totals[at + LEFT + BESIDE.enclosure]) / 2,
     runsBack: meanBetween(profile, ON.clean, stop - 1 - RUN_ON_STOPS, stop - 1),
     runsOn: meanBetween(profile, ON.clean, stop + 1, stop + 1 + RUN_ON_STOPS),
@@ -80,6 +82,7 @@ function scoreSides(profiles: Profile[], index: number, { corners, sideScores }:
 export async function findJunctions(size: PixelSize, profiles: Profile[], task: Task) {
   const count = profiles.length;
   const junctions: Junctions = {
+    profiles,
     corners: new Array<Point | undefined>(count * count).fill(undefined),
     sideScores: new Float32Array(count * count * count),
   };

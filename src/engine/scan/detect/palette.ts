@@ -1,6 +1,6 @@
 import type { Task } from '@/domain/task';
 
-import { meanColour, type Colour, type ColourPlanes } from './colours';
+import { CHANNELS, meanColour, type Colour, type ColourPlanes } from './colours';
 
 // Enough for paper and desk, each in light and shade, and a few other things.
 export const PALETTE_SIZE = 8;
@@ -8,7 +8,6 @@ export const PALETTE_SIZE = 8;
 const LIGHT_WEIGHT = 0.4;
 // A prime, so that the sampled cells do not line up in columns.
 const SAMPLE_STRIDE = 11;
-const CHANNELS = ['light', 'red', 'yellow'] as const;
 
 /** The index of the palette colour that is closest to a pixel's. */
 export function nearestColour(palette: Colour[], planes: ColourPlanes, at: number): number {

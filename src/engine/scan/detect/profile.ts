@@ -16,6 +16,8 @@ export const ON = {
   rise: 6,
   groove: 7,
   clean: 8,
+  softEdge: 9,
+  farRise: 10,
 };
 /** What is read on each hand, counted from `LEFT` or `RIGHT`. The palette's shares come last. */
 export const BESIDE = {
@@ -29,7 +31,7 @@ export const BESIDE = {
   enclosure: 7,
   palette: 8,
 };
-export const LEFT = 9;
+export const LEFT = 11;
 export const RIGHT = LEFT + BESIDE.palette + PALETTE_SIZE;
 export const READING_SIZE = RIGHT + BESIDE.palette + PALETTE_SIZE;
 
@@ -44,6 +46,7 @@ export interface Profile {
 export const STOP_PX = 4;
 // How far an edge may wander from its course.
 const REACH_PX = 1.4;
+const SOFT_REACH_PX = 2.2;
 // Just past the edge's blur; past its shadow; and twice where print begins beyond a margin.
 const NEAR_PX = 2.6;
 const FAR_PX = 6.5;
@@ -83,7 +86,7 @@ function readBeside(
 }
 
 function read(survey: Survey, tangent: Line, totals: Float32Array) {
-  const { planes, edges } = survey;
+  const { planes, edges, softEdges } = survey;
   const { x, y, dx, dy } = tangent;
   if (x < 0 || y < 0 || x > planes.widthPx || y > planes.heightPx) return;
   const left = readBeside(survey, tangent, -1, totals, LEFT);
@@ -99,12 +102,15 @@ function read(survey: Survey, tangent: Line, totals: Float32Array) {
   totals[ON.tintStep] += squash(tintGap(left.near, right.near), CLEAR_STEP / 2);
   totals[ON.farStep] += squash(colourGap(left.far, right.far), CLEAR_STEP);
   totals[ON.rise] += squash(right.near.light - left.near.light, CLEAR_STEP / 2);
+  totals[ON.farRise] += squash(right.far.light - left.far.light, CLEAR_STEP / 2);
   if (groove > 0) totals[ON.groove] += squash(groove, CLEAR_STEP);
 
   const crest = crestNear(edges, x, y, dx, dy, REACH_PX);
-  if (crest < 0) return;
-  const strength = edges.strength[crest];
-  totals[ON.edge] += 1;
+  const softCrest = crestNear(softEdges, x / 2, y / 2, dx, dy, SOFT_REACH_PX / 2);
+  if (crest < 0 && softCrest < 0) return;
+  const strength = crest < 0 ? softEdges.strength[softCrest] / 2 : edges.strength[crest];
+  if (crest >= 0) totals[ON.edge] += 1;
+  if (softCrest >= 0) totals[ON.softEdge] += 1;
   totals[ON.strength] += squash(strength, CLEAR_STEP);
   totals[ON.clean] += squash(strength, 1 + 2 * Math.min(left.roughness, right.roughness));
 }

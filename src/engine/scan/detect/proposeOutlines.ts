@@ -1,14 +1,14 @@
 import type { PixelSize } from '@/domain/geometry';
 import type { Task } from '@/domain/task';
 
-import { findJunctions } from './junctions';
+import type { Junctions } from './junctions';
 import { isConvexClockwise, lineThrough, type Point } from './plane';
 import type { Profile } from './profile';
 import { createShortlist, type Outline } from './shortlist';
 import { inSlices } from './slices';
 
 // By how many sides are the photo's border. Their rough scores do not compare, so each has a list.
-const PLACES = [200, 60, 30, 12, 1];
+const PLACES = [170, 50, 25, 10, 1];
 // A smaller page would be too coarse to read.
 const MIN_AREA_SHARE = 0.025;
 // Keeps the page ahead of the many crisp boxes that are printed on it.
@@ -26,8 +26,8 @@ function fromTopLeft(corners: Point[], sides: Profile[], roughScore: number): Ou
 }
 
 /** The likeliest rings of four courses. The whole photo is always among them. */
-export async function proposeOutlines(size: PixelSize, profiles: Profile[], task: Task) {
-  const { corners, sideScores } = await findJunctions(size, profiles, task);
+export async function proposeOutlines(size: PixelSize, junctions: Junctions, task: Task) {
+  const { profiles, corners, sideScores } = junctions;
   const count = profiles.length;
   const frames = profiles.map(({ course }) => Number(course.isFrame));
   const shortlists = PLACES.map(createShortlist);

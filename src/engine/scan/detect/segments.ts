@@ -4,6 +4,7 @@ import { crestNear, type Edges } from './edges';
 import { addToFit, createLineFit, fittedLine } from './lineFit';
 import { along, pointAt, type Line, type Point } from './plane';
 import { inSlices } from './slices';
+import type { Survey } from './survey';
 
 /** A straight run of edge. Its line points from `start` to `end`. */
 export interface Segment {
@@ -23,6 +24,8 @@ const MAX_GAP_PX = 2;
 const REACH_PX = 0.9;
 // One pixel's direction is rough, so the run steers by its own fit, renewed this often.
 const REFIT_EVERY = 4;
+// In grey levels. A stronger step is traced well enough at full size.
+const STRONGEST_SOFT_STEP = 16;
 
 /** Walks both ways from a crest pixel, taking the crests that continue it. */
 function trace(edges: Edges, isTaken: Uint8Array, seed: number): Segment | null {
@@ -68,7 +71,7 @@ function trace(edges: Edges, isTaken: Uint8Array, seed: number): Segment | null 
   };
 }
 
-export async function findSegments(edges: Edges, task: Task): Promise<Segment[]> {
+async function traceAll(edges: Edges, task: Task): Promise<Segment[]> {
   const isTaken = new Uint8Array(edges.crestX.length);
   const segments: Segment[] = [];
   await inSlices(task, 1, edges.heightPx - 1, (y) => {
@@ -80,4 +83,19 @@ export async function findSegments(edges: Edges, task: Task): Promise<Segment[]>
     }
   });
   return segments;
+}
+
+const doubled = ({ x, y }: Point): Point => ({ x: 2 * x, y: 2 * y });
+
+export async function findSegments({ edges, softEdges }: Survey, task: Task): Promise<Segment[]> {
+  const soft = (await traceAll(softEdges, task))
+    .filter(({ strength }) => strength < STRONGEST_SOFT_STEP)
+    .map(({ line, start, end, lengthPx, strength }) => ({
+      line: { x: 2 * line.x, y: 2 * line.y, dx: line.dx, dy: line.dy },
+      start: doubled(start),
+      end: doubled(end),
+      lengthPx: 2 * lengthPx,
+      strength,
+    }));
+  return (await traceAll(edges, task)).concat(soft);
 }

@@ -20,6 +20,8 @@ import type { Outline } from './shortlist';
 const CORNER_STOPS = 4;
 // In grey levels, two colours that are plainly not the same.
 const DIFFERENT = 25;
+// The mean ink along a side with a few words beside it.
+const SOME_PRINT = 0.1;
 
 /** The mean readings of one side, with which hand is the inner one. */
 function readSide(profile: Profile, start: Point, end: Point) {
@@ -64,6 +66,7 @@ function placeCues({ widthPx, heightPx }: PixelSize, { profile, start, end, midd
     Number(profile.course.isFrame),
     lengthPx / norm(widthPx, heightPx),
     squash(Math.max(0, marginPx), 15),
+    squash(Math.min(Math.abs(end.x - start.x), Math.abs(end.y - start.y)) / lengthPx, 0.015),
     squash(Math.abs(across(lineThrough(start, end), middle)) / lengthPx, 0.02),
   ];
 }
@@ -78,6 +81,7 @@ function edgeCues({ profile, from, to, means, inner }: Side) {
   const farAfter = meanBetween(profile, ON.strength, to, to + 4 * CORNER_STOPS);
   return [
     means[ON.edge],
+    means[ON.softEdge],
     means[ON.strength],
     means[ON.clean],
     means[ON.step],
@@ -85,6 +89,7 @@ function edgeCues({ profile, from, to, means, inner }: Side) {
     means[ON.farStep],
     means[ON.groove],
     inner === RIGHT ? means[ON.rise] : -means[ON.rise],
+    inner === RIGHT ? means[ON.farRise] : -means[ON.farRise],
     Math.min(atStart, atEnd),
     Math.max(atStart, atEnd),
     Math.min(before, after),
@@ -109,8 +114,8 @@ function surfaceCues(means: number[], hand: number, { inside, outside, belonging
     squash(norm(means[hand + BESIDE.red], means[hand + BESIDE.yellow]), 2 * DIFFERENT),
     means[hand + BESIDE.roughness],
     means[hand + BESIDE.fade],
-    means[hand + BESIDE.nearInk],
-    means[hand + BESIDE.farInk],
+    squash(means[hand + BESIDE.nearInk], SOME_PRINT),
+    squash(means[hand + BESIDE.farInk], SOME_PRINT),
     means[hand + BESIDE.enclosure],
     belongs,
     likeInside / (inside.cells + 1),

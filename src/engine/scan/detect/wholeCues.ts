@@ -2,9 +2,12 @@ import type { PixelSize } from '@/domain/geometry';
 
 import { across, cosine, lineThrough, norm, signedArea, sine, squash, type Point } from './plane';
 import type { Division } from './regions';
+import type { Outline } from './shortlist';
 
 // A phone's main camera has a focal length of about this share of the photo's diagonal.
 const FOCAL_SHARE = 0.75;
+// About what four perfect sides add up to.
+const FULL_ROUGH_SCORE = 9;
 
 /** The parallelogram in space that the camera would see as these corners. */
 function perspectiveCues({ widthPx, heightPx }: PixelSize, corners: Point[]) {
@@ -37,7 +40,6 @@ function framingCues({ widthPx, heightPx }: PixelSize, corners: Point[]) {
   const xs = corners.map(({ x }) => x / widthPx - 0.5);
   const ys = corners.map(({ y }) => y / heightPx - 0.5);
   return [
-    Math.sqrt(area / (widthPx * heightPx)),
     norm(xs[0] + xs[1] + xs[2] + xs[3], ys[0] + ys[1] + ys[2] + ys[3]) / 2,
     squash(Math.min(...lines.map((line) => across(line, centre))) / Math.sqrt(area), 0.3),
     squash(Math.max(0.5, ...xs.concat(ys).map(Math.abs)) - 0.5, 0.05),
@@ -64,16 +66,38 @@ function divisionCues({ inside, outside, belonging }: Division) {
     mixed / (inside.cells + 1) + mixed / (outside.cells + 1),
     overlap,
     squash(strayPaper / (inside.cells + 1), 0.1),
-    squash(strayInk / (inside.ink + 5), 0.1),
-    inside.ink / (inside.ink + outside.ink + 5),
+    squash(strayInk / (inside.ink + 5), 0.03),
+
     squash(inside.ink / (inside.cells + 1), 0.15),
-    squash(outside.ink / (outside.cells + 1), 0.15),
+    squash(outside.ink / (outside.cells + 1), 0.04),
     inside.enclosure / (inside.cells + 1),
     outside.enclosure / (outside.cells + 1),
     inside.enclosure / (inside.enclosure + outside.enclosure + 5),
   ];
 }
 
+/** The few numbers that tell a page on a desk from a box printed on a flat page. */
+export function describeBriefly(
+  { widthPx, heightPx }: PixelSize,
+  { corners, roughScore }: Outline,
+  { inside, outside }: Division,
+) {
+  const slants = corners.map((corner, index) => {
+    const { dx, dy } = lineThrough(corner, corners[(index + 1) % 4]);
+    return Math.abs(dx * dy);
+  });
+  return [
+    (2 * roughScore) / FULL_ROUGH_SCORE - 1,
+    Math.sqrt(signedArea(corners) / (widthPx * heightPx)),
+    inside.ink / (inside.ink + outside.ink + 5),
+    squash(Math.max(...slants), 0.015),
+  ];
+}
+
 /** The numbers that the scorer judges an outline as a whole by. */
-export const describeWhole = (size: PixelSize, corners: Point[], division: Division) =>
-  perspectiveCues(size, corners).concat(framingCues(size, corners), divisionCues(division));
+export const describeWhole = (size: PixelSize, outline: Outline, division: Division) =>
+  describeBriefly(size, outline, division).concat(
+    perspectiveCues(size, outline.corners),
+    framingCues(size, outline.corners),
+    divisionCues(division),
+  );
