@@ -6,8 +6,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { PageLayout } from '@/hooks/viewer/pageLayout';
 import { useCurrentPage } from '@/hooks/viewer/useCurrentPage';
 import type { LiveViewpoint } from '@/hooks/viewer/useViewpoint';
+import { DARK } from '@/theme/colors';
 import { SPACE, TOUCH_TARGET } from '@/theme/metrics';
-import { useColors } from '@/theme/palette';
 
 import { GoToPageDialog } from './GoToPageDialog';
 
@@ -19,18 +19,15 @@ interface PageIndicatorProps {
 export const INDICATOR_ROOM = TOUCH_TARGET + SPACE.sm;
 
 export function PageIndicator({ layout, viewpoint }: PageIndicatorProps) {
-  const colors = useColors();
   const { pageIndex, jumpTo } = useCurrentPage(layout, viewpoint);
   const [isAsking, setIsAsking] = useState(false);
   const pageCount = layout.frames.length;
   const place = `${pageIndex + 1} of ${pageCount}`;
-  // The rim tells the pill from the dark stage.
-  const rim = { borderWidth: 1, borderColor: colors.veil };
 
   if (pageCount === 1) {
     return (
       <View style={[styles.indicator, styles.inert]}>
-        <Pill text={place} style={rim} />
+        <Pill text={place} style={styles.pill} />
       </View>
     );
   }
@@ -41,7 +38,7 @@ export function PageIndicator({ layout, viewpoint }: PageIndicatorProps) {
         onPress={() => setIsAsking(true)}
         style={styles.indicator}
       >
-        <Pill text={place} icon="chevron-expand" style={rim} />
+        <Pill text={place} icon="chevron-expand" style={styles.pill} />
       </Touchable>
       {isAsking && (
         <GoToPageDialog pageCount={pageCount} onGo={jumpTo} onClose={() => setIsAsking(false)} />
@@ -58,5 +55,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     justifyContent: 'center',
   },
+  // Solid, so that no text shows through, and with a rim that tells it from the dark stage.
+  pill: { backgroundColor: DARK.panel, borderColor: DARK.border, borderWidth: 1 },
   inert: { pointerEvents: 'none' },
 });

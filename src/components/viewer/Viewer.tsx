@@ -13,6 +13,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useServices } from '@/hooks/useServices';
 import { useViewed } from '@/hooks/viewer/useViewed';
+import { useColors } from '@/theme/palette';
 
 import { ImagePage } from './ImagePage';
 import { PdfPages } from './PdfPages';
@@ -43,6 +44,7 @@ function Content({ document, onRetry, onShare }: ContentProps) {
 }
 
 export function Viewer({ documentId }: { documentId: string }) {
+  const colors = useColors();
   const { library, sharing } = useServices();
   const query = useCallback(() => library.getDocument(documentId), [library, documentId]);
   const document = useLiveQuery('library', query);
@@ -70,6 +72,7 @@ export function Viewer({ documentId }: { documentId: string }) {
           onPress={share}
         />
       </Header>
+      <View style={[styles.rule, { backgroundColor: colors.border }]} />
       <Content
         key={`${document.path} ${tries}`}
         document={document}
@@ -81,5 +84,6 @@ export function Viewer({ documentId }: { documentId: string }) {
 }
 
 const styles = StyleSheet.create({
+  rule: { height: 1 },
   content: { flex: 1 },
 });

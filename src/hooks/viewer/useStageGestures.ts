@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, type TouchData } from 'react-native-gesture-handler';
 import { ReduceMotion, useSharedValue, withDecay } from 'react-native-reanimated';
 
 import type { LiveViewpoint } from './useViewpoint';
@@ -18,9 +18,17 @@ const FLING = {
   reduceMotion: ReduceMotion.Never,
 };
 
+function gripOf([first, second]: TouchData[]) {
+  'worklet';
+  const spread = Math.hypot(first.x - second.x, first.y - second.y);
+  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2, spread };
+}
+
 /** The touches that move a viewpoint, and the same moves as worklets for other kinds of input. */
 export function useStageGestures(viewpoint: LiveViewpoint) {
   const hasPinched = useSharedValue(false);
+  // Zero unless exactly two fingers are down.
+  const lastSpread = useSharedValue(0);
 
   return useMemo(() => {
     const { extent, zoom, scrollX, scrollY, read, moveTo, glideTo } = viewpoint;
@@ -34,9 +42,25 @@ export function useStageGestures(viewpoint: LiveViewpoint) {
       const wanted = zoom.get() < NEARLY_UNZOOMED ? DOUBLE_TAP_ZOOM : 1;
       glideTo(zoomedAbout(extent, read(), wanted, x, y));
     };
+    // From the touches themselves: the pinch gesture's own scale starts late, so the page would
+    // slip under the fingers, and in a browser its focus is measured from the window.
+    const followGrip = (touches: TouchData[]) => {
+      'worklet';
+      if (touches.length !== 2) return;
+      const { x, y, spread } = gripOf(touches);
+      const growth = lastSpread.get() > 0 ? spread / lastSpread.get() : 1;
+      lastSpread.set(spread);
+      hasPinched.set(true);
+      moveTo(zoomedAbout(extent, read(), zoom.get() * growth, x, y));
+    };
 
     const pan = Gesture.Pan()
       .averageTouches(true)
+      .onTouchesDown(({ allTouches }) =>
+        lastSpread.set(allTouches.length === 2 ? gripOf(allTouches).spread : 0),
+      )
+      .onTouchesMove(({ allTouches }) => followGrip(allTouches))
+      .onTouchesUp(() => lastSpread.set(0))
       .onBegin(() => {
         hasPinched.set(false);
         // A touch stops a fling.
@@ -51,17 +75,13 @@ export function useStageGestures(viewpoint: LiveViewpoint) {
         scrollY.set(withDecay({ ...FLING, velocity: -velocityY, clamp: down }));
       });
 
-    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-      hasPinched.set(true);
-      moveTo(zoomedAbout(extent, read(), zoom.get() * scaleChange, focalX, focalY));
-    });
-
     const doubleTap = Gesture.Tap()
       .numberOfTaps(2)
       .maxDistance(DOUBLE_TAP_REACH)
       .onStart(({ x, y }) => toggleZoom(x, y));
 
-    const gesture = Gesture.Race(doubleTap, Gesture.Simultaneous(pan, pinch));
+    // The pinch is recognised only so that it cannot pass for a tap.
+    const gesture = Gesture.Race(doubleTap, Gesture.Simultaneous(pan, Gesture.Pinch()));
     return { gesture, scrollBy, toggleZoom };
-  }, [viewpoint, hasPinched]);
+  }, [viewpoint, hasPinched, lastSpread]);
 }
