@@ -1,9 +1,11 @@
+import type { CanvasKit as CanvasKitApi } from 'canvaskit-wasm';
+
 import { fitWithin, type PixelSize } from '@/domain/geometry';
 import type { Files, StoredPath } from '@/domain/ports/files';
 import type { Graphics } from '@/domain/ports/graphics';
 import type { PhotoCodec, RecodeOptions } from '@/domain/ports/photos';
 import { openFileReader } from '@/engine/fileReader';
-import { decodeImage, type Pixels } from '@/engine/graphics/pixels';
+import type { Pixels } from '@/engine/graphics/pixels';
 import {
   ALPHA_PREMULTIPLIED,
   COLOR_RGBA_8888,
@@ -14,6 +16,9 @@ import { isExif, readOrientation, UPRIGHT } from '@/engine/image/exif';
 import { JPEG, MARKER, readJpegSegments, readSegmentBody } from '@/engine/image/jpeg';
 
 import { reduceByArea, turnUpright } from './resample';
+
+// Loading the graphics sets it.
+declare const CanvasKit: CanvasKitApi;
 
 const describe = ({ widthPx, heightPx }: PixelSize) => ({
   width: widthPx,
@@ -38,19 +43,35 @@ async function readUnturned(files: Files, path: StoredPath) {
   return { bytes, orientation: UPRIGHT };
 }
 
-export function decodePixels(graphics: Graphics, bytes: Uint8Array): Pixels {
-  const image = decodeImage(graphics, bytes);
+/** The full-size pixels stay in CanvasKit's heap, and are freed at once and not by the collector. */
+export function decodePixels(
+  bytes: Uint8Array,
+  maxSidePx = Infinity,
+  orientation = UPRIGHT,
+): Pixels {
+  const image = CanvasKit.MakeImageFromEncoded(bytes);
+  if (!image) throw new Error('CanvasKit knows no such picture');
+  const [width, height] = [image.width(), image.height()];
+  const memory = CanvasKit.Malloc(Uint8Array, width * height * 4);
   try {
-    const size = { widthPx: image.width(), heightPx: image.height() };
-    const rgba = image.readPixels(0, 0, describe(size));
-    if (!(rgba instanceof Uint8Array)) throw new Error('Skia decoded no pixels');
-    return { ...size, rgba };
+    const { ColorType, AlphaType, ColorSpace } = CanvasKit;
+    const layout = {
+      colorType: ColorType.RGBA_8888,
+      alphaType: AlphaType.Premul,
+      colorSpace: ColorSpace.SRGB,
+    };
+    const rgba = image.readPixels(0, 0, { width, height, ...layout }, memory, width * 4);
+    if (!(rgba instanceof Uint8Array)) throw new Error('CanvasKit decoded no pixels');
+    const whole = { widthPx: width, heightPx: height, rgba };
+    const result = turnUpright(reduceByArea(whole, fitWithin(whole, maxSidePx)), orientation);
+    return result === whole ? { ...whole, rgba: new Uint8Array(rgba) } : result;
   } finally {
-    image.dispose();
+    CanvasKit.Free(memory);
+    image.delete();
   }
 }
 
-export function encodeWithAlpha(
+function encodeWithAlpha(
   { skia }: Graphics,
   pixels: Pixels,
   { format, quality }: Pick<RecodeOptions, 'format' | 'quality'>,
@@ -69,9 +90,7 @@ export function createNodePhotoCodec(files: Files, graphics: Graphics): PhotoCod
   return {
     async recode(source, target, options) {
       const { bytes, orientation } = await readUnturned(files, source);
-      const whole = decodePixels(graphics, bytes);
-      const reduced = reduceByArea(whole, fitWithin(whole, options.maxSidePx));
-      const upright = turnUpright(reduced, orientation);
+      const upright = decodePixels(bytes, options.maxSidePx, orientation);
       await files.write(target, encodeWithAlpha(graphics, upright, options));
       return { widthPx: upright.widthPx, heightPx: upright.heightPx };
     },

@@ -25,11 +25,11 @@ test('a small photo is its own working copy', async () => {
 });
 
 test("a PNG's working copy keeps its transparency", async () => {
-  const { engine, files, graphics, takeIn } = await openRealEngine();
+  const { engine, files, takeIn } = await openRealEngine();
   const { sourcePath } = await takeIn(halfTransparentPng(3200, 8));
   await engine.reducePhoto(sourcePath, 'data/copy');
 
-  const { widthPx, rgba } = decodePixels(graphics, await files.read('data/copy'));
+  const { widthPx, rgba } = decodePixels(await files.read('data/copy'));
   expect([widthPx, rgba[3], rgba.at(-1)]).toEqual([1600, 255, 0]);
 });
 

@@ -95,9 +95,9 @@ test('a very large photo is reduced as it is decoded', async () => {
 });
 
 test('a PNG stays a PNG, with its transparency and without its metadata', async () => {
-  const { takeIn, graphics } = await openRealEngine();
+  const { takeIn } = await openRealEngine();
   const { bytes } = await takeIn(halfTransparentPng());
-  const { rgba } = decodePixels(graphics, bytes);
+  const { rgba } = decodePixels(bytes);
 
   expect(textOf(bytes)).toMatch(/^.PNG/);
   expect(textOf(bytes)).not.toContain(GPS_PLACE);
@@ -105,12 +105,12 @@ test('a PNG stays a PNG, with its transparency and without its metadata', async 
 });
 
 test('a transparent GIF becomes a PNG, so that its background does not turn black', async () => {
-  const { takeIn, graphics } = await openRealEngine();
+  const { takeIn } = await openRealEngine();
   const palette = 'GIF89a\x01\0\x01\0\x80\0\0\0\0\0\xff\xff\xff';
   const clearPixel = '!\xf9\x04\x01\0\0\0\0,\0\0\0\0\x01\0\x01\0\0\x02\x02\x44\x01\0;';
   const { bytes } = await takeIn(bytesOf(palette, clearPixel));
 
-  expect(decodePixels(graphics, bytes).rgba[3]).toBe(0);
+  expect(decodePixels(bytes).rgba[3]).toBe(0);
 });
 
 const jpeg = cameraJpeg();
@@ -167,7 +167,7 @@ test('with any one byte of its header wrong, a JPEG is either refused or can be 
     const taken = await takeIn(bare.map((byte, at) => (at === wrong ? byte ^ 0x5b : byte))).catch(
       () => null,
     );
-    if (taken) expect(() => decodePixels(graphics, taken), `byte ${wrong}`).not.toThrow();
+    if (taken) expect(() => decodePixels(taken), `byte ${wrong}`).not.toThrow();
     else refusedCount++;
   }
   expect(refusedCount).toBeGreaterThan(100);
