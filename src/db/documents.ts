@@ -5,16 +5,16 @@ import type { StoredPath } from '@/domain/ports/files';
 
 import { LIST, type Sql } from './database';
 import { liveFolderOrRoot } from './folders';
-import { findFreeName } from './freeName';
+import { findFreeNames } from './freeNames';
 import { requestThumbnail, THUMBNAIL_TRIES } from './thumbnails';
 
 export type DocumentFile = Pick<Document, 'path' | 'sizeBytes' | 'pageCount' | 'warning'>;
 
-export interface NewDocument
-  extends
-    DocumentFile,
-    Pick<Document, 'id' | 'name' | 'type' | 'folderId' | 'origin' | 'createdAt'> {
-  /** False when the type is a guess and the page count unknown. */
+export type NewDocument = DocumentFile & Pick<Document, 'id' | 'name' | 'type' | 'origin'>;
+
+/** What documents that arrive together have in common. */
+export interface Arrival extends Pick<Document, 'folderId' | 'createdAt'> {
+  /** False when their types are guesses and their page counts unknown. */
   isInspected?: boolean;
 }
 
@@ -78,25 +78,40 @@ export const selectRecents = (sql: Sql, limit: number) =>
     [limit],
   );
 
-/** Gives a duplicate name its suffix. */
-export async function insertDocument(tx: Sql, wanted: NewDocument): Promise<Document> {
-  const folderId = await liveFolderOrRoot(tx, wanted.folderId);
-  const name = await findFreeName(tx, 'documents', folderId, wanted.name);
-  const { id, type, path, sizeBytes, pageCount, warning, origin, createdAt } = wanted;
-  const values = Object.entries({
-    ...{ id, type, path, sizeBytes, pageCount, warning, origin, createdAt, folderId, name },
-    nameKey: nameKey(name),
-    searchKey: searchKey(name),
-    modifiedAt: createdAt,
-    isInspected: Number(wanted.isInspected ?? true),
-    thumbnailTriesLeft: warning === null ? THUMBNAIL_TRIES : 0,
-  });
-  const [row] = await tx.all<DocumentRow>(
-    `INSERT INTO documents (${values.map(([column]) => column).join()})
-     VALUES (${values.map(() => '?').join()}) RETURNING ${COLUMNS}`,
-    values.map(([, value]) => value),
+/** Gives duplicate names their suffixes. Any number of documents takes the same few queries. */
+export async function insertDocuments(tx: Sql, documents: NewDocument[], arrival: Arrival) {
+  if (documents.length === 0) return;
+  const { createdAt, isInspected = true } = arrival;
+  const folderId = await liveFolderOrRoot(tx, arrival.folderId);
+  const wantedNames = documents.map(({ name }) => name);
+  const names = await findFreeNames(tx, 'documents', folderId, wantedNames);
+  const rows = documents.map(
+    ({ id, type, origin, path, sizeBytes, pageCount, warning }, index) => ({
+      ...{
+        id,
+        type,
+        origin,
+        path,
+        sizeBytes,
+        pageCount,
+        warning,
+        folderId,
+        isInspected,
+        createdAt,
+      },
+      modifiedAt: createdAt,
+      name: names[index],
+      nameKey: nameKey(names[index]),
+      searchKey: searchKey(names[index]),
+      thumbnailTriesLeft: warning === null ? THUMBNAIL_TRIES : 0,
+    }),
   );
-  return toDocument(row);
+  const columns = Object.keys(rows[0]);
+  await tx.run(
+    `INSERT INTO documents (${columns.join()})
+     SELECT ${columns.map((column) => `value ->> '${column}'`).join()} FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
 }
 
 export async function updateDocumentFile(tx: Sql, id: string, file: DocumentFile, now: Timestamp) {

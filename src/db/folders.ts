@@ -2,7 +2,7 @@ import type { Folder, ListedFolder } from '@/domain/document';
 import { nameKey, searchKey } from '@/domain/names';
 
 import type { Sql } from './database';
-import { findFreeName } from './freeName';
+import { findFreeNames } from './freeNames';
 
 const COLUMNS = 'id, name, parentId, createdAt, deletedAt';
 
@@ -39,7 +39,7 @@ export async function liveFolderOrRoot(sql: Sql, id: string | null): Promise<str
 /** Gives a duplicate name its suffix. */
 export async function insertFolder(tx: Sql, wanted: Omit<Folder, 'deletedAt'>): Promise<Folder> {
   const parentId = await liveFolderOrRoot(tx, wanted.parentId);
-  const name = await findFreeName(tx, 'folders', parentId, wanted.name);
+  const [name] = await findFreeNames(tx, 'folders', parentId, [wanted.name]);
   await tx.run(
     'INSERT INTO folders (id, name, nameKey, searchKey, parentId, createdAt) VALUES (?, ?, ?, ?, ?, ?)',
     [wanted.id, name, nameKey(name), searchKey(name), parentId, wanted.createdAt],

@@ -79,9 +79,6 @@ export function fileNameOf(name: string, extension: string | null, copy = 1): st
   const mended = mendName(name);
   const hasExtension = dotted !== '' && mended.toLowerCase().endsWith(dotted);
   const stem = (hasExtension ? mended.slice(0, -dotted.length) : mended)
-    // Android's file addresses cannot hold square brackets.
-    .replace(/\[/g, '(')
-    .replace(/]/g, ')')
     // A leading dot hides a file, and `..` would lead out of an unpacked ZIP.
     .replace(/^\.+/, '_')
     .replace(DEVICE_NAME, '$1_');

@@ -86,7 +86,7 @@ test('accents make a different name, but not a different search', () => {
 test.each([
   ['Lease', 'pdf', 'Lease.pdf'],
   ['Lease.PDF', 'pdf', 'Lease.pdf'],
-  ['Tax [2025] 50% #1', 'png', 'Tax (2025) 50% #1.png'],
+  ['Tax [2025] 50% #1', 'png', 'Tax [2025] 50% #1.png'],
   ['.hidden', 'txt', '_hidden.txt'],
   ['..', null, '_'],
   ['Aux', 'pdf', 'Aux_.pdf'],

@@ -140,6 +140,19 @@ describe('recovery', () => {
     await after.jobs.retry(card.id).then(after.whenIdle);
     expect(await namesIn(after)).toEqual(['Lease']);
   });
+
+  test('when a power cut tore one of several outputs, the whole ones stay and the user is told', async () => {
+    const app = await startTestPhone();
+    const { sessionId } = await shootScan(app, 'one', 'two');
+    const [whole, torn] = await exportScan(app, sessionId, 'Lease', 'jpeg');
+    await app.phone.files.remove(torn.path);
+
+    const services = await startSettled(app.phone);
+
+    expect(await namesIn(services, whole.folderId)).toEqual(['Lease 01']);
+    expect(services.notices).toEqual([expect.stringContaining('“Lease 02” was not fully saved')]);
+    await expectRowsAndFilesToMatch(app.phone);
+  });
 });
 
 describe('the sweep', () => {

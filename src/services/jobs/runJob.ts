@@ -1,5 +1,5 @@
 import type { Sql } from '@/db/database';
-import { type DocumentFile, insertDocument } from '@/db/documents';
+import { type DocumentFile, insertDocuments } from '@/db/documents';
 import { insertFolder } from '@/db/folders';
 import { updateJobOutputs } from '@/db/jobs';
 import { FILE_KINDS } from '@/domain/document';
@@ -27,13 +27,14 @@ async function insertOutputs(
     const folder = { id: newId(), name: mendName(newFolderName), parentId: folderId, createdAt };
     outputFolderId = (await insertFolder(tx, folder)).id;
   }
-  const common = { folderId: outputFolderId ?? folderId, origin, createdAt };
-  const outputIds: string[] = [];
-  for (const output of outputs) {
-    const document = { ...output, ...common, id: newId(), name: mendName(output.name) };
-    outputIds.push((await insertDocument(tx, document)).id);
-  }
-  return { outputIds, outputFolderId };
+  const documents = outputs.map((output) => ({
+    ...output,
+    id: newId(),
+    name: mendName(output.name),
+    origin,
+  }));
+  await insertDocuments(tx, documents, { folderId: outputFolderId ?? folderId, createdAt });
+  return { outputIds: documents.map(({ id }) => id), outputFolderId };
 }
 
 /** Takes a job from queued to done, or rejects and leaves nothing of its work. */

@@ -1,4 +1,4 @@
-import { insertDocument } from '@/db/documents';
+import { insertDocuments, requireDocument } from '@/db/documents';
 import { type Document, FILE_KINDS } from '@/domain/document';
 import { nameFromFileName } from '@/domain/names';
 import type { IncomingFile } from '@/domain/ports/files';
@@ -20,17 +20,11 @@ export function addFile(
 
     const path = write.newPath('documents', FILE_KINDS[facts.type].extension);
     await files.move(arrived, path);
-    return write.commit((tx) =>
-      insertDocument(tx, {
-        ...facts,
-        id: newId(),
-        name: nameFromFileName(file.name),
-        path,
-        sizeBytes,
-        folderId,
-        origin: 'import',
-        createdAt: clock.now(),
-      }),
-    );
+    const document = { ...facts, id: newId(), name: nameFromFileName(file.name), path, sizeBytes };
+    return write.commit(async (tx) => {
+      const arrival = { folderId, createdAt: clock.now() };
+      await insertDocuments(tx, [{ ...document, origin: 'import' }], arrival);
+      return requireDocument(tx, document.id);
+    });
   });
 }

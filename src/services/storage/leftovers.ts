@@ -1,4 +1,5 @@
 import type { Files, StoredPath } from '@/domain/ports/files';
+import { createTask } from '@/utils/task';
 
 import type { Background } from '../background';
 import { MODULE_CACHES } from './layout';
@@ -7,7 +8,11 @@ export type Leftovers = ReturnType<typeof createLeftovers>;
 
 /** Tries every path, whatever fails. What stays is removed at the next start. */
 export async function removeAll(files: Files, paths: StoredPath[]): Promise<void> {
-  for (const path of paths) await files.remove(path).catch(() => {});
+  const task = createTask();
+  for (const path of paths) {
+    await task.checkpoint();
+    await files.remove(path).catch(() => {});
+  }
 }
 
 /** The copies that native modules leave in the cache. */
@@ -19,7 +24,7 @@ export function createLeftovers(files: Files, background: Background) {
     for (const folder of MODULE_CACHES) {
       isClearingDue = holds.size > 0;
       if (isClearingDue) return;
-      await removeAll(files, [folder]);
+      await files.remove(folder).catch(() => {});
     }
   }
 

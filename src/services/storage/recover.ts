@@ -1,4 +1,4 @@
-import { insertDocument, type NewDocument } from '@/db/documents';
+import { insertDocuments, type NewDocument } from '@/db/documents';
 import { insertFolder } from '@/db/folders';
 import { knowsEveryFile, markEveryFileKnown } from '@/db/upkeep';
 import { type DocumentType, FILE_KINDS } from '@/domain/document';
@@ -38,16 +38,14 @@ export async function recoverFiles(core: Core): Promise<string[]> {
       sizeBytes: (await files.sizeOf(path)) ?? 0,
       pageCount: null,
       warning: null,
-      isInspected: false,
-      folderId: folder.id,
       origin: isPhoto ? 'scan' : 'import',
-      createdAt: folder.createdAt,
     });
   }
 
   await db.transaction(async (tx) => {
     if (documents.length > 0) await insertFolder(tx, folder);
-    for (const document of documents) await insertDocument(tx, document);
+    const arrival = { folderId: folder.id, createdAt: folder.createdAt, isInspected: false };
+    await insertDocuments(tx, documents, arrival);
     await markEveryFileKnown(tx);
   });
   if (documents.length === 0) return [];

@@ -4,6 +4,7 @@ import { forgetFlushedFiles, forgetFreshFiles, withFreshFiles } from '@/db/fresh
 import { AppError, toSaveError } from '@/domain/errors';
 import type { ServicePorts } from '@/domain/ports';
 import type { StoredPath } from '@/domain/ports/files';
+import { createTask } from '@/utils/task';
 
 import { fingerprintOf, FLUSH_MS } from './fingerprint';
 import { type Area, AREAS } from './layout';
@@ -44,7 +45,9 @@ export function createStorage(
 
   async function commitWithFiles<Result>(paths: StoredPath[], changeRows: ChangeRows<Result>) {
     const fingerprints = new Map<StoredPath, string>();
+    const task = createTask();
     for (const path of paths) {
+      await task.checkpoint();
       const fingerprint = await fingerprintOf(files, path);
       if (fingerprint !== null) fingerprints.set(path, fingerprint);
     }

@@ -109,6 +109,15 @@ describe('a job short of space', () => {
 });
 
 describe('a done job', () => {
+  test('numbers outputs of one name around the names that are taken', async () => {
+    const { enqueue, endOf } = await startWithTool();
+    for (const name of ['Part', 'part (3)']) await enqueue(name);
+
+    const card = await endOf(await enqueue('Part', { texts: ['a', 'b', 'c'] }));
+
+    expect(card?.documents.map(({ name }) => name)).toEqual(['Part (2)', 'Part (4)', 'Part (5)']);
+  });
+
   test('keeps its green card, folder and notes over restarts, until it is dismissed', async () => {
     const { phone, services, enqueue, endOf } = await startWithTool();
     const { id: folderId } = await services.library.createFolder('Home', null);
