@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import type { ScanPage } from '@/domain/scan';
+
 /** A screen that the app was restored on has nothing under it. */
 export function goBack() {
   if (router.canGoBack()) router.back();
@@ -7,7 +9,7 @@ export function goBack() {
 }
 
 export const openDocument = (id: string) =>
-  router.push({ pathname: '/document/[id]', params: { id } });
+  router.navigate({ pathname: '/document/[id]', params: { id } });
 
 export const goHome = () => router.dismissTo('/');
 
@@ -19,5 +21,5 @@ export const openCamera = (params: { scan?: string; retake?: string } = {}) =>
 
 export const pageEditorOf = (id: string) => ({ pathname: '/scan/[id]', params: { id } });
 
-export const openCrop = (id: string, page: string) =>
-  router.navigate({ pathname: '/scan/[id]/crop', params: { id, page } });
+export const openScanPage = (screen: 'crop' | 'close-up', { id, sessionId }: ScanPage) =>
+  router.navigate({ pathname: `/scan/[id]/${screen}`, params: { id: sessionId, page: id } });

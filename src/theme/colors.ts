@@ -78,5 +78,17 @@ export const ACCENTS = {
 
 export type Accent = keyof typeof ACCENTS;
 
+/** A step lighter, as a thin outline in the accent itself sinks into dark slate. */
+export const ACCENTS_ON_DARK: Record<Accent, string> = {
+  blue: '#60A5FA',
+  red: '#F87171',
+  green: '#34D399',
+  amber: '#FBBF24',
+  violet: '#A78BFA',
+  pink: '#F472B6',
+  cyan: '#22D3EE',
+  orange: '#FB923C',
+};
+
 /** The accent at 12.5%. */
 export const tintOf = (accent: Accent) => `${ACCENTS[accent]}20`;

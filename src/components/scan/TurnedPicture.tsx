@@ -11,13 +11,15 @@ interface TurnedPictureProps {
   rotation: Rotation;
   /** After turning. */
   size: Size;
+  /** Decodes every pixel, where Android would decode only enough for `size`. */
+  isZoomable?: boolean;
 }
 
 /** Width over height, after turning. */
 export const turnedAspect = ({ widthPx, heightPx }: PixelSize, rotation: Rotation) =>
   rotation % 180 === 0 ? widthPx / heightPx : heightPx / widthPx;
 
-export function TurnedPicture({ path, rotation, size }: TurnedPictureProps) {
+export function TurnedPicture({ path, rotation, size, isZoomable }: TurnedPictureProps) {
   const upright = rotation % 180 === 0 ? size : { width: size.height, height: size.width };
   const left = (size.width - upright.width) / 2;
   const top = (size.height - upright.height) / 2;
@@ -26,6 +28,7 @@ export function TurnedPicture({ path, rotation, size }: TurnedPictureProps) {
       <StoredImage
         path={path}
         contentFit="fill"
+        allowDownscaling={!isZoomable}
         style={[
           upright,
           { position: 'absolute', left, top, transform: [{ rotate: `${rotation}deg` }] },

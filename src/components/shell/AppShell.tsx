@@ -14,7 +14,6 @@ import { PaletteContext } from '@/theme/palette';
 import { Breakdown } from './Breakdown';
 import { OverlayHost } from './OverlayHost';
 import { QuestionDialog } from './QuestionDialog';
-import { ToastBar } from './ToastBar';
 
 /** Opens the library and loads the fonts behind the splash, then shows the screens. */
 export function AppShell({ children }: { children: ReactNode }) {
@@ -57,7 +56,6 @@ function OpenApp({ children }: { children: ReactNode }) {
     >
       <OverlayHost>{children}</OverlayHost>
       <QuestionDialog />
-      <ToastBar />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 
-import { type Accent, ACCENTS, type ColorName } from '@/theme/colors';
-import { useColors } from '@/theme/palette';
+import { type Accent, ACCENTS, ACCENTS_ON_DARK, type ColorName } from '@/theme/colors';
+import { useColors, useIsDark } from '@/theme/palette';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -14,12 +14,13 @@ interface IconProps {
 
 export function Icon({ name, size = 22, color = 'text', accent }: IconProps) {
   const colors = useColors();
+  const accents = useIsDark() ? ACCENTS_ON_DARK : ACCENTS;
   return (
     <Ionicons
       aria-hidden
       name={name}
       size={size}
-      color={accent ? ACCENTS[accent] : colors[color]}
+      color={accent ? accents[accent] : colors[color]}
     />
   );
 }

@@ -2,7 +2,6 @@
 import { copyFileSync, mkdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { findChromium } from '../../../dev/chromium';
 import { control, tap } from '../app';
 import { expect, test } from '../fixtures';
 import {
@@ -18,13 +17,13 @@ import {
 } from './scanning';
 
 test.use({
-  launchOptions: async ({}, run, { project, workerIndex }) => {
+  launchOptions: async ({ launchOptions }, run, { project, workerIndex }) => {
     // To Chromium, a JPEG under this extension is a film of one frame.
     const film = resolve(project.outputDir, `camera-${workerIndex}.mjpeg`);
     mkdirSync(project.outputDir, { recursive: true });
     copyFileSync(samplePath('lease'), film);
     await run({
-      executablePath: findChromium(),
+      ...launchOptions,
       args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${film}`],
     });
   },

@@ -97,3 +97,14 @@ test('an untouched photo of A4 comes out as A4, and Rotate turns it', async ({ p
   expect(upright.height).toBeGreaterThan(upright.width);
   expect(receipt.height / receipt.width).toBeGreaterThan(2);
 });
+
+test('a tap on the preview opens it large, as it is turned', async ({ page }) => {
+  await editPhotos(page, [numbered(9)]);
+  await tap(page, 'Rotate');
+  await tap(page, /^Preview/, 'img');
+
+  const paper = control(page, 'The page', 'img');
+  await expect
+    .poll(() => paper.boundingBox().then((box) => box!.width / box!.height))
+    .toBeCloseTo(4 / 3, 1);
+});

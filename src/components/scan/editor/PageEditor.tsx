@@ -4,9 +4,10 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { ToastBar } from '@/components/ui/ToastBar';
 import { Toggle } from '@/components/ui/Toggle';
 import type { Scan } from '@/domain/scan';
-import { openCamera, openCrop } from '@/hooks/navigation';
+import { openCamera, openScanPage } from '@/hooks/navigation';
 import { usePageEditor } from '@/hooks/scan/usePageEditor';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { SPACE } from '@/theme/metrics';
@@ -38,25 +39,33 @@ export function PageEditor({ scan, onExport }: PageEditorProps) {
     return (
       <Screen>
         <Header title="Edit pages" />
-        <EmptyState
-          icon="documents-outline"
-          title="No pages"
-          hint="Add a page to go on with this scan."
-        >
-          <Button label="Add page" icon="camera-outline" onPress={addPage} />
-        </EmptyState>
+        <View style={styles.body}>
+          <EmptyState
+            icon="documents-outline"
+            title="No pages"
+            hint="Add a page to go on with this scan."
+          >
+            <Button label="Add page" icon="camera-outline" onPress={addPage} />
+          </EmptyState>
+          <ToastBar />
+        </View>
       </Screen>
     );
   }
 
-  const crop = () => openCrop(session.id, page.id);
+  const crop = () => openScanPage('crop', page);
   return (
     <Screen>
       <Header title="Edit pages">
         <Button label="Export" onPress={onExport} />
       </Header>
       <View onLayout={onLayout} style={[styles.body, isWide && styles.sideBySide]}>
-        <PageStage page={page} onStep={(step) => editor.select(index + step)} onCrop={crop} />
+        <PageStage
+          page={page}
+          onStep={(step) => editor.select(index + step)}
+          onZoom={() => openScanPage('close-up', page)}
+          onCrop={crop}
+        />
         <View style={isWide && styles.sidePanel}>
           <PageStrip
             pages={pages}

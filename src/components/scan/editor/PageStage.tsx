@@ -4,8 +4,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { ErrorState } from '@/components/ui/ErrorState';
+import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
 import { Spinner } from '@/components/ui/Spinner';
+import { ToastBar } from '@/components/ui/ToastBar';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ScanPage } from '@/domain/scan';
 import { usePagePictures } from '@/hooks/scan/useScan';
@@ -20,12 +22,13 @@ import { FILTER_LABELS } from './filterLabels';
 interface PageStageProps {
   page: ScanPage;
   onStep(step: 1 | -1): void;
+  onZoom(): void;
   onCrop(): void;
 }
 
 const SWIPE = 56;
 
-export function PageStage({ page, onStep, onCrop }: PageStageProps) {
+export function PageStage({ page, onStep, onZoom, onCrop }: PageStageProps) {
   const colors = useColors();
   const { previews, error } = usePagePictures(page);
   const [room, onLayout] = useLayoutSize();
@@ -40,10 +43,14 @@ export function PageStage({ page, onStep, onCrop }: PageStageProps) {
       if (Math.abs(translationX) > SWIPE) scheduleOnRN(onStep, translationX < 0 ? 1 : -1);
       pull.set(withTiming(0, { duration: MOTION_MS }));
     });
+  const tap = Gesture.Tap()
+    .enabled(preview !== undefined)
+    .maxDistance(SPACE.md)
+    .onStart(() => scheduleOnRN(onZoom));
 
   return (
     <View style={[styles.stage, { backgroundColor: colors.stage }]}>
-      <GestureDetector gesture={swipe}>
+      <GestureDetector gesture={Gesture.Race(swipe, tap)}>
         <View collapsable={false} onLayout={onLayout} style={styles.room}>
           {error && <ErrorState error={error} />}
           {!error && !preview && <Spinner label="Preparing the page" />}
@@ -69,6 +76,18 @@ export function PageStage({ page, onStep, onCrop }: PageStageProps) {
           <Pill icon="crop" text="No edges found. Check the crop" fill="warningFill" />
         </Touchable>
       )}
+      {preview && (
+        <IconButton
+          icon="expand-outline"
+          label="Look closer"
+          color="onFill"
+          fill="shade"
+          isRound
+          onPress={onZoom}
+          style={styles.zoom}
+        />
+      )}
+      <ToastBar />
     </View>
   );
 }
@@ -77,5 +96,6 @@ const styles = StyleSheet.create({
   stage: { flex: 1, padding: SPACE.md, overflow: 'hidden' },
   room: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   paper: { position: 'absolute', boxShadow: SHADOW.paper },
+  zoom: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
   flag: { position: 'absolute', bottom: SPACE.md, alignSelf: 'center', justifyContent: 'center' },
 });

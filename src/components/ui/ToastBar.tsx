@@ -1,21 +1,21 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { hideToast, useNotices } from '@/store/notices';
 import { RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
 
-const SHOWN_MS = 8000;
-// Clears the tab bar with its raised button, and an editor's row of tools.
-const LIFT = 88;
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-export function ToastBar() {
+const SHOWN_MS = 8000;
+
+/** Floats at the foot of its parent, which a screen picks so that no control is covered. */
+export function ToastBar({ bottom = SPACE.md }: { bottom?: number }) {
   const colors = useColors();
-  const toast = useNotices((state) => state.toast);
-  const bottom = useBottomClearance() + LIFT;
+  const isFocused = useIsFocused();
+  const toast = useNotices((state) => (isFocused ? state.toast : null));
 
   useEffect(() => {
     if (!toast) return;
