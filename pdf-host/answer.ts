@@ -8,7 +8,7 @@ import type { Pdfium } from './pdfium';
 
 interface Surroundings {
   pdfium: Pdfium;
-  openSource(uri: string, sizeBytes: number): ByteSource;
+  openSource(uri: string, sizeBytes: number): Promise<ByteSource>;
   toDataUri(pixels: PagePixels): Promise<string>;
 }
 
@@ -19,8 +19,8 @@ export function createAnswerer({ pdfium, openSource, toDataUri }: Surroundings) 
   const documents = new Map<number, HostDocument>();
 
   const handlers: Handlers = {
-    open({ documentId, uri, sizeBytes }) {
-      const document = openDocument(pdfium, openSource(uri, sizeBytes));
+    async open({ documentId, uri, sizeBytes }) {
+      const document = openDocument(pdfium, await openSource(uri, sizeBytes));
       documents.set(documentId, document);
       return document.pages;
     },

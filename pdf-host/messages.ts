@@ -27,4 +27,10 @@ export type HostMessage =
   /** The host cannot be trusted any more, and must be replaced. */
   | { kind: 'crash'; detail: string };
 
+/** From the worker to its page alone. The reply is the file's bytes, or null. */
+export interface FileWanted {
+  uri: string;
+  replyPort: MessagePort;
+}
+
 export const encodeMessage = (message: HostMessage) => JSON.stringify(message);

@@ -1,5 +1,10 @@
 import { loadLocalFile } from './localFile';
-import { encodeMessage } from './messages';
+import { encodeMessage, type FileWanted } from './messages';
+
+async function handOver({ uri, replyPort }: FileWanted) {
+  const bytes = await loadLocalFile(uri).catch(() => null);
+  replyPort.postMessage(bytes, bytes ? [bytes] : []);
+}
 
 /** Starts the host from the files beside `baseUrl`. Send nothing before it says that it is ready. */
 export function startWorker(baseUrl: string, onMessage: (message: string) => void) {
@@ -17,7 +22,8 @@ export function startWorker(baseUrl: string, onMessage: (message: string) => voi
     // file would have no policy.
     const scriptUrl = URL.createObjectURL(new Blob([script], { type: 'text/javascript' }));
     worker = new Worker(scriptUrl);
-    worker.onmessage = ({ data }: MessageEvent<string>) => onMessage(data);
+    worker.onmessage = ({ data }: MessageEvent<string | FileWanted>) =>
+      typeof data === 'string' ? onMessage(data) : handOver(data);
     worker.onerror = ({ message }) => reportCrash(message);
     worker.postMessage(wasmBinary, [wasmBinary]);
   }

@@ -2,8 +2,9 @@
 // document can be ended.
 import { createAnswerer } from './answer';
 import { JPEG_QUALITY, type PagePixels } from './draw';
+import type { ByteSource } from './file';
 import { openLocalFile } from './localFile';
-import { encodeMessage, type HostMessage } from './messages';
+import { encodeMessage, type FileWanted, type HostMessage } from './messages';
 import { startPdfium } from './pdfium';
 
 declare const FileReaderSync: new () => { readAsDataURL(blob: Blob): string };
@@ -23,9 +24,34 @@ async function toDataUri({ widthPx, heightPx, rgba }: PagePixels) {
   return new FileReaderSync().readAsDataURL(jpeg);
 }
 
+async function readThroughPage(uri: string): Promise<ByteSource> {
+  const { port1, port2: replyPort } = new MessageChannel();
+  self.postMessage({ uri, replyPort } satisfies FileWanted, { transfer: [replyPort] });
+  const { data } = await new Promise<MessageEvent<ArrayBuffer | null>>((resolve) => {
+    port1.onmessage = resolve;
+  });
+  port1.close();
+  if (!data) throw new Error('Neither the worker nor its page could read the file');
+  return {
+    sizeBytes: data.byteLength,
+    readInto: (target, offset) => target.set(new Uint8Array(data, offset, target.length)),
+  };
+}
+
+/** Android promises file access only to the page, so the page steps in where a worker has none. */
+async function openSource(uri: string, sizeBytes: number) {
+  const source = openLocalFile(uri, sizeBytes);
+  try {
+    source.readInto(new Uint8Array(Math.min(1, sizeBytes)), 0);
+    return source;
+  } catch {
+    return readThroughPage(uri);
+  }
+}
+
 async function start(wasmBinary: ArrayBuffer) {
   const pdfium = await startPdfium(wasmBinary);
-  const answer = createAnswerer({ pdfium, openSource: openLocalFile, toDataUri });
+  const answer = createAnswerer({ pdfium, openSource, toDataUri });
   self.onmessage = ({ data }: MessageEvent<string>) => answer(JSON.parse(data)).then(send);
   send({ kind: 'ready' });
 }

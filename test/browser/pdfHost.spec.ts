@@ -134,6 +134,23 @@ test('reads only the parts of a large file that it shows', async ({ phone, conte
   expect(bytesRead).toBeLessThan(6_000_000);
 });
 
+test('reads through the page where the worker may not read files', async ({ phone }) => {
+  await phone.files.write('data/document', await (await numberedPdf(1)).save());
+  // Claims a size for a file that neither of them can read.
+  const files = { ...phone.files, sizeOf: () => phone.files.sizeOf('data/document') };
+  const reader = createHostedPdfReader(files, phone.openChannel);
+  await reader.open('data/document');
+  await phone.webViews[0].workers()[0].evaluate(() => {
+    XMLHttpRequest.prototype.send = () => {
+      throw new DOMException('Refused', 'NetworkError');
+    };
+  });
+  const pdf = await reader.open('data/document');
+
+  expect(readRender(await pdf.renderPage(FIRST_PAGE)).inkAt(420, 220)).toBe('red');
+  await expect(reader.open('data/absent')).rejects.toMatchObject({ code: 'readerFailed' });
+});
+
 test('fails the call when its own files are broken, and works once they are whole', async ({
   phone,
 }) => {
