@@ -6,7 +6,6 @@ import type { Graphics } from '@/domain/ports/graphics';
 
 import {
   ALPHA_OPAQUE,
-  ALPHA_PREMULTIPLIED,
   COLOR_GRAY_8,
   COLOR_RGBA_8888,
   FILTER_LINEAR,
@@ -40,12 +39,13 @@ export function decodeImage(graphics: Graphics, bytes: Uint8Array): SkImage {
   return image;
 }
 
+/** For a canvas that is opaque all over: its bytes are copied as they are. */
 export function readCanvas(canvas: SkCanvas, { widthPx, heightPx }: PixelSize): Pixels {
   const rgba = canvas.readPixels(0, 0, {
     width: widthPx,
     height: heightPx,
     colorType: COLOR_RGBA_8888,
-    alphaType: ALPHA_PREMULTIPLIED,
+    alphaType: ALPHA_OPAQUE,
   });
   if (!(rgba instanceof Uint8Array)) throw new Error('Skia returned no pixels');
   return { widthPx, heightPx, rgba };

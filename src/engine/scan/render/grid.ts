@@ -73,13 +73,18 @@ export const blur = overNeighbours(sweepMean);
 
 const QUANTILE_BINS = 1024;
 
-/** The value that this share lies under, among those above `floor`. Values past 1 count as 1. */
-export function quantile(field: Field, share: number, floor = -1): number {
+/** The value, 0–1, that this share lies under, among those above `floor` and inside `mask`. */
+export function quantile(
+  field: Field,
+  share: number,
+  floor = -1,
+  mask?: Uint8Array | null,
+): number {
   const counts = new Uint32Array(QUANTILE_BINS + 1);
   let total = 0;
   for (let at = 0, end = field.length; at < end; at++) {
     const value = field[at];
-    if (value <= floor) continue;
+    if (value <= floor || (mask && !mask[at])) continue;
     counts[value >= 1 ? QUANTILE_BINS : value > 0 ? (value * QUANTILE_BINS) | 0 : 0]++;
     total++;
   }

@@ -8,6 +8,7 @@ const STRONG = 0.75;
 const WEAK = 0.6;
 export const SOFT = 0.8;
 const LEAST_SOFT_MARKS = { perStrong: 0.1, perWeak: 0.4, perMiddling: 2 };
+const RULING = { mostBareShare: 0.05, ofInk: 0.4, spread: 1.45 };
 const LEAST_BROAD_SHARE = 0.3;
 
 /** The strength and edge of the strongest stroke in or beside each cell. */
@@ -56,4 +57,12 @@ export function studyInk({ ground, lightest }: Light, strength: Field, nearby: I
     showThrough: trust * quantile(shares, 0.8),
     isBroad: broadCount > LEAST_BROAD_SHARE * strongCount,
   };
+}
+
+/** The strength that a faint grid all over the page stays under, or 0. Half kept, it looks torn. */
+export function findRuling(nearInk: Field, outline: Field, pageInk: number) {
+  if (quantile(outline, RULING.mostBareShare) === 0) return 0;
+  const [fainter, darker] = [0.2, 0.5].map((share) => quantile(nearInk, share, 0));
+  const isRuled = darker < RULING.ofInk * pageInk && darker < RULING.spread * fainter;
+  return isRuled ? RULING.spread * darker : 0;
 }

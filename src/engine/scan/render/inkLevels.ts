@@ -1,7 +1,7 @@
 import type { Task } from '@/domain/task';
 
 import { blur, dilate, quantile, type Field } from './grid';
-import { SOFT, studyInk } from './inkKind';
+import { findRuling, SOFT, studyInk } from './inkKind';
 import type { Light } from './light';
 import type { Strokes } from './strokes';
 
@@ -9,7 +9,7 @@ import type { Strokes } from './strokes';
 const WORTH_DRAWING = { depth: 0.03, grains: 1.3 };
 const A_MARK = { depth: 0.04, grains: 2.2 };
 const BEYOND_NOISE = { depth: 0.04, grains: 2 };
-const BEYOND_DOUBT = { depth: 0.1, grains: 6 };
+const BEYOND_DOUBT = { depth: 0.14, grains: 8 };
 
 // A stroke is cut at this share of its strength. Under a half, so that its hairlines stay joined.
 const STROKE_CUT = 0.39;
@@ -17,6 +17,7 @@ const STROKE_CUT = 0.39;
 const DOUBTFUL = { around: 0.33, page: 0.22, edge: 0.25, cut: 0.26 };
 // A mark this much softer than the page's ink is a stain or a thin shadow.
 const BLURRED = 0.4;
+const CRISP = 0.6;
 const SHOW_THROUGH = { mark: 1.15, cut: 0.92 };
 // A rough ground deepens the cut, up to these shares of the ink around.
 const ROUGH = { gain: 3, underFine: 0.3, underBroad: 0.6 };
@@ -44,14 +45,18 @@ export async function chooseInkLevels(
   { strength, edge }: Strokes,
   task: Task,
 ): Promise<InkLevels> {
-  const { ground, grain, depth, roughness } = light;
+  const { ground, grain, depth, roughness, isPaper } = light;
   const { min, max } = Math;
   const count = ground.length;
   for (let at = 0; at < count; at++) {
     if (depth[at] < A_MARK.depth + A_MARK.grains * grain[at]) strength[at] = edge[at] = 0;
+    // The survey saw a hairline that the probes missed.
+    else if (strength[at] < depth[at] / 2) strength[at] = edge[at] = min(1, 2 * depth[at]);
+    // Noise makes every edge look steeper, and a weak mark's most of all.
+    else edge[at] = max(edge[at] / 2, edge[at] - grain[at]);
   }
-  const pageInk = quantile(strength, 0.9, 0);
-  const pageEdge = quantile(edge, 0.9, 0);
+  const pageInk = quantile(strength, 0.9, 0, isPaper) || quantile(strength, 0.9, 0);
+  const pageEdge = quantile(edge, 0.9, 0, isPaper);
   await task.checkpoint();
   const nearInk = dilate(light, strength, 1);
   const nearEdge = dilate(light, edge, 1);
@@ -67,6 +72,8 @@ export async function chooseInkLevels(
   });
   const roughCut = isBroad ? ROUGH.underBroad : ROUGH.underFine;
   const ghost = SHOW_THROUGH.mark * showThrough;
+  const faintest = max(DOUBTFUL.page, ghost) * pageInk;
+  const ruling = findRuling(nearInk, outline, pageInk);
   await task.checkpoint();
 
   const thresholds = new Float64Array(count);
@@ -76,12 +83,15 @@ export async function chooseInkLevels(
     const noise = grain[at];
     const rival = around[at];
     const sharpness = outline[at] / (crispness * (ink < pageInk ? ink : pageInk));
-    const isSure = sharpness > SOFT && ink > BEYOND_DOUBT.depth + BEYOND_DOUBT.grains * noise;
+    const isSure =
+      sharpness > (showThrough ? SOFT : CRISP) &&
+      ink > BEYOND_DOUBT.depth + BEYOND_DOUBT.grains * noise;
     // The ground is the paper's lightest, so its mean lies half the grain lower.
     const strokeCut = (noise + STROKE_CUT * (ink + strength[at] - noise)) / 2;
     const cut = max(
       strokeCut,
-      BEYOND_NOISE.depth + BEYOND_NOISE.grains * noise,
+      ruling,
+      BEYOND_NOISE.depth + min(BEYOND_NOISE.grains * noise, rival / 2),
       isSure ? min(DOUBTFUL.cut * rival, ink / 2) : DOUBTFUL.cut * rival,
       SHOW_THROUGH.cut * showThrough * rival,
       min(roughCut * rival, ROUGH.gain * roughness[at]),
@@ -91,7 +101,7 @@ export async function chooseInkLevels(
 
     const standsOut =
       ink > DOUBTFUL.around * rival &&
-      ink > max(DOUBTFUL.page, ghost) * pageInk &&
+      ink > faintest &&
       outline[at] > DOUBTFUL.edge * pageEdge &&
       sharpness > BLURRED;
     if (solids[at] || (ink > ghost * rival && (isSure || standsOut))) inked[at] = 1;

@@ -6,8 +6,11 @@ import { surveyPage, type Colours, type Survey } from './survey';
 
 // A picture without paper is only brightened, and by no more than this level's gap to white.
 const DIMMEST_WHITE = 170;
-// Any deeper, and what covers a whole page is print.
-const COARSEST_GRAIN = 0.06;
+// The margins show the grain. It is taken to be coarser only if the page has no calm spot at all.
+const GRAIN_BOUNDS = [
+  { quietShare: 0.04, most: 0.06 },
+  { quietShare: 0.0005, most: 0.16 },
+];
 // In levels, so that it counts for more in the shade.
 const SENSOR_NOISE = 3;
 
@@ -52,7 +55,9 @@ function measureGrain(survey: Survey, depth: Field) {
   const busy = blur(survey, depth, 1);
   const roughness = erode(survey, busy, 3, 6);
   const grain = roughness.slice();
-  const bound = Math.min(COARSEST_GRAIN, 2 * quantile(busy, 0.04));
+  const bound = Math.max(
+    ...GRAIN_BOUNDS.map(({ quietShare, most }) => Math.min(most, 2 * quantile(busy, quietShare))),
+  );
   for (let at = 0, end = grain.length; at < end; at++) {
     const most = bound + SENSOR_NOISE / ground[at];
     if (grain[at] > most) grain[at] = most;

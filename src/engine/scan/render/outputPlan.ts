@@ -24,10 +24,11 @@ export function planOutput(layout: PageLayout, filter: ScanFilter, output: ScanO
   const level = LEVELS[output.size];
   const pdfEncoding = filter === 'bw' ? 'ccitt' : 'jpeg';
   const encoding = output.format === 'pdf' ? pdfEncoding : output.format;
-  const atDpi = scaleSize(
-    { widthPx: layout.widthPt, heightPx: layout.heightPt },
-    (filter === 'bw' ? level.bwDpi : level.tonesDpi) / POINTS_PER_INCH,
-  );
+  const dpi = filter === 'bw' ? level.bwDpi : level.tonesDpi;
+  const atDpi = {
+    widthPx: Math.ceil((layout.widthPt * dpi) / POINTS_PER_INCH),
+    heightPx: Math.ceil((layout.heightPt * dpi) / POINTS_PER_INCH),
+  };
   const own = scaleSize(layout, encoding === 'ccitt' ? MOST_BW_ENLARGEMENT : 1);
   const keepsOwn = output.format !== 'pdf' && output.size === 'full';
   const size = keepsOwn || own.widthPx < atDpi.widthPx ? own : atDpi;

@@ -1,60 +1,32 @@
 import type { Task } from '@/domain/task';
 
-import { dilate, erode, type Field } from './grid';
+import { dilate, erode, type Grid } from './grid';
+import { findPaperHue } from './paperHue';
 import type { Survey } from './survey';
 
-const SAMPLE_STEP = 13;
 // Light changes by less than this across three cells, except at the edge of a shadow.
 const SMOOTH_RANGE = 0.1;
 const STEP_DOWN = 0.955;
 const LEVEL_NOISE = 2;
-// How far paper's hue may stray from warm to cool: in full light, and then in the deepest shade.
-const TINT_IN_LIGHT = 0.075;
-const TINT_IN_SHADE = 0.13;
-// Lamps differ much less from green to pink than they do from warm to cool.
-const GREEN_WEIGHT = 1.2;
+// How far paper's hue may stray. Shade is lit by the sky or another lamp, and strays the most.
+const TINT = { ofSeed: 0.025, step: 0.03, inLight: 0.075, perCrispShade: 0.13, perSoftShade: 0.35 };
+// The share of a change of level that falls within three cells, past which an outline is crisp.
+const CRISP = 0.62;
 // Darker than this share of the paper, an area with a crisp outline is print unless it bears ink.
 const DEEP = 0.42;
+// The darker side of a plain mark, as a share of its lighter side.
+const MARK = 0.72;
 
 const OTHER = 0;
 const OPEN = 1;
 const TRIED = 2;
 const PAPER = 3;
 
-/** The usual colour of the lightest part of the page. */
-function samplePaper({ ground, groundColour: [red, green, blue] }: Survey) {
+function borderCells({ columns, rows }: Grid) {
   const cells: number[] = [];
-  for (let at = 0; at < ground.length; at += SAMPLE_STEP) cells.push(at);
-  cells.sort((one, other) => ground[other] - ground[one]);
-  const level = ground[cells[Math.floor(cells.length * 0.08)]];
-  const lit = cells.filter((at, rank) => rank <= cells.length / 2 && ground[at] >= level * 0.8);
-  const median = (channel: Field) =>
-    Float64Array.from(lit, (at) => channel[at] / (red[at] + green[at] + blue[at])).sort()[
-      lit.length >> 1
-    ];
-  return { level, shares: [median(red), median(green), median(blue)] };
-}
-
-function markPaperHues(
-  { ground, groundColour: [red, green, blue] }: Survey,
-  level: number,
-  shares: number[],
-) {
-  const warmth = shares[0] - shares[2];
-  const greenness = shares[1];
-  const state = new Uint8Array(ground.length);
-  for (let at = 0, end = ground.length; at < end; at++) {
-    const r = red[at];
-    const g = green[at];
-    const b = blue[at];
-    const sum = r + g + b;
-    const warmer = (r - b) / sum - warmth;
-    const greener = (g / sum - greenness) * 3 * GREEN_WEIGHT;
-    const shade = 1 - ground[at] / level;
-    const limit = TINT_IN_LIGHT + TINT_IN_SHADE * (shade < 0 ? -shade : shade) + 6 / sum;
-    state[at] = warmer * warmer + greener * greener <= limit * limit ? OPEN : OTHER;
-  }
-  return state;
+  for (let x = 0; x < columns; x++) cells.push(x, (rows - 1) * columns + x);
+  for (let y = 0; y < rows; y++) cells.push(y * columns, (y + 1) * columns - 1);
+  return cells;
 }
 
 /**
@@ -63,20 +35,24 @@ function markPaperHues(
  * A shadow comes from outside the page, so paper also spreads uphill from the page's border.
  */
 export async function findPaper(survey: Survey, task: Task): Promise<Uint8Array | null> {
-  const { columns, rows, ground, darkest } = survey;
+  const { columns, ground, darkest } = survey;
   const [red, green, blue] = survey.groundColour;
   const count = ground.length;
-  const { level, shares } = samplePaper(survey);
-  const state = markPaperHues(survey, level, shares);
+  const { level, saturation, tint } = findPaperHue(survey);
   await task.checkpoint();
   const highs = dilate(survey, ground, 1);
   const lows = erode(survey, ground, 1);
+  const farHighs = dilate(survey, highs, 2);
+  const farLows = erode(survey, lows, 2);
+  const leastTints = erode(survey, tint, 1, 1);
+  await task.checkpoint();
+  const state = new Uint8Array(count);
+  const isPaper = new Uint8Array(count);
   const queue = new Int32Array(count);
-  let queued = 0;
-  let paperContacts = 0;
-  let otherContacts = 0;
+  let [queued, paperContacts, otherContacts] = [0, 0, 0];
+  let paperCount = 0;
 
-  const bearsInk = (at: number) => darkest[at] >>> 24 < lows[at] * 0.85 - LEVEL_NOISE;
+  const bearsInk = (at: number) => darkest[at] >>> 24 < lows[at] * 0.88 - LEVEL_NOISE;
 
   function enter(at: number) {
     state[at] = TRIED;
@@ -90,6 +66,8 @@ export async function findPaper(survey: Survey, task: Task): Promise<Uint8Array 
     if (kind !== OPEN) return;
     const there = ground[to];
     if (there < ground[from] && highs[to] - lows[to] > there * SMOOTH_RANGE + LEVEL_NOISE) return;
+    if (tint[to] > tint[from] && tint[to] - leastTints[to] > TINT.step + LEVEL_NOISE / there)
+      return;
     if (blue[to] + LEVEL_NOISE < blue[from] * STEP_DOWN) return;
     if (red[to] + LEVEL_NOISE < red[from] * STEP_DOWN) return;
     if (green[to] + LEVEL_NOISE >= green[from] * STEP_DOWN) enter(to);
@@ -110,22 +88,22 @@ export async function findPaper(survey: Survey, task: Task): Promise<Uint8Array 
 
   function isShadow(region: Int32Array) {
     if (otherContacts > paperContacts) return false;
-    let [deep, deepSum, inked, ranges, squares] = [0, 0, 0, 0, 0];
-    for (const at of region) {
+    let [deep, inked, tinted, nearChange, farChange] = [0, 0, 0, 0, 0];
+    for (let next = 0, end = region.length; next < end; next++) {
+      const at = region[next];
       const range = highs[at] - lows[at];
-      ranges += range;
-      squares += range * range;
-      if (ground[at] > level * DEEP) continue;
+      nearChange += range * range;
+      farChange += range * (farHighs[at] - farLows[at]);
+      const share = ground[at] / level;
+      if (tint[at] > TINT.inLight + TINT.perCrispShade * (1 - share)) tinted++;
+      if (share > DEEP) continue;
       deep++;
-      deepSum += ground[at];
       if (bearsInk(at)) inked++;
     }
-    if (deep < region.length * 0.3 || inked > deep * 0.08) return true;
-    return squares / ranges < 0.35 * (level - deepSum / deep);
+    if (nearChange < CRISP * farChange) return true;
+    return tinted < region.length / 2 && (deep < region.length / 3 || inked > deep / 12);
   }
 
-  const isPaper = new Uint8Array(count);
-  let paperCount = 0;
   function accept(region: Int32Array) {
     for (let next = 0, end = region.length; next < end; next++) {
       const at = region[next];
@@ -135,17 +113,22 @@ export async function findPaper(survey: Survey, task: Task): Promise<Uint8Array 
     paperCount += region.length;
   }
 
+  // Light lettering on a dark card outnumbers its dark marks; on paper it is the other way round.
   let lightMarks = 0;
-  let darkMarks = 0;
   for (let at = 0; at < count; at++) {
-    if (ground[at] > level * 1.6) lightMarks++;
-    else if (bearsInk(at)) darkMarks++;
-    if (lows[at] >= level * 0.96 && state[at] === OPEN) enter(at);
+    const shade = 1 - ground[at] / level;
+    const least = (darkest[at] >>> 24) + LEVEL_NOISE;
+    if (least < MARK * ground[at])
+      lightMarks += least > MARK * level && level < MARK * ground[at] ? 1 : -1;
+    if (tint[at] > TINT.inLight + TINT.perSoftShade * (shade < 0 ? -shade : shade)) continue;
+    if (lows[at] >= level * STEP_DOWN && tint[at] < TINT.ofSeed) enter(at);
+    else state[at] = OPEN;
   }
   await task.checkpoint();
   accept(spread(0));
   await task.checkpoint();
-  for (const at of borderCells(columns, rows).sort((one, other) => ground[one] - ground[other])) {
+  const darkestFirst = (one: number, other: number) => ground[one] - ground[other] || one - other;
+  for (const at of borderCells(survey).sort(darkestFirst)) {
     if (state[at] !== OPEN) continue;
     enter(at);
     const region = spread(queued - 1);
@@ -153,14 +136,6 @@ export async function findPaper(survey: Survey, task: Task): Promise<Uint8Array 
   }
 
   // The stronger its colour, the more of the page a ground must cover to pass for paper.
-  const saturation = 1 - Math.min(...shares) / Math.max(...shares);
-  const isSheet = paperCount / count > Math.max(0.05, 2 * saturation - 0.4);
-  return isSheet && lightMarks <= darkMarks + count * 0.002 ? isPaper : null;
-}
-
-function borderCells(columns: number, rows: number) {
-  const cells: number[] = [];
-  for (let x = 0; x < columns; x++) cells.push(x, (rows - 1) * columns + x);
-  for (let y = 0; y < rows; y++) cells.push(y * columns, (y + 1) * columns - 1);
-  return cells;
+  const coversPage = paperCount / count > Math.max(0.05, 2 * saturation - 0.4);
+  return coversPage && lightMarks <= count / 500 ? isPaper : null;
 }

@@ -1,11 +1,12 @@
-import { erode, type Field } from './grid';
+import { quantile, type Field } from './grid';
 import type { Light } from './light';
 
 // A filled area darker than this share of the paper is black, unless that would bury print on it.
 const PLAIN_FILL = 0.62;
 const PRINTED_FILL = 0.28;
-const PRINT_ON_FILL = 0.72;
-const LEAST_PRINTED_SHARE = 0.03;
+const PRINT_ON_FILL = 0.75;
+const LEAST_PRINTED_SHARE = 0.02;
+const NOISE_LEVELS = 6;
 // What is lighter than its fill by this share of white is lettering, and stays white.
 const LIGHT_LETTERING = 0.11;
 
@@ -39,13 +40,19 @@ export function findSolids(light: Light): Field {
     return area;
   }
 
-  // White lettering lifts the ground around it, so print must be darker than the fill beyond.
-  const fill = erode(light, ground, 3);
+  // White lettering lifts the ground around it, so print must also be darker than the fill at large.
+  function bearsPrint(area: number[]) {
+    const fill = quantile(new Float64Array(area.map((at) => ground[at] / whiteAt(at))), 0.25);
+    const printed = area.filter((at) => {
+      const ink = ((darkest[at] >>> 24) + NOISE_LEVELS) / PRINT_ON_FILL;
+      return ink < ground[at] && ink < fill * whiteAt(at);
+    });
+    return printed.length > area.length * LEAST_PRINTED_SHARE;
+  }
+
   for (let start = waiting.indexOf(1); start >= 0; start = waiting.indexOf(1, start)) {
     const area = takeArea(start);
-    let printed = 0;
-    for (const at of area) if ((darkest[at] >>> 24) + 8 < fill[at] * PRINT_ON_FILL) printed++;
-    const limit = printed > area.length * LEAST_PRINTED_SHARE ? PRINTED_FILL : PLAIN_FILL;
+    const limit = bearsPrint(area) ? PRINTED_FILL : PLAIN_FILL;
     for (const at of area) {
       const white = whiteAt(at);
       if (ground[at] >= limit * white) continue;

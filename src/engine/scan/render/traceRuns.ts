@@ -5,7 +5,7 @@ import type { Strip } from './strokes';
 
 /** A stretch of inked cells, and the threshold on each of their sides. */
 interface Span {
-  /** In bytes from the start of a row of pixels. */
+  /** Where the green byte of the pixel after each side lies in its row. */
   sides: number[];
   levels: number[];
   /** How each level changes on the way to the row of cells above, and to the one below. */
@@ -27,7 +27,7 @@ function findSpans(row: number, lefts: number[], { inked, thresholds }: InkLevel
     const left = first + (side > 0 ? side - 1 : 0);
     const right = first + (side < columns ? side : side - 1);
     const level = (thresholds[left] + thresholds[right]) / 2;
-    span.sides.push(lefts[side] * 4);
+    span.sides.push(lefts[side] * 4 + 1);
     span.levels.push(level);
     span.upward.push((thresholds[left - up] + thresholds[right - up]) / 2 - level);
     span.downward.push((thresholds[left + down] + thresholds[right + down]) / 2 - level);

@@ -1,11 +1,14 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type { EnginePorts } from '@/domain/ports';
-import type { StoredPath } from '@/domain/ports/files';
+import type { Files, StoredPath } from '@/domain/ports/files';
+import type { Graphics } from '@/domain/ports/graphics';
 import type { Task } from '@/domain/task';
 import { decodeImage } from '@/engine/graphics/pixels';
 
-export type RenderPorts = Pick<EnginePorts, 'files' | 'graphics'>;
+export interface RenderPorts {
+  files: Pick<Files, 'read' | 'write'>;
+  graphics: Graphics;
+}
 
 export async function withPhoto<Result>(
   { files, graphics }: RenderPorts,
