@@ -12,6 +12,8 @@ const MAX_GAP_PX = 18;
 const SLACK_PX = 2.5;
 // The page's own side of the edge keeps its colour, give or take a fold's shading.
 const MAX_COLOUR_GAP = 45;
+// A piece this many times fainter than its neighbour is JPEG's echo of the edge.
+const MAX_FADE = 8;
 // A straight course follows anything flatter.
 const MIN_BEND_PX = 1.5;
 
@@ -28,6 +30,7 @@ const reversed = (piece: Border): Border => ({
 function continuity(tip: Border, next: Border): number {
   const gapPx = along(tip.line, next.start) - along(tip.line, tip.end);
   if (gapPx < -SLACK_PX || gapPx > MAX_GAP_PX) return 0;
+  if (Math.max(tip.strength / next.strength, next.strength / tip.strength) > MAX_FADE) return 0;
   const asidePx = Math.min(
     Math.abs(across(tip.line, next.start)),
     Math.abs(across(next.line, tip.end)),

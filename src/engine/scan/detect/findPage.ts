@@ -4,7 +4,7 @@ import type { Task } from '@/domain/task';
 import type { Pixels } from '@/engine/graphics/pixels';
 
 import { findCandidates } from './candidates';
-import { toCorners } from './crop';
+import { shareKept, toCorners, wouldCutPrint } from './crop';
 import { refineCorners } from './refine';
 import { score } from './scorer';
 import weights from './scorerWeights.json';
@@ -17,6 +17,8 @@ const MIN_SIDE_PX = 48;
 const MAX_ELONGATION = 8;
 // Log-odds. Below this, a crop is more often wrong than right.
 const MIN_CONFIDENCE = 0;
+// A page that takes up this much is already flat, and warping it would only blur it.
+const FLAT_SHARE = 0.98;
 
 const UNSURE: Detection = { corners: WHOLE_PHOTO, isSure: false };
 
@@ -47,8 +49,8 @@ export async function findPage(photo: Photo, task: Task): Promise<Detection> {
     const { rank, confidence } = score(weights, cues);
     if (rank > best.rank) best = { outline, rank, confidence };
   });
-  if (best.confidence < MIN_CONFIDENCE) return UNSURE;
-  if (best.outline.sides.every(({ course }) => course.isFrame))
+  if (best.confidence < MIN_CONFIDENCE || wouldCutPrint(small, best.outline.corners)) return UNSURE;
+  if (shareKept(toCorners(small, best.outline.corners)) > FLAT_SHARE)
     return { corners: WHOLE_PHOTO, isSure: true };
 
   await task.giveWay();

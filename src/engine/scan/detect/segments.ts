@@ -2,7 +2,7 @@ import type { Task } from '@/domain/task';
 
 import { crestNear, type Edges } from './edges';
 import { addToFit, createLineFit, fittedLine } from './lineFit';
-import { along, pointAt, type Line, type Point } from './plane';
+import { across, along, pointAt, type Line, type Point } from './plane';
 import { inSlices } from './slices';
 import type { Survey } from './survey';
 
@@ -24,8 +24,9 @@ const MAX_GAP_PX = 2;
 const REACH_PX = 0.9;
 // One pixel's direction is rough, so the run steers by its own fit, renewed this often.
 const REFIT_EVERY = 4;
-// In grey levels. A stronger step is traced well enough at full size.
-const STRONGEST_SOFT_STEP = 16;
+// A run at half size adds nothing when one at full size follows this share of it, this closely.
+const COVERED_SHARE = 0.7;
+const COVERED_PX = 1.5;
 
 /** Walks both ways from a crest pixel, taking the crests that continue it. */
 function trace(edges: Edges, isTaken: Uint8Array, seed: number): Segment | null {
@@ -87,15 +88,29 @@ async function traceAll(edges: Edges, task: Task): Promise<Segment[]> {
 
 const doubled = ({ x, y }: Point): Point => ({ x: 2 * x, y: 2 * y });
 
+function covers(sharp: Segment, soft: Segment): boolean {
+  if (sharp.lengthPx < soft.lengthPx * COVERED_SHARE) return false;
+  const asidePx = across(sharp.line, soft.line);
+  if (asidePx > COVERED_PX || asidePx < -COVERED_PX) return false;
+  const isParallel = Math.abs(across(sharp.line, soft.end)) < 2 * COVERED_PX;
+  return isParallel && Math.abs(along(sharp.line, soft.line)) < sharp.lengthPx / 2;
+}
+
+/** The runs at full size, and those that only show at half size: blurred, faint or torn edges. */
 export async function findSegments({ edges, softEdges }: Survey, task: Task): Promise<Segment[]> {
-  const soft = (await traceAll(softEdges, task))
-    .filter(({ strength }) => strength < STRONGEST_SOFT_STEP)
-    .map(({ line, start, end, lengthPx, strength }) => ({
+  const segments = await traceAll(edges, task);
+  const long = segments.filter(({ lengthPx }) => lengthPx > 2 * MIN_CRESTS * COVERED_SHARE);
+  const soft = (await traceAll(softEdges, task)).map(
+    ({ line, start, end, lengthPx, strength }) => ({
       line: { x: 2 * line.x, y: 2 * line.y, dx: line.dx, dy: line.dy },
       start: doubled(start),
       end: doubled(end),
       lengthPx: 2 * lengthPx,
       strength,
-    }));
-  return (await traceAll(edges, task)).concat(soft);
+    }),
+  );
+  await inSlices(task, 0, soft.length, (index) => {
+    if (!long.some((sharp) => covers(sharp, soft[index]))) segments.push(soft[index]);
+  });
+  return segments;
 }
