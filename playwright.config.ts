@@ -19,7 +19,8 @@ export default defineConfig({
     hasTouch: true,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Without a graphics chip, compositing through emulated OpenGL takes most of a core.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu-compositing'] },
   },
   webServer: {
     command: 'npm run dev',

@@ -12,6 +12,9 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 void preventAutoHideAsync();
 
+// On its side, a phone has too little height for a photo and its controls.
+const UPRIGHT = { orientation: 'portrait' } as const;
+
 function Screens() {
   const contentStyle = { backgroundColor: useColors().page };
   return (
@@ -20,8 +23,8 @@ function Screens() {
       screenOptions={{ headerShown: false, animation: 'slide_from_right', contentStyle }}
     >
       <Stack.Screen name="(tabs)" />
-      <Stack.Screen name="scan/capture" options={{ animation: 'fade_from_bottom' }} />
-      <Stack.Screen name="scan/[id]/crop" options={{ animation: 'fade' }} />
+      <Stack.Screen name="scan/capture" options={{ animation: 'fade_from_bottom', ...UPRIGHT }} />
+      <Stack.Screen name="scan/[id]/crop" options={{ animation: 'fade', ...UPRIGHT }} />
     </Stack>
   );
 }

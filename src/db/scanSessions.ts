@@ -41,6 +41,12 @@ export const insertSession = (sql: Sql, { id, status, createdAt }: ScanSession) 
 export const updateSessionStatus = (sql: Sql, id: string, status: Status) =>
   sql.run('UPDATE scanSessions SET status = ? WHERE id = ?', [status, id]);
 
+export const updateSessionName = (sql: Sql, id: string, name: string) =>
+  sql.run('UPDATE scanSessions SET name = ?1 WHERE id = ?2 AND name IS NOT ?1', [name, id]);
+
+export const updatePhotosNotAdded = (sql: Sql, id: string, count: number) =>
+  sql.run('UPDATE scanSessions SET photosNotAdded = ? WHERE id = ?', [count, id]);
+
 /** Changes only a scan whose status is one of `from`. */
 export const moveSession = (sql: Sql, id: string, from: Status[], to: Status) =>
   sql.run(`UPDATE scanSessions SET status = ? WHERE id = ? AND status IN ${LIST}`, [

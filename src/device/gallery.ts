@@ -4,7 +4,11 @@ import {
   launchImageLibraryAsync,
 } from 'expo-image-picker';
 
+import { AppError } from '@/domain/errors';
 import type { Gallery } from '@/domain/ports/photos';
+
+const UNREADABLE =
+  'One of the photos could not be read, so none was added. If one is only in the cloud, download it first.';
 
 const toFiles = ({ assets }: ImagePickerResult) =>
   (assets ?? []).map(({ uri, fileName }, index) => ({
@@ -21,7 +25,10 @@ export const gallery: Gallery = {
       orderedSelection: true,
       // A plain copy. Any lower quality decodes each photo at full size.
       quality: 1,
-    }).then(toFiles),
+    }).then(toFiles, (error: unknown) => {
+      // Android's picker drops the whole choice when it cannot copy one photo.
+      throw new AppError('cannotOpen', UNREADABLE, error);
+    }),
 
   async takeInterruptedPick() {
     const result = await getPendingResultAsync();

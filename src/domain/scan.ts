@@ -23,6 +23,10 @@ export interface ScanSession {
   id: string;
   status: 'capturing' | 'editing' | 'exporting' | 'done' | 'failed';
   applyAllFilter: ScanFilter | null;
+  /** What the user typed on the export sheet. */
+  name: string | null;
+  /** Of the latest pick, those still on their way in, or cut off by a kill. */
+  photosNotAdded: number;
   createdAt: Timestamp;
 }
 

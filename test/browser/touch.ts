@@ -12,6 +12,7 @@ export async function centreOf(locator: Locator): Promise<Point> {
 
 /** Puts real fingers on the screen, one for each point. */
 export async function touch(page: Page, ...points: Point[]) {
+  await page.getByTestId('tap-shield').waitFor({ state: 'detached' });
   const session = await page.context().newCDPSession(page);
   const send = (type: 'touchStart' | 'touchMove' | 'touchEnd', at: Point[]) =>
     session.send('Input.dispatchTouchEvent', {

@@ -1,4 +1,5 @@
 import type { JobCard } from '@/domain/job';
+import { useSceneChange } from '@/hooks/useSceneChange';
 
 import { FailureCard } from './FailureCard';
 import { ProgressCard } from './ProgressCard';
@@ -10,6 +11,7 @@ interface JobStatusCardProps {
 }
 
 export function JobStatusCard({ card, onDismiss }: JobStatusCardProps) {
+  useSceneChange(card.status);
   if (card.status === 'done') return <ResultCard card={card} onDismiss={onDismiss} />;
   if (card.status === 'failed') return <FailureCard card={card} onDismiss={onDismiss} />;
   return <ProgressCard card={card} />;

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import type { Scan } from '@/domain/scan';
 import { useScanExport } from '@/hooks/scan/useScanExport';
 import { useServices } from '@/hooks/useServices';
-import { attempt, hideToast } from '@/store/notices';
+import { attempt } from '@/store/notices';
 
 import { PageEditor } from './editor/PageEditor';
 import { ExportSheet } from './export/ExportSheet';
@@ -17,14 +17,9 @@ export function ScanEditing({ scan }: { scan: Scan }) {
   const { id } = scan.session;
   useEffect(() => attempt(scans.markEditing(id)), [scans, id]);
 
-  function openExport() {
-    hideToast();
-    scanExport.open();
-  }
-
   return (
     <>
-      <PageEditor scan={scan} onExport={openExport} />
+      <PageEditor scan={scan} onExport={scanExport.open} />
       {scanExport.isOpen && isFocused && <ExportSheet scan={scan} scanExport={scanExport} />}
     </>
   );

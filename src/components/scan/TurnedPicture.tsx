@@ -27,7 +27,7 @@ export function TurnedPicture({ path, rotation, size, isZoomable }: TurnedPictur
     <View aria-hidden style={size}>
       <StoredImage
         path={path}
-        contentFit="fill"
+        contentFit="cover"
         allowDownscaling={!isZoomable}
         style={[
           upright,

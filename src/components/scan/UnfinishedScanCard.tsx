@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { CardHead } from '@/components/ui/CardHead';
+import { Text } from '@/components/ui/Text';
 import type { Scan } from '@/domain/scan';
 import { useDiscardScan } from '@/hooks/scan/useDiscardScan';
 import { usePorts } from '@/hooks/usePorts';
@@ -26,7 +27,7 @@ export function UnfinishedScanCard({ scan, onResume }: UnfinishedScanCardProps) 
   return (
     <Card role="group" aria-label="Unfinished scan">
       <CardHead
-        title="Unfinished scan"
+        title={session.name ? `Unfinished scan: ${session.name}` : 'Unfinished scan'}
         detail={joinFacts(countOf(pages.length, 'page'), formatDay(session.createdAt, clock.now()))}
         picture={
           <View style={styles.thumbnail}>
@@ -34,6 +35,9 @@ export function UnfinishedScanCard({ scan, onResume }: UnfinishedScanCardProps) 
           </View>
         }
       />
+      {session.photosNotAdded > 0 && (
+        <Text color="warning">{`It still lacks ${countOf(session.photosNotAdded, 'photo')} that you picked.`}</Text>
+      )}
       <ButtonRow>
         <Button label="Discard" look="plain" onPress={() => discard(scan)} />
         <Button label="Resume" onPress={() => onResume(session.id)} />

@@ -14,6 +14,7 @@ import { PaletteContext } from '@/theme/palette';
 import { Breakdown } from './Breakdown';
 import { OverlayHost } from './OverlayHost';
 import { QuestionDialog } from './QuestionDialog';
+import { TapShield } from './TapShield';
 
 /** Opens the library and loads the fonts behind the splash, then shows the screens. */
 export function AppShell({ children }: { children: ReactNode }) {
@@ -56,6 +57,7 @@ function OpenApp({ children }: { children: ReactNode }) {
     >
       <OverlayHost>{children}</OverlayHost>
       <QuestionDialog />
+      <TapShield />
     </View>
   );
 }

@@ -1,17 +1,21 @@
 import { BlurView } from 'expo-blur';
 import { type ReactNode, useEffect, useId, useLayoutEffect } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/useBackButton';
+import { useSceneChange } from '@/hooks/useSceneChange';
 import { putOverlay, removeOverlay } from '@/store/overlays';
+import { noteTap } from '@/store/tapShield';
 import { MOTION_MS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
 
 interface OverlayProps {
   place: 'bottom' | 'center';
   onClose(): void;
+  /** Where closing cannot be taken back, a stray tap must not do it. */
+  ignoresBackdrop?: boolean;
   children: ReactNode;
 }
 
@@ -20,15 +24,18 @@ const RISE = 64;
 /** Lifts its children over the whole app, on a backdrop, for as long as it is mounted. */
 export function Overlay(props: OverlayProps) {
   const id = useId();
+  // Typing would otherwise go on into a field that is now covered.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => putOverlay(id, <Layer {...props} />), [id, props]);
   useLayoutEffect(() => () => removeOverlay(id), [id]);
   return null;
 }
 
-function Layer({ place, onClose, children }: OverlayProps) {
+function Layer({ place, onClose, ignoresBackdrop, children }: OverlayProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const shown = useSharedValue(0);
+  useSceneChange();
   useBackButton(onClose);
   useEffect(() => shown.set(withTiming(1, { duration: MOTION_MS })), [shown]);
 
@@ -43,7 +50,10 @@ function Layer({ place, onClose, children }: OverlayProps) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={() => onClose()}
+          onPress={() => {
+            noteTap();
+            if (!ignoresBackdrop) onClose();
+          }}
           style={[styles.backdrop, { backgroundColor: colors.scrim }]}
         />
         <View style={[styles.topGap, { height: insets.top + SPACE.lg }]} />

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -22,14 +23,16 @@ interface ReorderStripProps<Item> {
 const GAP = SPACE.md;
 const PADDING = SPACE.lg - GAP / 2;
 const HOLD_MS = 250;
+const { MOUSE } = PointerType;
 
-/** A sideways list whose items are dragged into order: after a hold, or at once if all fit. */
+/** A sideways list whose items are dragged into order. Where a drag could scroll, it takes a hold. */
 export function ReorderStrip<Item extends { id: string }>(props: ReorderStripProps<Item>) {
   const { items, itemSize, currentIndex, renderItem, onMove } = props;
   const list = useRef<FlashListRef<Item>>(null);
   const [view, onLayout] = useLayoutSize();
   const viewLength = view?.width ?? 0;
   const pitch = itemSize.width + GAP;
+  const isFocused = useIsFocused();
   const touchedAt = useSharedValue(0);
   const { shownItems, dragged, finger, pickUp, drop, onScrolled } = useReorder({
     items,
@@ -42,8 +45,8 @@ export function ReorderStrip<Item extends { id: string }>(props: ReorderStripPro
 
   useEffect(() => {
     const offset = Math.max(0, PADDING + (currentIndex + 0.5) * pitch - viewLength / 2);
-    if (viewLength > 0) list.current?.scrollToOffset({ offset, animated: true });
-  }, [currentIndex, pitch, viewLength]);
+    if (isFocused && viewLength > 0) list.current?.scrollToOffset({ offset, animated: true });
+  }, [currentIndex, pitch, viewLength, isFocused]);
 
   const dragging = () =>
     Gesture.Pan()
@@ -58,7 +61,12 @@ export function ReorderStrip<Item extends { id: string }>(props: ReorderStripPro
   const allFit = items.length * pitch + 2 * PADDING <= viewLength;
   const gesture = Gesture.Race(
     dragging().activateAfterLongPress(HOLD_MS),
-    dragging().activeOffsetX([-SPACE.sm, SPACE.sm]).enabled(allFit),
+    dragging()
+      .activeOffsetX([-SPACE.sm, SPACE.sm])
+      .onTouchesDown(({ pointerType }, state) => {
+        'worklet';
+        if (!allFit && pointerType !== MOUSE) state.fail();
+      }),
   );
 
   const lifted = useAnimatedStyle(() => ({

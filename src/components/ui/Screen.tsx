@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSceneChange } from '@/hooks/useSceneChange';
 import type { ColorName } from '@/theme/colors';
 import { useColors, useIsDark } from '@/theme/palette';
 
@@ -21,6 +22,7 @@ export function Screen({ children, fill = 'page', isTab, hasBand }: ScreenProps)
   const isDark = useIsDark();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  useSceneChange(isFocused);
   const clearance = {
     paddingLeft: insets.left,
     paddingRight: insets.right,

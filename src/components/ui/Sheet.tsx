@@ -13,16 +13,17 @@ interface SheetProps {
   title: string;
   subtitle?: string;
   onClose(): void;
+  ignoresBackdrop?: boolean;
   children: ReactNode;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
 }
 
-export function Sheet({ title, subtitle, onClose, children, footer }: SheetProps) {
+export function Sheet({ title, subtitle, onClose, ignoresBackdrop, children, footer }: SheetProps) {
   const colors = useColors();
   const paddingBottom = useBottomClearance() + SPACE.lg;
   return (
-    <Overlay place="bottom" onClose={onClose}>
+    <Overlay place="bottom" onClose={onClose} ignoresBackdrop={ignoresBackdrop}>
       <View
         role="dialog"
         aria-label={title}

@@ -9,19 +9,24 @@ import { useColors } from '@/theme/palette';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+interface ToastBarProps {
+  bottom?: number;
+  isLasting?: boolean;
+}
+
 const SHOWN_MS = 8000;
 
 /** Floats at the foot of its parent, which a screen picks so that no control is covered. */
-export function ToastBar({ bottom = SPACE.md }: { bottom?: number }) {
+export function ToastBar({ bottom = SPACE.md, isLasting }: ToastBarProps) {
   const colors = useColors();
   const isFocused = useIsFocused();
   const toast = useNotices((state) => (isFocused ? state.toast : null));
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || isLasting) return;
     const timer = setTimeout(hideToast, SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isLasting]);
 
   if (!toast) return null;
   const { text, action } = toast;

@@ -1,5 +1,6 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { noteTap } from '@/store/tapShield';
 import { OPACITY, TOUCH_TARGET } from '@/theme/metrics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -15,7 +16,10 @@ export function Touchable({ role = 'button', style, disabled, onPress, ...rest }
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => {
+        noteTap();
+        onPress();
+      }}
       style={({ pressed }) => [
         LEAST_SIZE,
         style,

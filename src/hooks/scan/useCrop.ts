@@ -1,13 +1,22 @@
+import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { turnCorners } from '@/domain/cropHandles';
 import { type Corners, WHOLE_PHOTO } from '@/domain/geometry';
 import type { Rotation, ScanPage } from '@/domain/scan';
-import { showError } from '@/store/notices';
+import { ask, showError } from '@/store/notices';
 
-import { goBack } from '../navigation';
+import { pageEditorOf } from '../navigation';
+import { useBackButton } from '../useBackButton';
 import { useServices } from '../useServices';
+
+const DISCARD = {
+  title: 'Discard this crop?',
+  message: 'The page keeps the crop that it had.',
+  confirmLabel: 'Discard',
+  isDestructive: true,
+};
 
 const isSame = (one: Corners, other: Corners) => one.join() === other.join();
 
@@ -40,11 +49,19 @@ export function useCrop(page: ScanPage) {
     }
   }
 
+  const backToEditor = () => router.dismissTo(pageEditorOf(page.sessionId));
+
   function apply() {
     const upright = turnCorners(corners.get(), ((360 - rotation) % 360) as Rotation);
     scans.setCorners(id, upright).catch(showError);
-    goBack();
+    backToEditor();
   }
 
-  return { corners, search, findCorners, takeWhole: () => corners.set(WHOLE_PHOTO), apply };
+  async function close() {
+    const isUntouched = isSame(corners.get(), turnCorners(page.corners, rotation));
+    if (isUntouched || (await ask(DISCARD))) backToEditor();
+  }
+  useBackButton(close);
+
+  return { corners, search, findCorners, takeWhole: () => corners.set(WHOLE_PHOTO), apply, close };
 }

@@ -6,19 +6,19 @@ import { usePorts } from '../usePorts';
 import { useServices } from '../useServices';
 import { reportRejected } from './reportRejected';
 
-/** Android may close the app behind the photo picker. What was picked joins the latest scan. */
+/** Android may close the app behind the photo picker. What was picked becomes a new scan. */
 export function useInterruptedPick() {
   const { gallery } = usePorts();
-  const { scans } = useServices();
+  const { scans, holdIncoming } = useServices();
 
   useEffect(() => {
     async function recover() {
       const files = await gallery.takeInterruptedPick();
       if (files.length === 0) return;
-      const { session } = (await scans.listUnfinished())[0] ?? (await scans.start());
+      const { session } = await scans.start();
       const { added, rejected } = await scans.addPhotos(session.id, files);
       reportRejected(rejected, added.length);
     }
-    attempt(recover());
-  }, [gallery, scans]);
+    attempt(recover().finally(holdIncoming()));
+  }, [gallery, scans, holdIncoming]);
 }

@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 
 import type { Scan, ScanFilter, ScanPage } from '@/domain/scan';
-import { attempt, hideToast, showToast } from '@/store/notices';
+import { attempt } from '@/store/notices';
 
 import { useServices } from '../useServices';
 import { useFilteredPages } from './useFilteredPages';
+import { usePageDeletion } from './usePageDeletion';
 
 /** Follows its page through a reorder, moves to a page that arrives, and stays put after a delete. */
 function useCurrentPage(pages: ScanPage[]) {
@@ -26,6 +27,7 @@ function useCurrentPage(pages: ScanPage[]) {
 export function usePageEditor(scan: Scan) {
   const { scans } = useServices();
   const { pages, setFilter } = useFilteredPages(scan);
+  const deletePage = usePageDeletion();
   const [index, setIndex] = useCurrentPage(pages);
   const page = pages.at(index);
   // The switch is on only for the page where it was turned on.
@@ -36,15 +38,6 @@ export function usePageEditor(scan: Scan) {
   useEffect(() => {
     if (pageId) scans.darkroom.focus(pageId);
   }, [scans, pageId]);
-  useEffect(() => hideToast, []);
-
-  async function deletePage({ id }: ScanPage) {
-    await scans.deletePage(id);
-    showToast({
-      text: `Page ${index + 1} deleted`,
-      action: { label: 'Undo', run: () => attempt(scans.restorePage(id)) },
-    });
-  }
 
   return {
     pages,
@@ -64,6 +57,6 @@ export function usePageEditor(scan: Scan) {
       setFilter(filter, applyAllOn ? 'all' : { id }),
     rotate: ({ id }: ScanPage) => attempt(scans.rotate(id)),
     move: ({ id }: ScanPage, toIndex: number) => scans.movePage(id, toIndex),
-    remove: (target: ScanPage) => attempt(deletePage(target)),
+    remove: ({ id }: ScanPage) => attempt(deletePage(id, index + 1)),
   };
 }

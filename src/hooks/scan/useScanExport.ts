@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
+import { nameProblem } from '@/domain/names';
 import type { Scan, ScanOutput } from '@/domain/scan';
 import { useSettings } from '@/store/settings';
 import { datedName } from '@/utils/wording';
@@ -19,15 +21,16 @@ export type ScanExport = ReturnType<typeof useScanExport>;
 export function useScanExport({ session }: Scan) {
   const { scans } = useServices();
   const defaultFormat = useSettings((settings) => settings.defaultExport);
+  const storedName = session.name ?? datedName('Scan', session.createdAt);
   const [choices, setChoices] = useState<ExportChoices>({
-    name: datedName('Scan', session.createdAt),
+    name: storedName,
     format: defaultFormat,
     size: 'full',
     folderId: null,
   });
   const [isOpen, setIsOpen] = useState(false);
   const [jobId, setJobId] = useState<string | null>(null);
-  const [isStarting, whileStarting] = useBusy();
+  const [isQueueing, whileQueueing] = useBusy();
   const { card, isLoading } = useJobCard(jobId);
 
   const { name, folderId, format, size } = choices;
@@ -36,20 +39,32 @@ export function useScanExport({ session }: Scan) {
     [scans, session.id, format, size],
   );
 
+  const isStarting = isQueueing || isLoading;
+
+  function keepName() {
+    // Only for the next visit, so a failure is not worth a message.
+    if (name !== storedName && !nameProblem(name)) scans.rename(session.id, name).catch(() => {});
+  }
+
   return {
     isOpen,
     choices,
     card,
-    isStarting: isStarting || isLoading,
+    isStarting,
     choose: (patch: Partial<ExportChoices>) => setChoices((known) => ({ ...known, ...patch })),
     open: () => setIsOpen(true),
     backToPages() {
+      // The job would run unseen, on pages that the user goes on changing.
+      if (isStarting) return;
+      keepName();
       setIsOpen(false);
       setJobId(null);
     },
     start: () =>
-      whileStarting(() =>
-        scans.startExport(session.id, { name, folderId, output: { format, size } }).then(setJobId),
-      ),
+      whileQueueing(async () => {
+        Keyboard.dismiss();
+        setJobId(await scans.startExport(session.id, { name, folderId, output: { format, size } }));
+        keepName();
+      }),
   };
 }

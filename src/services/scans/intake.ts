@@ -1,6 +1,6 @@
 import type { Sql } from '@/db/database';
 import { appendPage, type Photo, replacePhoto } from '@/db/scanPages';
-import { countPages } from '@/db/scanSessions';
+import { countPages, updatePhotosNotAdded } from '@/db/scanSessions';
 import { type AppError, toAppError } from '@/domain/errors';
 import { LIMITS } from '@/domain/limits';
 import type { IncomingFile } from '@/domain/ports/files';
@@ -44,9 +44,16 @@ export function createIntake(scanCore: ScanCore) {
     return result;
   }
 
+  /** Only a reminder: on a full disk, each photo reports its own failure. */
+  const noteNotAdded = (sessionId: string, count: number) =>
+    updatePhotosNotAdded(db, sessionId, count)
+      .then(() => announce(sessionId))
+      .catch(() => {});
+
   async function addEach(sessionId: string, incoming: IncomingFile[], task: Task): Promise<Intake> {
     if ((await countPages(db, sessionId)) === null) throw scanGoneError();
     const intake: Intake = { added: [], rejected: [] };
+    if (incoming.length > 1) await noteNotAdded(sessionId, incoming.length);
     for (const [index, file] of incoming.entries()) {
       await task.checkpoint();
       try {
@@ -54,7 +61,10 @@ export function createIntake(scanCore: ScanCore) {
         if (pageCount !== null && pageCount >= LIMITS.scanPages) throw scanFullError();
         const page =
           pageCount !== null &&
-          (await store(sessionId, file, (tx, photo) => appendPage(tx, sessionId, newId(), photo)));
+          (await store(sessionId, file, async (tx, photo) => {
+            await updatePhotosNotAdded(tx, sessionId, incoming.length - index - 1);
+            return appendPage(tx, sessionId, newId(), photo);
+          }));
         // The scan was discarded meanwhile.
         if (!page) return { added: [], rejected: [] };
         intake.added.push({ ...page, order: pageCount });
@@ -63,6 +73,7 @@ export function createIntake(scanCore: ScanCore) {
       }
       task.report(index + 1, incoming.length);
     }
+    if (intake.rejected.length > 0) await noteNotAdded(sessionId, 0);
     return intake;
   }
 

@@ -1,4 +1,10 @@
-import { insertSession, moveSession, selectScan, selectSessionIds } from '@/db/scanSessions';
+import {
+  insertSession,
+  moveSession,
+  selectScan,
+  selectSessionIds,
+  updateSessionName,
+} from '@/db/scanSessions';
 import { AppError } from '@/domain/errors';
 import { acceptName } from '@/domain/names';
 import type { Scan, ScanSession } from '@/domain/scan';
@@ -69,15 +75,21 @@ export function createScans(core: Core, jobs: Jobs, eraser: Eraser) {
         id: newId(),
         status: 'capturing',
         applyAllFilter: null,
+        name: null,
+        photosNotAdded: 0,
         createdAt: clock.now(),
       };
       await insertSession(db, session);
       return { session, pages: [] };
     },
 
-    /** A done scan is unfinished again from here on. One that is exporting stays so. */
     async markEditing(sessionId: string): Promise<void> {
-      await moveSession(db, sessionId, ['capturing', 'done', 'failed'], 'editing');
+      await moveSession(db, sessionId, ['capturing'], 'editing');
+      await announce(sessionId);
+    },
+
+    async rename(sessionId: string, name: string): Promise<void> {
+      await updateSessionName(db, sessionId, acceptName(name));
       await announce(sessionId);
     },
 

@@ -24,7 +24,11 @@ test.use({
     copyFileSync(samplePath('lease'), film);
     await run({
       ...launchOptions,
-      args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${film}`],
+      args: [
+        ...launchOptions.args!,
+        '--use-fake-device-for-media-stream',
+        `--use-file-for-fake-video-capture=${film}`,
+      ],
     });
   },
 });

@@ -9,6 +9,7 @@ import {
 } from '../../support/pictures';
 import { control, storedFiles, tap } from '../app';
 import { expect, test } from '../fixtures';
+import { centreOf } from '../touch';
 import {
   editPhotos,
   exportedPages,
@@ -95,4 +96,23 @@ test('photos in all eight orientations come out upright, with no camera or place
   const pictures = (await exportedPages(page)).map(({ picture }) => picture);
   expect(pictures.map(quartersOf)).toEqual(orientations.map(() => UPRIGHT_QUARTERS));
   expect(pictures.map(textOf).join()).not.toMatch(new RegExp(`${CAMERA_MAKE}|${GPS_PLACE}`));
+});
+
+test('the second tap of a double tap on Done does not reach Delete', async ({ page }) => {
+  await page.clock.install();
+  await openCamera(page);
+  await shoot(page, 2);
+  await expect(control(page, 'Done')).toBeEnabled();
+  const done = await centreOf(control(page, 'Done'));
+
+  // With the clock stopped, the two taps are 200 ms apart however slow the machine is.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await page.touchscreen.tap(done.x, done.y);
+  await page.clock.runFor(200);
+  const { x, y } = await centreOf(control(page, 'Delete'));
+  await page.touchscreen.tap(x, y);
+  await page.clock.resume();
+
+  await tap(page, 'Export');
+  await expect(control(page, 'Export', 'dialog')).toContainText('2 pages');
 });

@@ -94,6 +94,9 @@ test('a side moves both its corners under the magnifier, and cannot cross the fa
   await expect(page.getByTestId('magnifier')).toHaveCSS('opacity', '0');
   const [topLeft, , , bottomLeft] = await cornersOn(page);
   expect(topLeft.y).toBeLessThan(bottomLeft.y);
+
+  await page.keyboard.press('Escape');
+  await expect(control(page, 'Discard this crop?', 'dialog')).toBeVisible();
 });
 
 test('Auto brings the handles back onto the page', async ({ page }) => {

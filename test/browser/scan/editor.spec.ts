@@ -44,16 +44,22 @@ test('in a long strip a held thumbnail is carried past the edge of the screen', 
   await expect(page.getByLabel(/^Page 9,/)).toHaveCount(2);
   await finger.lift();
 
-  expect(await exportedNumbers(page)).toEqual([1, 3, 4, 5, 6, 7, 8, 9, 2]);
+  // A mouse cannot scroll by dragging, so it needs no hold.
+  await expect(page.getByLabel(/^Page 9,/)).toHaveCount(1);
+  await control(page, /^Page 8,/, 'tab').dragTo(control(page, /^Page 7,/, 'tab'), { steps: 6 });
+
+  expect(await exportedNumbers(page)).toEqual([1, 3, 4, 5, 6, 7, 9, 8, 2]);
 });
 
-test('a deleted page returns to its place with Undo, and a retake replaces only its own', async ({
+test('deleted pages return to their places with Undo, and a retake replaces only its own', async ({
   page,
 }) => {
   await editPhotos(page, [1, 2, 3, 4].map(numbered));
   await tap(page, 'Next page');
   await tap(page, 'Delete');
   await expect(page.getByText('Page 2 of 3')).toBeVisible();
+  await tap(page, 'Delete');
+  await expect(page.getByText('2 pages deleted')).toBeVisible();
   await tap(page, 'Undo');
   await expect(page.getByText('Page 2 of 4')).toBeVisible();
 

@@ -28,9 +28,7 @@ function withResolvers() {
   return { promise, resolve };
 }
 
-test('the name is dated, follows the name rules, and is kept when the sheet is closed', async ({
-  page,
-}) => {
+test('the name is dated, follows the name rules, and is kept with the scan', async ({ page }) => {
   await editPhotos(page, [small]);
   await tap(page, 'Export');
   const name = control(page, 'Name', 'textbox');
@@ -48,6 +46,9 @@ test('the name is dated, follows the name rules, and is kept when the sheet is c
 
   await name.fill('Nájem’s (50%) & more');
   await page.keyboard.press('Escape');
+  await tap(page, 'Back');
+  await expect(page.getByText('Unfinished scan: Nájem’s')).toBeVisible();
+  await tap(page, 'Resume');
   await exportAs(page, 'PDF');
   expect((await shared(page, 'Share')).name).toBe('Nájem’s (50%) & more.pdf');
 });
@@ -55,6 +56,7 @@ test('the name is dated, follows the name rules, and is kept when the sheet is c
 test('the green card waits on Home, across a restart, until it is opened', async ({ page }) => {
   await editPhotos(page, [small]);
   await exportAs(page, 'JPEG', 'Ticket');
+  await page.locator('#root').tap({ position: { x: 200, y: 200 } });
   expect(await scanFiles(page)).not.toEqual([]);
   await tap(page, 'Done');
   await expect.poll(() => scanFiles(page)).toEqual([]);

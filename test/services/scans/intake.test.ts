@@ -115,3 +115,22 @@ test('a retake keeps the place and the filter, and a bad one keeps the old photo
   expect(await photosNow()).toEqual(['again', 'two']);
   expect((await pagesNow())[0]).toMatchObject({ id: pages[0].id, filter: 'bw', rotation: 0 });
 });
+
+test('a pick that a kill cuts short is remembered, until more photos are added', async () => {
+  const { phone, scans, id, shot, callsTo } = await startScanning([]);
+  void scans.addPhotos(
+    id,
+    numbered(5).map(shot),
+    (done) => done === 2 && phone.engine.stall('takePhotoIn'),
+  );
+  await until(() => callsTo('takePhotoIn').length === 3);
+
+  const restarted = (await phone.restart()).scans;
+  expect(await restarted.get(id)).toMatchObject({
+    session: { photosNotAdded: 3 },
+    pages: [{}, {}],
+  });
+
+  await restarted.addPhotos(id, ['page 3', DAMAGED].map(shot));
+  expect((await restarted.get(id))?.session.photosNotAdded).toBe(0);
+});

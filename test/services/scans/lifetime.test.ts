@@ -31,12 +31,15 @@ test('a done scan that was on screen at a kill is erased at the next start', asy
   expect(outsideTheLibrary(filesWith('secret'))).toEqual([]);
 });
 
-test('Edit pages makes a done scan unfinished again', async () => {
-  const { services, scans, id, letGo, exported } = await startScanning(['a']);
+test('a done scan is unfinished again once it is changed, not by being shown', async () => {
+  const { services, scans, id, pages, letGo, exported } = await startScanning(['a']);
   await exported();
   expect(await scans.listUnfinished()).toEqual([]);
 
   await scans.markEditing(id);
+  expect(await scans.listUnfinished()).toEqual([]);
+
+  await scans.rotate(pages[0].id);
   letGo();
   await services.whenIdle();
   expect(await scans.listUnfinished()).toHaveLength(1);

@@ -47,7 +47,7 @@ export function CaptureBar({
       {pageCount === 0 ? (
         <View style={styles.side} />
       ) : (
-        <Touchable aria-label="Done" onPress={onDone} style={styles.side}>
+        <Touchable aria-label="Done" disabled={isBusy} onPress={onDone} style={styles.side}>
           <View style={[styles.disc, { backgroundColor: colors.primaryFill }]}>
             <Icon name="checkmark" size={26} color="onFill" />
             <View style={[styles.counter, { backgroundColor: colors.onFill }]}>

@@ -16,7 +16,7 @@ import { SPACE } from '@/theme/metrics';
 import { CropBoard } from './CropBoard';
 
 export function Crop({ page }: { page: ScanPage }) {
-  const { corners, search, findCorners, takeWhole, apply } = useCrop(page);
+  const { corners, search, findCorners, takeWhole, apply, close } = useCrop(page);
   const { workingCopy, error } = usePagePictures(page);
   const [room, onLayout] = useLayoutSize();
 
@@ -31,7 +31,7 @@ export function Crop({ page }: { page: ScanPage }) {
 
   return (
     <Screen fill="stage">
-      <Header title="Crop" way="close">
+      <Header title="Crop" way="close" onLeave={close}>
         <Button label="Apply" onPress={apply} />
       </Header>
       <View onLayout={onLayout} style={styles.room}>

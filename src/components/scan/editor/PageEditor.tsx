@@ -47,7 +47,7 @@ export function PageEditor({ scan, onExport }: PageEditorProps) {
           >
             <Button label="Add page" icon="camera-outline" onPress={addPage} />
           </EmptyState>
-          <ToastBar />
+          <ToastBar isLasting />
         </View>
       </Screen>
     );
@@ -56,7 +56,7 @@ export function PageEditor({ scan, onExport }: PageEditorProps) {
   const crop = () => openScanPage('crop', page);
   return (
     <Screen>
-      <Header title="Edit pages">
+      <Header title="Edit pages" subtitle={pages.length > 1 ? 'Hold a page to move it' : undefined}>
         <Button label="Export" onPress={onExport} />
       </Header>
       <View onLayout={onLayout} style={[styles.body, isWide && styles.sideBySide]}>
@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     paddingRight: SPACE.lg,
   },
 });

@@ -34,5 +34,5 @@ export function PageStepper({ index, count, onSelect }: PageStepperProps) {
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center' },
+  stepper: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
 });

@@ -45,6 +45,7 @@ export function ExportSheet({ scan, scanExport }: ExportSheetProps) {
         title="Exporting"
         subtitle="You can close this. The result will be on Home."
         onClose={goHome}
+        ignoresBackdrop
       >
         <JobStatusCard card={card} />
       </Sheet>
@@ -56,6 +57,7 @@ export function ExportSheet({ scan, scanExport }: ExportSheetProps) {
     <Sheet
       title={isDone ? 'Saved to your library' : 'Not exported'}
       onClose={isDone ? goHome : backToPages}
+      ignoresBackdrop
       footer={
         <ButtonRow>
           <Button label="Edit pages" look="plain" onPress={backToPages} />
