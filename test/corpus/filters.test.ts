@@ -21,6 +21,9 @@ import { coloursIn, photograph, printPage, storePhoto, writeLines } from '../sup
 import { createMemoryFiles } from '../support/memoryFiles';
 import { temporaryFolder } from './runEngine';
 
+// Left to itself, Tesseract takes repeated lines for columns.
+const ONE_BLOCK = ['--psm', '6'];
+
 const named = (paths: string[]) => paths.map((path) => [basename(path), path]);
 
 test('B&W matches the ink masks with a mean F-measure of 83, and none under 70', async () => {
@@ -56,9 +59,11 @@ test('brown paper under a half shadow reads as well in B&W as in grey', async ()
   const { prepare } = await storePhoto(
     photograph(page, (x, y) => Array(3).fill(0.68 - 0.28 * Math.tanh((x + y - 0.65) * 80))),
   );
-  const inGrey = countWords((await prepare({ filter: 'grayscale' })).bytes);
+  const inGrey = countWords((await prepare({ filter: 'grayscale' })).bytes, ...ONE_BLOCK);
   expect(inGrey).toBeGreaterThan(130);
-  expect(countWords((await prepare({ filter: 'bw' })).bytes)).toBeGreaterThanOrEqual(inGrey);
+  expect(countWords((await prepare({ filter: 'bw' })).bytes, ...ONE_BLOCK)).toBeGreaterThanOrEqual(
+    inGrey,
+  );
 });
 
 test('6 pt type, pencil and faded till print stay legible in B&W, decimal points included', async () => {
@@ -77,7 +82,7 @@ test('6 pt type, pencil and faded till print stay legible in B&W, decimal points
     { dpi: 280 },
   );
   const { prepare } = await storePhoto(photograph(page, (x) => Array(3).fill(0.85 - 0.3 * x)));
-  const read = readText((await prepare({ filter: 'bw' })).bytes, '--psm', '6');
+  const read = readText((await prepare({ filter: 'bw' })).bytes, ...ONE_BLOCK);
   for (const { text } of lines) expect(read).toContain(text);
 });
 

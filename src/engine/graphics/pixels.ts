@@ -9,7 +9,7 @@ import {
   COLOR_GRAY_8,
   COLOR_RGBA_8888,
   FILTER_LINEAR,
-  MIPMAP_LINEAR,
+  MIPMAP_NEAREST,
 } from './skiaEnums';
 
 export interface Pixels extends PixelSize {
@@ -53,17 +53,12 @@ export function readCanvas(canvas: SkCanvas, { widthPx, heightPx }: PixelSize): 
 
 /** The whole image at another size, on white. */
 export function readScaled(graphics: Graphics, image: SkImage, size: PixelSize): Pixels {
-  const { skia } = graphics;
   return graphics.withSurface(size, (surface) => {
     const canvas = surface.getCanvas();
     canvas.clear(Float32Array.of(1, 1, 1, 1));
-    canvas.drawImageRectOptions(
-      image,
-      skia.XYWHRect(0, 0, image.width(), image.height()),
-      skia.XYWHRect(0, 0, size.widthPx, size.heightPx),
-      FILTER_LINEAR,
-      MIPMAP_LINEAR,
-    );
+    // Drawn from a source rectangle, the image would be sampled without its mipmaps, and alias.
+    canvas.scale(size.widthPx / image.width(), size.heightPx / image.height());
+    canvas.drawImageOptions(image, 0, 0, FILTER_LINEAR, MIPMAP_NEAREST);
     return readCanvas(canvas, size);
   });
 }

@@ -21,7 +21,6 @@ export const COLOR_GRAY_8: ColorType.Gray_8 = 14;
 export const FILTER_LINEAR: FilterMode.Linear = 1;
 export const MIPMAP_NONE: MipmapMode.None = 0;
 export const MIPMAP_NEAREST: MipmapMode.Nearest = 1;
-export const MIPMAP_LINEAR: MipmapMode.Linear = 2;
 export const TILE_CLAMP: TileMode.Clamp = 0;
 export const FORMAT_JPEG: ImageFormat.JPEG = 3;
 export const FORMAT_PNG: ImageFormat.PNG = 4;

@@ -76,12 +76,12 @@ export function drawEnhanced(sheet: Sheet, size: PixelSize, light: Light): Promi
 }
 
 function copyGrey(rgba: Uint8Array, { topPx, areas }: Band, { widthPx, grey }: GreyPixels) {
+  const pixels = new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4);
   for (const { x, y, width, height } of areas) {
     for (let row = y; row < y + height; row++) {
-      let from = ((row - topPx) * widthPx + x) * 4;
-      for (let to = row * widthPx + x, end = to + width; to < end; to++, from += 4) {
-        grey[to] = rgba[from];
-      }
+      const from = (row - topPx) * widthPx + x;
+      // Setting bytes from words keeps each word's first byte, in a native loop.
+      grey.set(pixels.subarray(from, from + width), row * widthPx + x);
     }
   }
 }

@@ -8,7 +8,7 @@ const STRONG = 0.75;
 const WEAK = 0.6;
 export const SOFT = 0.8;
 const LEAST_SOFT_MARKS = { perStrong: 0.1, perWeak: 0.4, perMiddling: 2 };
-const RULING = { mostBareShare: 0.05, ofInk: 0.4, spread: 1.45 };
+const RULING = { mostBareShare: 0.05, ofInk: 0.4, spread: 1.45, mostCut: 0.45 };
 const LEAST_BROAD_SHARE = 0.3;
 
 /** The strength and edge of the strongest stroke in or beside each cell. */
@@ -64,5 +64,5 @@ export function findRuling(nearInk: Field, outline: Field, pageInk: number) {
   if (quantile(outline, RULING.mostBareShare) === 0) return 0;
   const [fainter, darker] = [0.2, 0.5].map((share) => quantile(nearInk, share, 0));
   const isRuled = darker < RULING.ofInk * pageInk && darker < RULING.spread * fainter;
-  return isRuled ? RULING.spread * darker : 0;
+  return isRuled ? Math.min(RULING.spread * darker, RULING.mostCut * pageInk) : 0;
 }

@@ -11,8 +11,9 @@ const A_MARK = { depth: 0.04, grains: 2.2 };
 const BEYOND_NOISE = { depth: 0.04, grains: 2 };
 const BEYOND_DOUBT = { depth: 0.14, grains: 8 };
 
-// A stroke is cut at this share of its strength. Under a half, so that its hairlines stay joined.
-const STROKE_CUT = 0.39;
+// A stroke is cut at this share of its strength. Crisp, thin type is cut paler, so that its
+// hairlines stay joined; blurred type would close up.
+const STROKE_CUT = { ofBlurred: 0.46, ofCrisp: 0.31 };
 // A doubtful mark must reach these shares of the ink around it, and of the page's ink and edges.
 const DOUBTFUL = { around: 0.33, page: 0.22, edge: 0.25, cut: 0.26 };
 // A mark this much softer than the page's ink is a stain or a thin shadow.
@@ -70,6 +71,8 @@ export async function chooseInkLevels(
     edge: nearEdge,
     around,
   });
+  const { ofBlurred, ofCrisp } = STROKE_CUT;
+  const cutShare = ofBlurred + (ofCrisp - ofBlurred) * min(1, crispness);
   const roughCut = isBroad ? ROUGH.underBroad : ROUGH.underFine;
   const ghost = SHOW_THROUGH.mark * showThrough;
   const faintest = max(DOUBTFUL.page, ghost) * pageInk;
@@ -87,7 +90,7 @@ export async function chooseInkLevels(
       sharpness > (showThrough ? SOFT : CRISP) &&
       ink > BEYOND_DOUBT.depth + BEYOND_DOUBT.grains * noise;
     // The ground is the paper's lightest, so its mean lies half the grain lower.
-    const strokeCut = (noise + STROKE_CUT * (ink + strength[at] - noise)) / 2;
+    const strokeCut = (noise + cutShare * (ink + strength[at] - noise)) / 2;
     const cut = max(
       strokeCut,
       ruling,

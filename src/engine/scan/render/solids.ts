@@ -1,4 +1,4 @@
-import { quantile, type Field } from './grid';
+import { erode, quantile, type Field } from './grid';
 import type { Light } from './light';
 
 // A filled area darker than this share of the paper is black, unless that would bury print on it.
@@ -6,6 +6,7 @@ const PLAIN_FILL = 0.62;
 const PRINTED_FILL = 0.28;
 const PRINT_ON_FILL = 0.75;
 const LEAST_PRINTED_SHARE = 0.02;
+const CELLS_OF_A_WORD = 15;
 const NOISE_LEVELS = 6;
 // What is lighter than its fill by this share of white is lettering, and stays white.
 const LIGHT_LETTERING = 0.11;
@@ -41,13 +42,15 @@ export function findSolids(light: Light): Field {
   }
 
   // White lettering lifts the ground around it, so print must also be darker than the fill at large.
+  const lowGround = erode(light, ground, 1, 3);
   function bearsPrint(area: number[]) {
     const fill = quantile(new Float64Array(area.map((at) => ground[at] / whiteAt(at))), 0.25);
     const printed = area.filter((at) => {
       const ink = ((darkest[at] >>> 24) + NOISE_LEVELS) / PRINT_ON_FILL;
-      return ink < ground[at] && ink < fill * whiteAt(at);
+      const white = whiteAt(at);
+      return lowGround[at] > Math.max(ink, PRINTED_FILL * white) && ink < fill * white;
     });
-    return printed.length > area.length * LEAST_PRINTED_SHARE;
+    return printed.length > Math.min(area.length * LEAST_PRINTED_SHARE, CELLS_OF_A_WORD);
   }
 
   for (let start = waiting.indexOf(1); start >= 0; start = waiting.indexOf(1, start)) {

@@ -84,3 +84,10 @@ test('a faint grid drops out from under the writing', async () => {
   expect(black([0, 150, 210, 147])).toBeLessThan(0.001);
   expect(black([25, 30, 140, 100])).toBeGreaterThan(0.08);
 });
+
+test('a few words on red paper are not buried in black', async () => {
+  const page = printPage((pen) => pen.write('Final notice', 22, 40, 14), { paper: '#e83a28' });
+  const black = await blackShares(photograph(page));
+  expect(black([0, 50, 210, 247])).toBe(0);
+  expect(black([22, 36, 24, 4])).toBeGreaterThan(0.15);
+});
