@@ -44,13 +44,17 @@ export function findSolids(light: Light): Field {
   // White lettering lifts the ground around it, so print must also be darker than the fill at large.
   const lowGround = erode(light, ground, 1, 3);
   function bearsPrint(area: number[]) {
-    const fill = quantile(new Float64Array(area.map((at) => ground[at] / whiteAt(at))), 0.25);
+    const tones = new Float64Array(area.map((at) => ground[at] / whiteAt(at)));
+    const fill = quantile(tones, 0.25);
     const printed = area.filter((at) => {
       const ink = ((darkest[at] >>> 24) + NOISE_LEVELS) / PRINT_ON_FILL;
       const white = whiteAt(at);
       return lowGround[at] > Math.max(ink, PRINTED_FILL * white) && ink < fill * white;
     });
-    return printed.length > Math.min(area.length * LEAST_PRINTED_SHARE, CELLS_OF_A_WORD);
+    // In a picture, which has black parts too, a few dark details are no reason to whiten the rest.
+    const isPicture = quantile(tones, 0.05) < PRINTED_FILL;
+    const enough = area.length * LEAST_PRINTED_SHARE;
+    return printed.length > (isPicture ? enough : Math.min(enough, CELLS_OF_A_WORD));
   }
 
   for (let start = waiting.indexOf(1); start >= 0; start = waiting.indexOf(1, start)) {
