@@ -51,8 +51,10 @@ export function findSolids(light: Light): Field {
       const white = whiteAt(at);
       return lowGround[at] > Math.max(ink, PRINTED_FILL * white) && ink < fill * white;
     });
-    // In a picture, which has black parts too, a few dark details are no reason to whiten the rest.
-    const isPicture = quantile(tones, 0.05) < PRINTED_FILL;
+    // In a picture, with its many tones, a few dark details are no reason to whiten the rest.
+    // Without paper the light is unknown, so there only black parts show that it is one.
+    const darkPart = isPaper ? PRINT_ON_FILL * quantile(tones, 0.75) : PRINTED_FILL;
+    const isPicture = quantile(tones, 0.05) < darkPart;
     const enough = area.length * LEAST_PRINTED_SHARE;
     return printed.length > (isPicture ? enough : Math.min(enough, CELLS_OF_A_WORD));
   }
