@@ -46,7 +46,7 @@ async function photograph(browser: Browser, theme: 'light' | 'dark') {
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({ path: `${folder}/${String(++count).padStart(2, '0')}-${name}.png` });
     if (options.readme && IN_README[theme].includes(name)) {
-      await page.screenshot({ path: `docs/pictures/${name}.jpg`, quality: 85 });
+      await page.screenshot({ path: `docs/images/${name}.jpg`, quality: 85 });
     }
   });
   await page.close();

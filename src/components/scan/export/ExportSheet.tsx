@@ -43,7 +43,7 @@ export function ExportSheet({ scan, scanExport }: ExportSheetProps) {
     return (
       <Sheet
         title="Exporting"
-        subtitle="You can close this. The result will be on Home."
+        subtitle="The result will also be on Home."
         onClose={goHome}
         ignoresBackdrop
       >
