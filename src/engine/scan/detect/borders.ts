@@ -52,7 +52,7 @@ function rate(survey: Survey, segment: Segment): Border {
     Math.abs(left.enclosure - right.enclosure),
     4 + Math.min(left.enclosure, right.enclosure),
   );
-  // White on white neither divides nor encloses, so those two can only treble the rating.
+  // White on white neither divides nor encloses, so each can only treble the rating.
   const promise = (standsOut * (1 + 2 * divides) * (1 + 2 * encloses)) / 9;
   return { line, start, end, lengthPx, strength, left: left.colour, right: right.colour, promise };
 }

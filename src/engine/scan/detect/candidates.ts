@@ -19,6 +19,8 @@ import { describeBriefly, describeWhole } from './wholeCues';
 export interface Candidate {
   outline: Outline;
   cues: Cues;
+  /** In cells of print. */
+  inkOutside: number;
 }
 
 /** A few hundred outlines that could be the page, each described for the scorer. */
@@ -45,7 +47,7 @@ export async function findCandidates(small: Pixels, task: Task): Promise<Candida
       cues.concat(describeRivals(junctions, outline, side)),
     );
     const whole = describeWhole(small, outline, division).concat(favourite);
-    candidates.push({ outline, cues: { sides, whole } });
+    candidates.push({ outline, cues: { sides, whole }, inkOutside: division.outside.ink });
   });
   return candidates;
 }

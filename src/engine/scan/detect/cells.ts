@@ -22,7 +22,7 @@ export interface Cells {
   ink: Float32Array;
 }
 
-/** The colour steps in a cell that run against its main direction: letters have them, lines do not. */
+/** A cell's colour steps against its main direction: letters have them, lines do not. */
 function crosswiseStep({ widthPx, strength, normalX, normalY }: Edges, first: number): number {
   let xx = 0;
   let xy = 0;

@@ -5,6 +5,12 @@ import { across, clamp, lineThrough, signedArea, type Point } from './plane';
 // 15 mm on an A4 sheet.
 const MARGIN_SHARE = 0.06;
 const PROBES = 32;
+// A page that takes up this much is already flat, and warping it would only blur it.
+const FLAT_SHARE = 0.98;
+// The sine of 0.06°. No hand holds a camera that square.
+const MAX_SCREEN_SLANT = 0.001;
+// In cells: about a word.
+const SOME_INK = 4;
 
 /** An outline as a crop: in shares of the photo, with cut-off corners brought to its border. */
 export function toCorners({ widthPx, heightPx }: PixelSize, outline: Point[]): Corners {
@@ -15,7 +21,12 @@ export function toCorners({ widthPx, heightPx }: PixelSize, outline: Point[]): C
   return [a, b, c, d];
 }
 
-export const shareKept = (corners: Corners) => signedArea(corners.map(([x, y]) => ({ x, y })));
+/** True for an outline that fills the picture, or is one panel of a screenshot among others. */
+export function isAlreadyFlat(size: PixelSize, outline: Point[], inkOutside: number): boolean {
+  if (signedArea(toCorners(size, outline).map(([x, y]) => ({ x, y }))) > FLAT_SHARE) return true;
+  const sides = outline.map((from, side) => lineThrough(from, outline[(side + 1) % 4]));
+  return inkOutside > SOME_INK && sides.every(({ dx, dy }) => Math.abs(dx * dy) < MAX_SCREEN_SLANT);
+}
 
 /** True when bringing cut-off corners to the border would move a side in past the page's margin. */
 export function wouldCutPrint(size: PixelSize, outline: Point[]): boolean {

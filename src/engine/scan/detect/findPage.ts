@@ -3,8 +3,8 @@ import type { Detection } from '@/domain/scan';
 import type { Task } from '@/domain/task';
 import type { Pixels } from '@/engine/graphics/pixels';
 
-import { findCandidates } from './candidates';
-import { shareKept, toCorners, wouldCutPrint } from './crop';
+import { findCandidates, type Candidate } from './candidates';
+import { isAlreadyFlat, toCorners, wouldCutPrint } from './crop';
 import { refineCorners } from './refine';
 import { score } from './scorer';
 import weights from './scorerWeights.json';
@@ -17,9 +17,10 @@ const MIN_SIDE_PX = 48;
 const MAX_ELONGATION = 8;
 // Log-odds. Below this, a crop is more often wrong than right.
 const MIN_CONFIDENCE = 0;
-// A page that takes up this much is already flat, and warping it would only blur it.
-const FLAT_SHARE = 0.98;
+// The whole photo loses nothing, so this close behind in rank it wins if it is the surer.
+const NEAR_TIE = 1;
 
+const FLAT: Detection = { corners: WHOLE_PHOTO, isSure: true };
 const UNSURE: Detection = { corners: WHOLE_PHOTO, isSure: false };
 
 /** The size of the copy that the page is looked for in. Null when a photo cannot hold one. */
@@ -35,7 +36,18 @@ export interface Photo extends PixelSize {
   read(size: PixelSize): Pixels;
 }
 
-/** Proposes outlines on a small copy, takes the one that scores best, and refines it at full size. */
+async function pickBest(candidates: Candidate[], task: Task) {
+  const judged: (Candidate & { rank: number; confidence: number })[] = [];
+  await inSlices(task, 0, candidates.length, (index) => {
+    const { rank, confidence } = score(weights, candidates[index].cues);
+    judged.push({ ...candidates[index], rank, confidence });
+  });
+  const best = judged.reduce((a, b) => (b.rank > a.rank ? b : a));
+  const whole = judged[judged.length - 1];
+  return best.rank - whole.rank < NEAR_TIE && whole.confidence > best.confidence ? whole : best;
+}
+
+/** Proposes outlines on a small copy, takes the best, and refines it at full size. */
 export async function findPage(photo: Photo, task: Task): Promise<Detection> {
   const smallSize = smallCopySize(photo);
   if (!smallSize) return UNSURE;
@@ -43,18 +55,12 @@ export async function findPage(photo: Photo, task: Task): Promise<Detection> {
   const small = photo.read(smallSize);
 
   const candidates = await findCandidates(small, task);
-  let best = { outline: candidates[0].outline, rank: -Infinity, confidence: -Infinity };
-  await inSlices(task, 0, candidates.length, (index) => {
-    const { outline, cues } = candidates[index];
-    const { rank, confidence } = score(weights, cues);
-    if (rank > best.rank) best = { outline, rank, confidence };
-  });
-  if (best.confidence < MIN_CONFIDENCE || wouldCutPrint(small, best.outline.corners)) return UNSURE;
-  if (shareKept(toCorners(small, best.outline.corners)) > FLAT_SHARE)
-    return { corners: WHOLE_PHOTO, isSure: true };
+  const { outline, confidence, inkOutside } = await pickBest(candidates, task);
+  if (confidence < MIN_CONFIDENCE || wouldCutPrint(small, outline.corners)) return UNSURE;
+  if (isAlreadyFlat(small, outline.corners, inkOutside)) return FLAT;
 
   await task.giveWay();
   const large = photo.widthPx > small.widthPx ? photo.read(photo) : small;
-  const corners = toCorners(large, await refineCorners(small, large, best.outline, task));
+  const corners = toCorners(large, await refineCorners(small, large, outline, task));
   return isValidCrop(corners) ? { corners, isSure: true } : UNSURE;
 }

@@ -28,9 +28,13 @@ export interface Junctions {
 const MIN_CORNER_SINE = 0.6;
 // How far outside the photo a cut-off corner may lie, as a share of its size.
 const OVERHANG = 0.25;
+// The short side of a distant receipt.
 const MIN_SIDE_STOPS = 7;
 // A hand, glare or a white desk may hide the rest of a side.
 const MIN_EDGE_SHARE = 0.25;
+// That an edge is there counts for more than its contrast, which print has more of.
+const EDGE_WEIGHT = 0.7;
+const STEP_WEIGHT = 0.2;
 // A page's edge ends at its corner, while stripes and planks run on.
 const RUN_ON_STOPS = 4;
 const RUN_ON_COST = 0.2;
@@ -47,7 +51,7 @@ function readJunction(profile: Profile, other: number, corner: Point) {
     other,
     stop,
     edge,
-    evidence: (edge + totals[at + ON.clean]) * 0.7 + totals[at + ON.step] * 0.2,
+    evidence: (edge + totals[at + ON.clean]) * EDGE_WEIGHT + totals[at + ON.step] * STEP_WEIGHT,
     enclosure: (totals[at + RIGHT + BESIDE.enclosure] - totals[at + LEFT + BESIDE.enclosure]) / 2,
     runsBack: meanBetween(profile, ON.clean, stop - 1 - RUN_ON_STOPS, stop - 1),
     runsOn: meanBetween(profile, ON.clean, stop + 1, stop + 1 + RUN_ON_STOPS),

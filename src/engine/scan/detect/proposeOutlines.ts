@@ -14,7 +14,7 @@ const MIN_AREA_SHARE = 0.025;
 // Keeps the page ahead of the many crisp boxes that are printed on it.
 const SIZE_BONUS = 1.5;
 
-/** Starts a clockwise outline at its top left: the start of the side that heads most to the right. */
+/** Starts a clockwise outline at its top left, with the side that heads most to the right. */
 function fromTopLeft(corners: Point[], sides: Profile[], roughScore: number): Outline {
   const headings = corners.map((corner, index) => lineThrough(corner, corners[(index + 1) % 4]).dx);
   const top = headings.indexOf(Math.max(...headings));
@@ -25,7 +25,7 @@ function fromTopLeft(corners: Point[], sides: Profile[], roughScore: number): Ou
   };
 }
 
-/** The likeliest rings of four courses. The whole photo is always among them. */
+/** The likeliest rings of four courses. The last is always the whole photo. */
 export async function proposeOutlines(size: PixelSize, junctions: Junctions, task: Task) {
   const { profiles, corners, sideScores } = junctions;
   const count = profiles.length;

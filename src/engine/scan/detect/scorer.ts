@@ -6,7 +6,7 @@ export interface Cues {
 /** A row for each output: a weight for each input, then the bias. */
 export type Layer = ArrayLike<number>[];
 
-/** A small neural network. All four sides go through the same two layers, so their order is moot. */
+/** A small neural network. All four sides go through the same first two layers. */
 export type Scorer = Record<'side' | 'sideSummary' | 'whole' | 'verdict', Layer>;
 
 function apply(layer: Layer, inputs: ArrayLike<number>, floor: number): number[] {

@@ -98,7 +98,7 @@ function edgeCues({ profile, from, to, means, inner }: Side) {
   ];
 }
 
-/** What kind of surface lies on one hand, and whether its colours are the inside's or the outside's. */
+/** What kind of surface lies on one hand, and whether its colours belong inside or outside. */
 function surfaceCues(means: number[], hand: number, { inside, outside, belonging }: Division) {
   let belongs = 0;
   let likeInside = 0;

@@ -4,6 +4,8 @@ import { across, cosine, lineThrough, norm, signedArea, sine, squash, type Point
 import type { Division } from './regions';
 import type { Outline } from './shortlist';
 
+// The bare numbers below only bring each cue into the range -1 to 1. The scorer weighs them.
+
 // A phone's main camera has a focal length of about this share of the photo's diagonal.
 const FOCAL_SHARE = 0.75;
 // About what four perfect sides add up to.
@@ -67,7 +69,6 @@ function divisionCues({ inside, outside, belonging }: Division) {
     overlap,
     squash(strayPaper / (inside.cells + 1), 0.1),
     squash(strayInk / (inside.ink + 5), 0.03),
-
     squash(inside.ink / (inside.cells + 1), 0.15),
     squash(outside.ink / (outside.cells + 1), 0.04),
     inside.enclosure / (inside.cells + 1),

@@ -15,6 +15,8 @@ async function detect(bytes: Uint8Array) {
   return engine.detectCorners(await store(bytes), createTask());
 }
 
+const isLetterAt = (x: number, y: number) => x % 70 < 58 && (x % 9 < 2 || (x + y) % 13 < 2);
+
 const photoOfPage = (width: number, height: number, corners: number[][]) =>
   makeJpeg(width, height, (x, y) =>
     corners.every(([fromX, fromY], index) => {
@@ -60,10 +62,18 @@ describe('detectCorners', () => {
       const isInBox = x >= 100 && x < 703 && y >= 250 && y < 853;
       const isRule = isInBox && ((x - 100) % cellPx < 3 || (y - 250) % cellPx < 3);
       const isInLine = x > 120 && x < 680 && y > 100 && y < 950 && (y + 30) % 50 < 12;
-      const isLetter = isInLine && x % 70 < 58 && (x % 9 < 2 || (x + y) % 13 < 2);
-      return isRule || isLetter ? INK : PAPER;
+      return isRule || (isInLine && isLetterAt(x, y)) ? INK : PAPER;
     });
     expect(await detect(scan)).toEqual({ corners: WHOLE_PHOTO, isSure: true });
+  });
+
+  test('keeps a screenshot whole, with the words around its bright panel', async () => {
+    const screenshot = makeJpeg(540, 1170, (x, y) => {
+      const isPanel = x > 30 && x < 510 && y > 240 && y < 930;
+      const isInLine = x > 60 && x < 420 && y % 90 < 22;
+      return isPanel === (isInLine && isLetterAt(x, y)) ? INK : PAPER;
+    });
+    expect(await detect(screenshot)).toEqual({ corners: WHOLE_PHOTO, isSure: true });
   });
 
   test.each([
