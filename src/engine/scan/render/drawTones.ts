@@ -5,12 +5,10 @@ import { markedBands, wholeBands, type Band } from './bands';
 import { quantile, type Field } from './grid';
 import type { Light } from './light';
 import { paintBands, type Sheet, type Toning } from './painter';
+import { sparePictures } from './pictures';
 import { toneMatrix } from './toneMatrix';
+import { chooseWhiteMargins, WHITE_MARGIN } from './whiteMargins';
 
-// Paper this little under its estimate still comes out white. Grain widens the margin.
-const WHITE_MARGIN = 0.05;
-const GRAIN_MARGIN = 1.4;
-const WIDEST_MARGIN = 0.16;
 // Cameras lift black ink to grey. This share of the page's darker ink is taken off again.
 const BLACK_SHARE = 0.62;
 const DARKER_INK = 0.15;
@@ -25,7 +23,12 @@ function chooseBlack(inkDepths: Field, paperShare: number) {
 }
 
 /** The shade that whitens the paper, and which cells hold anything that stays darker than white. */
-function planShade({ columns, rows, paper, isPaper, darkest, grain }: Light) {
+async function planShade({ task }: Sheet, light: Light) {
+  const { columns, rows, isDesk, darkest } = light;
+  const { paper, isPaper } = await sparePictures(light, task);
+  await task.checkpoint();
+  const margins = isPaper && chooseWhiteMargins(light);
+  await task.checkpoint();
   const [red, green, blue] = paper;
   const count = columns * rows;
   const shade = new Uint32Array(count);
@@ -33,18 +36,18 @@ function planShade({ columns, rows, paper, isPaper, darkest, grain }: Light) {
   const inkDepths = new Float64Array(count);
   let paperCount = 0;
   for (let at = 0; at < count; at++) {
-    const margin = isPaper ? WHITE_MARGIN + GRAIN_MARGIN * grain[at] : 0;
-    const white = 1 - (margin < WIDEST_MARGIN ? margin : WIDEST_MARGIN);
+    const white = margins ? 1 - margins[at] : 1;
     const r = red[at] * white;
     const g = green[at] * white;
     const b = blue[at] * white;
     shade[at] = ~((r + 0.5) | ((g + 0.5) << 8) | ((b + 0.5) << 16));
     const pixel = darkest[at];
     const tone = ((pixel >> 8) & 255) / g;
-    if (isPaper?.[at]) {
+    if (light.isPaper?.[at]) {
       paperCount++;
       inkDepths[at] = 1 - tone;
     }
+    if (isDesk[at]) continue;
     // A fine line is paler in the survey than on the page, so half the margin is enough to count.
     const bare = (1 + 1 / white) / 2;
     if (tone < bare || (pixel & 255) < r * bare || ((pixel >> 16) & 255) < b * bare) marked[at] = 1;
@@ -68,8 +71,8 @@ async function paintColour(sheet: Sheet, size: PixelSize, toning: Toning, bands:
 export const drawOriginal = (sheet: Sheet, size: PixelSize): Promise<Pixels> =>
   paintColour(sheet, size, {}, wholeBands(size));
 
-export function drawEnhanced(sheet: Sheet, size: PixelSize, light: Light): Promise<Pixels> {
-  const { shade, black, marked } = planShade(light);
+export async function drawEnhanced(sheet: Sheet, size: PixelSize, light: Light): Promise<Pixels> {
+  const { shade, black, marked } = await planShade(sheet, light);
   // Stretching the tones stretches colour too, which would tint black ink; most is taken back.
   const toning = { shade, matrix: toneMatrix(black, 1 - 0.8 * black) };
   return paintColour(sheet, size, toning, markedBands(size, light, marked));
@@ -87,7 +90,7 @@ function copyGrey(rgba: Uint8Array, { topPx, areas }: Band, { widthPx, grey }: G
 }
 
 export async function drawGrayscale(sheet: Sheet, size: PixelSize, light: Light) {
-  const { shade, black, marked } = planShade(light);
+  const { shade, black, marked } = await planShade(sheet, light);
   const page = { ...size, grey: new Uint8Array(size.widthPx * size.heightPx).fill(255) };
   const toning = { shade, matrix: toneMatrix(black, 0) };
   await paintBands(sheet, size, toning, markedBands(size, light, marked), (rgba, band) =>

@@ -7,6 +7,35 @@ export interface Grid {
 /** One number a cell, row by row. */
 export type Field = Float64Array;
 
+export function borderCells({ columns, rows }: Grid) {
+  const cells: number[] = [];
+  for (let x = 0; x < columns; x++) cells.push(x, (rows - 1) * columns + x);
+  for (let y = 0; y < rows; y++) cells.push(y * columns, (y + 1) * columns - 1);
+  return cells;
+}
+
+/** The cells of each connected area of ones in `mask`, which is left empty. */
+export function takeAreas({ columns }: Grid, mask: Uint8Array): number[][] {
+  const areas: number[][] = [];
+  for (let start = mask.indexOf(1); start >= 0; start = mask.indexOf(1, start)) {
+    const area: number[] = [];
+    const take = (at: number) => {
+      mask[at] = 0;
+      area.push(at);
+    };
+    take(start);
+    for (let next = 0; next < area.length; next++) {
+      const at = area[next];
+      if (at % columns > 0 && mask[at - 1]) take(at - 1);
+      if ((at + 1) % columns > 0 && mask[at + 1]) take(at + 1);
+      if (at >= columns && mask[at - columns]) take(at - columns);
+      if (at + columns < mask.length && mask[at + columns]) take(at + columns);
+    }
+    areas.push(area);
+  }
+  return areas;
+}
+
 type Sweep = (field: Field, first: number, last: number, step: number) => void;
 
 const sweepGreatest: Sweep = (field, first, last, step) => {

@@ -7,7 +7,7 @@ import type { Strokes } from './strokes';
 
 // Each of these is a depth under the ground, plus so many times the grain.
 const WORTH_DRAWING = { depth: 0.03, grains: 1.3 };
-const A_MARK = { depth: 0.04, grains: 2.2 };
+export const A_MARK = { depth: 0.04, grains: 2.2 };
 const BEYOND_NOISE = { depth: 0.04, grains: 2 };
 const BEYOND_DOUBT = { depth: 0.14, grains: 8 };
 
@@ -30,9 +30,10 @@ export interface InkLevels {
   thresholds: Field;
 }
 
-export function markPossibleInk({ depth, grain }: Light, solids: Field) {
+export function markPossibleInk({ depth, grain, isDesk }: Light, solids: Field) {
   const marked = new Uint8Array(depth.length);
   for (let at = 0, end = depth.length; at < end; at++) {
+    if (isDesk[at]) continue;
     if (depth[at] > WORTH_DRAWING.depth + WORTH_DRAWING.grains * grain[at] || solids[at])
       marked[at] = 1;
   }

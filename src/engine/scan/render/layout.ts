@@ -30,6 +30,8 @@ const TURNS: Record<Rotation, Homography> = {
 export interface PageLayout extends PageSize, PixelSize {
   /** Takes the page, as a unit square, to the photo's pixels. */
   toPhoto: Homography;
+  /** For the top, right, bottom and left of the page as it is turned. */
+  cutSides: boolean[];
 }
 
 const slimnessOf = (aspect: number) => Math.min(aspect, 1 / aspect);
@@ -51,7 +53,7 @@ function paperFor(aspect: number): PageSize {
 }
 
 /** For the top, right, bottom and left: whether the side was cut, or is the photo's own edge. */
-const cutSides = ([topLeft, topRight, bottomRight, bottomLeft]: Corners) => [
+const findCutSides = ([topLeft, topRight, bottomRight, bottomLeft]: Corners) => [
   topLeft[1] > 0 || topRight[1] > 0,
   topRight[0] < 1 || bottomRight[0] < 1,
   bottomRight[1] < 1 || bottomLeft[1] < 1,
@@ -71,7 +73,8 @@ export function layOutPage(corners: Corners, photo: PixelSize, rotation: Rotatio
   const sidePx = Math.sqrt(Math.max(topPx, bottomPx) * Math.max(leftPx, rightPx));
   const trimPx = Math.max(LEAST_TRIM_PX, EDGE_TRIM * sidePx * Math.sqrt(slimnessOf(aspect)));
   const spansPx = [sidePx / Math.sqrt(aspect), sidePx * Math.sqrt(aspect)];
-  const [top, right, bottom, left] = cutSides(corners).map((isCut, side) =>
+  const cutSides = findCutSides(corners);
+  const [top, right, bottom, left] = cutSides.map((isCut, side) =>
     isCut ? Math.min(MOST_TRIM, trimPx / spansPx[side % 2]) : 0,
   );
   const turnedAspect = rotation % 180 === 0 ? aspect : 1 / aspect;
@@ -83,6 +86,7 @@ export function layOutPage(corners: Corners, photo: PixelSize, rotation: Rotatio
       scaling(1 - left - right, 1 - top - bottom, left, top),
       TURNS[rotation],
     ),
+    cutSides: cutSides.map((_, side) => cutSides[(side + 4 - rotation / 90) % 4]),
   };
 }
 

@@ -1,3 +1,4 @@
+import { findDesk } from './desk';
 import { fillGaps } from './fillGaps';
 import { blur, erode, quantile, type Field } from './grid';
 import type { Sheet } from './painter';
@@ -12,15 +13,19 @@ const GRAIN_BOUNDS = [
   { quietShare: 0.0005, most: 0.16 },
 ];
 // In levels, so that it counts for more in the shade.
-const SENSOR_NOISE = 3;
+export const SENSOR_NOISE = 3;
 
 /** The one estimate that Enhance, Grayscale and B&W share. */
 export interface Light extends Survey {
   /** The colour that bare paper has, or would have, in each cell. */
   paper: Colours;
   isPaper: Uint8Array | null;
+  /** 1 for the cells that lie off the sheet, and are left white. */
+  isDesk: Uint8Array;
   /** How far each cell's darkest pixel lies under its ground, 0–1. */
   depth: Field;
+  /** The mean depth of a cell and its neighbours. */
+  detail: Field;
   /** The depth of the quietest place nearby: noise and texture, or else print too dense for gaps. */
   roughness: Field;
   /** The part of the roughness that is surely not print. */
@@ -41,6 +46,11 @@ function evenLight({ groundColour: [red, green, blue] }: Survey): Colours {
   return [level, level, level];
 }
 
+export const paperColours = (survey: Survey, isPaper: Uint8Array | null) =>
+  isPaper
+    ? (survey.groundColour.map((channel) => lightOver(survey, channel, isPaper)) as Colours)
+    : evenLight(survey);
+
 function measureDepth({ ground, darkest }: Survey) {
   const depth = new Float64Array(ground.length);
   for (let at = 0, end = depth.length; at < end; at++) {
@@ -52,17 +62,17 @@ function measureDepth({ ground, darkest }: Survey) {
 
 function measureGrain(survey: Survey, depth: Field) {
   const { ground } = survey;
-  const busy = blur(survey, depth, 1);
-  const roughness = erode(survey, busy, 3, 6);
+  const detail = blur(survey, depth, 1);
+  const roughness = erode(survey, detail, 3, 6);
   const grain = roughness.slice();
   const bound = Math.max(
-    ...GRAIN_BOUNDS.map(({ quietShare, most }) => Math.min(most, 2 * quantile(busy, quietShare))),
+    ...GRAIN_BOUNDS.map(({ quietShare, most }) => Math.min(most, 2 * quantile(detail, quietShare))),
   );
   for (let at = 0, end = grain.length; at < end; at++) {
     const most = bound + SENSOR_NOISE / ground[at];
     if (grain[at] > most) grain[at] = most;
   }
-  return { roughness, grain };
+  return { detail, roughness, grain };
 }
 
 export async function estimateLight(sheet: Sheet): Promise<Light> {
@@ -71,10 +81,9 @@ export async function estimateLight(sheet: Sheet): Promise<Light> {
   await task.checkpoint();
   const isPaper = await findPaper(survey, task);
   await task.checkpoint();
-  const paper = isPaper
-    ? (survey.groundColour.map((channel) => lightOver(survey, channel, isPaper)) as Colours)
-    : evenLight(survey);
+  const paper = paperColours(survey, isPaper);
+  const isDesk = await findDesk(sheet, survey, paper);
   await task.checkpoint();
   const depth = measureDepth(survey);
-  return { ...survey, paper, isPaper, depth, ...measureGrain(survey, depth) };
+  return { ...survey, paper, isPaper, isDesk, depth, ...measureGrain(survey, depth) };
 }

@@ -1,6 +1,6 @@
 import type { Task } from '@/domain/task';
 
-import { dilate, erode, type Grid } from './grid';
+import { borderCells, dilate, erode } from './grid';
 import { findPaperHue } from './paperHue';
 import type { Survey } from './survey';
 
@@ -21,13 +21,6 @@ const OTHER = 0;
 const OPEN = 1;
 const TRIED = 2;
 const PAPER = 3;
-
-function borderCells({ columns, rows }: Grid) {
-  const cells: number[] = [];
-  for (let x = 0; x < columns; x++) cells.push(x, (rows - 1) * columns + x);
-  for (let y = 0; y < rows; y++) cells.push(y * columns, (y + 1) * columns - 1);
-  return cells;
-}
 
 /**
  * Marks with 1 the cells whose ground is bare paper, lit or shaded; null for a page that has none.

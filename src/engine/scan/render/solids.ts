@@ -1,4 +1,4 @@
-import { erode, quantile, type Field } from './grid';
+import { erode, quantile, takeAreas, type Field } from './grid';
 import type { Light } from './light';
 
 // A filled area darker than this share of the paper is black, unless that would bury print on it.
@@ -13,7 +13,7 @@ const LIGHT_LETTERING = 0.11;
 
 /** The threshold that keeps each dark filled area black, and 0 elsewhere. */
 export function findSolids(light: Light): Field {
-  const { columns, ground, darkest, isPaper } = light;
+  const { ground, darkest, isPaper } = light;
   const [red, green, blue] = light.paper;
   const count = ground.length;
   const thresholds = new Float64Array(count);
@@ -23,23 +23,6 @@ export function findSolids(light: Light): Field {
     if (!isPaper?.[at] && ground[at] < PLAIN_FILL * whiteAt(at)) waiting[at] = 1;
   }
   if (!waiting.includes(1)) return thresholds;
-
-  function takeArea(start: number) {
-    const area: number[] = [];
-    const take = (at: number) => {
-      if (!waiting[at]) return;
-      waiting[at] = 0;
-      area.push(at);
-    };
-    take(start);
-    for (const at of area) {
-      if (at % columns > 0) take(at - 1);
-      if ((at + 1) % columns > 0) take(at + 1);
-      take(at - columns);
-      take(at + columns);
-    }
-    return area;
-  }
 
   // White lettering lifts the ground around it, so print must also be darker than the fill at large.
   const lowGround = erode(light, ground, 1, 3);
@@ -59,8 +42,7 @@ export function findSolids(light: Light): Field {
     return printed.length > (isPicture ? enough : Math.min(enough, CELLS_OF_A_WORD));
   }
 
-  for (let start = waiting.indexOf(1); start >= 0; start = waiting.indexOf(1, start)) {
-    const area = takeArea(start);
+  for (const area of takeAreas(light, waiting)) {
     const limit = bearsPrint(area) ? PRINTED_FILL : PLAIN_FILL;
     for (const at of area) {
       const white = whiteAt(at);

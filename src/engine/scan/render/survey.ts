@@ -4,7 +4,7 @@ import { paintBands, type Sheet } from './painter';
 
 // About 60 dpi on A4: bare paper still shows between lines of small print.
 const SURVEY_PIXELS = 330_000;
-const CELL_PX = 3;
+export const CELL_PX = 3;
 
 export type Colours = [red: Field, green: Field, blue: Field];
 
@@ -16,6 +16,8 @@ export interface Survey extends Grid {
   /** The darkest and the lightest pixel, each as grey, blue, green and red from the top byte down. */
   darkest: Field;
   lightest: Field;
+  /** The picture itself, `CELL_PX` pixels to the side of a cell. */
+  pixels: Uint32Array;
 }
 
 function findExtremes(
@@ -102,5 +104,5 @@ export async function surveyPage(sheet: Sheet): Promise<Survey> {
   await task.checkpoint();
   // Closing wipes out what is under five cells wide, and leaves a shadow's edge where it is.
   const closed = erode(grid, dilate(grid, lightest, 1, 1), 1, 1);
-  return { ...grid, ...centre(grid, closed), darkest, lightest };
+  return { ...grid, ...centre(grid, closed), darkest, lightest, pixels };
 }
