@@ -7,20 +7,27 @@ export interface Toast {
   action?: { label: string; run(): void };
 }
 
-export interface Question {
+interface Notice {
   title: string;
   message: string;
   /** The files or pages that the message is about, each with its own cause. */
   items?: { name: string; detail: string }[];
+}
+
+export interface Question extends Notice {
   /** Without it, the dialog only informs. */
   confirmLabel?: string;
   isDestructive?: boolean;
 }
 
+interface Choice<Value> extends Notice {
+  options: { value: Value; label: string; look?: 'primary' | 'plain' | 'danger' }[];
+}
+
 interface NoticesState {
   toast: Toast | null;
   /** The first is on screen; the rest wait their turn. */
-  questions: (Question & { answer(isConfirmed: boolean): void })[];
+  questions: (Choice<unknown> & { answer(optionIndex: number | null): void })[];
 }
 
 export const useNotices = create<NoticesState>(() => ({ toast: null, questions: [] }));
@@ -29,19 +36,30 @@ export const showToast = (toast: Toast) => useNotices.setState({ toast });
 
 export const hideToast = () => useNotices.setState({ toast: null });
 
-export function ask(question: Question): Promise<boolean> {
+/** Null when the user backs out. */
+export function choose<const Value>(choice: Choice<Value>): Promise<Value | null> {
   return new Promise((resolve) => {
     const entry = {
-      ...question,
-      answer(isConfirmed: boolean) {
+      ...choice,
+      answer(optionIndex: number | null) {
         useNotices.setState(({ questions }) => ({
           questions: questions.filter((other) => other !== entry),
         }));
-        resolve(isConfirmed);
+        resolve(optionIndex === null ? null : choice.options[optionIndex].value);
       },
     };
     useNotices.setState(({ questions }) => ({ questions: [...questions, entry] }));
   });
+}
+
+export async function ask({ confirmLabel, isDestructive, ...notice }: Question): Promise<boolean> {
+  const options: Choice<boolean>['options'] = confirmLabel
+    ? [
+        { value: false, label: 'Cancel', look: 'plain' },
+        { value: true, label: confirmLabel, look: isDestructive ? 'danger' : 'primary' },
+      ]
+    : [{ value: false, label: 'OK' }];
+  return (await choose({ ...notice, options })) ?? false;
 }
 
 export function showError(error: unknown) {

@@ -10,23 +10,17 @@ export function QuestionDialog() {
   const question = useNotices((state) => state.questions[0]);
   if (!question) return null;
 
-  const { title, message, items = [], confirmLabel, isDestructive, answer } = question;
-  const decline = () => answer(false);
-  const footer = confirmLabel ? (
+  const { title, message, items = [], options, answer } = question;
+  const footer = (
     <ButtonRow>
-      <Button label="Cancel" look="plain" onPress={decline} />
-      <Button
-        label={confirmLabel}
-        look={isDestructive ? 'danger' : 'primary'}
-        onPress={() => answer(true)}
-      />
+      {options.map(({ label, look }, index) => (
+        <Button key={label} label={label} look={look} onPress={() => answer(index)} />
+      ))}
     </ButtonRow>
-  ) : (
-    <Button label="OK" onPress={decline} />
   );
 
   return (
-    <Dialog title={title} onClose={decline} footer={footer}>
+    <Dialog title={title} onClose={() => answer(null)} footer={footer}>
       {items.map(({ name, detail }, index) => (
         <View key={index}>
           <Text variant="strong">{name}</Text>
