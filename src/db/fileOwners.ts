@@ -26,6 +26,7 @@ export const FILE_OWNERS: FileOwner[] = [
     describedBy: ['sourceWidthPx', 'sourceHeightPx', 'corners', 'cropSource', 'rotation'],
   },
   { table: 'signatures', column: 'imagePath', describedBy: [] },
+  { table: 'markPictures', column: 'path', describedBy: [] },
   { table: 'freshFiles', column: 'replacedPath' },
 ];
 

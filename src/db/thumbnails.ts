@@ -7,7 +7,10 @@ import { LIST, type Sql } from './database';
 // A try is counted before it starts, so a file that crashes the decoder cannot do so at every start.
 export const THUMBNAIL_TRIES = 2;
 
-export interface AwaitingThumbnail extends Pick<Document, 'path' | 'type' | 'warning'> {
+export interface AwaitingThumbnail extends Pick<
+  Document,
+  'id' | 'path' | 'type' | 'sizeBytes' | 'pageCount' | 'warning'
+> {
   isInspected: number;
 }
 
@@ -17,6 +20,10 @@ export const requestThumbnail = (tx: Sql, documentId: string) =>
     documentId,
   ]);
 
+/** The thumbnail that it has stays until the new one is made. */
+export const requestRedraw = (tx: Sql, documentId: string) =>
+  tx.run('UPDATE documents SET thumbnailTriesLeft = ? WHERE id = ?', [THUMBNAIL_TRIES, documentId]);
+
 export const requestThumbnailAgain = (tx: Sql, thumbnailPath: StoredPath) =>
   tx.run('UPDATE documents SET thumbnailTriesLeft = ? WHERE thumbnailPath = ?', [
     THUMBNAIL_TRIES,
@@ -25,7 +32,7 @@ export const requestThumbnailAgain = (tx: Sql, thumbnailPath: StoredPath) =>
 
 export const selectAwaitingThumbnail = (sql: Sql, exceptPaths: StoredPath[]) =>
   sql.first<AwaitingThumbnail>(
-    `SELECT path, type, warning, isInspected FROM documents
+    `SELECT id, path, type, sizeBytes, pageCount, warning, isInspected FROM documents
      WHERE thumbnailTriesLeft > 0 AND path NOT IN ${LIST} ORDER BY modifiedAt DESC LIMIT 1`,
     [JSON.stringify(exceptPaths)],
   );
@@ -37,11 +44,13 @@ export const countThumbnailTry = (sql: Sql, path: StoredPath) =>
     path,
   ]);
 
+/** A redraw that was asked for while this one was being made stays asked for. */
 export const updateThumbnail = (tx: Sql, path: StoredPath, thumbnailPath: StoredPath | null) =>
-  tx.run('UPDATE documents SET thumbnailPath = ?, thumbnailTriesLeft = 0 WHERE path = ?', [
-    thumbnailPath,
-    path,
-  ]);
+  tx.run(
+    `UPDATE documents SET thumbnailPath = ?,
+       thumbnailTriesLeft = iif(thumbnailTriesLeft = ?, thumbnailTriesLeft, 0) WHERE path = ?`,
+    [thumbnailPath, THUMBNAIL_TRIES, path],
+  );
 
 export const updateFacts = (sql: Sql, path: StoredPath, facts: FileFacts) =>
   sql.run(

@@ -1,4 +1,5 @@
-export type Subject = 'library' | 'jobs' | 'progress' | 'scans' | 'previews' | 'settings';
+export type Subject =
+  'library' | 'jobs' | 'progress' | 'scans' | 'previews' | 'settings' | 'edits' | 'signatures';
 
 export type Changes = ReturnType<typeof createChanges>;
 

@@ -43,6 +43,9 @@ export function createPhoneWith<Disk extends Files, ItsEngine extends Engine>(
     isAwake: false,
     shared: [] as { path: StoredPath; mimeType: string }[],
     shareFailure: null as Error | null,
+    /** What the save dialog wrote, and what it does next. */
+    savedCopies: [] as { fileName: string; mimeType: string; bytes: Uint8Array }[],
+    answerSaveDialog: async (): Promise<boolean> => true,
     interceptor: ((_step, proceed) => proceed()) as Interceptor,
 
     /** The files as the running app reaches them: through the interceptor, and only until a kill. */
@@ -57,6 +60,13 @@ export function createPhoneWith<Disk extends Files, ItsEngine extends Engine>(
         clock: { now: () => phone.nowMs++ },
         newId: () => crypto.randomUUID(),
         screenLock: { keepAwake: (isKept: boolean) => void (phone.isAwake = isKept) },
+        saveDialog: {
+          async saveCopy(path: StoredPath, fileName: string, mimeType: string) {
+            if (!(await phone.answerSaveDialog())) return false;
+            phone.savedCopies.push({ fileName, mimeType, bytes: await files.read(path) });
+            return true;
+          },
+        },
         shareSheet: {
           async share(path: StoredPath, mimeType: string) {
             if (phone.shareFailure) throw phone.shareFailure;

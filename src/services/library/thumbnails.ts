@@ -7,17 +7,21 @@ import {
 } from '@/db/thumbnails';
 import { hasCode } from '@/domain/errors';
 import type { StoredPath } from '@/domain/ports/files';
-import { nextTurn } from '@/utils/task';
+import { createTask, nextTurn } from '@/utils/task';
 
 import type { Core } from '../core';
+import { fileAsSeen } from '../marks/asSeen';
 
 // Each announcement makes the lists read their rows again.
 const ANNOUNCE_EVERY_MS = 500;
 
+const isFirstPage = (pageIndex: number) => pageIndex === 0;
+
 export type Thumbnails = ReturnType<typeof createThumbnails>;
 
 /** Makes each document's thumbnail once, one at a time. A document works without one. */
-export function createThumbnails({ db, engine, storage, changes, background, clock }: Core) {
+export function createThumbnails(core: Core) {
+  const { db, engine, storage, changes, background, clock } = core;
   const failedPaths: StoredPath[] = [];
   let lastRound: Promise<unknown> = Promise.resolve();
 
@@ -38,7 +42,9 @@ export function createThumbnails({ db, engine, storage, changes, background, clo
     const { type, warning } = document.isInspected ? document : await inspect(document);
     await storage.write(async (write) => {
       const target = write.newPath('thumbnails', 'jpg');
-      const isMade = warning === null && (await engine.makeThumbnail(path, type, target));
+      const newScratchPath = () => write.newPath('scratch');
+      const seen = await fileAsSeen(core, document, newScratchPath, createTask(), isFirstPage);
+      const isMade = warning === null && (await engine.makeThumbnail(seen, type, target));
       await write.commit((tx) => updateThumbnail(tx, path, isMade ? target : null));
     });
   }

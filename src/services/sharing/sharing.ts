@@ -7,10 +7,15 @@ import type { Task } from '@/domain/task';
 import { createTask } from '@/utils/task';
 
 import type { Core } from '../core';
+import { fileAsSeen } from '../marks/asSeen';
 import { SHARE_COPIES } from '../storage/layout';
 import { removeAll } from '../storage/leftovers';
 import { requireFreeBytes } from '../storage/space';
-import { listZipEntries, type Selection } from './zipEntries';
+import { createOnce } from './once';
+import { requireFiles } from './requireFiles';
+import { listZipEntries, type Selection, type ZipEntry } from './zipEntries';
+
+export type Version = 'asSeen' | 'original';
 
 interface Parcel {
   documents: Document[];
@@ -20,32 +25,19 @@ interface Parcel {
 }
 
 /** The receiver gets a copy under the document's name, and never the stored file. */
-export function createSharing({ db, files, shareSheet, newId }: Core) {
-  const underWay = new Map<string, Promise<void>>();
-
-  /** A second tap joins the first: Android refuses to open two sheets. */
-  function once(key: string, share: () => Promise<void>): Promise<void> {
-    const sharing = underWay.get(key) ?? share().finally(() => underWay.delete(key));
-    underWay.set(key, sharing);
-    return sharing;
-  }
-
-  async function requireFiles(documents: Document[]) {
-    for (const { name, path } of documents) {
-      if ((await files.sizeOf(path)) !== null) continue;
-      throw new AppError('missing', `The file of “${name}” is no longer on this phone.`);
-    }
-  }
+export function createSharing(core: Core) {
+  const { db, files, storage, shareSheet, newId } = core;
+  const once = createOnce<void>();
 
   async function send({ documents, fileName, mimeType, writeCopy }: Parcel) {
     const folder: StoredPath = `${SHARE_COPIES}/${newId()}`;
     const totalBytes = documents.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
     try {
-      await requireFiles(documents);
+      await requireFiles(files, documents);
       await requireFreeBytes(files, totalBytes);
       await writeCopy(`${folder}/${fileName}`);
       // One that was erased meanwhile must not live on in the copy.
-      await requireFiles(documents);
+      await requireFiles(files, documents);
       // The receiver may read on after the sheet closes, so the copy stays until the next start.
       await shareSheet.share(`${folder}/${fileName}`, mimeType);
     } catch (error) {
@@ -55,14 +47,21 @@ export function createSharing({ db, files, shareSheet, newId }: Core) {
     }
   }
 
-  async function shareDocument(id: string) {
+  async function shareDocument(id: string, version: Version, task: Task) {
     const document = await requireDocument(db, id);
     const { extension, mimeType } = FILE_KINDS[document.type];
     await send({
       documents: [document],
       fileName: fileNameOf(document.name, extension),
       mimeType,
-      writeCopy: (target) => files.copy(document.path, target),
+      writeCopy: (target) =>
+        storage.write(async (write) => {
+          const path =
+            version === 'original'
+              ? document.path
+              : await fileAsSeen(core, document, () => write.newPath('scratch'), task);
+          await (path === document.path ? files.copy(path, target) : files.move(path, target));
+        }),
     });
   }
 
@@ -74,13 +73,22 @@ export function createSharing({ db, files, shareSheet, newId }: Core) {
       mimeType: 'application/zip',
       async writeCopy(target) {
         const { writeZip } = await import('./writeZip');
-        await writeZip(files, entries, target, task);
+        await storage.write(async (write) => {
+          const seen: ZipEntry[] = [];
+          for (const { document, ...entry } of entries) {
+            const path =
+              document && (await fileAsSeen(core, document, () => write.newPath('scratch'), task));
+            seen.push(path ? { ...entry, document: { ...document, path } } : entry);
+          }
+          await writeZip(files, seen, target, task);
+        });
       },
     });
   }
 
   return {
-    shareDocument: (id: string) => once(id, () => shareDocument(id)),
+    shareDocument: (id: string, version: Version = 'asSeen', task: Task = createTask()) =>
+      once(id, () => shareDocument(id, version, task)),
     shareAsZip: (name: string, selection: Selection, task: Task = createTask()) =>
       once(JSON.stringify(selection), () => shareAsZip(name, selection, task)),
   };

@@ -6,6 +6,7 @@ export const AREAS = {
   thumbnails: 'data/thumbnails',
   scanPhotos: 'data/scans',
   signatures: 'data/signatures',
+  markPictures: 'data/marks',
   // Not in the cache, which the system may empty in the middle of a job.
   scratch: 'data/scratch',
 } as const satisfies Record<string, StoredPath>;
