@@ -8,11 +8,11 @@ import { isMetadata, type JpegSegment, MARKER, readSegmentBody } from './jpeg';
 import { isPlainlyCoded } from './jpegTables';
 import { cutShortPicture } from './pictureFormat';
 
-const ICC_PREFIX = 'ICC_PROFILE\0';
-const ICC_DATA_OFFSET = 14;
+export const ICC_PREFIX = 'ICC_PROFILE\0';
+export const ICC_DATA_OFFSET = 14;
 
 // SOI, and a JFIF segment with square pixels and no thumbnail.
-const BARE_START = Uint8Array.from(
+export const BARE_START = Uint8Array.from(
   '\xff\xd8\xff\xe0\0\x10JFIF\0\x01\x01\0\0\x01\0\x01\0\0',
   (character) => character.charCodeAt(0),
 );

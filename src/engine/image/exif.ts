@@ -10,8 +10,11 @@ export const UPRIGHT = 1;
 export const isExif = (body: Uint8Array) => hasTag(body, 0, 'Exif\0');
 
 /** Which of EXIF's eight turns and mirrorings a picture asks for. Null when that is unreadable. */
-export function readOrientation(exif: Uint8Array): number | null {
-  const tiff = exif.subarray(TIFF_OFFSET);
+export const readOrientation = (exif: Uint8Array) =>
+  readTiffOrientation(exif.subarray(TIFF_OFFSET));
+
+/** The same for EXIF data without a JPEG's prefix, as a PNG holds it. */
+export function readTiffOrientation(tiff: Uint8Array): number | null {
   if (tiff.length < 8) return null;
   const view = viewOf(tiff);
   const isLittleEndian = hasTag(tiff, 0, 'II');

@@ -1,5 +1,4 @@
-import type { FileReader } from '../fileReader';
-import { hasTag, viewOf } from './bytes';
+import { type ByteReader, hasTag, viewOf } from './bytes';
 import { cutShortPicture, damagedPicture, type PictureFormat } from './pictureFormat';
 
 /** As ITU-T T.81 names them. */
@@ -33,7 +32,7 @@ export interface JpegSegment {
 }
 
 /** Passes over coded data, in which 0xFF is followed only by a zero or a restart marker. */
-async function findMarker(file: FileReader, from: number): Promise<number> {
+async function findMarker(file: ByteReader, from: number): Promise<number> {
   for (let offset = from; ;) {
     const bytes = await file.readAtLeast(offset, 2);
     const last = bytes.length - 1;
@@ -52,7 +51,7 @@ async function findMarker(file: FileReader, from: number): Promise<number> {
  * The segments up to the first with this marker. What follows EOI, such as a motion photo's film
  * or a gain map, is no part of the picture and is never read.
  */
-export async function readJpegSegments(file: FileReader, until: number): Promise<JpegSegment[]> {
+export async function readJpegSegments(file: ByteReader, until: number): Promise<JpegSegment[]> {
   const segments: JpegSegment[] = [];
   for (let end = 2; ;) {
     const start = await findMarker(file, end);
@@ -66,17 +65,17 @@ export async function readJpegSegments(file: FileReader, until: number): Promise
   }
 }
 
-export const readSegmentBody = (file: FileReader, { start, end }: JpegSegment) =>
+export const readSegmentBody = (file: ByteReader, { start, end }: JpegSegment) =>
   file.read(start + SEGMENT_HEAD_BYTES, Math.max(0, end - start - SEGMENT_HEAD_BYTES));
 
-const isFrame = ({ marker }: JpegSegment) =>
+export const isFrame = ({ marker }: JpegSegment) =>
   marker <= MARKER.SOF15 && ![MARKER.DHT, MARKER.JPG, MARKER.DAC].includes(marker);
 
 export const isMetadata = ({ marker }: JpegSegment) =>
   (marker >= MARKER.APP0 && marker <= MARKER.APP15) || marker === MARKER.COM;
 
 /** Decoders fill a missing end with grey and report nothing, so it is looked for here. */
-export async function checkJpegEnd(file: FileReader): Promise<void> {
+export async function checkJpegEnd(file: ByteReader): Promise<void> {
   const tail = await file.read(file.sizeBytes - 2, 2);
   if (!hasTag(tail, 0, '\xff\xd9')) await readJpegSegments(file, MARKER.EOI);
 }

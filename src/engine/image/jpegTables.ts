@@ -1,4 +1,4 @@
-import type { FileReader } from '../fileReader';
+import type { ByteReader } from './bytes';
 import { isMetadata, type JpegSegment, MARKER, readSegmentBody } from './jpeg';
 
 const TABLE_IDS = [0x00, 0x01, 0x02, 0x03, 0x10, 0x11, 0x12, 0x13];
@@ -11,6 +11,7 @@ const CHROMA_SAMPLING = 0x11;
 const LARGEST_COMPONENT_ID = 3;
 
 interface Coding {
+  areColoursNamed: boolean;
   quantisers: number[];
   huffmanTables: number[];
   quantiserByComponent: Map<number, number>;
@@ -37,16 +38,17 @@ const readHuffmanTables: Check = (body, { huffmanTables }) => {
   return at === body.length;
 };
 
-const readFrame: Check = (body, { quantiserByComponent }) => {
+const readFrame: Check = (body, { areColoursNamed, quantiserByComponent }) => {
   const [bitsPerSample, count] = [body[0], body[5]];
   if (bitsPerSample !== 8 || quantiserByComponent.size > 0) return false;
   for (let at = 6; at < body.length; at += 3) {
-    const samplings = at === 6 ? LUMA_SAMPLINGS : [CHROMA_SAMPLING];
-    if (body[at] > LARGEST_COMPONENT_ID || !samplings.includes(body[at + 1])) return false;
+    const samplings = at === 6 || areColoursNamed ? LUMA_SAMPLINGS : [CHROMA_SAMPLING];
+    if (body[at] > LARGEST_COMPONENT_ID && !areColoursNamed) return false;
+    if (!samplings.includes(body[at + 1])) return false;
     quantiserByComponent.set(body[at], body[at + 2]);
   }
-  const isGreyOrColour = count === 1 || count === 3;
-  return isGreyOrColour && body.length === 6 + 3 * count && quantiserByComponent.size === count;
+  const hasKnownColours = count === 1 || count === 3 || (count === 4 && areColoursNamed);
+  return hasKnownColours && body.length === 6 + 3 * count && quantiserByComponent.size === count;
 };
 
 const readScan: Check = (body, { quantisers, huffmanTables, quantiserByComponent }) => {
@@ -75,9 +77,19 @@ const CHECKS: Partial<Record<number, Check>> = {
 /**
  * True for an 8-bit grey or YCbCr JPEG whose tables are whole and fit together, which every decoder
  * reads. Anything else may be damaged or merely rare, and only a decoder can tell.
+ * Where something else names its colours, as a PDF does, RGB and CMYK pass too.
  */
-export async function isPlainlyCoded(file: FileReader, segments: JpegSegment[]): Promise<boolean> {
-  const coding: Coding = { quantisers: [], huffmanTables: [], quantiserByComponent: new Map() };
+export async function isPlainlyCoded(
+  file: ByteReader,
+  segments: JpegSegment[],
+  { areColoursNamed = false } = {},
+): Promise<boolean> {
+  const coding: Coding = {
+    areColoursNamed,
+    quantisers: [],
+    huffmanTables: [],
+    quantiserByComponent: new Map(),
+  };
   for (const segment of segments) {
     if (isMetadata(segment)) continue;
     if (!CHECKS[segment.marker]?.(await readSegmentBody(file, segment), coding)) return false;

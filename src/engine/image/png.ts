@@ -2,7 +2,7 @@ import type { FileReader } from '../fileReader';
 import { hasTag, viewOf } from './bytes';
 import { cutShortPicture, damagedPicture, type PictureFormat } from './pictureFormat';
 
-const SIGNATURE = '\x89PNG\r\n\x1a\n';
+export const SIGNATURE = '\x89PNG\r\n\x1a\n';
 // A chunk is a length, a type, its data and a checksum.
 const FIELD_BYTES = 4;
 
