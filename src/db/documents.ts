@@ -1,11 +1,14 @@
 import { type Document, FILE_KINDS, type Timestamp } from '@/domain/document';
 import { AppError } from '@/domain/errors';
-import { nameKey, searchKey } from '@/domain/names';
+import type { ListQuery } from '@/domain/listing';
+import { keyedName } from '@/domain/names';
+import type { SqlValue } from '@/domain/ports/database';
 import type { StoredPath } from '@/domain/ports/files';
 
 import { LIST, type Sql } from './database';
-import { liveFolderOrRoot } from './folders';
+import { LIVE_SUBTREE, liveFolderOrRoot } from './folders';
 import { findFreeNames } from './freeNames';
+import { documentClauses, RECYCLED_BEFORE } from './listClauses';
 import { requestThumbnail, THUMBNAIL_TRIES } from './thumbnails';
 
 export type DocumentFile = Pick<Document, 'path' | 'sizeBytes' | 'pageCount' | 'warning'>;
@@ -18,25 +21,26 @@ export interface Arrival extends Pick<Document, 'folderId' | 'createdAt'> {
   isInspected?: boolean;
 }
 
-export interface DocumentQuery {
-  folderId: string | null;
-  limit?: number;
-  offset?: number;
-}
-
-type DocumentRow = Omit<Document, 'isFavorite'> & { isFavorite: number };
+type Flag = 'isFavorite' | 'hasMarks' | 'hasDraft';
+type DocumentRow = Omit<Document, Flag> & Record<Flag, number>;
 
 const COLUMNS = `id, name, type, path, thumbnailPath, folderId, sizeBytes, pageCount, warning,
-  isFavorite, createdAt, modifiedAt, lastOpenedAt, deletedAt, origin`;
-const NO_LIMIT = -1;
+  isFavorite, createdAt, modifiedAt, lastOpenedAt, deletedAt, origin,
+  EXISTS (SELECT 1 FROM annotations WHERE documentId = documents.id) AS hasMarks,
+  EXISTS (SELECT 1 FROM drafts WHERE documentId = documents.id) AS hasDraft`;
 
 function toDocument(row: DocumentRow): Document {
-  const document = { ...row, isFavorite: row.isFavorite === 1 };
+  const document = {
+    ...row,
+    isFavorite: row.isFavorite === 1,
+    hasMarks: row.hasMarks === 1,
+    hasDraft: row.hasDraft === 1,
+  };
   if (Object.keys(FILE_KINDS).includes(row.type)) return document;
   return { ...document, type: 'txt', warning: 'Its entry in the library is damaged.' };
 }
 
-const select = async (sql: Sql, clauses: string, params: (string | number | null)[]) =>
+const select = async (sql: Sql, clauses: string, params: SqlValue[]) =>
   (await sql.all<DocumentRow>(`SELECT ${COLUMNS} FROM documents ${clauses}`, params)).map(
     toDocument,
   );
@@ -63,13 +67,20 @@ export async function selectDocumentsById(sql: Sql, ids: string[]): Promise<Docu
   return ids.flatMap((id) => byId.get(id) ?? []);
 }
 
-/** Newest first, and by name among those made together. */
-export const selectDocuments = (sql: Sql, { folderId, limit, offset }: DocumentQuery) =>
+export const selectDocuments = (sql: Sql, query: ListQuery) =>
+  select(sql, ...documentClauses(query));
+
+/** These documents, and those at any depth in these folders, by name. */
+export const selectDocumentsUnder = (sql: Sql, ids: string[], limit: number) =>
   select(
     sql,
-    'WHERE folderId IS ? AND deletedAt IS NULL ORDER BY modifiedAt DESC, searchKey LIMIT ? OFFSET ?',
-    [folderId, limit ?? NO_LIMIT, offset ?? 0],
+    `WHERE (id IN ${LIST} OR folderId IN ${LIVE_SUBTREE}) AND deletedAt IS NULL ORDER BY sortKey LIMIT ?`,
+    [JSON.stringify(ids), JSON.stringify(ids), limit],
   );
+
+/** Those that were deleted by themselves before a time, latest first. */
+export const selectRecycledDocuments = (sql: Sql, before: Timestamp, limit: number) =>
+  select(sql, RECYCLED_BEFORE, [before, limit]);
 
 export const selectRecents = (sql: Sql, limit: number) =>
   select(
@@ -100,9 +111,7 @@ export async function insertDocuments(tx: Sql, documents: NewDocument[], arrival
         createdAt,
       },
       modifiedAt: createdAt,
-      name: names[index],
-      nameKey: nameKey(names[index]),
-      searchKey: searchKey(names[index]),
+      ...keyedName(names[index]),
       thumbnailTriesLeft: warning === null ? THUMBNAIL_TRIES : 0,
     }),
   );
@@ -124,6 +133,12 @@ export async function updateDocumentFile(tx: Sql, id: string, file: DocumentFile
 
 export const updateLastOpened = (sql: Sql, id: string, now: Timestamp) =>
   sql.run('UPDATE documents SET lastOpenedAt = ? WHERE id = ?', [now, id]);
+
+export const updateFavorites = (sql: Sql, ids: string[], isFavorite: boolean) =>
+  sql.run(`UPDATE documents SET isFavorite = ? WHERE id IN ${LIST}`, [
+    Number(isFavorite),
+    JSON.stringify(ids),
+  ]);
 
 export const deleteDocuments = (tx: Sql, ids: string[]) =>
   tx.run(`DELETE FROM documents WHERE id IN ${LIST}`, [JSON.stringify(ids)]);

@@ -2,14 +2,17 @@ import { nameKey, numberedName } from '@/domain/names';
 
 import { LIST, type Sql } from './database';
 
-const PARENT_COLUMN = { documents: 'folderId', folders: 'parentId' } as const;
+export const PARENT_COLUMN = { documents: 'folderId', folders: 'parentId' } as const;
+export type ItemTable = keyof typeof PARENT_COLUMN;
 
 /** For each name, the first of `name`, `name (2)`, `name (3)`… that is free in the folder. */
 export async function findFreeNames(
   sql: Sql,
-  table: keyof typeof PARENT_COLUMN,
+  table: ItemTable,
   parentId: string | null,
   wanted: string[],
+  /** The item that is giving up its own name. */
+  exceptId: string | null = null,
 ): Promise<string[]> {
   const isTaken = new Map<string, boolean>();
 
@@ -17,8 +20,9 @@ export async function findFreeNames(
     const keys = names.map(nameKey).filter((key) => !isTaken.has(key));
     const rows = await sql.all<{ nameKey: string }>(
       `SELECT nameKey FROM ${table}
-       WHERE ifnull(${PARENT_COLUMN[table]}, '') = ? AND deletedAt IS NULL AND nameKey IN ${LIST}`,
-      [parentId ?? '', JSON.stringify(keys)],
+       WHERE ifnull(${PARENT_COLUMN[table]}, '') = ? AND deletedAt IS NULL AND nameKey IN ${LIST}
+       AND id IS NOT ?`,
+      [parentId ?? '', JSON.stringify(keys), exceptId],
     );
     for (const key of keys) isTaken.set(key, false);
     for (const row of rows) isTaken.set(row.nameKey, true);
@@ -43,7 +47,13 @@ export async function findFreeNames(
   }
 
   await askAbout(wanted);
+  // Free names are claimed first, so that no new suffix takes one of them.
+  const keepsName = wanted.map(nameKey).map((key) => {
+    const isFree = !isTaken.get(key);
+    isTaken.set(key, true);
+    return isFree;
+  });
   const free: string[] = [];
-  for (const name of wanted) free.push(await claim(name));
+  for (const name of wanted) free.push(keepsName[free.length] ? name : await claim(name));
   return free;
 }

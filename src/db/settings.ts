@@ -1,3 +1,4 @@
+import { LIBRARY_SORTS, LIBRARY_VIEWS } from '@/domain/listing';
 import { SCAN_FORMATS } from '@/domain/scan';
 import {
   DEFAULT_SETTINGS,
@@ -17,12 +18,18 @@ export async function selectSettings(sql: Sql): Promise<Settings> {
     theme: choose('theme', THEME_CHOICES),
     retentionDays: choose('retentionDays', RETENTION_CHOICES),
     defaultExport: choose('defaultExport', SCAN_FORMATS),
+    librarySort: choose('librarySort', LIBRARY_SORTS),
+    libraryView: choose('libraryView', LIBRARY_VIEWS),
   };
 }
 
-export const saveSettings = (sql: Sql, { theme, retentionDays, defaultExport }: Settings) =>
-  sql.run('REPLACE INTO settings (id, theme, retentionDays, defaultExport) VALUES (1, ?, ?, ?)', [
-    theme,
-    retentionDays,
-    defaultExport,
-  ]);
+const KEYS = Object.keys(DEFAULT_SETTINGS) as (keyof Settings)[];
+
+export async function updateSettings(tx: Sql, patch: Partial<Settings>): Promise<Settings> {
+  const settings = { ...(await selectSettings(tx)), ...patch };
+  await tx.run(
+    `REPLACE INTO settings (id, ${KEYS.join()}) VALUES (1, ${KEYS.map(() => '?').join()})`,
+    KEYS.map((key) => settings[key]),
+  );
+  return settings;
+}

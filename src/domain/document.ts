@@ -19,6 +19,8 @@ export interface Document {
   /** Why the file cannot be opened, in the user's words. */
   warning: string | null;
   isFavorite: boolean;
+  hasMarks: boolean;
+  hasDraft: boolean;
   createdAt: Timestamp;
   modifiedAt: Timestamp;
   lastOpenedAt: Timestamp | null;

@@ -1,3 +1,4 @@
+import type { DocumentType } from './document';
 import { AppError } from './errors';
 
 export const MAX_NAME_LENGTH = 120;
@@ -11,6 +12,18 @@ const CONTROLS = /[\u0000-\u001f\u007f-\u009f\ufeff\ufffe\uffff]/g;
 const ONLY_INVISIBLE = /^[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe0f]*$/;
 const LONE_SURROGATE = /^[\ud800-\udfff]$/;
 const ACCENTS = /[\u0300-\u036f]/g;
+// Unicode does not take these apart, and people search for them without the stroke or the curl.
+const PLAIN_FORMS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ħ: 'h',
+  æ: 'ae',
+  œ: 'oe',
+  '’': "'",
+  '‘': "'",
+};
+const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 const KNOWN_EXTENSION = /\.(pdf|docx|xlsx|pptx|txt|jpe?g|png)$/i;
 // Windows cannot unpack a file that is named after one of its devices.
 const DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
@@ -44,6 +57,13 @@ export function acceptName(typed: string): string {
   return tidy(typed);
 }
 
+/** For a document of this type, whose own extension is no part of its name. */
+export function acceptDocumentName(typed: string, type: DocumentType): string {
+  const name = tidy(typed);
+  const typedType = KNOWN_EXTENSION.exec(name)?.[1].toLowerCase().replace('jpg', 'jpeg');
+  return acceptName((typedType === type && tidy(name.replace(KNOWN_EXTENSION, ''))) || name);
+}
+
 /** The nearest valid name, for one that the user did not type. */
 export function mendName(raw: string): string {
   return tidy(cut(tidy(raw).replace(FORBIDDEN, '-'), MAX_NAME_LENGTH)) || FALLBACK_NAME;
@@ -64,9 +84,36 @@ export function numberedName(name: string, copy: number): string {
 export const nameKey = (name: string) =>
   name.toLowerCase().toUpperCase().toLowerCase().replace(/ς/g, 'σ').normalize('NFC');
 
-/** Ignores accents as well as case, for sorting and searching. */
+/** Ignores accents as well as case. */
 export const searchKey = (name: string) =>
-  nameKey(name).normalize('NFD').replace(ACCENTS, '').normalize('NFC');
+  nameKey(name)
+    .normalize('NFD')
+    .replace(ACCENTS, '')
+    .normalize('NFC')
+    .replace(HAS_PLAIN_FORM, (letter) => PLAIN_FORMS[letter]);
+
+/** What a name's `searchKey` must hold to match. Names have no extension, so a typed one is dropped. */
+export function searchWords(typed: string): string[] {
+  const text = tidy(typed);
+  return searchKey(text.replace(KNOWN_EXTENSION, '') || text)
+    .split(/\s+/)
+    .filter(Boolean);
+}
+
+/** Each number is led by its length, so that `Page 9` comes before `Page 10`. */
+export const sortKey = (name: string) =>
+  searchKey(name).replace(/\d+/g, (digits) => {
+    const number = digits.replace(/^0+/, '');
+    return String(number.length).padStart(3, '0') + number;
+  });
+
+/** A name, with all that is stored beside it. */
+export const keyedName = (name: string) => ({
+  name,
+  nameKey: nameKey(name),
+  searchKey: searchKey(name),
+  sortKey: sortKey(name),
+});
 
 function utf8Length(character: string): number {
   if (character.length > 1) return 4;

@@ -1,3 +1,4 @@
+import type { LibrarySort, LibraryView } from './listing';
 import type { ScanFormat } from './scan';
 
 export const THEME_CHOICES = ['light', 'dark', 'system'] as const;
@@ -10,10 +11,14 @@ export interface Settings {
   theme: ThemeChoice;
   retentionDays: RetentionDays;
   defaultExport: ScanFormat;
+  librarySort: LibrarySort;
+  libraryView: LibraryView;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   retentionDays: 30,
   defaultExport: 'pdf',
+  librarySort: 'newest',
+  libraryView: 'list',
 };

@@ -1,4 +1,4 @@
-import { saveSettings, selectSettings } from '@/db/settings';
+import { selectSettings, updateSettings } from '@/db/settings';
 import type { Settings } from '@/domain/settings';
 
 import type { Core } from './core';
@@ -7,11 +7,7 @@ export function createSettings({ db, changes }: Core) {
   return {
     read: () => selectSettings(db),
     async update(patch: Partial<Settings>): Promise<Settings> {
-      const settings = await db.transaction(async (tx) => {
-        const updated = { ...(await selectSettings(tx)), ...patch };
-        await saveSettings(tx, updated);
-        return updated;
-      });
+      const settings = await db.transaction((tx) => updateSettings(tx, patch));
       changes.emit('settings');
       return settings;
     },

@@ -17,7 +17,7 @@ test('settings start at their defaults, and two changes made at once both outlas
 
   expect(onChange).toHaveBeenCalledTimes(2);
   const { settings } = await phone.restart();
-  expect(await settings.read()).toEqual({ theme: 'dark', retentionDays: 7, defaultExport: 'pdf' });
+  expect(await settings.read()).toEqual({ ...DEFAULT_SETTINGS, theme: 'dark', retentionDays: 7 });
 });
 
 test('a damaged setting reads as its default, and the others are kept', async () => {

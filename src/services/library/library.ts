@@ -1,18 +1,16 @@
-import {
-  type DocumentQuery,
-  selectDocument,
-  selectDocuments,
-  selectRecents,
-  updateLastOpened,
-} from '@/db/documents';
+import { selectDocument, selectDocuments, selectRecents, updateLastOpened } from '@/db/documents';
 import { insertFolder, selectBreadcrumb, selectFolder, selectFolders } from '@/db/folders';
 import type { Document, Folder } from '@/domain/document';
+import type { ListQuery } from '@/domain/listing';
 import { acceptName } from '@/domain/names';
 import type { IncomingFile } from '@/domain/ports/files';
 
 import type { Core } from '../core';
 import { addFile } from './addFile';
+import { createArranging } from './arranging';
+import { browse, listDocumentsUnder } from './browse';
 import { replaceFile, type WriteVersion } from './replaceFile';
+import { measureStorage } from './storageUse';
 import type { Thumbnails } from './thumbnails';
 
 const RECENTS_SHOWN = 10;
@@ -30,9 +28,13 @@ export function createLibrary(core: Core, thumbnails: Thumbnails) {
     getDocument: (id: string) => selectDocument(db, id),
     getFolder: (id: string) => selectFolder(db, id),
     listFolders: (parentId: string | null) => selectFolders(db, parentId),
-    listDocuments: (query: DocumentQuery) => selectDocuments(db, query),
+    listDocuments: (query: ListQuery) => selectDocuments(db, query),
+    listDocumentsUnder: (ids: string[], limit: number) => listDocumentsUnder(db, ids, limit),
+    browse: (query: ListQuery) => browse(db, query),
     breadcrumb: (folderId: string | null) => selectBreadcrumb(db, folderId),
     recents: () => selectRecents(db, RECENTS_SHOWN),
+    storageUse: () => measureStorage(core),
+    ...createArranging(core),
 
     /** Never rejects: a document must open on a full disk too. */
     async markOpened(id: string): Promise<void> {

@@ -1,0 +1,67 @@
+import type { LibrarySort, ListQuery } from '@/domain/listing';
+import { searchWords } from '@/domain/names';
+import type { SqlValue } from '@/domain/ports/database';
+
+import { LIST } from './database';
+
+/** All that follows the table's name in a query, and its parameters. */
+type Clauses = [text: string, params: SqlValue[]];
+type Condition = [text: string, ...params: SqlValue[]];
+
+const NO_LIMIT = -1;
+
+const ORDERS: Record<LibrarySort, { terms: string; index: string }> = {
+  newest: { terms: 'modifiedAt DESC, sortKey', index: 'ByDate' },
+  oldest: { terms: 'modifiedAt, sortKey', index: 'ByDate' },
+  nameUp: { terms: 'sortKey', index: 'ByName' },
+  nameDown: { terms: 'sortKey DESC', index: 'ByName' },
+  largest: { terms: 'sizeBytes DESC', index: 'BySize' },
+};
+
+export const RECYCLED_BEFORE =
+  'WHERE deletedWith IS NULL AND deletedAt < ? ORDER BY deletedAt DESC, sortKey LIMIT ?';
+
+function clausesOf(query: ListQuery, narrowing: Condition[], order: string): Clauses {
+  const words = searchWords(query.search ?? '');
+  const conditions: Condition[] = [
+    ['deletedAt IS NULL'],
+    ...narrowing,
+    // Unlike LIKE, this gives % and _ no meaning.
+    ...words.map((word): Condition => ['instr(searchKey, ?)', word]),
+  ];
+  const [terms, ...termParams]: Condition =
+    words.length > 0 ? [`searchKey = ? DESC, ${order}`, words.join(' ')] : [order];
+  return [
+    `WHERE ${conditions.map(([text]) => text).join(' AND ')} ORDER BY ${terms} LIMIT ? OFFSET ?`,
+    [
+      ...conditions.flatMap(([, ...params]) => params),
+      ...termParams,
+      query.limit ?? NO_LIMIT,
+      query.offset ?? 0,
+    ],
+  ];
+}
+
+/** Named outright: with no statistics, SQLite may prefer an index that makes it sort the folder. */
+function indexFor({ isEverywhere, search, filter = 'all', sort = 'newest' }: ListQuery): string {
+  if (isEverywhere && (search || filter === 'all')) return 'NOT INDEXED';
+  const subject = filter === 'all' || filter === 'favorites' ? filter : 'kind';
+  return `INDEXED BY ${subject}${isEverywhere ? 'InLibrary' : 'InFolder'}${ORDERS[sort].index}`;
+}
+
+export function documentClauses(query: ListQuery): Clauses {
+  const { folderId, isEverywhere, types, filter = 'all', sort = 'newest' } = query;
+  const narrowing: Condition[] = [];
+  if (!isEverywhere) narrowing.push(['folderId IS ?', folderId]);
+  if (filter === 'favorites') narrowing.push(['isFavorite = 1']);
+  else if (filter !== 'all') narrowing.push(['kind = ?', filter]);
+  if (types) narrowing.push([`type IN ${LIST}`, JSON.stringify(types)]);
+  const [text, params] = clausesOf(query, narrowing, ORDERS[sort].terms);
+  return [`${indexFor(query)} ${text}`, params];
+}
+
+/** Folders have no size or date of change, so they always go by name. */
+export function folderClauses(query: ListQuery): Clauses {
+  const { terms } = ORDERS[query.sort === 'nameDown' ? 'nameDown' : 'nameUp'];
+  return clausesOf(query, query.isEverywhere ? [] : [['parentId IS ?', query.folderId]], terms);
+}
