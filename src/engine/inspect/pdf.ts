@@ -1,12 +1,17 @@
-import { findTag } from '../image/bytes';
 import type { Inspector } from './inspector';
+import { readOpening } from './signatures';
 
+const HEADER_FIRST = /^(\xef\xbb\xbf)?[\s\0]*%PDF-/;
 // Readers look this far for the header, as mail and web servers sometimes put bytes before it.
-const HEADER_WITHIN_BYTES = 1024;
+// An object must follow, since a note may speak of the header too.
+const HEADER_LATER = /^[^]{0,1024}%PDF-[^]*\d\s+\d+\s+obj/;
 
 export const pdfInspector: Inspector = {
   type: 'pdf',
-  matches: async (file) => findTag(await file.read(0, HEADER_WITHIN_BYTES), '%PDF-') >= 0,
+  async matches(file) {
+    const opening = await readOpening(file);
+    return HEADER_FIRST.test(opening) || HEADER_LATER.test(opening);
+  },
   async open({ pdfReader }, { path }) {
     const pdf = await pdfReader.open(path);
     await pdf.close();

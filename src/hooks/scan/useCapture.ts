@@ -9,7 +9,7 @@ import { goBack, pageEditorOf } from '../navigation';
 import { useBusy } from '../useBusy';
 import { usePorts } from '../usePorts';
 import { useServices } from '../useServices';
-import { reportRejected } from './reportRejected';
+import { reportRejected } from '../imports/reportRejected';
 import { useScan } from './useScan';
 
 export interface CaptureTarget {

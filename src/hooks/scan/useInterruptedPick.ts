@@ -4,7 +4,7 @@ import { attempt } from '@/store/notices';
 
 import { usePorts } from '../usePorts';
 import { useServices } from '../useServices';
-import { reportRejected } from './reportRejected';
+import { reportRejected } from '../imports/reportRejected';
 
 /** Android may close the app behind the photo picker. What was picked becomes a new scan. */
 export function useInterruptedPick() {

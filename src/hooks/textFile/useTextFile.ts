@@ -1,0 +1,38 @@
+import { useEffect, useState } from 'react';
+
+import { type AppError, toAppError } from '@/domain/errors';
+import type { StoredPath } from '@/domain/ports/files';
+import type { TextPart } from '@/domain/textFile';
+
+import { useServices } from '../useServices';
+
+export interface ShownPart extends TextPart {
+  partIndex: number;
+}
+
+/** One part of a text file at a time. It stays on screen until the next one has been read. */
+export function useTextFile(path: StoredPath) {
+  const { textFiles } = useServices();
+  const [wanted, setWanted] = useState({ partIndex: 0 });
+  const [reading, setReading] = useState<{ part?: ShownPart; error?: AppError }>({});
+
+  useEffect(() => {
+    let isWanted = true;
+    void textFiles
+      .readPart(path, wanted.partIndex)
+      .then(
+        (part) => ({ part: { ...part, ...wanted } }),
+        (error: unknown) => ({ error: toAppError(error) }),
+      )
+      .then((read) => isWanted && setReading(read));
+    return () => {
+      isWanted = false;
+    };
+  }, [textFiles, path, wanted]);
+
+  return {
+    ...reading,
+    goToPart: (partIndex: number) => setWanted({ partIndex }),
+    retry: () => setWanted({ ...wanted }),
+  };
+}

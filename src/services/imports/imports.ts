@@ -1,0 +1,47 @@
+import type { Document } from '@/domain/document';
+import { type AppError, hasCode, toAppError } from '@/domain/errors';
+import { mendName } from '@/domain/names';
+import type { IncomingFile, StoredPath } from '@/domain/ports/files';
+import { createTask } from '@/utils/task';
+
+import type { Core } from '../core';
+import type { AddTerms } from '../library/addFile';
+
+export interface ImportOutcome {
+  /** In the order of choosing. One that is locked or damaged is here, with its warning. */
+  added: Document[];
+  rejected: { name: string; error: AppError }[];
+}
+
+interface Library {
+  addFile(file: IncomingFile, folderId: string | null, terms: AddTerms): Promise<Document>;
+}
+
+export function createImports({ engine }: Pick<Core, 'engine'>, library: Library) {
+  /** Never rejects. When its task is cancelled, the files that are already in stay. */
+  async function importFiles(
+    incoming: IncomingFile[],
+    folderId: string | null,
+    { types, task = createTask() }: AddTerms = {},
+  ): Promise<ImportOutcome> {
+    const outcome: ImportOutcome = { added: [], rejected: [] };
+    for (const [index, file] of incoming.entries()) {
+      try {
+        task.report(index, incoming.length);
+        await task.checkpoint();
+        outcome.added.push(await library.addFile(file, folderId, { types, task }));
+      } catch (error) {
+        if (hasCode(error, 'cancelled')) break;
+        outcome.rejected.push({ name: mendName(file.name), error: toAppError(error) });
+      }
+    }
+    return outcome;
+  }
+
+  return {
+    imports: { importFiles },
+    textFiles: {
+      readPart: (path: StoredPath, partIndex: number) => engine.readTextPart(path, partIndex),
+    },
+  };
+}
