@@ -1,0 +1,1 @@
+export { LicenceList as default } from '@/components/licences/LicenceList';
