@@ -3,11 +3,14 @@ import { AppError } from '@/domain/errors';
 import { openDocument, type HostDocument } from './document';
 import type { PagePixels } from './draw';
 import type { ByteSource } from './file';
+import type { FaceShelf } from './fonts/shelf';
 import type { HostCall, HostMessage, Method, ParamsOf, ResultOf } from './messages';
 import type { Pdfium } from './pdfium';
+import { toStretches } from './stretches';
 
 interface Surroundings {
   pdfium: Pdfium;
+  faces: FaceShelf;
   openSource(uri: string, sizeBytes: number): Promise<ByteSource>;
   toDataUri(pixels: PagePixels): Promise<string>;
 }
@@ -15,20 +18,39 @@ interface Surroundings {
 type Handlers = { [M in Method]: (params: ParamsOf<M>) => ResultOf<M> | Promise<ResultOf<M>> };
 
 /** Returns the function that answers each of the app's calls. */
-export function createAnswerer({ pdfium, openSource, toDataUri }: Surroundings) {
+export function createAnswerer({ pdfium, faces, openSource, toDataUri }: Surroundings) {
   const documents = new Map<number, HostDocument>();
+
+  function documentOf(documentId: number) {
+    const document = documents.get(documentId);
+    if (!document) throw new Error(`Document ${documentId} is not open`);
+    return document;
+  }
+
+  /** Work during which PDFium asked for a face that was not yet loaded is done again. */
+  async function withFaces<Result>(documentId: number, work: (document: HostDocument) => Result) {
+    const document = documentOf(documentId);
+    let result = work(document);
+    while (await faces.loadWanted()) {
+      documents.forEach(({ close }) => close());
+      result = work(document);
+    }
+    return result;
+  }
 
   const handlers: Handlers = {
     async open({ documentId, uri, sizeBytes }) {
       const document = openDocument(pdfium, await openSource(uri, sizeBytes));
       documents.set(documentId, document);
-      return document.pages;
+      return { stretches: toStretches(document.pages), isSigned: document.isSigned };
     },
-    render({ documentId, request }) {
-      const document = documents.get(documentId);
-      if (!document) throw new Error(`Document ${documentId} is not open`);
-      return toDataUri(document.draw(request));
-    },
+    measure: ({ documentId }) => toStretches(documentOf(documentId).measurePages()),
+    render: async ({ documentId, request }) =>
+      toDataUri(await withFaces(documentId, ({ draw }) => draw(request))),
+    text: ({ documentId, pageIndex }) =>
+      withFaces(documentId, ({ readText }) => readText(pageIndex)),
+    plainTexts: ({ documentId, firstPageIndex }) =>
+      withFaces(documentId, ({ readPlainTexts }) => readPlainTexts(firstPageIndex)),
     close({ documentId }) {
       documents.get(documentId)?.close();
       documents.delete(documentId);

@@ -4,16 +4,22 @@ import { join, resolve } from 'node:path';
 
 import { build } from 'esbuild';
 
+import { FALLBACK_FACES, fileOfFace } from '../src/domain/ports/fonts';
+import { packagedFileOf } from './fonts/packagedFaces';
+
 // The first WebView whose Content-Security-Policy can allow WebAssembly without allowing `eval`.
 const OLDEST_WEBVIEW = 'chrome97';
 
-/** Writes index.html, page.js, worker.js and pdfium.wasm, which is all that the host loads. */
+/** Writes index.html, page.js, worker.js, pdfium.wasm and fonts/: all that the host loads. */
 export async function buildPdfHost(outDir: string): Promise<void> {
-  const wasmPath = createRequire(__filename).resolve('@embedpdf/pdfium/pdfium.wasm');
-  await mkdir(outDir, { recursive: true });
+  const locate = createRequire(__filename).resolve;
+  await mkdir(join(outDir, 'fonts'), { recursive: true });
   await Promise.all([
     copyFile(join(__dirname, 'index.html'), join(outDir, 'index.html')),
-    copyFile(wasmPath, join(outDir, 'pdfium.wasm')),
+    copyFile(locate('@embedpdf/pdfium/pdfium.wasm'), join(outDir, 'pdfium.wasm')),
+    ...FALLBACK_FACES.map((face) =>
+      copyFile(locate(packagedFileOf(face)), join(outDir, fileOfFace(face))),
+    ),
     build({
       absWorkingDir: __dirname,
       entryPoints: ['page.ts', 'worker.ts'],

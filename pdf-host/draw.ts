@@ -1,5 +1,5 @@
 import type { PageRequest } from '@/domain/engine';
-import type { PageSize, PixelSize } from '@/domain/geometry';
+import type { PixelSize } from '@/domain/geometry';
 import { renderSizeOf } from '@/domain/ports/pdfReader';
 
 import type { LoadedPage } from './file';
@@ -30,9 +30,12 @@ function toRgba(bgrx: Uint32Array) {
 export function drawPage(
   pdfium: Pdfium,
   { page, form }: LoadedPage,
-  pageSize: PageSize,
   request: PageRequest,
 ): PagePixels {
+  const pageSize = {
+    widthPt: pdfium.FPDF_GetPageWidthF(page),
+    heightPt: pdfium.FPDF_GetPageHeightF(page),
+  };
   const region = request.region ?? { leftPt: 0, topPt: 0, ...pageSize };
   const { widthPx, heightPx } = renderSizeOf(region, request.widthPx);
   const acrossPx = (lengthPt: number) => Math.round((lengthPt * widthPx) / region.widthPt);

@@ -1,6 +1,7 @@
 import { AppError } from '@/domain/errors';
 import type { PageSize } from '@/domain/geometry';
 
+import { planSubstitutions } from './fonts/plan';
 import type { Pdfium, Pointer } from './pdfium';
 
 /** PDFium asks for the parts of a file that it needs, and cannot wait for them. */
@@ -14,7 +15,7 @@ export interface LoadedPage {
   form: Pointer;
 }
 
-const DAMAGED = 'It is damaged, or is not a PDF.';
+export const DAMAGED = 'It is damaged, or is not a PDF.';
 const REASON_BY_PDFIUM_ERROR: Record<number, string> = {
   4: 'It needs a password.',
   5: 'It is locked with a kind of protection that Deckle cannot read.',
@@ -22,14 +23,17 @@ const REASON_BY_PDFIUM_ERROR: Record<number, string> = {
 
 // A loaded page keeps its decoded pictures, which makes zooming quick. Two share the screen.
 const LOADED_PAGES = 2;
+// PDFium frees a font with the last page that uses it, and reading one again costs more than a page.
+const BARE_PAGES = 4;
 const FILE_ACCESS_BYTES = 12;
-const PAGE_SIZE_BYTES = 8;
 
 /** One opening of a file in PDFium. It owns every handle, and `close` frees them all. */
 export function loadFile(pdfium: Pdfium, source: ByteSource) {
   const runtime = pdfium.pdfium;
   const { malloc, free } = runtime.wasmExports;
   const loadedPages = new Map<number, Pointer>();
+  const earlierFontRequests = pdfium.substitutes.requestCount();
+  const barePages: Pointer[] = [];
   let bytesRead = 0;
   let readFailure: AppError | undefined;
 
@@ -74,44 +78,65 @@ export function loadFile(pdfium: Pdfium, source: ByteSource) {
     loadedPages.delete(pageIndex);
   }
 
+  function openPage(pageIndex: number) {
+    const page = pdfium.FPDF_LoadPage(document, pageIndex);
+    if (page) return page;
+    throw readFailure ?? new AppError('cannotOpen', `Page ${pageIndex + 1} is damaged.`);
+  }
+
+  function loadPage(pageIndex: number): LoadedPage {
+    let page = loadedPages.get(pageIndex);
+    if (!page) {
+      if (loadedPages.size >= LOADED_PAGES) closePage([...loadedPages][0]);
+      page = openPage(pageIndex);
+      pdfium.FORM_OnAfterLoadPage(page, form);
+    }
+    loadedPages.delete(pageIndex);
+    loadedPages.set(pageIndex, page);
+    return { page, form };
+  }
+
   return {
+    pageCount: pdfium.FPDF_GetPageCount(document),
     /** Since the file was opened. */
     bytesRead: () => bytesRead,
     /** PDFium leaves out what it could not read, so a result counts only while this is unset. */
     readFailure: () => readFailure,
 
-    /** Reads each page's dictionary, and none of its content. */
-    measurePages(): PageSize[] {
-      const size = malloc(PAGE_SIZE_BYTES);
-      const sizes = Array.from({ length: pdfium.FPDF_GetPageCount(document) }, (_, pageIndex) => {
-        if (!pdfium.FPDF_GetPageSizeByIndexF(document, pageIndex, size)) return undefined;
-        const [widthPt, heightPt] = runtime.HEAPF32.subarray(size / 4, size / 4 + 2);
-        return widthPt > 0 && heightPt > 0 ? { widthPt, heightPt } : undefined;
-      });
-      free(size);
-      const soundSize = sizes.find(Boolean);
-      if (readFailure || !soundSize) throw readFailure ?? new AppError('cannotOpen', DAMAGED);
-      // A damaged page keeps its place, so that the others keep their numbers.
-      return sizes.map((pageSize) => pageSize ?? soundSize);
+    /** Reads the page's dictionary, and none of its content. Undefined for a damaged page. */
+    sizeOfPage(pageIndex: number): PageSize | undefined {
+      if (!pdfium.FPDF_GetPageSizeByIndexF(document, pageIndex, pdfium.scratch)) return undefined;
+      const [widthPt, heightPt] = runtime.HEAPF32.subarray(pdfium.scratch / 4);
+      return widthPt > 0 && heightPt > 0 ? { widthPt, heightPt } : undefined;
     },
 
-    loadPage(pageIndex: number): LoadedPage {
-      let page = loadedPages.get(pageIndex);
-      if (!page) {
-        if (loadedPages.size >= LOADED_PAGES) closePage([...loadedPages][0]);
-        page = pdfium.FPDF_LoadPage(document, pageIndex);
-        if (!page) {
-          throw readFailure ?? new AppError('cannotOpen', `Page ${pageIndex + 1} is damaged.`);
-        }
-        pdfium.FORM_OnAfterLoadPage(page, form);
-      }
-      loadedPages.delete(pageIndex);
-      loadedPages.set(pageIndex, page);
-      return { page, form };
+    /** PDFium also counts the fields that are still waiting for their signature. */
+    isSigned: () =>
+      Array.from({ length: pdfium.FPDF_GetSignatureCount(document) }, (_, index) =>
+        pdfium.FPDF_GetSignatureObject(document, index),
+      ).some((signature) => pdfium.FPDFSignatureObj_GetContents(signature, 0, 0) > 0),
+
+    loadPage,
+
+    /** Loads a page, and gives the fonts that it should have had. Null if it has them. */
+    checkFonts(pageIndex: number) {
+      if (loadedPages.has(pageIndex)) return null;
+      const { page } = loadPage(pageIndex);
+      const lacksFonts = pdfium.substitutes.requestCount() > earlierFontRequests;
+      return lacksFonts ? planSubstitutions(pdfium, document, page) : null;
+    },
+
+    /** Lends a page without its form, and leaves the pages that are on the screen loaded. */
+    withBarePage<Result>(pageIndex: number, read: (page: Pointer) => Result): Result {
+      const page = openPage(pageIndex);
+      barePages.unshift(page);
+      barePages.splice(BARE_PAGES).forEach((old) => pdfium.FPDF_ClosePage(old));
+      return read(page);
     },
 
     close() {
       [...loadedPages].forEach(closePage);
+      barePages.forEach((page) => pdfium.FPDF_ClosePage(page));
       pdfium.PDFiumExt_ExitFormFillEnvironment(form);
       pdfium.PDFiumExt_CloseFormFillInfo(formInfo);
       pdfium.FPDF_CloseDocument(document);

@@ -1,10 +1,18 @@
 // What the app and the host say to each other. Each message travels as one JSON string.
 import type { PageRequest } from '@/domain/engine';
 import type { ErrorCode } from '@/domain/errors';
-import type { PageSize } from '@/domain/geometry';
+import type { PageText } from '@/domain/pageText';
+
+import type { PageStretch } from './stretches';
 
 interface Calls {
-  open: { params: { documentId: number; uri: string; sizeBytes: number }; result: PageSize[] };
+  open: {
+    params: { documentId: number; uri: string; sizeBytes: number };
+    result: { stretches: PageStretch[]; isSigned: boolean };
+  };
+  measure: { params: { documentId: number }; result: PageStretch[] };
+  text: { params: { documentId: number; pageIndex: number }; result: PageText };
+  plainTexts: { params: { documentId: number; firstPageIndex: number }; result: string[] };
   render: { params: { documentId: number; request: PageRequest }; result: string };
   close: { params: { documentId: number }; result: null };
 }
@@ -29,6 +37,7 @@ export type HostMessage =
 
 /** From the worker to its page alone. The reply is the file's bytes, or null. */
 export interface FileWanted {
+  /** Whole, or from the host's own folder. */
   uri: string;
   replyPort: MessagePort;
 }

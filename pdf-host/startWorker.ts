@@ -1,8 +1,8 @@
 import { loadLocalFile } from './localFile';
 import { encodeMessage, type FileWanted } from './messages';
 
-async function handOver({ uri, replyPort }: FileWanted) {
-  const bytes = await loadLocalFile(uri).catch(() => null);
+async function handOver({ uri, replyPort }: FileWanted, baseUrl: string) {
+  const bytes = await loadLocalFile(new URL(uri, baseUrl).href).catch(() => null);
   replyPort.postMessage(bytes, bytes ? [bytes] : []);
 }
 
@@ -23,7 +23,7 @@ export function startWorker(baseUrl: string, onMessage: (message: string) => voi
     const scriptUrl = URL.createObjectURL(new Blob([script], { type: 'text/javascript' }));
     worker = new Worker(scriptUrl);
     worker.onmessage = ({ data }: MessageEvent<string | FileWanted>) =>
-      typeof data === 'string' ? onMessage(data) : handOver(data);
+      typeof data === 'string' ? onMessage(data) : handOver(data, baseUrl);
     worker.onerror = ({ message }) => reportCrash(message);
     worker.postMessage(wasmBinary, [wasmBinary]);
   }

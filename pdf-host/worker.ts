@@ -1,8 +1,11 @@
 // PDFium runs in a worker: only a worker may block on a read, and one that is stuck in a
 // document can be ended.
+import { fileOfFace } from '@/domain/ports/fonts';
+
 import { createAnswerer } from './answer';
 import { JPEG_QUALITY, type PagePixels } from './draw';
 import type { ByteSource } from './file';
+import { createFaceShelf } from './fonts/shelf';
 import { openLocalFile } from './localFile';
 import { encodeMessage, type FileWanted, type HostMessage } from './messages';
 import { startPdfium } from './pdfium';
@@ -24,14 +27,19 @@ async function toDataUri({ widthPx, heightPx, rgba }: PagePixels) {
   return new FileReaderSync().readAsDataURL(jpeg);
 }
 
-async function readThroughPage(uri: string): Promise<ByteSource> {
+async function loadThroughPage(uri: string) {
   const { port1, port2: replyPort } = new MessageChannel();
   self.postMessage({ uri, replyPort } satisfies FileWanted, { transfer: [replyPort] });
   const { data } = await new Promise<MessageEvent<ArrayBuffer | null>>((resolve) => {
     port1.onmessage = resolve;
   });
   port1.close();
-  if (!data) throw new Error('Neither the worker nor its page could read the file');
+  if (!data) throw new Error('The page could not read the file');
+  return data;
+}
+
+async function readThroughPage(uri: string): Promise<ByteSource> {
+  const data = await loadThroughPage(uri);
   return {
     sizeBytes: data.byteLength,
     readInto: (target, offset) => target.set(new Uint8Array(data, offset, target.length)),
@@ -50,8 +58,11 @@ async function openSource(uri: string, sizeBytes: number) {
 }
 
 async function start(wasmBinary: ArrayBuffer) {
-  const pdfium = await startPdfium(wasmBinary);
-  const answer = createAnswerer({ pdfium, openSource, toDataUri });
+  const faces = createFaceShelf(
+    async (face) => new Uint8Array(await loadThroughPage(fileOfFace(face))),
+  );
+  const pdfium = await startPdfium(wasmBinary, faces.bytesOf);
+  const answer = createAnswerer({ pdfium, faces, openSource, toDataUri });
   self.onmessage = ({ data }: MessageEvent<string>) => answer(JSON.parse(data)).then(send);
   send({ kind: 'ready' });
 }

@@ -1,6 +1,13 @@
 import type { Files } from '@/domain/ports/files';
-import { closedPdfError, missingFileError, type PdfReader } from '@/domain/ports/pdfReader';
+import {
+  closedPdfError,
+  missingFileError,
+  PAGES_MEASURED_ON_OPENING,
+  type PdfReader,
+} from '@/domain/ports/pdfReader';
 
+import type { Method, ParamsOf } from '../../pdf-host/messages';
+import { confirmPages, toPages } from '../../pdf-host/stretches';
 import { startPdfHost, type OpenChannel, type PdfHost } from './pdfHost';
 
 /** A reader whose work is done by a host, which it starts on first use and replaces when dead. */
@@ -31,19 +38,30 @@ export function createHostedPdfReader(
         if (sizeBytes === null) throw missingFileError();
         const uri = files.uriOf(path);
         if (!host?.isAlive()) host = startPdfHost(openChannel);
-        const pages = await host.call('open', { documentId, uri, sizeBytes });
+        const facts = await host.call('open', { documentId, uri, sizeBytes });
         holder = host;
-        return pages;
+        return facts;
       }
 
+      const ask = <M extends Method>(method: M, params: ParamsOf<M>) =>
+        inTurn(async () => {
+          if (isClosed) throw closedPdfError();
+          if (!holder.isAlive()) await openInLiveHost();
+          return holder.call(method, params);
+        });
+
+      const { stretches, isSigned } = await inTurn(openInLiveHost);
+      const pages = toPages(stretches);
       return {
-        pages: await inTurn(openInLiveHost),
-        renderPage: (request) =>
-          inTurn(async () => {
-            if (isClosed) throw closedPdfError();
-            if (!holder.isAlive()) await openInLiveHost();
-            return holder.call('render', { documentId, request });
-          }),
+        pages,
+        isSigned,
+        measurePages: async () =>
+          pages.length > PAGES_MEASURED_ON_OPENING
+            ? confirmPages(pages, toPages(await ask('measure', { documentId })))
+            : pages,
+        renderPage: (request) => ask('render', { documentId, request }),
+        readText: (pageIndex) => ask('text', { documentId, pageIndex }),
+        readPlainTexts: (firstPageIndex) => ask('plainTexts', { documentId, firstPageIndex }),
         async close() {
           if (isClosed) return;
           isClosed = true;

@@ -1,8 +1,12 @@
 import type { DocumentType } from './document';
 import type { Corners, PageSize, PixelSize } from './geometry';
+import type { MarksEngine } from './marks';
+import type { PageText } from './pageText';
 import type { StoredPath } from './ports/files';
 import type { Detection, ScanFilter, ScanOutput, ScanPage } from './scan';
 import type { Task } from './task';
+import type { TextFileEngine } from './textFile';
+import type { ToolsEngine } from './tools';
 
 /** All that decides how a scan page comes out. */
 export type PageRecipe = Pick<
@@ -47,14 +51,22 @@ export interface PageRequest {
 }
 
 export interface OpenPdf {
+  /** One for each page. Past `PAGES_MEASURED_ON_OPENING` they are a guess: each repeats the last. */
   pages: PageSize[];
+  /** It bears a digital signature, and not merely a field for one. */
+  isSigned: boolean;
+  /** Every page's true size. Where the guess was right, this is `pages` itself. */
+  measurePages(): Promise<PageSize[]>;
   /** A `data:` address of the picture, so that what is read leaves nothing on the disk. */
   renderPage(request: PageRequest): Promise<string>;
+  readText(pageIndex: number): Promise<PageText>;
+  /** The `text` alone of this page, and of as many after it as can be read in a moment. */
+  readPlainTexts(firstPageIndex: number): Promise<string[]>;
   close(): Promise<void>;
 }
 
 /** Documents in, documents out. Every failure is an `AppError`. */
-export interface Engine {
+export interface Engine extends ToolsEngine, MarksEngine, TextFileEngine {
   /** Checks a shot or picked picture, and writes it upright and without metadata. */
   takePhotoIn(input: StoredPath, target: StoredPath): Promise<PixelSize>;
   /** Writes the small working copy that detection and previews read. */

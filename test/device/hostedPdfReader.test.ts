@@ -7,7 +7,14 @@ import { encodeMessage, type HostCall, type HostMessage } from '../../pdf-host/m
 
 const PAGES = [{ widthPt: 600, heightPt: 800 }];
 const FIRST_PAGE = { pageIndex: 0, widthPx: 100 };
-const RESULTS = { open: PAGES, render: 'picture', close: null };
+const RESULTS = {
+  open: { stretches: [{ size: PAGES[0], count: 1 }], isSigned: false },
+  measure: [],
+  text: { text: 'Lease', runs: [] },
+  plainTexts: ['Lease'],
+  render: 'picture',
+  close: null,
+};
 const READER_FAILED = { code: 'readerFailed', message: 'The PDF reader stopped' };
 
 function createHost(events: HostEvents, isSilent: boolean) {

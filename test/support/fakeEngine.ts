@@ -15,6 +15,8 @@ const A4 = { widthPt: 595, heightPt: 842 };
 
 /** A photo or document that holds this word is treated as damaged. */
 export const DAMAGED = '%DAMAGED';
+/** A PDF that holds this word is treated as digitally signed. */
+export const SIGNED = '%SIGNED';
 export const FAKE_PAGE_BYTES = 1000;
 export const FAKE_CORNERS: Corners = [
   [0.1, 0.1],
@@ -41,6 +43,20 @@ export interface FakeEngine extends Engine {
   /** Calls of this method stay under way, unless cancelled, until the result is called. */
   stall(method: SlowMethod): () => void;
 }
+
+/** What a feature's file in `fakeEngine/` is given to build its methods from. */
+export interface FakeBench {
+  read(path: StoredPath): Promise<string>;
+  write(path: StoredPath, text: string): Promise<number>;
+  /** Records the call, and then is slow, stalls or fails as the test has asked. */
+  work(method: SlowMethod, path: StoredPath, task?: Task): Promise<void>;
+}
+
+const FEATURES = Object.values(
+  import.meta.glob<{ fakeMethods(bench: FakeBench): Partial<Engine> }>('./fakeEngine/*.ts', {
+    eager: true,
+  }),
+);
 
 const sleep = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
@@ -84,6 +100,8 @@ export function createFakeEngine(files: Files): FakeEngine {
       stalled.add(method);
       return () => void stalled.delete(method);
     },
+
+    ...Object.assign({}, ...FEATURES.map(({ fakeMethods }) => fakeMethods({ read, write, work }))),
 
     async takePhotoIn(input, target) {
       await work('takePhotoIn', input);
@@ -135,8 +153,15 @@ export function createFakeEngine(files: Files): FakeEngine {
     },
     async openPdf(path) {
       await work('openPdf', path);
+      const text = await read(path);
+      const texts = fakePdfPages(text);
+      const pages = texts.map(() => A4);
       return {
-        pages: fakePdfPages(await read(path)).map(() => A4),
+        pages,
+        isSigned: text.includes(SIGNED),
+        measurePages: async () => pages,
+        readText: async (pageIndex) => ({ text: texts[pageIndex], runs: [] }),
+        readPlainTexts: async (firstPageIndex) => texts.slice(firstPageIndex),
         renderPage: async ({ pageIndex }) => `data:,page ${pageIndex + 1}`,
         close: async () => {},
       };

@@ -1,7 +1,9 @@
 import { Skia } from '@shopify/react-native-skia';
 import { randomUUID } from 'expo-crypto';
 
+import { clipboard } from '@/device/clipboard';
 import { openDeviceDatabase } from '@/device/database';
+import { filePicker } from '@/device/filePicker';
 import { haptics } from '@/device/haptics';
 import { screenLock } from '@/device/screenLock';
 import type { Ports } from '@/domain/ports';
@@ -10,9 +12,11 @@ import { createCpuGraphics } from '../cpuGraphics';
 import { createEscapeKey } from './backButton';
 import { createDeskCamera } from './deskCamera';
 import { createBrowserFiles } from './files';
+import { servedFonts } from './fonts';
 import { browserGallery } from './gallery';
 import { createWorkerPdfReader } from './pdfReader';
 import { createBrowserPhotoCodec } from './photoCodec';
+import { createDownloadSaveDialog } from './saveDialog';
 import { createDownloadShareSheet } from './shareSheet';
 import { browserTheme } from './systemTheme';
 import { createWebcam } from './webcam';
@@ -22,15 +26,19 @@ export async function createBrowserPorts(camera: 'desk' | 'webcam'): Promise<Por
   return {
     files,
     openDatabase: openDeviceDatabase,
+    fonts: servedFonts,
     graphics: createCpuGraphics(Skia),
     photoCodec: createBrowserPhotoCodec(files),
     pdfReader: createWorkerPdfReader(files),
     clock: { now: () => Date.now() },
     newId: randomUUID,
     shareSheet: createDownloadShareSheet(files),
+    saveDialog: createDownloadSaveDialog(files),
     screenLock,
     camera: camera === 'webcam' ? createWebcam() : createDeskCamera(),
     gallery: browserGallery,
+    filePicker,
+    clipboard,
     haptics,
     systemTheme: browserTheme,
     backButton: createEscapeKey(),

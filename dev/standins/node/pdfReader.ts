@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { encode } from 'jpeg-js';
 
 import type { Files } from '@/domain/ports/files';
+import type { Face } from '@/domain/ports/fonts';
 import {
   closedPdfError,
   missingFileError,
@@ -16,14 +17,22 @@ import {
 import { openDocument, type HostDocument } from '../../../pdf-host/document';
 import { JPEG_QUALITY, type PagePixels } from '../../../pdf-host/draw';
 import { startPdfium, type Pdfium } from '../../../pdf-host/pdfium';
+import { confirmPages } from '../../../pdf-host/stretches';
+import { readFace } from './fonts';
 
+const faces = new Map<Face, Uint8Array>();
 let loading: Promise<Pdfium> | undefined;
+
+function bytesOf(face: Face) {
+  if (!faces.has(face)) faces.set(face, readFace(face));
+  return faces.get(face);
+}
 
 export function loadNodePdfium() {
   const wasmPath = createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm');
   return (loading ??= fs
     .readFile(wasmPath)
-    .then((wasm) => startPdfium(new Uint8Array(wasm).buffer)));
+    .then((wasm) => startPdfium(new Uint8Array(wasm).buffer, bytesOf)));
 }
 
 function toDataUri({ widthPx, heightPx, rgba }: PagePixels) {
@@ -53,12 +62,19 @@ export function createNodePdfReader(files: Files): PdfReader {
         throw error;
       }
 
+      function whileOpen() {
+        if (!document) throw closedPdfError();
+        return document;
+      }
+
+      const { pages, isSigned } = document;
       return {
-        pages: document.pages,
-        async renderPage(request) {
-          if (!document) throw closedPdfError();
-          return toDataUri(document.draw(request));
-        },
+        pages,
+        isSigned,
+        measurePages: async () => confirmPages(pages, whileOpen().measurePages()),
+        renderPage: async (request) => toDataUri(whileOpen().draw(request)),
+        readText: async (pageIndex) => whileOpen().readText(pageIndex),
+        readPlainTexts: async (firstPageIndex) => whileOpen().readPlainTexts(firstPageIndex),
         async close() {
           document?.close();
           document = undefined;

@@ -1,6 +1,7 @@
 import type { EnginePorts } from '@/domain/ports';
 
 import { createFolderFiles } from './files';
+import { packagedFonts } from './fonts';
 import { loadNodeGraphics } from './graphics';
 import { createNodePdfReader } from './pdfReader';
 import { createNodePhotoCodec } from './photoCodec';
@@ -11,6 +12,7 @@ export async function createNodeEnginePorts(root: string): Promise<EnginePorts> 
   const graphics = await loadNodeGraphics();
   return {
     files,
+    fonts: packagedFonts,
     graphics,
     photoCodec: createNodePhotoCodec(files, graphics),
     pdfReader: createNodePdfReader(files),

@@ -1,13 +1,25 @@
 import type { Camera } from './camera';
 import type { SqlConnection } from './database';
 import type { Files } from './files';
+import type { Fonts } from './fonts';
 import type { Graphics } from './graphics';
 import type { PdfReader } from './pdfReader';
 import type { Gallery, PhotoCodec } from './photos';
-import type { BackButton, Clock, Haptics, ScreenLock, ShareSheet, SystemTheme } from './system';
+import type {
+  BackButton,
+  Clipboard,
+  Clock,
+  FilePicker,
+  Haptics,
+  SaveDialog,
+  ScreenLock,
+  ShareSheet,
+  SystemTheme,
+} from './system';
 
 export interface EnginePorts {
   files: Files;
+  fonts: Fonts;
   graphics: Graphics;
   photoCodec: PhotoCodec;
   pdfReader: PdfReader;
@@ -19,12 +31,15 @@ export interface ServicePorts {
   clock: Clock;
   newId(): string;
   shareSheet: ShareSheet;
+  saveDialog: SaveDialog;
   screenLock: ScreenLock;
 }
 
 export interface ScreenPorts {
   camera: Camera;
   gallery: Gallery;
+  filePicker: FilePicker;
+  clipboard: Clipboard;
   haptics: Haptics;
   systemTheme: SystemTheme;
   backButton: BackButton;

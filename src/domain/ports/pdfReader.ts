@@ -11,6 +11,9 @@ export interface PdfReader {
   open(path: StoredPath): Promise<OpenPdf>;
 }
 
+/** Measuring all of a long document would keep its first page waiting. */
+export const PAGES_MEASURED_ON_OPENING = 64;
+
 export const missingFileError = () => new AppError('missing', 'It is no longer on this phone.');
 export const closedPdfError = () => new AppError('cancelled', 'The document was closed.');
 
