@@ -32,6 +32,12 @@ export const SAMPLE_DOCUMENTS: SampleDocument[] = [
     summary: 'A picture',
     cover: 'images/harbour.png',
   },
+  {
+    file: 'text/moving.txt',
+    name: 'Moving day.txt',
+    summary: 'Plain text',
+    cover: 'covers/moving.png',
+  },
 ];
 
 /** Where the dev server offers a file of files/. */

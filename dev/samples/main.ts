@@ -87,6 +87,7 @@ const MAKERS: Record<string, (press: Press) => Promise<void>> = {
     for (const [name, { parts }] of Object.entries(PDFS)) {
       await save(`covers/${name}.png`, await press.printPng(parts, COVER_DPI));
     }
+    await save('covers/moving.png', await press.printPng(['../files/text/moving.txt'], COVER_DPI));
   },
 };
 

@@ -59,7 +59,7 @@ test.describe('in a wide window', () => {
 
     await page.unrouteAll();
     await page.getByRole('button', { name: 'Add all' }).dblclick();
-    await expect(status).toHaveText('All 3 are in the library.');
+    await expect(status).toHaveText('All 4 are in the library.');
     await expect(documents).toHaveCount(3);
   });
 

@@ -19,6 +19,7 @@ export interface ImportRequest {
   /** For a tool's input. Other types are refused, and only files that open are given back. */
   types?: readonly DocumentType[];
   multiple?: boolean;
+  from?: 'files' | 'gallery';
 }
 
 // What Android calls a file with no extension, which may still be of a wanted type.
@@ -57,27 +58,31 @@ function summarise({ added, rejected }: ImportOutcome, pickedCount: number) {
 
 /** Picks files and copies them in, with progress and a summary. It never rejects. */
 export function useImport() {
-  const { filePicker } = usePorts();
-  const { imports } = useServices();
+  const { filePicker, gallery } = usePorts();
+  const { imports, holdIncoming } = useServices();
 
   return useCallback(
-    async ({ folderId, types, multiple = true }: ImportRequest): Promise<Document[]> => {
+    async ({ folderId, types, multiple = true, from }: ImportRequest): Promise<Document[]> => {
       if (useImporting.getState().isBusy) return [];
       useImporting.setState({ isBusy: true });
+      const releaseIncoming = holdIncoming();
       try {
-        const picked = await filePicker.pick({ multiple, mimeTypes: types && mimeTypesOf(types) });
+        const picked = await (from === 'gallery'
+          ? gallery.pick({ multiple })
+          : filePicker.pick({ multiple, mimeTypes: types && mimeTypesOf(types) }));
         if (picked.length === 0) return [];
-        const task = taskOnScreen(picked);
-        const outcome = await imports.importFiles(picked, folderId, { types, task });
+        const terms = { types, convertsPictures: from === 'gallery', task: taskOnScreen(picked) };
+        const outcome = await imports.importFiles(picked, folderId, terms);
         summarise(outcome, picked.length);
         return outcome.added.filter(({ warning }) => !types || warning === null);
       } catch (error) {
         showError(error);
         return [];
       } finally {
+        releaseIncoming();
         endImport();
       }
     },
-    [filePicker, imports],
+    [filePicker, gallery, imports, holdIncoming],
   );
 }

@@ -1,3 +1,4 @@
+import type { DocumentType } from '@/domain/document';
 import type { Engine, FileFacts } from '@/domain/engine';
 import { AppError } from '@/domain/errors';
 import { type FormatSigns, refuseBySigns, UNTYPED_OFFICE_WARNINGS } from '@/domain/fileFormats';
@@ -49,4 +50,11 @@ export async function identifyFile(
   return isUntyped && (extension === 'xlsx' || extension === 'pptx')
     ? { ...facts, type: extension }
     : facts;
+}
+
+export function requireType(type: DocumentType, wanted: readonly DocumentType[]): void {
+  if (wanted.includes(type)) return;
+  const names = wanted.map((each) => each.toUpperCase()).join(' or ');
+  const reason = `Only ${names} files can be used here. This one is ${type.toUpperCase()}.`;
+  throw new AppError('unsupportedType', reason);
 }

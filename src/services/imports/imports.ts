@@ -22,14 +22,14 @@ export function createImports({ engine }: Pick<Core, 'engine'>, library: Library
   async function importFiles(
     incoming: IncomingFile[],
     folderId: string | null,
-    { types, task = createTask() }: AddTerms = {},
+    { task = createTask(), ...terms }: AddTerms = {},
   ): Promise<ImportOutcome> {
     const outcome: ImportOutcome = { added: [], rejected: [] };
     for (const [index, file] of incoming.entries()) {
       try {
         task.report(index, incoming.length);
         await task.checkpoint();
-        outcome.added.push(await library.addFile(file, folderId, { types, task }));
+        outcome.added.push(await library.addFile(file, folderId, { ...terms, task }));
       } catch (error) {
         if (hasCode(error, 'cancelled')) break;
         outcome.rejected.push({ name: mendName(file.name), error: toAppError(error) });
