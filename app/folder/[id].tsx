@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { OpenedFolder } from '@/components/library/OpenedFolder';
+import { LibraryBrowser } from '@/components/library/LibraryBrowser';
 
 export default function FolderRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <OpenedFolder id={id} />;
+  return <LibraryBrowser key={id} startFolderId={id} />;
 }

@@ -28,6 +28,7 @@ export interface ListQuery {
   /** As typed. A name must hold each of its words. */
   search?: string;
   filter?: LibraryFilter;
+  /** Empty for folders alone. */
   types?: readonly DocumentType[];
   sort?: LibrarySort;
   limit?: number;

@@ -4,23 +4,23 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useTrail } from '@/hooks/library/useFolder';
+import type { Trail } from '@/domain/listing';
+import { ROOT_NAME } from '@/hooks/library/itemWording';
 import { TOUCH_TARGET } from '@/theme/metrics';
 
-export const ROOT_NAME = 'All files';
-
 interface BreadcrumbProps {
-  folderId: string | null;
+  trail: Trail;
   onOpen(folderId: string | null): void;
 }
 
-export function Breadcrumb({ folderId, onOpen }: BreadcrumbProps) {
+export function Breadcrumb({ trail, onOpen }: BreadcrumbProps) {
   const scroller = useRef<ScrollView>(null);
-  const crumbs = [{ id: null, name: ROOT_NAME }, ...useTrail(folderId)];
+  const crumbs = [{ id: null, name: ROOT_NAME }, ...trail];
   return (
     <ScrollView
       ref={scroller}
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
       style={styles.scroller}

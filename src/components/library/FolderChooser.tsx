@@ -4,33 +4,35 @@ import { StyleSheet, View } from 'react-native';
 import { AddButton } from '@/components/ui/AddButton';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useSubfolders } from '@/hooks/library/useFolder';
+import { idsOf, type LibraryItem, parentOf } from '@/domain/listing';
+import { useListing } from '@/hooks/library/useListing';
+import { useSceneChange } from '@/hooks/useSceneChange';
 import { useServices } from '@/hooks/useServices';
 import { SPACE } from '@/theme/metrics';
 
 import { Breadcrumb } from './Breadcrumb';
-import { FolderRow } from './FolderRow';
 import { NameDialog } from './NameDialog';
+import { SheetList } from './SheetList';
 
 interface FolderChooserProps {
   title: string;
   confirmLabel: string;
   initialFolderId: string | null;
+  /** What is being moved. It can go neither into itself nor to where it already is. */
+  moved?: LibraryItem[];
   onChoose(folderId: string | null): void;
   onClose(): void;
 }
 
-export function FolderChooser({
-  title,
-  confirmLabel,
-  initialFolderId,
-  onChoose,
-  onClose,
-}: FolderChooserProps) {
+export function FolderChooser(props: FolderChooserProps) {
+  const { title, confirmLabel, initialFolderId, moved, onChoose, onClose } = props;
   const { library } = useServices();
   const [folderId, setFolderId] = useState(initialFolderId);
   const [isNaming, setIsNaming] = useState(false);
-  const subfolders = useSubfolders(folderId) ?? [];
+  const { listing, readMore } = useListing({ folderId, types: [] });
+  const movedIds = new Set(idsOf(moved ?? []));
+  const isAlreadyHere = moved?.every((item) => parentOf(item) === folderId);
+  useSceneChange(folderId);
 
   function choose(id: string | null) {
     onClose();
@@ -42,20 +44,29 @@ export function FolderChooser({
       <Sheet
         title={title}
         onClose={onClose}
-        footer={<Button label={confirmLabel} onPress={() => choose(folderId)} />}
+        footer={
+          <Button
+            label={confirmLabel}
+            isDisabled={isAlreadyHere}
+            onPress={() => choose(folderId)}
+          />
+        }
       >
         <View style={styles.list}>
-          <Breadcrumb folderId={folderId} onOpen={setFolderId} />
+          <Breadcrumb trail={listing?.trail ?? []} onOpen={setFolderId} />
           <AddButton label="New folder" onPress={() => setIsNaming(true)} />
-          {subfolders.map((folder) => (
-            <FolderRow key={folder.id} folder={folder} onOpen={setFolderId} />
-          ))}
+          <SheetList
+            listing={listing}
+            emptyHint="No folders in here."
+            rowOf={({ id }) => ({ isDisabled: movedIds.has(id), onPress: () => setFolderId(id) })}
+            onMore={readMore}
+          />
         </View>
       </Sheet>
       {isNaming && (
         <NameDialog
           title="New folder"
-          confirmLabel="Create"
+          confirmLabel={moved ? 'Create and move' : 'Create'}
           onConfirm={async (name) => choose((await library.createFolder(name, folderId)).id)}
           onClose={() => setIsNaming(false)}
         />

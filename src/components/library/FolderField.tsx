@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { Row } from '@/components/ui/Row';
-import { useTrail } from '@/hooks/library/useFolder';
+import { placeName } from '@/hooks/library/itemWording';
+import { useTrail } from '@/hooks/library/useTrail';
 
-import { ROOT_NAME } from './Breadcrumb';
 import { FolderChooser } from './FolderChooser';
 
 interface FolderFieldProps {
@@ -14,16 +14,14 @@ interface FolderFieldProps {
 /** Where a new file will be saved. */
 export function FolderField({ folderId, onChange }: FolderFieldProps) {
   const [isChoosing, setIsChoosing] = useState(false);
-  const place = useTrail(folderId)
-    .map(({ name }) => name)
-    .join(' › ');
+  const place = placeName(useTrail(folderId));
   return (
     <>
       <Row
         icon="folder-outline"
         accent="blue"
         label="Folder"
-        detail={place || ROOT_NAME}
+        detail={place}
         fill="field"
         onPress={() => setIsChoosing(true)}
       />

@@ -2,52 +2,82 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { TintedIcon } from '@/components/ui/TintedIcon';
+import { isDocument } from '@/domain/listing';
+import { contentsOf } from '@/hooks/library/itemWording';
+import { usePorts } from '@/hooks/usePorts';
 import { RADIUS, SPACE } from '@/theme/metrics';
-import { useColors } from '@/theme/palette';
+import { formatDay } from '@/utils/wording';
 
-interface ItemRowProps {
-  name: string;
-  picture: ReactNode;
-  /** The lines under the name. */
-  children: ReactNode;
-  actions?: ReactNode;
-  onPress(): void;
+import { ChoiceMark } from './ChoiceMark';
+import { lengthOf } from './documentLooks';
+import { DocumentThumbnail } from './DocumentThumbnail';
+import { ItemFrame, type ItemProps } from './ItemFrame';
+import { Place } from './Place';
+import { StateBadge } from './StateBadge';
+import { TypeBadge } from './TypeBadge';
+
+interface ItemRowProps extends ItemProps {
+  /** Stands in place of the date. */
+  status?: ReactNode;
 }
 
-export function ItemRow({ name, picture, children, actions, onPress }: ItemRowProps) {
-  const colors = useColors();
+const PICTURE_WIDTH = 48;
+
+export function ItemRow({ status, ...props }: ItemRowProps) {
+  const { item, place, chosen, actions } = props;
+  const { clock } = usePorts();
+  const document = isDocument(item) ? item : null;
+  const endsInButton = Boolean(actions) && chosen === undefined;
   return (
-    <View style={[styles.row, { backgroundColor: colors.panel, borderColor: colors.border }]}>
-      <Touchable onPress={onPress} style={styles.main}>
-        {picture}
-        <View style={styles.words}>
-          <Text variant="rowTitle" numberOfLines={2}>
-            {name}
+    <ItemFrame
+      {...props}
+      style={styles.row}
+      bodyStyle={[styles.body, !endsInButton && styles.inset]}
+    >
+      {document ? (
+        <DocumentThumbnail document={document} style={styles.thumbnail} />
+      ) : (
+        <TintedIcon name="folder" accent="blue" size={PICTURE_WIDTH} />
+      )}
+      <View style={styles.words}>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {item.name}
+        </Text>
+        <View style={styles.facts}>
+          {document && <TypeBadge type={document.type} />}
+          <Text variant="caption" color="secondText">
+            {isDocument(item) ? lengthOf(item) : contentsOf(item)}
           </Text>
-          {children}
         </View>
-      </Touchable>
-      {actions}
-    </View>
+        <View style={styles.facts}>
+          {status ??
+            (document && (
+              <Text variant="caption" color="secondText">
+                {formatDay(document.modifiedAt, clock.now())}
+              </Text>
+            ))}
+          {document && <StateBadge document={document} />}
+          {place ? <Place name={place} /> : null}
+        </View>
+      </View>
+      {chosen !== undefined && <ChoiceMark chosen={chosen} />}
+    </ItemFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: SPACE.xs,
-    borderWidth: 1,
-    borderRadius: RADIUS.control,
-  },
-  main: {
+  row: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.control },
+  body: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 14,
-    paddingVertical: 10,
+    gap: SPACE.md,
+    paddingVertical: 9,
     paddingLeft: 10,
   },
-  words: { flex: 1, gap: 3 },
+  inset: { paddingRight: SPACE.md },
+  thumbnail: { width: PICTURE_WIDTH, height: 60, borderWidth: 1, borderRadius: RADIUS.thumbnail },
+  words: { flex: 1, gap: 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
 });

@@ -33,11 +33,14 @@ export async function browse(sql: Sql, asked: ListQuery): Promise<FolderListing>
   // One row past the limit shows whether there are more.
   const roomAfter = (count: number) => (limit === undefined ? undefined : limit + 1 - count);
 
-  const showsFolders = !isEverywhere || (isSearch && filter === 'all');
+  const showsFolders = !isEverywhere || (!asked.isEverywhere && filter === 'all');
   const folders = showsFolders
     ? await selectFolders(sql, folderId, { ...query, limit: roomAfter(0) })
     : [];
-  const documents = await selectDocuments(sql, { ...query, limit: roomAfter(folders.length) });
+  const documents =
+    asked.types?.length === 0
+      ? []
+      : await selectDocuments(sql, { ...query, limit: roomAfter(folders.length) });
   const items = [...folders, ...documents].slice(0, limit);
   return {
     trail,

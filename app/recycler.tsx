@@ -1,0 +1,1 @@
+export { Recycler as default } from '@/components/recycler/Recycler';

@@ -1,0 +1,37 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+
+import { MenuItem, type MenuItemProps, MenuRule } from './MenuItem';
+import { Sheet } from './Sheet';
+
+interface MenuSheetProps {
+  title: string;
+  subtitle?: string;
+  /** A rule stands between groups. */
+  groups: MenuItemProps[][];
+  onClose(): void;
+}
+
+/** Closes itself before the chosen item acts. */
+export function MenuSheet({ groups, ...sheet }: MenuSheetProps) {
+  const choose = (item: MenuItemProps) => () => {
+    sheet.onClose();
+    item.onPress();
+  };
+  return (
+    <Sheet {...sheet}>
+      <View>
+        {groups
+          .filter((group) => group.length > 0)
+          .map((group, index) => (
+            <Fragment key={group[0].label}>
+              {index > 0 && <MenuRule />}
+              {group.map((item) => (
+                <MenuItem key={item.label} {...item} onPress={choose(item)} />
+              ))}
+            </Fragment>
+          ))}
+      </View>
+    </Sheet>
+  );
+}
