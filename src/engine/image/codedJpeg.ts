@@ -33,7 +33,10 @@ export async function readCodedJpeg(file: ByteReader): Promise<CodedPicture | nu
     .map((body) => body.subarray(ICC_DATA_OFFSET));
   // Decoders tell how the colours are coded from which of these two segments are there.
   const adobe = tagged('Adobe').find((body) => body.length >= ADOBE_BODY_BYTES);
-  const start = [tagged('JFIF\0').length > 0 ? BARE_START : START];
+  const isJfif = tagged('JFIF\0').length > 0;
+  // One says YCbCr and the other RGB, and decoders differ in which they believe.
+  if (isJfif && components === 3 && adobe?.[ADOBE_BODY_BYTES - 1] === 0) return null;
+  const start = [isJfif ? BARE_START : START];
   if (adobe) start.push(ADOBE_HEAD, adobe.slice(0, ADOBE_BODY_BYTES));
 
   return {

@@ -20,7 +20,7 @@ export async function embedPicture(
   path: StoredPath,
   task: Task,
 ): Promise<EmbeddedPicture> {
-  const write = createPictureWriter(context, (stream) => context.register(stream));
+  const write = createPictureWriter(context, (stream) => context.register(stream), task);
   const { drawing, resources, ...size } = await write(
     await readCodedPicture(ports, path, 'kept', task),
   );

@@ -1,10 +1,12 @@
-import { type PDFContext, PDFHexString, type PDFRawStream, type PDFRef } from '@cantoo/pdf-lib';
+import { type PDFContext, PDFHexString, type PDFObject, type PDFRawStream } from '@cantoo/pdf-lib';
 
 import type { PixelSize } from '@/domain/geometry';
+import type { Task } from '@/domain/task';
 
 import { areSameBytes } from '../image/bytes';
 import type { CodedPicture } from '../image/codedPicture';
 import { bareProfile } from '../image/iccProfile';
+import { deflate } from './file/streamFilters';
 
 /** For EXIF's orientations 1 to 8: what turns the unit square so that the picture stands upright. */
 const TURNS = [
@@ -26,30 +28,35 @@ export const deviceSpaceOf = (components: number) =>
 export interface WrittenPicture extends PixelSize {
   /** Operators that fill the unit square with the upright picture. */
   drawing: string;
-  resources: { XObject: { Picture: PDFRef } };
+  resources: { XObject: { Picture: PDFObject } };
 }
 
 /** Returns the function that writes a picture's streams. Pictures with one colour profile share it. */
 export function createPictureWriter(
   context: PDFContext,
-  addStream: (stream: PDFRawStream) => PDFRef | Promise<PDFRef>,
+  addStream: (stream: PDFRawStream) => PDFObject,
+  task: Task,
 ) {
-  const profiles: { bytes: Uint8Array; ref: PDFRef }[] = [];
+  const profiles: { bytes: Uint8Array; ref: PDFObject }[] = [];
 
   async function writeColourSpace(components: number, profile: Uint8Array | undefined) {
     const bytes = profile && bareProfile(profile, components);
     if (!bytes) return deviceSpaceOf(components);
     let ref = profiles.find((known) => areSameBytes(known.bytes, bytes))?.ref;
     if (!ref) {
-      ref = await addStream(
-        context.flateStream(bytes, { N: components, Alternate: deviceSpaceOf(components) }),
+      ref = addStream(
+        context.stream(await deflate(bytes, task), {
+          Filter: 'FlateDecode',
+          N: components,
+          Alternate: deviceSpaceOf(components),
+        }),
       );
       profiles.push({ bytes, ref });
     }
     return ['ICCBased', ref];
   }
 
-  async function writeImage(picture: CodedPicture): Promise<PDFRef> {
+  async function writeImage(picture: CodedPicture): Promise<PDFObject> {
     const { widthPx, components, bitsPerComponent, palette, opacity } = picture;
     const space = await writeColourSpace(palette ? 3 : components, picture.profile);
     const rows = {

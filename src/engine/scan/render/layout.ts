@@ -2,17 +2,11 @@ import { AppError } from '@/domain/errors';
 import { isValidCrop, type Corners, type PageSize, type PixelSize } from '@/domain/geometry';
 import type { Rotation } from '@/domain/scan';
 
+import { A4, fitPaper, LETTER } from '../../paperSizes';
 import { compose, scaling, squareToPhoto, type Homography } from './homography';
 import { recoverAspect } from './proportions';
 
-export const POINTS_PER_INCH = 72;
-const A4 = { shortPt: 595, longPt: 842 };
-const LETTER = { shortPt: 612, longPt: 792 };
 const PAPER_TOLERANCE = 0.02;
-// The width of a till roll: a long receipt grows past A4 before it gets narrower than this.
-const NARROWEST_PT = (80 / 25.4) * POINTS_PER_INCH;
-// PDF readers refuse a page longer than 200 inches.
-const LONGEST_PT = 14_400;
 // Paper is never quite straight and its edge is blurred, so a cut on the line shows some desk.
 // As a share of the short side: about 2 mm of A4.
 const EDGE_TRIM = 0.01;
@@ -43,10 +37,7 @@ const standardPaper = (aspect: number) =>
   );
 
 function paperFor(aspect: number): PageSize {
-  const slimness = slimnessOf(aspect);
-  const fittedPt = Math.min(A4.longPt, A4.shortPt / slimness);
-  const ownPt = Math.min(LONGEST_PT, Math.max(fittedPt, NARROWEST_PT / slimness));
-  const { shortPt, longPt } = standardPaper(aspect) ?? { shortPt: ownPt * slimness, longPt: ownPt };
+  const { shortPt, longPt } = standardPaper(aspect) ?? fitPaper(slimnessOf(aspect));
   return aspect > 1
     ? { widthPt: longPt, heightPt: shortPt }
     : { widthPt: shortPt, heightPt: longPt };

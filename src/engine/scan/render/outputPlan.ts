@@ -2,7 +2,8 @@ import type { PreparedPage } from '@/domain/engine';
 import type { PixelSize } from '@/domain/geometry';
 import type { ScanFilter, ScanOutput } from '@/domain/scan';
 
-import { POINTS_PER_INCH, scaleSize, type PageLayout } from './layout';
+import { POINTS_PER_INCH } from '../../paperSizes';
+import { scaleSize, type PageLayout } from './layout';
 
 const LEVELS = {
   full: { tonesDpi: 200, bwDpi: 300, pdfQuality: 78, fileQuality: 88 },
