@@ -5,14 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { GoToPageDialog } from '@/components/viewer/GoToPageDialog';
 import type { ShownPart } from '@/hooks/textFile/useTextFile';
 import { usePorts } from '@/hooks/usePorts';
 import { attempt, showToast } from '@/store/notices';
 import { SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
 import { countOf } from '@/utils/wording';
-
-import { GoToPartDialog } from './GoToPartDialog';
 
 interface TextFileBarProps {
   part: ShownPart;
@@ -79,7 +78,12 @@ function Pager({ part: { partIndex, partCount }, onGoTo }: TextFileBarProps) {
         onPress={() => onGoTo(partIndex + 1)}
       />
       {isAsking && (
-        <GoToPartDialog partCount={partCount} onGoTo={onGoTo} onClose={() => setIsAsking(false)} />
+        <GoToPageDialog
+          unit="Part"
+          pageCount={partCount}
+          onGo={onGoTo}
+          onClose={() => setIsAsking(false)}
+        />
       )}
     </>
   );

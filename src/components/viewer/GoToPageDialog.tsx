@@ -7,12 +7,14 @@ import { TextField } from '@/components/ui/TextField';
 import { parsePageNumber } from '@/hooks/viewer/pageNumber';
 
 interface GoToPageDialogProps {
+  /** A long text has parts in place of pages. */
+  unit?: 'Page' | 'Part';
   pageCount: number;
   onGo(pageIndex: number): void;
   onClose(): void;
 }
 
-export function GoToPageDialog({ pageCount, onGo, onClose }: GoToPageDialogProps) {
+export function GoToPageDialog({ unit = 'Page', pageCount, onGo, onClose }: GoToPageDialogProps) {
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string | null>(null);
 
@@ -30,9 +32,9 @@ export function GoToPageDialog({ pageCount, onGo, onClose }: GoToPageDialogProps
     </ButtonRow>
   );
   return (
-    <Dialog title="Go to page" onClose={onClose} footer={footer}>
+    <Dialog title={`Go to ${unit.toLowerCase()}`} onClose={onClose} footer={footer}>
       <TextField
-        label="Page number"
+        label={`${unit} number`}
         initialText=""
         placeholder={`1–${pageCount}`}
         error={error}

@@ -20,12 +20,11 @@ const TEXT_OPENINGS: FormatSigns = {
 };
 
 // All but tabs, line and page ends, a terminal's bell, backspace and escape, and DOS's end mark.
-const CONTROLS = /[\x01-\x06\x0e-\x19\x1c-\x1f]/g;
+const CONTROLS = /[\0-\x06\x0e-\x19\x1c-\x1f]/g;
 // Compressed data has four times as many. Text that was copied from a PDF has a few.
 const MOST_CONTROLS_SHARE = 0.02;
 
 const isBinary = (opening: string) =>
-  opening.includes('\0') ||
   (opening.match(CONTROLS) ?? []).length > opening.length * MOST_CONTROLS_SHARE;
 
 /** Text has no signature, so it is what remains when a file is neither binary nor marked up. */

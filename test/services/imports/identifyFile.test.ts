@@ -19,6 +19,7 @@ test.each([
   ['Table.txt', 'name,rent\nAda,900\n'],
   ['Formats.txt', 'A PDF starts with %PDF-1.7, and a page with <html>.'],
   ['Cars.txt', 'BMW, MZ and ID3 for sale'],
+  ['Pasted.txt', `${'A line of text\n'.repeat(5)}with a stray \0 in it`],
   ['Chat.txt', '<ada> hello'],
   ['Notepad.txt', Buffer.from('\ufeffПривет', 'utf16le')],
   ['Old.txt', 'caf\xe9\r\n\x1a'],
