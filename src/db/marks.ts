@@ -2,7 +2,7 @@ import type { Timestamp } from '@/domain/document';
 import type { Mark } from '@/domain/marks';
 import type { StoredPath } from '@/domain/ports/files';
 
-import type { Sql } from './database';
+import { LIST, type Sql } from './database';
 
 /** A mark with its place in the pile, which it keeps through every change, undo and redo. */
 export interface StoredMark {
@@ -45,15 +45,15 @@ export const insertMarks = (tx: Sql, documentId: string, marks: StoredMark[]) =>
      SELECT ?, value ->> '$.mark.id', value ->> '$.mark.pageIndex', value ->> '$.mark.kind',
        ifnull(value ->> '$.mark.color', ''), value ->> '$.mark', value ->> '$.createdAt',
        value ->> '$.mark.picturePath' AS picture
-     FROM json_each(?) WHERE picture IS NULL OR picture IN (SELECT p.path FROM markPictures p)`,
-    [documentId, JSON.stringify(marks)],
+     FROM json_each(?) WHERE picture IS NULL OR picture IN
+       (SELECT p.path FROM markPictures p WHERE documentId = ?)`,
+    [documentId, JSON.stringify(marks), documentId],
   );
 
-export const deleteMark = (tx: Sql, id: string) =>
-  tx.run('DELETE FROM annotations WHERE id = ?', [id]);
-
-export const deleteMarks = (tx: Sql, documentId: string) =>
-  tx.run('DELETE FROM annotations WHERE documentId = ?', [documentId]);
+export const deleteMarks = (tx: Sql, marks: StoredMark[]) =>
+  tx.run(`DELETE FROM annotations WHERE id IN ${LIST}`, [
+    JSON.stringify(marks.map(({ mark }) => mark.id)),
+  ]);
 
 export const insertMarkPicture = (
   tx: Sql,
@@ -66,6 +66,12 @@ export const selectSignatureCopy = (sql: Sql, documentId: string, signatureId: s
   sql.first<{ path: StoredPath }>(
     'SELECT path FROM markPictures WHERE documentId = ? AND signatureId = ?',
     [documentId, signatureId],
+  );
+
+export const selectDocumentShowing = (sql: Sql, picturePath: StoredPath) =>
+  sql.first<{ id: string; name: string }>(
+    'SELECT id, name FROM documents JOIN markPictures p ON id = documentId WHERE p.path = ?',
+    [picturePath],
   );
 
 /** Lets go of the pictures that no mark, step of history or restore point names. */

@@ -9,7 +9,7 @@ export const THUMBNAIL_TRIES = 2;
 
 export interface AwaitingThumbnail extends Pick<
   Document,
-  'id' | 'path' | 'type' | 'sizeBytes' | 'pageCount' | 'warning'
+  'id' | 'name' | 'path' | 'type' | 'sizeBytes' | 'pageCount' | 'warning'
 > {
   isInspected: number;
 }
@@ -32,7 +32,7 @@ export const requestThumbnailAgain = (tx: Sql, thumbnailPath: StoredPath) =>
 
 export const selectAwaitingThumbnail = (sql: Sql, exceptPaths: StoredPath[]) =>
   sql.first<AwaitingThumbnail>(
-    `SELECT id, path, type, sizeBytes, pageCount, warning, isInspected FROM documents
+    `SELECT id, name, path, type, sizeBytes, pageCount, warning, isInspected FROM documents
      WHERE thumbnailTriesLeft > 0 AND path NOT IN ${LIST} ORDER BY modifiedAt DESC LIMIT 1`,
     [JSON.stringify(exceptPaths)],
   );

@@ -1,13 +1,15 @@
 import type { PageRegion } from './engine';
 import type { PageSize, PixelSize } from './geometry';
-import type { BoxedMark, Ink, Mark, PagePoint, Stroke } from './marks';
+import type { BoxedMark, Mark, PagePoint, Stroke } from './marks';
 
 // Any smaller, and a mark could be neither read nor caught again.
 const MIN_SIDE_PT = 12;
 const MIN_FONT_SIZE_PT = 4;
 
-const clamp = (value: number, least: number, most: number) =>
-  Math.max(least, Math.min(value, most));
+function clamp(value: number, least: number, most: number): number {
+  'worklet';
+  return Math.max(least, Math.min(value, most));
+}
 
 function enclose(points: PagePoint[], marginPt: number): PageRegion {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
@@ -28,11 +30,9 @@ export const cornersOf = ({ leftPt, topPt, widthPt, heightPt }: PageRegion): Pag
   [leftPt + widthPt, topPt + heightPt],
 ];
 
-export const boundsOfInk = ({ strokes, widthPt }: Ink) => enclose(strokes.flat(), widthPt / 2);
-
 export function boundsOf(mark: Mark): PageRegion {
   if (mark.kind === 'highlight') return enclose(mark.rects.flatMap(cornersOf), 0);
-  return mark.kind === 'ink' ? boundsOfInk(mark) : mark.box;
+  return mark.kind === 'ink' ? enclose(mark.strokes.flat(), mark.widthPt / 2) : mark.box;
 }
 
 const distanceToRegion = ([x, y]: PagePoint, { leftPt, topPt, widthPt, heightPt }: PageRegion) =>
@@ -71,14 +71,15 @@ export function markAt(marks: Mark[], point: PagePoint, reachPt: number): Mark |
   return within(0) ?? within(reachPt) ?? null;
 }
 
-export const keepOnPage = (box: PageRegion, page: PageSize): PageRegion => ({
-  ...box,
-  leftPt: clamp(box.leftPt, 0, page.widthPt - box.widthPt),
-  topPt: clamp(box.topPt, 0, page.heightPt - box.heightPt),
-});
+export function keepOnPage(box: PageRegion, page: PageSize): PageRegion {
+  'worklet';
+  const leftPt = clamp(box.leftPt, 0, page.widthPt - box.widthPt);
+  return { ...box, leftPt, topPt: clamp(box.topPt, 0, page.heightPt - box.heightPt) };
+}
 
 /** Stops at the page's edges. */
 export function moveMark<Moved extends BoxedMark>(mark: Moved, by: PagePoint, page: PageSize) {
+  'worklet';
   const { box } = mark;
   const moved = { ...box, leftPt: box.leftPt + by[0], topPt: box.topPt + by[1] };
   return { ...mark, box: keepOnPage(moved, page) };
@@ -86,6 +87,7 @@ export function moveMark<Moved extends BoxedMark>(mark: Moved, by: PagePoint, pa
 
 /** Scales it from its top left, as far as the page allows. Text keeps its line breaks. */
 export function resizeMark<Sized extends BoxedMark>(mark: Sized, factor: number, page: PageSize) {
+  'worklet';
   const { box } = mark;
   const least =
     mark.kind === 'text'

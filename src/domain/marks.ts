@@ -2,6 +2,7 @@ import type { PageRegion } from './engine';
 import type { PageSize, PixelSize } from './geometry';
 import type { StoredPath } from './ports/files';
 import type { Task } from './task';
+import type { ToolInput } from './tools';
 
 /** A place on a page as it is shown, after its crop and rotation, in points from its top left. */
 export type PagePoint = readonly [xPt: number, yPt: number];
@@ -55,8 +56,8 @@ export type Mark = HighlightMark | InkMark | TextMark | PictureMark;
 export type BoxedMark = TextMark | PictureMark;
 
 type Unnamed<Kind> = Kind extends Mark ? Omit<Kind, 'id'> & { id?: string } : never;
-/** A mark that needs no file. It is given an id unless it brings one. */
-export type NewMark = Unnamed<HighlightMark | InkMark | TextMark>;
+/** It is given an id unless it brings one. A picture must be one that the document has already. */
+export type NewMark = Unnamed<Mark>;
 
 export interface Signature extends PixelSize {
   id: string;
@@ -88,6 +89,8 @@ export interface MarksEngine {
   layOutText(request: TextRequest): Promise<TextLayout>;
   /** Writes a transparent PNG, trimmed to the ink. The strokes may be in any unit. */
   drawSignature(ink: Ink, target: StoredPath): Promise<PixelSize>;
-  writeMarks(source: StoredPath, marks: Mark[], target: StoredPath, task: Task): Promise<void>;
+  /** Checks a picked picture, and writes it upright, without metadata and no larger than it need be. */
+  takePictureIn(input: StoredPath, target: StoredPath): Promise<PixelSize>;
+  writeMarks(input: ToolInput, marks: Mark[], target: StoredPath, task: Task): Promise<void>;
   signatureFate(path: StoredPath, task: Task): Promise<SignatureFate>;
 }

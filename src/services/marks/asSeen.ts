@@ -10,7 +10,7 @@ import { requireFreeBytes } from '../storage/space';
 /** A document's file as the user sees it: the stored one, or a scratch copy that has its marks. */
 export async function fileAsSeen(
   core: Core,
-  document: Pick<Document, 'id' | 'path' | 'sizeBytes' | 'pageCount'>,
+  document: Pick<Document, 'id' | 'name' | 'path' | 'sizeBytes' | 'pageCount'>,
   newScratchPath: () => StoredPath,
   task: Task,
   isPageWanted: (pageIndex: number) => boolean = () => true,
@@ -21,7 +21,7 @@ export async function fileAsSeen(
 
   await requireFreeBytes(core.files, document.sizeBytes);
   const path = newScratchPath();
-  await core.engine.writeMarks(document.path, marks, path, task);
+  await core.engine.writeMarks(document, marks, path, task);
   await checkOutput(core, { path, type: 'pdf', pageCount: document.pageCount ?? undefined });
   return path;
 }

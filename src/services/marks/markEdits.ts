@@ -32,13 +32,23 @@ interface Picture extends PixelSize {
 export function createMarkEdits(core: Core, { takeTurn }: History) {
   const { db, files, engine, storage, clock, newId } = core;
 
-  const check = async (documentId: string, mark: Mark) =>
-    requireWritable(engine, await requireDocument(db, documentId), mark);
+  async function check(documentId: string, marks: Mark[]) {
+    const document = await requireDocument(db, documentId);
+    for (const mark of marks) requireWritable(document, mark);
+  }
 
-  const adding = async (tx: Sql, documentId: string, mark: Mark): Promise<MarkEdit> => ({
-    before: null,
-    after: { mark, createdAt: await timeOnTop(tx, documentId, clock.now()) },
-  });
+  async function adding(tx: Sql, documentId: string, marks: Mark[]): Promise<MarkEdit> {
+    const time = await timeOnTop(tx, documentId, clock.now());
+    return { before: [], after: marks.map((mark, index) => ({ mark, createdAt: time + index })) };
+  }
+
+  const addAll = (documentId: string, wanted: NewMark[]) =>
+    takeTurn(documentId, async ({ edit }) => {
+      const marks = wanted.map((mark): Mark => ({ ...mark, id: mark.id ?? newId() }));
+      await check(documentId, marks);
+      if (marks.length > 0) await edit((tx) => adding(tx, documentId, marks));
+      return marks;
+    });
 
   const place = (id: string, where: Placement, obtain: (write: Write) => Promise<Picture>) =>
     takeTurn(id, ({ edit }) =>
@@ -51,29 +61,24 @@ export function createMarkEdits(core: Core, { takeTurn }: History) {
           box: fitPicture(size, where.within),
           picturePath: path,
         };
-        await check(id, mark);
+        await check(id, [mark]);
         await edit(async (tx) => {
           if (isNew) await insertMarkPicture(tx, id, path, signatureId);
-          return adding(tx, id, mark);
+          return adding(tx, id, [mark]);
         }, write.commit);
         return mark;
       }),
     );
 
   return {
-    add: (documentId: string, wanted: NewMark) =>
-      takeTurn(documentId, async ({ edit }) => {
-        const mark: Mark = { ...wanted, id: wanted.id ?? newId() };
-        await check(documentId, mark);
-        await edit((tx) => adding(tx, documentId, mark));
-        return mark;
-      }),
+    addAll,
+    add: async (documentId: string, mark: NewMark) => (await addAll(documentId, [mark]))[0],
 
     addImage: (documentId: string, file: IncomingFile, where: Placement) =>
       place(documentId, where, async (write) => {
         const [picked, path] = [write.newPath('scratch'), write.newPath('markPictures')];
         await takeIn(files, file, picked);
-        const size = await engine.takePhotoIn(picked, path);
+        const size = await engine.takePictureIn(picked, path);
         return { ...size, path, signatureId: null, isNew: true };
       }),
 
@@ -91,11 +96,11 @@ export function createMarkEdits(core: Core, { takeTurn }: History) {
     /** Replaces the mark of that id. No step is spent on one that is gone or unchanged. */
     change: (documentId: string, mark: Mark) =>
       takeTurn(documentId, async ({ edit }) => {
-        await check(documentId, mark);
+        await check(documentId, [mark]);
         await edit(async (tx): Promise<MarkEdit | null> => {
           const before = await selectStoredMark(tx, documentId, mark.id);
           if (!before || JSON.stringify(before.mark) === JSON.stringify(mark)) return null;
-          return { before, after: { ...before, mark } };
+          return { before: [before], after: [{ ...before, mark }] };
         });
       }),
 
@@ -103,7 +108,7 @@ export function createMarkEdits(core: Core, { takeTurn }: History) {
       takeTurn(documentId, ({ edit }) =>
         edit(async (tx): Promise<MarkEdit | null> => {
           const before = await selectStoredMark(tx, documentId, markId);
-          return before && { before, after: null };
+          return before && { before: [before], after: [] };
         }),
       ),
   };

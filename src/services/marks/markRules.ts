@@ -2,7 +2,8 @@ import type { Document } from '@/domain/document';
 import { AppError } from '@/domain/errors';
 import { LIMITS } from '@/domain/limits';
 import { boundsOf } from '@/domain/markGeometry';
-import type { Mark, MarksEngine, SignatureFate } from '@/domain/marks';
+import type { Mark, SignatureFate } from '@/domain/marks';
+import { uncoveredCharacters } from '@/engine/fonts/coverage';
 
 import { megabytes } from '../storage/space';
 
@@ -13,7 +14,7 @@ export const SIGNATURE_WARNINGS: Record<SignatureFate, string | null> = {
 };
 
 /** A mark that could not be written is refused now, and not when the document is sent. */
-export async function requireWritable(engine: MarksEngine, document: Document, mark: Mark) {
+export function requireWritable(document: Document, mark: Mark): void {
   if (document.sizeBytes > LIMITS.toolInputBytes) {
     const reason = `A PDF of up to ${megabytes(LIMITS.toolInputBytes)} can be marked. This one is ${megabytes(document.sizeBytes)}.`;
     throw new AppError('overLimit', reason);
@@ -22,8 +23,7 @@ export async function requireWritable(engine: MarksEngine, document: Document, m
   if (!hasPage || !Object.values(boundsOf(mark)).every(Number.isFinite)) {
     throw new AppError('cannotSave', 'That mark is not on a page. Try again.');
   }
-  if (mark.kind !== 'text') return;
-  const { uncovered } = await engine.layOutText({ ...mark, widthPt: mark.box.widthPt });
+  const uncovered = mark.kind === 'text' ? uncoveredCharacters(mark.text) : [];
   if (uncovered.length > 0) {
     const reason = `Deckle has no font for ${uncovered.join(' ')}. Take that out, and try again.`;
     throw new AppError('cannotSave', reason);

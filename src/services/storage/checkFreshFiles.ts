@@ -1,7 +1,9 @@
 import type { Sql } from '@/db/database';
 import { selectDocumentAt } from '@/db/documents';
+import { updateDraft } from '@/db/drafts';
 import { forgetFreshFiles, type FreshFile, selectFreshFiles, undoFreshFile } from '@/db/freshFiles';
-import { requestThumbnail, requestThumbnailAgain } from '@/db/thumbnails';
+import { selectDocumentShowing } from '@/db/marks';
+import { requestRedraw, requestThumbnail, requestThumbnailAgain } from '@/db/thumbnails';
 
 import type { Core } from '../core';
 import { fingerprintOf, FLUSH_MS } from './fingerprint';
@@ -13,15 +15,20 @@ const isScanPage = (tx: Sql, { path }: FreshFile) =>
 
 async function undo(tx: Sql, file: FreshFile, onLost: OnDocumentLost): Promise<string | null> {
   const document = await selectDocumentAt(tx, file.path);
+  const marked = await selectDocumentShowing(tx, file.path);
   const subject = document
     ? `“${document.name}”`
     : (await isScanPage(tx, file))
       ? 'A scanned page'
-      : null;
+      : marked && `A picture or signature on “${marked.name}”`;
 
   await requestThumbnailAgain(tx, file.path);
   await undoFreshFile(tx, file);
   if (document) await (file.replacedPath ? requestThumbnail : onLost)(tx, document.id);
+  if (marked) {
+    await updateDraft(tx, marked.id, file.writtenAt);
+    await requestRedraw(tx, marked.id);
+  }
 
   const outcome = file.replacedPath ? 'The version before it is back.' : 'It had to be removed.';
   return subject && `${subject} was not fully saved when your phone switched off. ${outcome}`;

@@ -1,0 +1,15 @@
+import { Row } from '@/components/ui/Row';
+import { useClearDrafts } from '@/hooks/marks/useClearDrafts';
+
+export function ClearDrafts() {
+  const { summary, clear } = useClearDrafts();
+  return (
+    <Row
+      icon="create-outline"
+      accent="amber"
+      label="Clear drafts"
+      detail={summary}
+      onPress={clear}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { PDFDocument, PDFPage, PDFRef } from '@cantoo/pdf-lib';
+import type { Font } from 'fontkit';
+
+import type { BoxedMark, PictureMark, TextMark } from '@/domain/marks';
+import type { EnginePorts } from '@/domain/ports';
+import type { StoredPath } from '@/domain/ports/files';
+import type { Task } from '@/domain/task';
+
+import { embedPicture } from '../../pdf/embedPicture';
+import { setText } from '../text/setText';
+import { addStream } from './addStream';
+import { drawText } from './drawText';
+import { operator } from './operators';
+import { overlay } from './overlay';
+import { spaceOf } from './pageSpace';
+import { createSubsetFont, type SubsetFont } from './subsetFont';
+
+type Resources = Record<'Font' | 'XObject', Record<string, PDFRef>>;
+
+/** Draws text and pictures into pages. Each font and each picture is embedded once. */
+export function createStamper(ports: EnginePorts, pdf: PDFDocument, task: Task) {
+  const { context } = pdf;
+  const subsets = new Map<Font, SubsetFont>();
+  const pictures = new Map<StoredPath, PDFRef>();
+
+  async function textOperators(mark: TextMark, resources: Resources) {
+    const { pieces } = await setText(ports.fonts, { ...mark, widthPt: mark.box.widthPt }, task);
+    return drawText(mark, pieces, (font) => {
+      const subset = subsets.get(font) ?? createSubsetFont(context, font);
+      subsets.set(font, subset);
+      resources.Font[subset.name] = subset.ref;
+      return subset;
+    });
+  }
+
+  async function pictureOperators({ picturePath: path, box }: PictureMark, resources: Resources) {
+    const ref = pictures.get(path) ?? (await embedPicture(ports, pdf, path, task)).ref;
+    pictures.set(path, ref);
+    const name = `P${ref.objectNumber}`;
+    resources.XObject[name] = ref;
+    const { leftPt, topPt, widthPt, heightPt } = box;
+    return `${operator('cm', widthPt, 0, 0, -heightPt, leftPt, topPt + heightPt)} /${name} Do`;
+  }
+
+  return {
+    async stamp(page: PDFPage, marks: BoxedMark[]): Promise<void> {
+      if (marks.length === 0) return;
+      const { matrix, shown } = spaceOf(page.node);
+      const Resources: Resources = { Font: {}, XObject: {} };
+      let content = operator('cm', ...matrix);
+      for (const mark of marks) {
+        await task.checkpoint();
+        const drawing =
+          mark.kind === 'text' ? textOperators(mark, Resources) : pictureOperators(mark, Resources);
+        content += `\nq\n${await drawing}\nQ`;
+      }
+      const form = { Type: 'XObject', Subtype: 'Form', BBox: shown, Resources };
+      await overlay(page.node, await addStream(context, content, form, task), task);
+    },
+
+    async embedFonts(): Promise<void> {
+      for (const subset of subsets.values()) {
+        await task.giveWay();
+        await subset.embed(task);
+      }
+    },
+  };
+}
