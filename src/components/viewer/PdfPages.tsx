@@ -1,47 +1,71 @@
-import { useMemo } from 'react';
+import { memo } from 'react';
+import { useStore } from 'zustand';
 
-import type { OpenPdf } from '@/domain/engine';
-import { layOutPages } from '@/hooks/viewer/pageLayout';
-import { usePagePictures } from '@/hooks/viewer/usePagePictures';
-import { useViewpoint } from '@/hooks/viewer/useViewpoint';
+import type { Markup } from '@/hooks/viewer/markup/createMarkup';
+import { useArtStore } from '@/hooks/viewer/markup/markArt';
+import { useToolHand } from '@/hooks/viewer/markup/useToolHand';
+import type { Finding } from '@/hooks/viewer/search/createFinding';
+import { useMatchInView } from '@/hooks/viewer/search/useMatchInView';
+import { usePdfStage } from '@/hooks/viewer/usePdfStage';
+import { attempt } from '@/store/notices';
 import type { Size } from '@/utils/fit';
 
-import { INDICATOR_ROOM, PageIndicator } from './PageIndicator';
-import { Paper } from './Paper';
-import { PictureLayer } from './PictureLayer';
+import { InkOverlay } from './markup/InkOverlay';
+import { SelectedMark } from './markup/SelectedMark';
+import { SelectedText } from './markup/SelectedText';
+import { PageIndicator } from './PageIndicator';
+import { PdfPage } from './PdfPage';
 import { Stage } from './Stage';
+import { FOOTROOM, StageControls } from './StageControls';
 import { ViewerFailure } from './ViewerFailure';
 
 interface PdfPagesProps {
   name: string;
-  pdf: OpenPdf;
+  markup: Markup;
+  finding: Finding;
   stage: Size;
+  readingPlace: number;
 }
 
-export function PdfPages({ name, pdf, stage }: PdfPagesProps) {
-  const layout = useMemo(() => layOutPages(pdf.pages, stage, INDICATOR_ROOM), [pdf, stage]);
-  const viewpoint = useViewpoint(layout);
-  const { near, byPage, failure, retry } = usePagePictures(pdf, layout, viewpoint);
+export const PdfPages = memo(function PdfPages(props: PdfPagesProps) {
+  const { name, markup, finding, stage, readingPlace } = props;
+  const scene = usePdfStage(markup, stage, FOOTROOM, readingPlace);
+  const { pages, viewpoint, pictures, nearPages, pageIndex, jumpTo } = scene;
+  const toolHand = useToolHand(markup, viewpoint, nearPages);
+  const artStore = useArtStore();
+  const isDrawing = useStore(markup.store, (state) => state.tool === 'ink');
+  useMatchInView(finding, markup.readText, scene);
 
-  if (failure) return <ViewerFailure error={failure} onRetry={retry} />;
+  const actions = [
+    { label: 'Select this page’s text', run: () => attempt(markup.selectPageText(pageIndex)) },
+    { label: 'Select the next mark', run: markup.selectNextMark },
+    { label: 'Add text', run: () => markup.startTyping(markup.spotInView()) },
+  ];
+  const overStage = { markup, viewpoint, nearPages, toolHand };
+
+  if (pictures.failure) return <ViewerFailure error={pictures.failure} onRetry={pictures.retry} />;
   return (
     <>
-      <Stage label={name} viewpoint={viewpoint}>
-        {near.map((index) => (
-          <Paper
-            key={index}
-            label={`Page ${index + 1}`}
-            frame={layout.frames[index]}
+      <Stage label={name} viewpoint={viewpoint} hand={toolHand.hand} actions={actions}>
+        {nearPages.map((page) => (
+          <PdfPage
+            key={page.pageIndex}
+            {...page}
+            pictures={pictures.byPage[page.pageIndex]}
             viewpoint={viewpoint}
-          >
-            <PictureLayer
-              pictures={byPage[index]}
-              unitsPerPt={layout.frames[index].width / pdf.pages[index].widthPt}
-            />
-          </Paper>
+            markup={markup}
+            finding={finding}
+            artStore={artStore}
+            liveMark={toolHand.liveMark}
+          />
         ))}
       </Stage>
-      <PageIndicator layout={layout} viewpoint={viewpoint} />
+      {isDrawing && <InkOverlay viewpoint={viewpoint} toolHand={toolHand} />}
+      <SelectedMark {...overStage} />
+      <SelectedText {...overStage} />
+      <StageControls markup={markup}>
+        <PageIndicator pageIndex={pageIndex} pageCount={pages.length} onGo={jumpTo} />
+      </StageControls>
     </>
   );
-}
+});

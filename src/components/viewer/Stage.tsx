@@ -1,46 +1,41 @@
 import type { ReactNode } from 'react';
-import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnUI } from 'react-native-worklets';
 
+import { EMPTY_HAND, type Hand } from '@/hooks/viewer/hand';
 import { useStageGestures } from '@/hooks/viewer/useStageGestures';
 import type { LiveViewpoint } from '@/hooks/viewer/useViewpoint';
 import { useColors } from '@/theme/palette';
 
+import { type NamedAction, offerActions } from './offerActions';
+
 interface StageProps {
   label: string;
   viewpoint: LiveViewpoint;
+  hand?: Hand;
+  /** What the hand does, for a screen reader. */
+  actions?: NamedAction[];
   /** A `Paper` for each page. */
   children: ReactNode;
 }
 
-const ACTIONS = [
-  { name: 'down', label: 'Scroll down' },
-  { name: 'up', label: 'Scroll up' },
-  { name: 'left', label: 'Scroll left' },
-  { name: 'right', label: 'Scroll right' },
-  { name: 'zoom', label: 'Zoom in or out' },
-];
-
-// In stages. A little of what was on screen stays, to keep one's place by.
-const STEPS: Record<string, [across: number, down: number]> = {
-  down: [0, 0.8],
-  up: [0, -0.8],
-  left: [-0.8, 0],
-  right: [0.8, 0],
-};
+// Of the stage. A little of what was on screen stays, to keep one's place by.
+const STEP = 0.8;
 
 /** The window on the pages, which takes the touches that scroll and zoom them. */
-export function Stage({ label, viewpoint, children }: StageProps) {
+export function Stage({ label, viewpoint, hand = EMPTY_HAND, actions = [], children }: StageProps) {
   const colors = useColors();
-  const { gesture, scrollBy, toggleZoom } = useStageGestures(viewpoint);
+  const { gesture, scrollBy, toggleZoom } = useStageGestures(viewpoint, hand);
   const { width, height } = viewpoint.extent.stage;
 
-  function act({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
-    const step = STEPS[actionName];
-    if (step) scheduleOnUI(scrollBy, step[0] * width, step[1] * height);
-    else scheduleOnUI(toggleZoom, width / 2, height / 2);
-  }
+  const moves = [
+    { label: 'Scroll down', run: () => scheduleOnUI(scrollBy, 0, STEP * height) },
+    { label: 'Scroll up', run: () => scheduleOnUI(scrollBy, 0, -STEP * height) },
+    { label: 'Scroll left', run: () => scheduleOnUI(scrollBy, -STEP * width, 0) },
+    { label: 'Scroll right', run: () => scheduleOnUI(scrollBy, STEP * width, 0) },
+    { label: 'Zoom in or out', run: () => scheduleOnUI(toggleZoom, width / 2, height / 2) },
+  ];
 
   // Spread in, as React Native's own views have no such event and ignore the prop.
   const wheel = {
@@ -53,8 +48,7 @@ export function Stage({ label, viewpoint, children }: StageProps) {
         accessible
         role="document"
         aria-label={label}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={act}
+        {...offerActions([...moves, ...actions])}
         style={[styles.stage, { backgroundColor: colors.stage }]}
         {...wheel}
       >

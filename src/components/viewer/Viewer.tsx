@@ -2,12 +2,13 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { lengthOf } from '@/components/library/documentLooks';
+import { TextFileView } from '@/components/textFile/TextFileView';
 import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import type { Document } from '@/domain/document';
 import { AppError } from '@/domain/errors';
+import { useShareDocument } from '@/hooks/marks/useShareDocument';
 import { useBusy } from '@/hooks/useBusy';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -15,42 +16,49 @@ import { useServices } from '@/hooks/useServices';
 import { useViewed } from '@/hooks/viewer/useViewed';
 import { useColors } from '@/theme/palette';
 
+import { FileCard } from './FileCard';
 import { ImagePage } from './ImagePage';
-import { PdfPages } from './PdfPages';
+import { PdfViewer } from './PdfViewer';
+import { ShareButton } from './ShareButton';
 import { ViewerFailure } from './ViewerFailure';
 
-interface ContentProps {
-  document: Document;
-  onRetry(): void;
-  onShare(): void;
-}
-
-function Content({ document, onRetry, onShare }: ContentProps) {
+function OpenedDocument({ document, onRetry }: { document: Document; onRetry(): void }) {
+  const colors = useColors();
   const viewed = useViewed(document);
   const [stage, onLayout] = useLayoutSize();
-  const { name } = document;
+  const shareDocument = useShareDocument();
+  const [isSharing, whileSharing] = useBusy();
+  const share = () => whileSharing(() => shareDocument(document));
+
+  if (viewed.kind === 'pdf') {
+    return <PdfViewer document={document} pdf={viewed.pdf} readingPlace={viewed.readingPlace} />;
+  }
   return (
-    <View onLayout={onLayout} style={styles.content}>
-      {viewed.kind === 'opening' && <Spinner label="Opening" />}
-      {viewed.kind === 'failed' && (
-        <ViewerFailure error={viewed.error} onRetry={onRetry} onShare={onShare} />
-      )}
-      {viewed.kind === 'pdf' && stage && <PdfPages name={name} pdf={viewed.pdf} stage={stage} />}
-      {viewed.kind === 'image' && stage && (
-        <ImagePage name={name} path={viewed.path} stage={stage} onShare={onShare} />
-      )}
-    </View>
+    <>
+      <Header title={document.name} subtitle={lengthOf(document)}>
+        <ShareButton isBusy={isSharing} onPress={share} />
+      </Header>
+      <View style={[styles.rule, { backgroundColor: colors.border }]} />
+      <View onLayout={onLayout} style={styles.content}>
+        {viewed.kind === 'opening' && <Spinner label="Opening" />}
+        {viewed.kind === 'failed' && (
+          <ViewerFailure error={viewed.error} onRetry={onRetry} onShare={share} />
+        )}
+        {viewed.kind === 'image' && stage && (
+          <ImagePage name={document.name} path={document.path} stage={stage} onShare={share} />
+        )}
+        {viewed.kind === 'text' && <TextFileView document={document} />}
+        {viewed.kind === 'office' && <FileCard document={document} onShare={share} />}
+      </View>
+    </>
   );
 }
 
 export function Viewer({ documentId }: { documentId: string }) {
-  const colors = useColors();
-  const { library, sharing } = useServices();
+  const { library } = useServices();
   const query = useCallback(() => library.getDocument(documentId), [library, documentId]);
   const document = useLiveQuery('library', query);
   const [tries, setTries] = useState(0);
-  const [isSharing, whileSharing] = useBusy();
-  const share = () => whileSharing(() => sharing.shareDocument(documentId));
 
   if (!document) {
     const error = new AppError('missing', 'This document is no longer in your library.');
@@ -63,21 +71,10 @@ export function Viewer({ documentId }: { documentId: string }) {
   }
   return (
     <Screen>
-      <Header title={document.name} subtitle={lengthOf(document)}>
-        <IconButton
-          icon="share-social-outline"
-          label="Share"
-          fill="panel"
-          disabled={isSharing}
-          onPress={share}
-        />
-      </Header>
-      <View style={[styles.rule, { backgroundColor: colors.border }]} />
-      <Content
+      <OpenedDocument
         key={`${document.path} ${tries}`}
         document={document}
         onRetry={() => setTries(tries + 1)}
-        onShare={share}
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { PAGE_GAP, pageIndexAt, type PageLayout } from './pageLayout';
+import { type Frame, PAGE_GAP, pageIndexAt, type PageLayout } from './pageLayout';
 import { keptInBounds, scrollRanges, type Viewpoint } from './viewpoint';
 
 /** The pages on the stage, with those that lie within `reach` above or below it. */
@@ -43,5 +43,37 @@ export function samePlaceIn(layout: PageLayout, old: PageLayout, from: Viewpoint
     zoom,
     scrollX: scrollX * growth,
     scrollY: after.top * zoom + (depth > 0 ? depth * growth : depth),
+  });
+}
+
+/** The index of the page at the top of the stage, plus the share of it that lies above. */
+export function readingPlaceOf({ frames }: PageLayout, { zoom, scrollY }: Viewpoint): number {
+  const y = Math.max(0, scrollY / zoom) + PAGE_GAP;
+  const pageIndex = pageIndexAt(frames, y);
+  const { top, height } = frames[pageIndex];
+  return pageIndex + (y - top) / (height + PAGE_GAP);
+}
+
+export function atReadingPlace({ frames, extent }: PageLayout, place: number): Viewpoint {
+  const { top, height } = frames[Math.min(Math.floor(place), frames.length - 1)];
+  const scrollY = place > 0 ? top + (place % 1) * (height + PAGE_GAP) - PAGE_GAP : -Infinity;
+  return keptInBounds(extent, { zoom: 1, scrollX: 0, scrollY });
+}
+
+// Shares of the stage's height. The keyboard may cover its lower half.
+const CLEAR_VIEW = { top: 0.05, best: 0.25, bottom: 0.5 };
+
+/** Brings something on or off the stage into clear view. It moves only along an axis that needs it. */
+export function withInView({ extent }: PageLayout, from: Viewpoint, wanted: Frame): Viewpoint {
+  const { width, height } = extent.stage;
+  const fitsAcross = wanted.left >= 0 && wanted.left + wanted.width <= width;
+  const fitsDown =
+    wanted.top >= height * CLEAR_VIEW.top &&
+    wanted.top + wanted.height <= height * CLEAR_VIEW.bottom;
+  const left = Math.max(PAGE_GAP, (width - wanted.width) / 2);
+  return keptInBounds(extent, {
+    zoom: from.zoom,
+    scrollX: from.scrollX + (fitsAcross ? 0 : wanted.left - left),
+    scrollY: from.scrollY + (fitsDown ? 0 : wanted.top - height * CLEAR_VIEW.best),
   });
 }

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { OpenPdf } from '@/domain/engine';
+import type { PageSize } from '@/domain/geometry';
 
 import type { PageLayout } from './pageLayout';
 import { createPagePictures } from './pagePictures';
@@ -21,7 +22,12 @@ const isCrawl = (from: Viewpoint, to: Viewpoint) =>
   Math.hypot(to.scrollX - from.scrollX, to.scrollY - from.scrollY) < CRAWL_PER_FRAME;
 
 /** The pages near the stage and their pictures, kept up with the viewpoint. */
-export function usePagePictures(pdf: OpenPdf, layout: PageLayout, live: LiveViewpoint) {
+export function usePagePictures(
+  pdf: OpenPdf,
+  pages: PageSize[],
+  layout: PageLayout,
+  live: LiveViewpoint,
+) {
   const pixelRatio = useWindowDimensions().scale;
   const pictures = useMemo(() => createPagePictures(pdf), [pdf]);
   const restTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -30,15 +36,13 @@ export function usePagePictures(pdf: OpenPdf, layout: PageLayout, live: LiveView
   const onMove = useCallback(
     (viewpoint: Viewpoint) => {
       const follow = (isAtRest: boolean) =>
-        pictures.follow(
-          planPictures({ pages: pdf.pages, layout, viewpoint, pixelRatio }, isAtRest),
-        );
+        pictures.follow(planPictures({ pages, layout, viewpoint, pixelRatio }, isAtRest));
       follow(isCrawl(lastViewpoint.current ?? viewpoint, viewpoint));
       lastViewpoint.current = viewpoint;
       clearTimeout(restTimer.current);
       restTimer.current = setTimeout(() => follow(true), REST_MS);
     },
-    [pictures, pdf, layout, pixelRatio],
+    [pictures, pages, layout, pixelRatio],
   );
   useViewpointListener(live, onMove);
 

@@ -6,18 +6,24 @@ import type { Viewed } from '@/services/viewing';
 
 import { useServices } from '../useServices';
 
-type Opening = { kind: 'opening' } | { kind: 'failed'; error: AppError } | Viewed;
+export type Opening =
+  { kind: 'opening' } | { kind: 'failed'; error: AppError } | (Viewed & { readingPlace: number });
 
 /** Keeps a document open for as long as the caller is mounted, and puts it among the recents. */
-export function useViewed({ id, type, path }: Document): Opening {
-  const { viewing, library } = useServices();
+export function useViewed({ id, type, path, warning }: Document): Opening {
+  const { viewing, library, marks } = useServices();
   const [opening, setOpening] = useState<Opening>({ kind: 'opening' });
 
   useEffect(() => {
     let isLeft = false;
-    const outcome: Promise<Opening> = viewing
-      .open({ type, path })
-      .catch((error: unknown) => ({ kind: 'failed', error: toAppError(error) }));
+    const open = async (): Promise<Opening> => ({
+      readingPlace: await marks.readingPlace(id),
+      ...(await viewing.open({ type, path, warning })),
+    });
+    const outcome = open().catch((error): Opening => ({
+      kind: 'failed',
+      error: toAppError(error),
+    }));
 
     void outcome.then((opened) => {
       if (isLeft) return;
@@ -28,7 +34,7 @@ export function useViewed({ id, type, path }: Document): Opening {
       isLeft = true;
       void outcome.then((opened) => (opened.kind === 'pdf' ? opened.pdf.close() : undefined));
     };
-  }, [viewing, library, id, type, path]);
+  }, [viewing, library, marks, id, type, path, warning]);
 
   return opening;
 }

@@ -5,15 +5,15 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { MOTION_MS } from '@/theme/metrics';
 
 import type { PageLayout } from './pageLayout';
-import { samePlaceIn } from './pagesInView';
+import { atReadingPlace, samePlaceIn } from './pagesInView';
 import { keptInBounds, type Viewpoint } from './viewpoint';
 
 export type LiveViewpoint = ReturnType<typeof useViewpoint>;
 
 /** The zoom and scroll of a stage. They live on the UI thread, and the methods are worklets. */
-export function useViewpoint(layout: PageLayout) {
+export function useViewpoint(layout: PageLayout, readingPlace = 0) {
   const { extent } = layout;
-  const start = keptInBounds(extent, { zoom: 1, scrollX: 0, scrollY: -Infinity });
+  const start = atReadingPlace(layout, readingPlace);
   const zoom = useSharedValue(start.zoom);
   const scrollX = useSharedValue(start.scrollX);
   const scrollY = useSharedValue(start.scrollY);

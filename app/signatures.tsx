@@ -1,0 +1,1 @@
+export { Signatures as default } from '@/components/signatures/Signatures';

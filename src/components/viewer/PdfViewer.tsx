@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { Document } from '@/domain/document';
+import type { OpenPdf } from '@/domain/engine';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useMarkup } from '@/hooks/viewer/markup/useMarkup';
+import { createFinding } from '@/hooks/viewer/search/createFinding';
+import { useLeaveQuestion } from '@/hooks/viewer/useLeaveQuestion';
+import { useSending } from '@/hooks/viewer/useSending';
+import { useColors } from '@/theme/palette';
+
+import { MarkupDialogs } from './markup/MarkupDialogs';
+import { ToolBar } from './markup/ToolBar';
+import { PdfHeader } from './PdfHeader';
+import { PdfPages } from './PdfPages';
+import { SearchBar } from './search/SearchBar';
+
+interface PdfViewerProps {
+  document: Document;
+  pdf: OpenPdf;
+  readingPlace: number;
+}
+
+export function PdfViewer({ document, pdf, readingPlace }: PdfViewerProps) {
+  const colors = useColors();
+  const markup = useMarkup(document.id, pdf);
+  const finding = useMemo(() => createFinding(pdf), [pdf]);
+  const sending = useSending(markup);
+  const [stage, onLayout] = useLayoutSize();
+  const isSearching = useStore(finding.store, (state) => state.isOpen);
+  const isDirty = useStore(markup.store, (state) => state.isDirty);
+  const hasSelection = useStore(markup.store, (state) => !!(state.selection ?? state.selectedId));
+
+  useLeaveQuestion(document.id, isDirty);
+  useBackButton(() => markup.select(null), hasSelection);
+
+  return (
+    <>
+      {isSearching ? (
+        <SearchBar finding={finding} markup={markup} />
+      ) : (
+        <PdfHeader document={document} markup={markup} sending={sending} onSearch={finding.open} />
+      )}
+      <View style={[styles.ruled, { borderColor: colors.border }]}>
+        <View onLayout={onLayout} style={styles.stage}>
+          {stage && (
+            <PdfPages
+              name={document.name}
+              markup={markup}
+              finding={finding}
+              stage={stage}
+              readingPlace={readingPlace}
+            />
+          )}
+        </View>
+      </View>
+      <ToolBar markup={markup} onChoose={finding.close} />
+      <MarkupDialogs markup={markup} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  ruled: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1 },
+  stage: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,112 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { OpenPdf, PageRegion } from '@/domain/engine';
+import type { PageSize } from '@/domain/geometry';
+import type { Mark, PagePoint, TextMark } from '@/domain/marks';
+import type { PageText, TextRange } from '@/domain/pageText';
+import type { Ports } from '@/domain/ports';
+import type { MarkedState } from '@/services/marks/marking';
+import type { Services } from '@/services/openServices';
+import { showError } from '@/store/notices';
+
+import { keepPageTexts } from '../pageTexts';
+import type { Tool } from './pens';
+
+export interface Spot {
+  pageIndex: number;
+  point: PagePoint;
+}
+
+export interface Touch extends Spot {
+  /** How far a finger may miss, at the present zoom. */
+  reachPt: number;
+}
+
+export interface TextSelection {
+  pageIndex: number;
+  text: PageText;
+  range: TextRange;
+}
+
+export interface MarkupState extends MarkedState {
+  pages: PageSize[];
+  currentPageIndex: number;
+  tool: Tool;
+  selectedId: string | null;
+  selection: TextSelection | null;
+  /** What the highlighter would mark if it were lifted now. */
+  sweep: { pageIndex: number; rects: PageRegion[] } | null;
+  /** Where new text goes, or the text that is being edited. */
+  typing: Spot | TextMark | null;
+  /** The open signature pad. Without a spot, its signature goes where the user is looking. */
+  pad: { spot?: Spot } | null;
+}
+
+export interface DeskOptions {
+  documentId: string;
+  pdf: OpenPdf;
+  services: Pick<Services, 'marks' | 'history' | 'signatures' | 'holdIncoming'>;
+  ports: Pick<Ports, 'clipboard' | 'gallery' | 'haptics'>;
+}
+
+export type Desk = ReturnType<typeof createDesk>;
+
+export const NOTHING_SELECTED = { selectedId: null, selection: null };
+
+export const selectedMarkOf = ({ marks, selectedId }: MarkupState) =>
+  selectedId === null ? undefined : marks.find(({ id }) => id === selectedId);
+
+/** What every tool works with: the open document, its marks as stored, and what is selected. */
+export function createDesk(options: DeskOptions) {
+  const { documentId, pdf, services } = options;
+  const store = createStore<MarkupState>(() => ({
+    marks: [],
+    canUndo: false,
+    canRedo: false,
+    isDirty: false,
+    hasDraft: false,
+    pages: pdf.pages,
+    currentPageIndex: 0,
+    tool: 'select',
+    ...NOTHING_SELECTED,
+    sweep: null,
+    typing: null,
+    pad: null,
+  }));
+
+  // A mark that has not changed stays the same object, so that only a changed page is drawn again.
+  let byContent = new Map<string, Mark>();
+  async function refresh() {
+    const { marks, ...state } = await services.marks.read(documentId);
+    const entries = marks.map((mark) => {
+      const content = JSON.stringify(mark);
+      return [content, byContent.get(content) ?? mark] as const;
+    });
+    byContent = new Map(entries);
+    store.setState(({ selectedId }) => ({
+      ...state,
+      marks: [...byContent.values()],
+      selectedId: marks.some(({ id }) => id === selectedId) ? selectedId : null,
+    }));
+  }
+
+  return {
+    ...options,
+    store,
+    refresh,
+    readText: keepPageTexts(pdf),
+    select: (selectedId: string | null) => store.setState({ selectedId, selection: null }),
+
+    /** Resolves once an edit is stored and shown, or with undefined once its failure is. */
+    async land<Result>(edit: Promise<Result>): Promise<Result | undefined> {
+      try {
+        const result = await edit;
+        await refresh();
+        return result;
+      } catch (error) {
+        store.setState({ selectedId: null });
+        return void showError(error);
+      }
+    },
+  };
+}

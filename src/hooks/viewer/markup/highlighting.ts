@@ -1,0 +1,86 @@
+import type { PageRegion } from '@/domain/engine';
+import { keepOnPage } from '@/domain/markGeometry';
+import type { Mark, PagePoint } from '@/domain/marks';
+import type { TextPoint } from '@/domain/pageText';
+import { draggedRange, wordAt } from '@/engine/pageText/pointing';
+import { rangeRects } from '@/engine/pageText/ranges';
+
+import { regionBetween } from '../placedPage';
+import type { Desk, Spot, Touch } from './desk';
+import { penSizeOn, usePens } from './pens';
+
+// A level stroke over a scan marks one line of print.
+const LINE_HEIGHT_PT = 14;
+const NO_TEXT = { text: '', runs: [] };
+
+export const asTextPoint = ([xPt, yPt]: PagePoint): TextPoint => ({ xPt, yPt });
+
+const covers = (outer: PageRegion, inner: PageRegion) =>
+  outer.leftPt - 1 <= inner.leftPt &&
+  outer.topPt - 1 <= inner.topPt &&
+  outer.leftPt + outer.widthPt + 1 >= inner.leftPt + inner.widthPt &&
+  outer.topPt + outer.heightPt + 1 >= inner.topPt + inner.heightPt;
+
+export const isHighlighted = (marks: Mark[], pageIndex: number, rects: PageRegion[]) =>
+  marks.some(
+    (mark) =>
+      mark.kind === 'highlight' &&
+      mark.pageIndex === pageIndex &&
+      rects.every((rect) => mark.rects.some((marked) => covers(marked, rect))),
+  );
+
+function atLeast(region: PageRegion, sidePt: number): PageRegion {
+  const [widthPt, heightPt] = [Math.max(region.widthPt, sidePt), Math.max(region.heightPt, sidePt)];
+  const leftPt = region.leftPt - (widthPt - region.widthPt) / 2;
+  return { leftPt, topPt: region.topPt - (heightPt - region.heightPt) / 2, widthPt, heightPt };
+}
+
+export function createHighlighting({ documentId, services, store, land, readText }: Desk) {
+  let lastSweep = 0;
+  let lastLanding: Promise<unknown> = Promise.resolve();
+
+  /** What is already highlighted is left alone, so a double tap does not mark it twice. */
+  function highlight(pageIndex: number, rects: PageRegion[]) {
+    const { color } = usePens.getState().highlight;
+    return (lastLanding = lastLanding.then(() => {
+      const alike = store
+        .getState()
+        .marks.filter((mark) => 'color' in mark && mark.color === color);
+      if (rects.length === 0 || isHighlighted(alike, pageIndex, rects)) return;
+      return land(services.marks.add(documentId, { kind: 'highlight', pageIndex, color, rects }));
+    }));
+  }
+
+  async function sweptRects({ pageIndex, point }: Spot, to: PagePoint) {
+    const text = await readText(pageIndex).catch(() => NO_TEXT);
+    const range = draggedRange(text, asTextPoint(point), asTextPoint(to));
+    if (range) return rangeRects(text, range);
+    const page = store.getState().pages[pageIndex];
+    return [keepOnPage(atLeast(regionBetween(point, to), penSizeOn(page, LINE_HEIGHT_PT)), page)];
+  }
+
+  return {
+    highlight,
+
+    async highlightWord({ pageIndex, point, reachPt }: Touch) {
+      const text = await readText(pageIndex).catch(() => NO_TEXT);
+      const word = wordAt(text, asTextPoint(point), reachPt);
+      if (word) await highlight(pageIndex, rangeRects(text, word));
+    },
+
+    /** Shows what a stroke takes: whole words, or an area where it meets none. */
+    async sweep(from: Spot, to: PagePoint, isLifted: boolean) {
+      const turn = ++lastSweep;
+      const sweep = { pageIndex: from.pageIndex, rects: await sweptRects(from, to) };
+      if (turn === lastSweep) store.setState({ sweep, selectedId: null });
+      if (!isLifted) return;
+      await highlight(sweep.pageIndex, sweep.rects);
+      if (turn === lastSweep) store.setState({ sweep: null });
+    },
+
+    dropSweep() {
+      lastSweep++;
+      store.setState({ sweep: null });
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import type { PageRegion } from '@/domain/engine';
+import type { PageSize } from '@/domain/geometry';
+import { isBoxed, keepOnPage } from '@/domain/markGeometry';
+
+import type { Desk, Spot } from './desk';
+
+// Shares of the page's shorter side: about the room on a form's signature line.
+const SIGNATURE = { width: 0.3, height: 0.075 };
+// Of the part of the page in view.
+const IMAGE_SHARE = 0.6;
+const SIGNATURE_DEPTH = 0.6;
+
+/** Puts signatures and pictures on the page, selected and ready to be moved. */
+export function createPlacing({ documentId, services, ports, store, land, select }: Desk) {
+  const { marks, signatures } = services;
+  const lastMarkOf = new Map<string, string>();
+  let lastSignatureId: string | undefined;
+  let shown: PageRegion = { leftPt: 0, topPt: 0, ...store.getState().pages[0] };
+  let isPlacing = false;
+
+  const spotInView = (depth = 0.5): Spot => ({
+    pageIndex: store.getState().currentPageIndex,
+    point: [shown.leftPt + shown.widthPt / 2, shown.topPt + shown.heightPt * depth],
+  });
+
+  function around({ pageIndex, point }: Spot, { widthPt, heightPt }: PageSize) {
+    const box = {
+      leftPt: point[0] - widthPt / 2,
+      topPt: point[1] - heightPt / 2,
+      widthPt,
+      heightPt,
+    };
+    return { pageIndex, within: keepOnPage(box, store.getState().pages[pageIndex]) };
+  }
+
+  /** The second tap of a double tap places nothing. */
+  async function alone(place: () => Promise<{ id: string } | undefined>) {
+    if (isPlacing) return;
+    isPlacing = true;
+    const mark = await land(place());
+    isPlacing = false;
+    if (mark) select(mark.id);
+  }
+
+  /** It comes at the size that it was last given, which is what initials need. */
+  const placeSignature = (signatureId: string, spot = spotInView(SIGNATURE_DEPTH)) =>
+    alone(async () => {
+      const { pages, marks: placed } = store.getState();
+      const sidePt = Math.min(pages[spot.pageIndex].widthPt, pages[spot.pageIndex].heightPt);
+      const usual = { widthPt: sidePt * SIGNATURE.width, heightPt: sidePt * SIGNATURE.height };
+      const last = placed.filter(isBoxed).find(({ id }) => id === lastMarkOf.get(signatureId));
+      const mark = await marks.addSignature(
+        documentId,
+        signatureId,
+        around(spot, last?.box ?? usual),
+      );
+      lastMarkOf.set(signatureId, mark.id);
+      lastSignatureId = signatureId;
+      return mark;
+    });
+
+  return {
+    spotInView,
+    placeSignature,
+    openPad: (spot?: Spot) => store.setState({ pad: { spot } }),
+    closePad: () => store.setState({ pad: null }),
+
+    lookAt(currentPageIndex: number, region: PageRegion) {
+      shown = region;
+      if (currentPageIndex !== store.getState().currentPageIndex)
+        store.setState({ currentPageIndex });
+    },
+
+    /** With the signature that was used last, or else by way of the pad. */
+    async signAt(spot: Spot) {
+      const saved = await signatures.list();
+      const signature = saved.find(({ id }) => id === lastSignatureId) ?? saved.at(0);
+      if (signature) await placeSignature(signature.id, spot);
+      else store.setState({ pad: { spot } });
+    },
+
+    placeImage() {
+      async function pickAndAdd() {
+        const [file] = await ports.gallery.pick({ multiple: false });
+        const room = {
+          widthPt: shown.widthPt * IMAGE_SHARE,
+          heightPt: shown.heightPt * IMAGE_SHARE,
+        };
+        return file && marks.addImage(documentId, file, around(spotInView(), room));
+      }
+      return alone(() => pickAndAdd().finally(services.holdIncoming()));
+    },
+  };
+}

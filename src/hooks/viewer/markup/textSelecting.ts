@@ -1,0 +1,76 @@
+import type { PagePoint } from '@/domain/marks';
+import type { TextRange } from '@/domain/pageText';
+import { caretNear, wordAt } from '@/engine/pageText/pointing';
+import { rangeEnds, rangeText, wholeRange } from '@/engine/pageText/ranges';
+import { showToast } from '@/store/notices';
+
+import type { Desk, Touch } from './desk';
+import { asTextPoint } from './highlighting';
+
+export type SelectionEnd = keyof TextRange;
+
+const NO_TEXT = 'This page is a scan or a picture, with no text to select';
+
+export function createTextSelecting({ ports, store, readText }: Desk) {
+  /** What a drag grows from: the other handle's place, or the word that was long-pressed. */
+  let anchor: TextRange | null = null;
+
+  function setRange(range: TextRange) {
+    const { selection } = store.getState();
+    if (!selection || !rangeEnds(selection.text, range)) return;
+    if (range.start === selection.range.start && range.end === selection.range.end) return;
+    store.setState({ selection: { ...selection, range } });
+  }
+
+  return {
+    async selectWord({ pageIndex, point, reachPt }: Touch) {
+      anchor = null;
+      const text = await readText(pageIndex);
+      const range = (anchor = wordAt(text, asTextPoint(point), reachPt));
+      store.setState({ selectedId: null, selection: range && { pageIndex, text, range } });
+      if (range) ports.haptics.tick();
+      else if (text.runs.length === 0) showToast({ text: NO_TEXT });
+    },
+
+    async selectPageText(pageIndex: number) {
+      const text = await readText(pageIndex);
+      if (text.runs.length === 0) return showToast({ text: NO_TEXT });
+      store.setState({ selectedId: null, selection: { pageIndex, text, range: wholeRange(text) } });
+    },
+
+    takeHandle(end: SelectionEnd) {
+      const fixed = store.getState().selection?.range[end === 'start' ? 'end' : 'start'];
+      anchor = fixed === undefined ? null : { start: fixed, end: fixed };
+    },
+
+    /** By characters from a handle, and by words from a long press. */
+    dragSelection(to: PagePoint) {
+      const text = store.getState().selection?.text;
+      if (!text || !anchor) return;
+      const caret = caretNear(text, asTextPoint(to)) ?? anchor.start;
+      const word = anchor.start < anchor.end && wordAt(text, asTextPoint(to), Infinity);
+      const { start, end } = word || { start: caret, end: caret };
+      setRange({ start: Math.min(anchor.start, start), end: Math.max(anchor.end, end) });
+    },
+
+    moveHandleByWord(end: SelectionEnd, direction: 1 | -1) {
+      const { selection } = store.getState();
+      if (!selection) return;
+      const { text, range } = selection;
+      const stops = Array.from(
+        text.text.matchAll(/\S+/g),
+        (word) => word.index + (end === 'end' ? word[0].length : 0),
+      ).filter((stop) => Math.sign(stop - range[end]) === direction);
+      const stop = stops.at(direction === 1 ? 0 : -1);
+      if (stop !== undefined) setRange({ ...range, [end]: stop });
+    },
+
+    async copySelection() {
+      const { selection } = store.getState();
+      if (!selection) return;
+      await ports.clipboard.copy(rangeText(selection.text, selection.range));
+      store.setState({ selection: null });
+      showToast({ text: 'Copied' });
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+
+import { choose, showToast } from '@/store/notices';
+
+import { useBusy } from '../useBusy';
+import { useServices } from '../useServices';
+
+/** Asks about unsaved edits before the screen goes, whatever it is that takes it away. */
+export function useLeaveQuestion(documentId: string, isDirty: boolean) {
+  const { history } = useServices();
+  const navigation = useNavigation();
+  const [, whileAsking] = useBusy();
+
+  usePreventRemove(isDirty, ({ data }) =>
+    whileAsking(async () => {
+      const answer = await choose({
+        title: 'Keep your edits?',
+        message: 'A draft stays in your library, and you can still undo each edit later.',
+        options: [
+          { value: 'discard', label: 'Discard', look: 'plain' },
+          { value: 'keepDraft', label: 'Keep draft' },
+        ],
+      });
+      if (!answer) return;
+      await history[answer](documentId);
+      navigation.dispatch(data.action);
+      if (answer === 'keepDraft') showToast({ text: 'Draft kept' });
+    }),
+  );
+}

@@ -1,0 +1,50 @@
+import { useEffect, useRef } from 'react';
+
+import type { Task } from '@/domain/task';
+import { ask, showToast } from '@/store/notices';
+import { createTask } from '@/utils/task';
+
+import { useBusy } from '../useBusy';
+import { usePorts } from '../usePorts';
+import { useServices } from '../useServices';
+import type { Markup } from './markup/createMarkup';
+
+/** The ways in which a marked PDF is kept or sent. */
+export function useSending({ documentId, pdf, store, refresh }: Markup) {
+  const { marks, history, sharing } = useServices();
+  const { haptics } = usePorts();
+  const [isSending, whileSending] = useBusy();
+
+  // A long file must not bring up a system sheet over whichever screen comes next.
+  const isLeft = useRef(false);
+  useEffect(() => {
+    isLeft.current = false;
+    return () => void (isLeft.current = true);
+  }, []);
+
+  const send = (confirmLabel: string, work: (task: Task) => Promise<unknown>) =>
+    whileSending(async () => {
+      const isChanged = pdf.isSigned && store.getState().marks.length > 0;
+      const message = isChanged && (await marks.signatureWarning(documentId));
+      if (message && !(await ask({ title: 'A signed PDF', message, confirmLabel }))) return;
+      await work(createTask({ isCancelled: () => isLeft.current }));
+    });
+
+  return {
+    isSending,
+    share: () => send('Share', (task) => sharing.shareDocument(documentId, 'asSeen', task)),
+    saveCopy: () =>
+      send('Save copy', async (task) => {
+        if (!(await marks.saveCopy(documentId, task))) return;
+        await refresh();
+        haptics.success();
+        showToast({ text: 'Copy saved' });
+      }),
+    keepDraft: () =>
+      whileSending(async () => {
+        const { isDirty, hasDraft } = store.getState();
+        if (isDirty) await history.keepDraft(documentId).then(refresh);
+        showToast({ text: isDirty || hasDraft ? 'Draft kept' : 'There are no new edits to keep' });
+      }),
+  };
+}
