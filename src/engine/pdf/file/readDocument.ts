@@ -68,5 +68,10 @@ export async function readDocument(
   for (const [name, value] of entries) catalog.set(name, value);
   context.assign(Root, catalog);
   context.trailerInfo = { Root, Info, ID };
-  return { pdf, isRepaired: repairs, ...(await flattenPageTree(catalog, task)) };
+  return {
+    pdf,
+    isRepaired: repairs,
+    wasEncrypted: Boolean(Encrypt),
+    ...(await flattenPageTree(catalog, task)),
+  };
 }

@@ -44,12 +44,14 @@ export function readWord(cursor: Cursor): string {
   return word;
 }
 
+/** The name that is written like this after its slash. pdf-lib knows only upper-case escapes. */
+export const toName = (word: string): PDFName =>
+  key(word.includes('#') ? word.replace(/#[\da-f]{2}/gi, (hex) => hex.toUpperCase()) : word);
+
 /** Starts at the slash. */
 export function readName(cursor: Cursor): PDFName {
   cursor.offset++;
-  const word = readWord(cursor);
-  // pdf-lib knows escapes in upper case only.
-  return key(word.includes('#') ? word.replace(/#[\da-f]{2}/gi, (hex) => hex.toUpperCase()) : word);
+  return toName(readWord(cursor));
 }
 
 /** The next run of digits as a number, or -1 when something else comes next. */
