@@ -1,4 +1,4 @@
-import type { SkCanvas, SkData, SkImage } from '@shopify/react-native-skia';
+import type { AlphaType, SkCanvas, SkData, SkImage } from '@shopify/react-native-skia';
 
 import { AppError } from '@/domain/errors';
 import type { PixelSize } from '@/domain/geometry';
@@ -39,13 +39,17 @@ export function decodeImage(graphics: Graphics, bytes: Uint8Array): SkImage {
   return image;
 }
 
-/** For a canvas that is opaque all over: its bytes are copied as they are. */
-export function readCanvas(canvas: SkCanvas, { widthPx, heightPx }: PixelSize): Pixels {
+/** The bytes of a canvas that is opaque all over are copied as they are. */
+export function readCanvas(
+  canvas: SkCanvas,
+  { widthPx, heightPx }: PixelSize,
+  alphaType: AlphaType = ALPHA_OPAQUE,
+): Pixels {
   const rgba = canvas.readPixels(0, 0, {
     width: widthPx,
     height: heightPx,
     colorType: COLOR_RGBA_8888,
-    alphaType: ALPHA_OPAQUE,
+    alphaType,
   });
   if (!(rgba instanceof Uint8Array)) throw new Error('Skia returned no pixels');
   return { widthPx, heightPx, rgba };

@@ -12,8 +12,10 @@ import type {
 
 export const ALPHA_OPAQUE: AlphaType.Opaque = 1;
 export const ALPHA_PREMULTIPLIED: AlphaType.Premul = 2;
+export const ALPHA_STRAIGHT: AlphaType.Unpremul = 3;
 export const BLEND_SOURCE: BlendMode.Src = 1;
 export const BLEND_SOURCE_OVER: BlendMode.SrcOver = 3;
+export const BLEND_BEHIND: BlendMode.DstOver = 4;
 export const BLEND_COLOR_DODGE: BlendMode.ColorDodge = 18;
 export const CLIP_INTERSECT: ClipOp.Intersect = 1;
 export const COLOR_RGBA_8888: ColorType.RGBA_8888 = 4;

@@ -2,11 +2,12 @@ import type { GreyPixels, Pixels } from '../graphics/pixels';
 import { joinBytes, readerOf } from './bytes';
 import { MARKER, readJpegSegments } from './jpeg';
 
-/** Takes the first channel out of the pixels, so that the next call gives the second. */
-export function takePlane({ widthPx, heightPx, rgba }: Pixels): GreyPixels {
+/** One of the four channels, as a grey picture. */
+export function planeOf({ widthPx, heightPx, rgba }: Pixels, channel = 0): GreyPixels {
+  const { buffer, byteOffset } =
+    channel === 0 ? rgba : joinBytes([rgba.subarray(channel), new Uint8Array(channel)]);
   // Bytes made from words keep each word's first byte, and the loop is a native one.
-  const grey = new Uint8Array(new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4));
-  rgba.set(rgba.subarray(1));
+  const grey = new Uint8Array(new Int32Array(buffer, byteOffset, widthPx * heightPx));
   return { widthPx, heightPx, grey };
 }
 

@@ -11,13 +11,15 @@ import { JPEG } from './jpeg';
 import { damagedPicture, failAsDamaged } from './pictureFormat';
 import { readPictureHeader } from './pictureHeader';
 import { checkPngData, PNG } from './png';
-import { recodePng, type Transparency } from './recodePng';
+import { recodePng, type Transparency, type Wishes } from './recodePng';
 import { takePhotoIn } from './takePhotoIn';
 
 export type PicturePorts = Pick<EnginePorts, 'files' | 'graphics' | 'photoCodec'>;
 
 // Skia decodes at full size, here 67 MB a copy. The codec reduces anything larger to this.
 const LARGEST_DECODED_PIXELS = 4096 * 4096;
+// Lets a small drawing stay exact even where it grows.
+const SPARE_BYTES = 10_000;
 
 const blendOnWhite = (palette: Uint8Array, opacity: Uint8Array) =>
   palette.map(
@@ -28,7 +30,7 @@ const blendOnWhite = (palette: Uint8Array, opacity: Uint8Array) =>
 async function readDirectly(
   { files, graphics }: PicturePorts,
   path: StoredPath,
-  transparency: Transparency,
+  wishes: Wishes,
   task: Task,
 ): Promise<CodedPicture | null> {
   const file = await openFileReader(files, path);
@@ -41,11 +43,11 @@ async function readDirectly(
   const { picture, needsDecoding, paletteOpacity } = parts;
   if (!needsDecoding) {
     if (!picture.palette || !paletteOpacity) return picture;
-    if (transparency === 'onWhite')
+    if (wishes.transparency === 'onWhite')
       return { ...picture, palette: blendOnWhite(picture.palette, paletteOpacity) };
   }
   if (widthPx * heightPx > LARGEST_DECODED_PIXELS) return null;
-  return recodePng(graphics, parts, transparency, task);
+  return recodePng(graphics, parts, wishes, task);
 }
 
 /** Any picture that the app takes, ready for a PDF. It is decoded only where a PDF cannot hold its data. */
@@ -55,8 +57,12 @@ export async function readCodedPicture(
   transparency: Transparency,
   task: Task,
 ): Promise<CodedPicture> {
+  const wishes = {
+    transparency,
+    allowedBytes: ((await ports.files.sizeOf(path)) ?? 0) + SPARE_BYTES,
+  };
   const read = (source: StoredPath) =>
-    readDirectly(ports, source, transparency, task).catch(failAsDamaged);
+    readDirectly(ports, source, wishes, task).catch(failAsDamaged);
   const picture =
     (await read(path)) ??
     (await withScratchFile(ports.files, async (recoded) => {

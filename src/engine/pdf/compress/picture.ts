@@ -28,7 +28,7 @@ const COMPONENTS_BY_FAMILY: Partial<Record<string, number>> = {
   CalRGB: 3,
   DeviceCMYK: 4,
 };
-const LOSSLESS = ['FlateDecode', 'LZWDecode', 'RunLengthDecode'];
+const LOSSLESS = ['FlateDecode', 'LZWDecode', 'RunLengthDecode', 'ASCII85Decode', 'ASCIIHexDecode'];
 
 // JPEG 2000 numbers its colour spaces.
 const JPX_SPACES: Partial<Record<number, string>> = { 16: 'DeviceRGB', 17: 'DeviceGray' };
@@ -62,12 +62,9 @@ function readJpxHead(bytes: Uint8Array) {
   return { components, colourSpace: space ? key(space) : undefined };
 }
 
-/** Exact values decide what is transparent, or the colours are mixed with the mask pixel by pixel. */
-function isTiedToItsMask({ dict }: PDFRawStream) {
-  const mask = valueAt(dict, 'SMask');
-  const matte = valueAt(isStream(mask) ? mask.dict : dict, 'Matte');
-  return valueAt(dict, 'Mask') instanceof PDFArray || !!matte || !!numberAt(dict, 'SMaskInData');
-}
+/** Transparency that depends on exact values, or that lies within the data. */
+const hasInnerMask = ({ dict }: PDFRawStream) =>
+  valueAt(dict, 'Mask') instanceof PDFArray || !!numberAt(dict, 'SMaskInData');
 
 function codingOf(stream: PDFRawStream): Picture['coding'] | undefined {
   const filters = filtersOf(stream);
@@ -86,7 +83,7 @@ export function describePicture(stream: PDFRawStream): Picture | undefined {
   );
   const coding = codingOf(stream);
   const isSized = widthPx >= 1 && heightPx >= 1 && widthPx * heightPx <= LIMITS.picturePixels;
-  if (!coding || !isSized || isTiedToItsMask(stream)) return undefined;
+  if (!coding || !isSized || hasInnerMask(stream)) return undefined;
 
   const jpx = coding === 'jpeg2000' ? readJpxHead(stream.contents) : undefined;
   const space = valueAt(dict, 'ColorSpace') ?? jpx?.colourSpace;

@@ -7,7 +7,7 @@ import { findTag, readerOf } from '../../image/bytes';
 import { readCodedJpeg } from '../../image/codedJpeg';
 import type { CodedPicture } from '../../image/codedPicture';
 import { drawFile, withOwnCanvas } from '../../image/ownCanvas';
-import { takePlane } from '../../image/planes';
+import { planeOf } from '../../image/planes';
 import type { PicturePorts } from '../../image/readCodedPicture';
 import { withScratchFile } from '../../scratchFile';
 
@@ -54,7 +54,7 @@ export async function recodeJpeg(
   await task.giveWay();
   const grey = await withOwnCanvas(graphics, recoded, async (canvas) => {
     drawFile(graphics, canvas, recoded.data);
-    return takePlane(readCanvas(canvas, recoded));
+    return planeOf(readCanvas(canvas, recoded));
   });
   await task.giveWay();
   return { ...recoded, data: encodePixels(graphics, grey, 'jpeg', goal.quality) };

@@ -12,7 +12,7 @@ import type { Task } from '@/domain/task';
 import { encodePixels } from '../../graphics/encode';
 import { type Pixels, readCanvas } from '../../graphics/pixels';
 import { drawFile, withOwnCanvas } from '../../image/ownCanvas';
-import { joinPlanes, takePlane } from '../../image/planes';
+import { joinPlanes, planeOf } from '../../image/planes';
 import { withScratchFile } from '../../scratchFile';
 import { createCopier } from '../file/copier';
 import { fresh, removeAt, setAt } from '../objects';
@@ -150,7 +150,7 @@ export async function redrawPicture(
           coded.push(
             encodePixels(
               graphics,
-              picture.components === 3 ? pixels : takePlane(pixels),
+              picture.components === 3 ? pixels : planeOf(pixels, plane),
               'jpeg',
               goal.quality,
             ),

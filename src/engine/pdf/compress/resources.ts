@@ -11,7 +11,7 @@ export const isStream = (value: PDFObject | undefined) => value instanceof PDFRa
 export const isPicture = ({ dict }: PDFRawStream) => nameAt(dict, 'Subtype') === 'Image';
 
 export const valuesIn = (dict: PDFDict | undefined) =>
-  dict?.values().map((value) => dict.context.lookup(value)) ?? [];
+  Array.from(dict?.values() ?? [], (value) => dict?.context.lookup(value));
 
 /** The lists of named resources through which a picture can be drawn. */
 export const listsIn = (resources: PDFDict | undefined) =>

@@ -9,12 +9,17 @@ import type { PicturePorts } from '../../image/readCodedPicture';
 import { POINTS_PER_INCH } from '../../paperSizes';
 import { filtersOf, setFilters, undoFilter } from '../file/streamFilters';
 import { fresh, key, numberAt, removeAt, setAt, valueAt } from '../objects';
-import { packStream, unwrapStream } from './packStream';
+import { packStream } from './packStream';
 import { describePicture, type Picture } from './picture';
 import { estimateQuality, type Goal, type NewJpeg, recodeJpeg } from './recodeJpeg';
 import { redrawPicture, type RedrawPorts } from './redrawPicture';
 
 export type CompressPorts = PicturePorts & RedrawPorts;
+
+interface Shrunk {
+  picture: Picture;
+  jpeg: NewJpeg;
+}
 
 export interface Setting {
   jpegQuality: number;
@@ -69,7 +74,7 @@ async function shrinkJpeg(ports: CompressPorts, picture: Picture, goal: Goal, ta
 }
 
 /** The colour space, Decode array and masks stay, as the new samples mean what the old ones did. */
-function replaceData({ stream, palette, colourSpace }: Picture, jpeg: NewJpeg) {
+export function replaceData({ picture: { stream, palette, colourSpace }, jpeg }: Shrunk) {
   const { dict } = stream;
   stream.updateContents(jpeg.data);
   setFilters(stream, [{ name: key('DCTDecode') }]);
@@ -81,28 +86,28 @@ function replaceData({ stream, palette, colourSpace }: Picture, jpeg: NewJpeg) {
   if (palette || !valueAt(dict, 'ColorSpace')) setAt(dict, 'ColorSpace', colourSpace);
 }
 
-/** Codes a picture anew, for the size at which it is drawn, if that is safe and makes it smaller. */
+/** Codes a picture anew, for the size at which it is drawn. Null unless that is safe and gains enough. */
 export async function shrinkPicture(
   ports: CompressPorts,
   stream: PDFRawStream,
   drawn: PageSize,
   setting: Setting,
   task: Task,
-): Promise<void> {
-  await unwrapStream(stream, task);
+): Promise<Shrunk | null> {
+  if (filtersOf(stream).length > 1 || stream.contents.length <= LARGEST_TRIAL_BYTES)
+    await packStream(stream, task);
   const picture = describePicture(stream);
-  if (!picture) return;
+  if (!picture) return null;
   const { coding, widthPx, heightPx } = picture;
   const { goal, drawnDpi } = goalFor(picture, drawn, setting);
-  if (coding === 'lossless') {
-    if (!(drawnDpi >= COARSE.dpi) && widthPx * heightPx < COARSE.pixels) return;
-    if (stream.contents.length <= LARGEST_TRIAL_BYTES) await packStream(stream, task);
-  }
+  const mayBeCoarse = !(drawnDpi >= COARSE.dpi) && widthPx * heightPx < COARSE.pixels;
+  if (coding === 'lossless' && mayBeCoarse) return null;
 
   const allowedBytes = stream.contents.length * LARGEST_SHARE[coding];
   const goalPixels = goal.widthPx * goal.heightPx;
-  if (stream.contents.length < SMALLEST_PICTURE_BYTES || goalPixels > LARGEST_GOAL_PIXELS) return;
-  if (goalPixels * LEAST_JPEG_BYTES_PER_PIXEL > allowedBytes) return;
+  if (stream.contents.length < SMALLEST_PICTURE_BYTES || goalPixels > LARGEST_GOAL_PIXELS)
+    return null;
+  if (goalPixels * LEAST_JPEG_BYTES_PER_PIXEL > allowedBytes) return null;
   const jpeg = await (coding === 'jpeg' ? shrinkJpeg : redrawPicture)(ports, picture, goal, task);
-  if (jpeg && jpeg.data.length <= allowedBytes) replaceData(picture, jpeg);
+  return jpeg && jpeg.data.length <= allowedBytes ? { picture, jpeg } : null;
 }

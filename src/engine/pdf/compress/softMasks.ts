@@ -6,8 +6,6 @@ import { POINTS_PER_INCH } from '../../paperSizes';
 import { numberAt, valueAt } from '../objects';
 import { isStream } from './resources';
 
-/** At any level, as the ripples of a coarser JPEG would let hidden parts of the picture show. */
-export const MASK_QUALITY = 90;
 // A mask that is hardly reduced would gain less than its exact edges are worth.
 const LARGEST_SCALE = 2 / 3;
 
@@ -15,6 +13,9 @@ export function softMaskOf({ dict }: PDFRawStream) {
   const mask = valueAt(dict, 'SMask');
   return isStream(mask) ? mask : undefined;
 }
+
+/** Its picture's colours are mixed with it pixel by pixel, so the two must stay of one size. */
+export const isMatted = (mask: PDFRawStream | undefined) => !!valueAt(mask?.dict, 'Matte');
 
 /** The soft masks that are far finer than this, each with the size of the largest picture that it serves. */
 export function placeSoftMasks(
@@ -26,7 +27,8 @@ export function placeSoftMasks(
   for (const picture of pictures) {
     const mask = softMaskOf(picture);
     if (!mask) continue;
-    const { widthPt = NaN, heightPt = NaN } = sizes.get(picture) ?? {};
+    const isPinned = isMatted(mask) && masks.has(mask);
+    const { widthPt = NaN, heightPt = NaN } = (isPinned ? null : sizes.get(picture)) ?? {};
     const known = masks.get(mask) ?? { widthPt, heightPt };
     masks.set(mask, {
       widthPt: Math.max(known.widthPt, widthPt),
