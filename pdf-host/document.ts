@@ -5,8 +5,9 @@ import type { PageText } from '@/domain/pageText';
 import { PAGES_MEASURED_ON_OPENING } from '@/domain/ports/pdfReader';
 
 import { drawPage, type PagePixels } from './draw';
-import { DAMAGED, loadFile, type ByteSource, type LoadedFile, type LoadedPage } from './file';
-import type { Pdfium } from './pdfium';
+import { DAMAGED, type ByteSource } from './file';
+import { createOpening } from './opening';
+import type { Pdfium, Pointer } from './pdfium';
 import { readPlainText, readText } from './text/readText';
 
 export interface HostDocument {
@@ -21,44 +22,35 @@ export interface HostDocument {
   close(): void;
 }
 
-// PDFium keeps all that it has read until the file is closed. Opening it afresh after this much
-// keeps memory level through a long scroll.
-const KEPT_BYTES = 32_000_000;
 // A page that is scrolled into view during a search waits for no longer than this.
 const TEXT_BATCH_MS = 60;
 
 export function openDocument(pdfium: Pdfium, source: ByteSource): HostDocument {
-  let file: LoadedFile | undefined;
-  let lastPageIndex = 0;
+  const forDrawing = createOpening(pdfium, source);
+  // Reading a page's text changes the page, which must not show.
+  const forText = createOpening(pdfium, source);
 
   function close() {
-    file?.close();
-    file = undefined;
+    forDrawing.close();
+    forText.close();
   }
 
-  function withFile<Result>(pageIndex: number, work: (file: LoadedFile) => Result) {
-    const isFull = file && file.bytesRead() > KEPT_BYTES && pageIndex !== lastPageIndex;
-    if (isFull || file?.readFailure()) close();
-    lastPageIndex = pageIndex;
-    file ??= loadFile(pdfium, source);
-    const result = work(file);
-    const failure = file.readFailure();
-    if (failure) throw failure;
-    return result;
-  }
+  const readWith = <Result>(read: (pdfium: Pdfium, page: Pointer) => Result, pageIndex: number) =>
+    forText.lend(pageIndex, ({ loadFlatPage }) => read(pdfium, loadFlatPage(pageIndex)));
 
-  /** Lends a page in which every script has a font. */
-  function withPage<Result>(pageIndex: number, work: (page: LoadedPage) => Result) {
-    const plan = withFile(pageIndex, ({ checkFonts }) => checkFonts(pageIndex));
+  function draw(request: PageRequest) {
+    const { pageIndex } = request;
+    const plan = forDrawing.lend(pageIndex, ({ checkFonts }) => checkFonts(pageIndex));
     // PDFium keeps the fonts that it has chosen until the file is closed.
-    if (plan) close();
-    return withFile(pageIndex, ({ loadPage }) =>
-      work(pdfium.substitutes.withPlan(plan ?? [], () => loadPage(pageIndex))),
-    );
+    if (plan) forDrawing.close();
+    return forDrawing.lend(pageIndex, ({ loadPage }) => {
+      const page = pdfium.substitutes.withPlan(plan ?? [], () => loadPage(pageIndex));
+      return drawPage(pdfium, page, request);
+    });
   }
 
   function measure(mostPages: number): PageSize[] {
-    return withFile(lastPageIndex, ({ pageCount, sizeOfPage, readFailure }) => {
+    return forDrawing.lend(0, ({ pageCount, sizeOfPage, readFailure }) => {
       const sizes: (PageSize | undefined)[] = [];
       let soundSize: PageSize | undefined;
       while (sizes.length < pageCount && (sizes.length < mostPages || !soundSize)) {
@@ -74,9 +66,7 @@ export function openDocument(pdfium: Pdfium, source: ByteSource): HostDocument {
 
   function plainTextOf(pageIndex: number) {
     try {
-      return withFile(pageIndex, ({ withBarePage }) =>
-        withBarePage(pageIndex, (page) => readPlainText(pdfium, page)),
-      );
+      return readWith(readPlainText, pageIndex);
     } catch (error) {
       // A damaged page shows nothing, and must not end a search of the others.
       if (hasCode(error, 'cannotOpen')) return '';
@@ -88,10 +78,10 @@ export function openDocument(pdfium: Pdfium, source: ByteSource): HostDocument {
     const pages = measure(PAGES_MEASURED_ON_OPENING);
     return {
       pages,
-      isSigned: withFile(0, ({ isSigned }) => isSigned()),
+      isSigned: forDrawing.lend(0, ({ isSigned }) => isSigned()),
       measurePages: () => measure(Infinity),
-      draw: (request) => withPage(request.pageIndex, (page) => drawPage(pdfium, page, request)),
-      readText: (pageIndex) => withPage(pageIndex, ({ page }) => readText(pdfium, page)),
+      draw,
+      readText: (pageIndex) => readWith(readText, pageIndex),
       readPlainTexts(firstPageIndex) {
         const deadline = performance.now() + TEXT_BATCH_MS;
         const texts = [plainTextOf(firstPageIndex)];

@@ -3,12 +3,18 @@ import type { PageSize } from '@/domain/geometry';
 
 import { planSubstitutions } from './fonts/plan';
 import type { Pdfium, Pointer } from './pdfium';
+import { absorbAnnotations } from './text/annotations';
 
 /** PDFium asks for the parts of a file that it needs, and cannot wait for them. */
 export interface ByteSource {
   sizeBytes: number;
   readInto(target: Uint8Array, offset: number): void;
 }
+
+export const sourceOfBytes = (bytes: Uint8Array): ByteSource => ({
+  sizeBytes: bytes.length,
+  readInto: (target, offset) => target.set(bytes.subarray(offset, offset + target.length)),
+});
 
 export interface LoadedPage {
   page: Pointer;
@@ -24,7 +30,7 @@ const REASON_BY_PDFIUM_ERROR: Record<number, string> = {
 // A loaded page keeps its decoded pictures, which makes zooming quick. Two share the screen.
 const LOADED_PAGES = 2;
 // PDFium frees a font with the last page that uses it, and reading one again costs more than a page.
-const BARE_PAGES = 4;
+const FLAT_PAGES = 4;
 const FILE_ACCESS_BYTES = 12;
 
 /** One opening of a file in PDFium. It owns every handle, and `close` frees them all. */
@@ -33,7 +39,7 @@ export function loadFile(pdfium: Pdfium, source: ByteSource) {
   const { malloc, free } = runtime.wasmExports;
   const loadedPages = new Map<number, Pointer>();
   const earlierFontRequests = pdfium.substitutes.requestCount();
-  const barePages: Pointer[] = [];
+  const flatPages: Pointer[] = [];
   let bytesRead = 0;
   let readFailure: AppError | undefined;
 
@@ -126,17 +132,17 @@ export function loadFile(pdfium: Pdfium, source: ByteSource) {
       return lacksFonts ? planSubstitutions(pdfium, document, page) : null;
     },
 
-    /** Lends a page without its form, and leaves the pages that are on the screen loaded. */
-    withBarePage<Result>(pageIndex: number, read: (page: Pointer) => Result): Result {
-      const page = openPage(pageIndex);
-      barePages.unshift(page);
-      barePages.splice(BARE_PAGES).forEach((old) => pdfium.FPDF_ClosePage(old));
-      return read(page);
+    /** A page whose content has taken in its fields and comments. It lasts until the next call. */
+    loadFlatPage(pageIndex: number): Pointer {
+      flatPages.splice(FLAT_PAGES).forEach((page) => pdfium.FPDF_ClosePage(page));
+      flatPages.unshift(openPage(pageIndex));
+      if (absorbAnnotations(pdfium, flatPages[0], form)) flatPages.unshift(openPage(pageIndex));
+      return flatPages[0];
     },
 
     close() {
       [...loadedPages].forEach(closePage);
-      barePages.forEach((page) => pdfium.FPDF_ClosePage(page));
+      flatPages.forEach((page) => pdfium.FPDF_ClosePage(page));
       pdfium.PDFiumExt_ExitFormFillEnvironment(form);
       pdfium.PDFiumExt_CloseFormFillInfo(formInfo);
       pdfium.FPDF_CloseDocument(document);

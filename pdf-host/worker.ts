@@ -4,7 +4,7 @@ import { fileOfFace } from '@/domain/ports/fonts';
 
 import { createAnswerer } from './answer';
 import { JPEG_QUALITY, type PagePixels } from './draw';
-import type { ByteSource } from './file';
+import { sourceOfBytes } from './file';
 import { createFaceShelf } from './fonts/shelf';
 import { openLocalFile } from './localFile';
 import { encodeMessage, type FileWanted, type HostMessage } from './messages';
@@ -35,15 +35,7 @@ async function loadThroughPage(uri: string) {
   });
   port1.close();
   if (!data) throw new Error('The page could not read the file');
-  return data;
-}
-
-async function readThroughPage(uri: string): Promise<ByteSource> {
-  const data = await loadThroughPage(uri);
-  return {
-    sizeBytes: data.byteLength,
-    readInto: (target, offset) => target.set(new Uint8Array(data, offset, target.length)),
-  };
+  return new Uint8Array(data);
 }
 
 /** Android promises file access only to the page, so the page steps in where a worker has none. */
@@ -53,14 +45,12 @@ async function openSource(uri: string, sizeBytes: number) {
     source.readInto(new Uint8Array(Math.min(1, sizeBytes)), 0);
     return source;
   } catch {
-    return readThroughPage(uri);
+    return sourceOfBytes(await loadThroughPage(uri));
   }
 }
 
 async function start(wasmBinary: ArrayBuffer) {
-  const faces = createFaceShelf(
-    async (face) => new Uint8Array(await loadThroughPage(fileOfFace(face))),
-  );
+  const faces = createFaceShelf((face) => loadThroughPage(fileOfFace(face)));
   const pdfium = await startPdfium(wasmBinary, faces.bytesOf);
   const answer = createAnswerer({ pdfium, faces, openSource, toDataUri });
   self.onmessage = ({ data }: MessageEvent<string>) => answer(JSON.parse(data)).then(send);

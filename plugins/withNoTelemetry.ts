@@ -15,6 +15,8 @@ const REMOVED = [
   ['meta-data', 'com.google.mlkit.vision.DEPENDENCIES'],
   // Exported for profiling tools. The start-up profile is installed without it.
   ['receiver', 'androidx.profileinstaller.ProfileInstallReceiver'],
+  // Serves copied pictures to other apps, and Deckle copies only text.
+  ['provider', 'expo.modules.clipboard.ClipboardFileProvider'],
 ] as const;
 
 const withNoTelemetry: ConfigPlugin = (config) =>

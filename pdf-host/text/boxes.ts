@@ -25,7 +25,9 @@ function createShower(pdfium: Pdfium, page: Pointer): (x: number, y: number) => 
   ][pdfium.FPDFPage_GetRotation(page)];
 }
 
-/** Returns the function that measures a character, by PDFium's number for it. */
+export type Measurer = ReturnType<typeof createMeasurer>;
+
+/** Measures characters, by PDFium's numbers for them. */
 export function createMeasurer(pdfium: Pdfium, page: Pointer, textPage: Pointer) {
   const { scratch, pdfium: runtime } = pdfium;
   const show = createShower(pdfium, page);
@@ -43,7 +45,7 @@ export function createMeasurer(pdfium: Pdfium, page: Pointer, textPage: Pointer)
     return Math.max(double(1) - double(0), double(3) - double(2));
   }
 
-  return (index: number): Box => {
+  function measure(index: number): Box {
     const fontSize = pdfium.FPDFText_GetFontSize(textPage, index);
     pdfium.FPDFText_GetMatrix(textPage, index, scratch);
     const emPt = Math.abs(fontSize) * Math.hypot(float(2), float(3));
@@ -75,5 +77,29 @@ export function createMeasurer(pdfium: Pdfium, page: Pointer, textPage: Pointer)
     }
     const leftPt = middle.xPt - widthPt / 2;
     return { angleDeg, topPt, bottomPt, leftPt, rightPt: leftPt + widthPt };
+  }
+
+  const boxes = new Map<number, Box>();
+  const boxOf = (index: number) => boxes.get(index) ?? boxes.set(index, measure(index)).get(index)!;
+  const pageWidthPt = pdfium.FPDF_GetPageWidthF(page);
+  const pageHeightPt = pdfium.FPDF_GetPageHeightF(page);
+
+  return {
+    boxOf,
+    /** True for a space that is not in the file, and that PDFium has put for a gap. */
+    isGuessed: (index: number) => pdfium.FPDFText_IsGenerated(textPage, index) === 1,
+    /** As the letters of one ligature do. */
+    sharesBox(first: number, second: number) {
+      const [a, b] = [boxOf(first), boxOf(second)];
+      return a.leftPt === b.leftPt && a.rightPt === b.rightPt && a.topPt === b.topPt;
+    },
+    /** False for what the page's edge cuts off. */
+    isShown(index: number) {
+      const { angleDeg, leftPt, rightPt, topPt, bottomPt } = boxOf(index);
+      const middle = { xPt: (leftPt + rightPt) / 2, yPt: (topPt + bottomPt) / 2 };
+      const { xPt, yPt } = turnPoint(middle, angleDeg);
+      const outsidePt = Math.max(-xPt, -yPt, xPt - pageWidthPt, yPt - pageHeightPt);
+      return outsidePt <= (bottomPt - topPt) / 4;
+    },
   };
 }

@@ -1,50 +1,49 @@
 import type { PageText } from '@/domain/pageText';
 
 import type { Pdfium, Pointer } from '../pdfium';
-import { createMeasurer, type Box } from './boxes';
-import { withTextPage } from './characters';
+import { createMeasurer } from './boxes';
+import { LINE_END_HYPHEN, SPACE, withTextPage, type Line } from './characters';
+import { findLines } from './lines';
 import { joinIntoRuns, type Glyph } from './runs';
 
-// PDFium puts this for a hyphen that ends a line, and gives no line break after it.
-const LINE_END_HYPHEN = 2;
-const LINE_FEED = 10;
+type OnPlaced = (index: number, start: number, end: number) => void;
 
-const isBlank = (code: number) =>
-  code === 32 || (code >= 9 && code <= 13) || code === 0xa0 || (code >= 0x2000 && code <= 0x200a);
-const isUnknown = (code: number) => code < 32 || code === 0xfffe || code === 0xffff;
+const isAccent = (code: number) => code >= 0x300 && code <= 0x36f;
 
-/** Sets the characters out with single spaces and line feeds, and tells where each has come to be. */
-function spell(codes: number[], onPlaced?: (index: number, start: number, end: number) => void) {
-  let text = '';
-  let gap = '';
-  codes.forEach((code, index) => {
-    if (code === LINE_FEED) gap = '\n';
-    else if (isBlank(code)) gap ||= ' ';
-    else if (code === LINE_END_HYPHEN || !isUnknown(code)) {
-      if (text) text += gap;
-      const start = text.length;
-      text += code === LINE_END_HYPHEN ? '-' : String.fromCodePoint(code);
-      gap = code === LINE_END_HYPHEN ? '\n' : '';
-      onPlaced?.(index, start, text.length);
+function spell(lines: Line[], codes: number[], onPlaced?: OnPlaced) {
+  let lineStart = 0;
+  const texts = lines.map((line) => {
+    let text = '';
+    for (const index of line) {
+      const start = lineStart + text.length;
+      if (index === SPACE) text += ' ';
+      else {
+        text += codes[index] === LINE_END_HYPHEN ? '-' : String.fromCodePoint(codes[index]);
+        onPlaced?.(index, start, lineStart + text.length);
+      }
     }
+    lineStart += text.length + 1;
+    return text;
   });
-  return text;
+  return texts.join('\n');
 }
 
-const isSameBox = (a: Box, b: Box) =>
-  a.leftPt === b.leftPt && a.rightPt === b.rightPt && a.topPt === b.topPt;
-
 export const readPlainText = (pdfium: Pdfium, page: Pointer): string =>
-  withTextPage(pdfium, page, ({ codes }) => spell(codes));
+  withTextPage(pdfium, page, ({ textPage, codes }) =>
+    spell(findLines(codes, createMeasurer(pdfium, page, textPage)), codes),
+  );
 
 export const readText = (pdfium: Pdfium, page: Pointer): PageText =>
   withTextPage(pdfium, page, ({ textPage, codes }) => {
-    const measure = createMeasurer(pdfium, page, textPage);
+    const measurer = createMeasurer(pdfium, page, textPage);
     const glyphs: Glyph[] = [];
-    const text = spell(codes, (index, start, end) => {
-      const [box, last] = [measure(index), glyphs.at(-1)];
-      if (last?.end === start && isSameBox(last.box, box)) last.end = end;
-      else glyphs.push({ box, start, end });
+    let lastIndex = 0;
+    const text = spell(findLines(codes, measurer), codes, (index, start, end) => {
+      const last = glyphs.at(-1);
+      const isPart = isAccent(codes[index]) || measurer.sharesBox(lastIndex, index);
+      if (last?.end === start && isPart) last.end = end;
+      else glyphs.push({ box: measurer.boxOf(index), start, end });
+      lastIndex = index;
     });
     return { text, runs: joinIntoRuns(text, glyphs) };
   });

@@ -9,11 +9,16 @@ export interface Glyph {
   end: number;
 }
 
-export const RIGHT_TO_LEFT = /[\u0590-\u065f\u066d-\u06ef\u06fa-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const RIGHT_TO_LEFT = /[\u0590-\u065f\u066d-\u06ef\u06fa-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const FIRST_RIGHT_TO_LEFT = 0x590;
 // In heights of the line. A wider gap is one between columns.
 const WIDEST_SPACE = 1.5;
 // A drop capital or a footnote's mark must not set the height of its line.
 const MOST_HEIGHT_RATIO = 1.4;
+
+/** Hebrew, Arabic and their kin, without the digits. */
+export const isRightToLeft = (code: number) =>
+  code >= FIRST_RIGHT_TO_LEFT && RIGHT_TO_LEFT.test(String.fromCodePoint(code));
 
 const rounded = (lengthPt: number) => Math.round(lengthPt * 10) / 10;
 
@@ -36,7 +41,7 @@ export function joinIntoRuns(text: string, glyphs: Glyph[]): TextRun[] {
   let wasLeftward = false;
   glyphs.forEach(({ box, start, end }, index) => {
     const { angleDeg, topPt, bottomPt } = box;
-    const isLeftward = RIGHT_TO_LEFT.test(text[start]);
+    const isLeftward = isRightToLeft(text.charCodeAt(start));
     const fromPt = isLeftward ? box.rightPt : box.leftPt;
     const toPt = isLeftward ? box.leftPt : box.rightPt;
     let run = runs[runs.length - 1];

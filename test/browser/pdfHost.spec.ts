@@ -23,6 +23,7 @@ import {
   PAGE,
   readRender,
 } from '../support/readerPdfs';
+import { bareFontPdf, CELL_PT } from '../support/textPdfs';
 
 interface Phone {
   hostFolder: string;
@@ -100,6 +101,26 @@ test('opens and draws a PDF with no network', async ({ phone }) => {
   expect(pdf.pages).toEqual([PAGE, PAGE]);
   expect(picture).toMatchObject({ width: 600, height: 800 });
   expect([picture.inkAt(420, 220), picture.inkAt(380, 220)]).toEqual(['red', 'white']);
+});
+
+test('loads only the faces that a page lacks, and draws with them at the first try', async ({
+  phone,
+  context,
+}) => {
+  const faces: string[] = [];
+  context.on('request', (request) => faces.push(...(/\w+(?=_400)/.exec(request.url()) ?? [])));
+  const bare = await bareFontPdf([
+    { text: 'Ж', fontName: 'ArialMT', kind: 'TrueType' },
+    { text: '租', fontName: 'STSong-Light', kind: 'GB1' },
+  ]);
+  const pdf = await open(phone, await bare.save());
+  const picture = readRender(await pdf.renderPage({ pageIndex: 0, widthPx: CELL_PT * 10 }));
+
+  for (const y of [CELL_PT * 0.5, CELL_PT * 1.5]) {
+    expect(Array.from({ length: CELL_PT }, (_, x) => picture.inkAt(x, y))).toContain('black');
+  }
+  expect((await pdf.readText(0)).text).toMatch(/^Ж\s?租$/);
+  expect(faces.sort()).toEqual(['NotoSans', 'NotoSansSC']);
 });
 
 test('refuses a locked file, and goes on working', async ({ phone }) => {

@@ -82,6 +82,16 @@ it('starts one host, on first use, and leaves no timer running', async () => {
   expect(vi.getTimerCount()).toBe(0);
 });
 
+it('reads text through a new host when the last has died', async () => {
+  const { reader, hosts } = setUp();
+  const pdf = await reader.open('data/lease');
+  hosts[0].events.onGone('The renderer is gone');
+
+  expect((await pdf.readText(0)).text).toBe('Lease');
+  expect(await pdf.measurePages()).toBe(pdf.pages);
+  expect(hosts[1].methods()).toEqual(['open', 'text']);
+});
+
 it('reports a missing file without starting a host', async () => {
   const { reader, hosts } = setUp();
 

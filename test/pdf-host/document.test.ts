@@ -1,4 +1,4 @@
-import { degrees, PDFName, rgb, type PDFDocument } from '@cantoo/pdf-lib';
+import { degrees, PDFHexString, PDFName, rgb, type PDFDocument } from '@cantoo/pdf-lib';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { loadNodePdfium } from '../../dev/standins/node/pdfReader';
@@ -42,6 +42,40 @@ function colorAt({ rgba, widthPx }: PagePixels, x: number, y: number) {
 }
 
 const refusal = (code: string, reason: string) => expect.objectContaining({ code, reason });
+
+function addSignatureField(pdf: PDFDocument, state: 'signed' | 'empty') {
+  const { context } = pdf;
+  const look = context.stream('1 0 0 rg 0 0 100 40 re f', {
+    Subtype: 'Form',
+    BBox: [0, 0, 100, 40],
+  });
+  const value = { Type: 'Sig', ByteRange: [0, 1, 2, 3], Contents: PDFHexString.of('3082') };
+  const field = context.register(
+    context.obj({
+      FT: 'Sig',
+      T: PDFHexString.fromText('tenant'),
+      Subtype: 'Widget',
+      Rect: [100, 300, 200, 340],
+      AP: { N: context.register(look) },
+      V: state === 'signed' ? value : undefined,
+    }),
+  );
+  pdf.getPage(0).node.addAnnot(field);
+  pdf.getForm().acroForm.addField(field);
+}
+
+it.each([
+  ['signed', true],
+  ['empty', false],
+] as const)(
+  'tells whether a file whose signature field is %s is signed',
+  async (state, isSigned) => {
+    const pdf = await numberedPdf(1);
+    addSignatureField(pdf, state);
+
+    expect((await open(pdf)).isSigned).toBe(isSigned);
+  },
+);
 
 describe('drawing', () => {
   it('draws a region to the pixel', async () => {
@@ -91,6 +125,25 @@ describe('drawing', () => {
 
     const middleRow = Array.from({ length: 200 }, (_, x) => colorAt(pixels, 100 + x, 670));
     expect(middleRow).toContainEqual([0, 0, 255]);
+  });
+
+  it('draws a red signature, a filled field and a comment, also after their text is read', async () => {
+    const pdf = await numberedPdf(1);
+    addSignatureField(pdf, 'signed');
+    const field = pdf.getForm().createTextField('name');
+    field.setText('MMMM');
+    field.addToPage(pdf.getPage(0), { x: 100, y: 100, height: 60, textColor: rgb(0, 0, 1) });
+    const comment = { Subtype: 'Square', Rect: [400, 100, 500, 200], IC: [0, 1, 0] };
+    pdf.getPage(0).node.addAnnot(pdf.context.register(pdf.context.obj(comment)));
+    const document = await open(pdf);
+    const draw = () => document.draw({ pageIndex: 0, widthPx: PAGE.widthPt });
+    const pixels = draw();
+
+    expect([colorAt(pixels, 150, 480), colorAt(pixels, 450, 650)]).toEqual([RED, [0, 255, 0]]);
+    const fieldRow = Array.from({ length: 200 }, (_, x) => colorAt(pixels, 100 + x, 670));
+    expect(fieldRow).toContainEqual([0, 0, 255]);
+    expect(document.readText(0).text).toContain('MMMM');
+    expect(Buffer.from(draw().rgba).equals(Buffer.from(pixels.rgba))).toBe(true);
   });
 
   it.each([
@@ -169,13 +222,18 @@ describe('large files', () => {
     expect(source.bytesRead).toBeLessThan(source.sizeBytes / 100);
   });
 
-  it('measures 1,000 pages without loading one', async () => {
-    const bytes = await (await numberedPdf(1000)).save();
+  it('measures the late pages of 1,000 only when asked, and loads none', async () => {
+    const pdf = await numberedPdf(1000);
+    pdf.getPage(999).setSize(300, 200);
     const withoutLoading = { ...pdfium, FPDF_LoadPage: () => expect.unreachable() };
-    const document = openDocument(withoutLoading, sourceOf(bytes));
-    document.close();
+    const document = openDocument(withoutLoading, sourceOf(await pdf.save()));
+    onTestFinished(document.close);
 
     expect(document.pages).toEqual(Array(1000).fill(PAGE));
+    expect(document.measurePages()).toEqual([
+      ...Array(999).fill(PAGE),
+      { widthPt: 300, heightPt: 200 },
+    ]);
   });
 
   it('mends a broken index once, and not again for each page', async () => {

@@ -26,19 +26,22 @@ export async function numberedPdf(pageCount: number) {
 
 export const greyOfHeavyPage = (pageIndex: number) => 20 + ((pageIndex * 8) % 200);
 
-/** Each page is one uncompressed grey picture of a megabyte. */
-export async function heavyPdf(pageCount: number) {
+/** Each page is one uncompressed grey picture, of a megabyte unless told otherwise. */
+export async function heavyPdf(pageCount: number, kilobytes = 1000) {
   const pdf = await PDFDocument.create();
   const { context } = pdf;
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     const { node } = pdf.addPage([500, 500]);
-    const picture = context.stream(new Uint8Array(1000 * 1000).fill(greyOfHeavyPage(pageIndex)), {
-      Subtype: 'Image',
-      Width: 1000,
-      Height: 1000,
-      ColorSpace: 'DeviceGray',
-      BitsPerComponent: 8,
-    });
+    const picture = context.stream(
+      new Uint8Array(1000 * kilobytes).fill(greyOfHeavyPage(pageIndex)),
+      {
+        Subtype: 'Image',
+        Width: 1000,
+        Height: kilobytes,
+        ColorSpace: 'DeviceGray',
+        BitsPerComponent: 8,
+      },
+    );
     node.setXObject(PDFName.of('Grey'), context.register(picture));
     node.addContentStream(context.register(context.stream('500 0 0 500 0 0 cm /Grey Do')));
   }

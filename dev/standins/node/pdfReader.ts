@@ -3,8 +3,6 @@ import fs from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
-import { encode } from 'jpeg-js';
-
 import type { Files } from '@/domain/ports/files';
 import type { Face } from '@/domain/ports/fonts';
 import {
@@ -13,12 +11,14 @@ import {
   RENDER_PREFIX,
   type PdfReader,
 } from '@/domain/ports/pdfReader';
+import { encodePixels } from '@/engine/graphics/encode';
 
 import { openDocument, type HostDocument } from '../../../pdf-host/document';
 import { JPEG_QUALITY, type PagePixels } from '../../../pdf-host/draw';
 import { startPdfium, type Pdfium } from '../../../pdf-host/pdfium';
 import { confirmPages } from '../../../pdf-host/stretches';
 import { readFace } from './fonts';
+import { loadNodeGraphics } from './graphics';
 
 const faces = new Map<Face, Uint8Array>();
 let loading: Promise<Pdfium> | undefined;
@@ -35,9 +35,10 @@ export function loadNodePdfium() {
     .then((wasm) => startPdfium(new Uint8Array(wasm).buffer, bytesOf)));
 }
 
-function toDataUri({ widthPx, heightPx, rgba }: PagePixels) {
-  const jpeg = encode({ width: widthPx, height: heightPx, data: rgba }, JPEG_QUALITY * 100);
-  return RENDER_PREFIX + jpeg.data.toString('base64');
+async function toDataUri({ rgba, ...size }: PagePixels) {
+  const pixels = { ...size, rgba: new Uint8Array(rgba.buffer) };
+  const jpeg = encodePixels(await loadNodeGraphics(), pixels, 'jpeg', JPEG_QUALITY * 100);
+  return RENDER_PREFIX + Buffer.from(jpeg).toString('base64');
 }
 
 /** The host's code, called directly. */

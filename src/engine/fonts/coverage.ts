@@ -15,6 +15,8 @@ const FOLLOWS_ITS_NEIGHBOUR = /[\u0300-\u036f \u00a0]/;
 function faceOf(character: string, previous: Face | null): Face | null {
   const codePoint = character.codePointAt(0)!;
   if (UNDRAWN.test(character)) return previous ?? FALLBACK_FACES[0];
+  // Fonts list some control codes, with an empty glyph.
+  if (character < ' ') return null;
   if (previous && FOLLOWS_ITS_NEIGHBOUR.test(character) && hasGlyph(previous, codePoint)) {
     return previous;
   }

@@ -3,6 +3,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { FALLBACK_FACES, fileOfFace } from '@/domain/ports/fonts';
 import { SHARE_COPIES } from '@/services/storage/layout';
 
 import { ROOT } from '../expo';
@@ -164,6 +165,21 @@ export function pdfHost({ appFolder }: Release): string[] {
   return [path.basename(page), 'page.js', 'worker.js', 'pdfium.wasm']
     .filter((file) => !existsSync(path.join(appFolder, 'src/main/assets', page, '..', file)))
     .map((file) => `The PDF host lacks ${file}.`);
+}
+
+export function fonts({ appFolder }: Release): string[] {
+  const adapter = readFileSync(path.join(ROOT, 'src/device/fonts.ts'), 'utf8');
+  const folder = /asset:\/\/\/([^$]+)/.exec(adapter)?.[1] ?? '';
+  return FALLBACK_FACES.filter(
+    (face) => !existsSync(path.join(appFolder, 'src/main/assets', folder, fileOfFace(face))),
+  ).map((face) => `The assets lack ${face}.`);
+}
+
+export function clipboardProvider(release: Release): string[] {
+  return unless(
+    isRemoved(release, 'provider', 'expo.modules.clipboard.ClipboardFileProvider'),
+    "The clipboard's file provider is not removed.",
+  );
 }
 
 export function direction({ manifest }: Release): string[] {

@@ -62,6 +62,8 @@ const PROMISES: [promise: string, audit: (release: Release) => string[], ifBroke
     audits.pdfHost,
     ['lacks index.html', 'lacks pdfium.wasm'],
   ],
+  ['the fonts lie where the app looks', audits.fonts, ['lack Noto Sans SC']],
+  ['the clipboard serves no file', audits.clipboardProvider, ['is not removed']],
   ['left is left on every phone', audits.direction, ['mirrors']],
   [
     'all native code is reviewed',

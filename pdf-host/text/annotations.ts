@@ -1,0 +1,34 @@
+import type { Pdfium, Pointer } from '../pdfium';
+
+// PDFium's numbers for the kinds of annotation that show text: FreeText, Stamp and Widget.
+const WITH_TEXT = [3, 13, 20];
+const AS_ON_SCREEN = 0;
+
+function hasAnnotationText(pdfium: Pdfium, page: Pointer) {
+  for (let index = pdfium.FPDFPage_GetAnnotCount(page) - 1; index >= 0; index--) {
+    const annotation = pdfium.FPDFPage_GetAnnot(page, index);
+    const subtype = pdfium.FPDFAnnot_GetSubtype(annotation);
+    pdfium.FPDFPage_CloseAnnot(annotation);
+    if (WITH_TEXT.includes(subtype)) return true;
+  }
+  return false;
+}
+
+/**
+ * PDFium reads the text of a page's content alone. This makes filled fields and typed comments
+ * part of that content, in memory. True if it did, and the page must be loaded again.
+ */
+export function absorbAnnotations(pdfium: Pdfium, page: Pointer, form: Pointer): boolean {
+  if (!hasAnnotationText(pdfium, page)) return false;
+  // Gives an appearance to each field that has only a value.
+  pdfium.FORM_OnAfterLoadPage(page, form);
+  pdfium.FORM_OnBeforeClosePage(page, form);
+
+  pdfium.FPDF_GetPageBoundingBox(page, pdfium.scratch);
+  const [left, top, right, bottom] = pdfium.pdfium.HEAPF32.subarray(pdfium.scratch / 4);
+  // Flattening takes a page that inherits its boxes for a Letter one.
+  pdfium.FPDFPage_SetMediaBox(page, left, bottom, right, top);
+  pdfium.FPDFPage_SetCropBox(page, left, bottom, right, top);
+  pdfium.FPDFPage_Flatten(page, AS_ON_SCREEN);
+  return true;
+}
