@@ -25,7 +25,7 @@ export const SCRIPTS = [
 export async function awkwardPdf(rotations: number[], content = '') {
   const pdf = await PDFDocument.create({ updateMetadata: false });
   const { context } = pdf;
-  pdf.catalog.Pages().set(PDFName.of('CropBox'), context.obj([400.25, 650, 30.5, 61.75]));
+  pdf.catalog.Pages().set(PDFName.of('CropBox'), context.obj([400.25, 590, 30.5, 61.75]));
   for (const rotation of rotations) {
     const { node } = pdf.addPage();
     node.set(PDFName.of('MediaBox'), context.obj([-20, 10, 450, 560]));
@@ -67,7 +67,7 @@ export async function openMarking() {
     return { layout, mark: mark as Mark };
   }
 
-  /** One of each kind in magenta, with where its colour must show. None looks the same when turned. */
+  /** One of each kind in magenta or blue, with where its colour must show. None looks the same when turned. */
   async function fiveKinds(pageIndex: number, page: PageSize) {
     const unit = Math.min(20, page.widthPt / 8, page.heightPt / 12);
     const row = (index: number) => ({
@@ -104,7 +104,7 @@ export async function openMarking() {
     const glyphs = graphics.skia.Path.MakeFromSVGString(outline)!.computeTightBounds();
 
     const marks: Mark[] = [
-      { ...common, id: 'h', kind: 'highlight', rects: [row(0)] },
+      { ...common, id: 'h', kind: 'highlight', color: '#0000FF', rects: [row(0)] },
       {
         ...common,
         id: 'k',
@@ -156,7 +156,7 @@ export async function renderInPdfium(
   return { ...decodeJpeg(fromBase64(picture.slice(RENDER_PREFIX.length))), channels: 4 };
 }
 
-/** How far the edges of the magenta that a page has gained lie from a region's. */
+/** How far the edges of the colour that a page has gained lie from a region's. */
 export function offsetPt(before: Raster, after: Raster, region: PageRegion, marginPt: number) {
   const { leftPt, topPt, widthPt, heightPt } = region;
   const wanted = [leftPt, topPt, leftPt + widthPt, topPt + heightPt];
@@ -164,11 +164,14 @@ export function offsetPt(before: Raster, after: Raster, region: PageRegion, marg
     Math.round((pt + (side < 2 ? -marginPt : marginPt)) * PX_PER_PT),
   );
   const magentaOf = ({ data }: Raster, at: number) => (data[at] + data[at + 2]) / 2 - data[at + 1];
+  const lossAt = (at: number) => before.data[at] - after.data[at];
   let found = [Infinity, Infinity, -Infinity, -Infinity];
   for (let y = top; y < bottom; y++) {
     for (let x = left; x < right; x++) {
       const at = (y * after.width + x) * after.channels;
-      if (magentaOf(after, at) - magentaOf(before, at) < 64) continue;
+      // A mark darkens a light ground, and tints a dark one.
+      const gain = magentaOf(after, at) - Math.max(0, magentaOf(before, at));
+      if (Math.max(gain, lossAt(at), lossAt(at + 1)) < 64) continue;
       found = [
         Math.min(found[0], x),
         Math.min(found[1], y),

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { parse } from 'node:path';
 
-import { DEFAULT_HIGHLIGHT_COLOR, type HighlightMark } from '@/domain/marks';
+import type { HighlightMark } from '@/domain/marks';
 import { findInText } from '@/engine/pageText/find';
 import { rangeRects } from '@/engine/pageText/ranges';
 import { SIGNATURE_WARNINGS } from '@/services/marks/markRules';
+import { HIGHLIGHTER_INKS } from '@/theme/inks';
 
 import { type Command, UsageError } from '../command';
 import type { Workbench } from '../workbench';
@@ -18,7 +19,7 @@ async function highlightMatches(workbench: Workbench, input: string, word: strin
     id: randomUUID(),
     kind: 'highlight',
     pageIndex: 0,
-    color: DEFAULT_HIGHLIGHT_COLOR,
+    color: HIGHLIGHTER_INKS.Yellow,
     rects: rangeRects(page, range),
   }));
 

@@ -20,13 +20,16 @@ const piecesOf = async (text: string, widthPt = 500) =>
 const glyphsOf = async (text: string) =>
   (await piecesOf(text)).flatMap(({ glyphs }) => glyphs.map(({ glyph }) => glyph.name));
 
-test.each(SCRIPTS)('“%s” is read back as typed, from a small file', async (text) => {
-  const { read, layout, sizeBytes } = await writeAndRead(text);
+test.each([...SCRIPTS, 'שלום (בדיקה) 2027!'])(
+  '“%s” is read back as typed, from a small file',
+  async (text) => {
+    const { read, layout, sizeBytes } = await writeAndRead(text);
 
-  expect(read).toBe(text);
-  expect(layout.uncovered).toEqual([]);
-  expect(sizeBytes).toBeLessThan(15_000);
-});
+    expect(read).toBe(text);
+    expect(layout.uncovered).toEqual([]);
+    expect(sizeBytes).toBeLessThan(15_000);
+  },
+);
 
 test('pasted text with line breaks, tabs and narrow spaces wraps as it was previewed', async () => {
   const pasted = 'Rent:\t1\u202f200\u2009€\r\npayable on the first day of every month\u2028Thanks';

@@ -1,4 +1,4 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
+import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 import { expect, test } from 'vitest';
 
 import { dictAt, dictsAt, nameAt, numbersAt } from '@/engine/pdf/objects';
@@ -69,6 +69,37 @@ test.each([
   expect(worstPt).toBeLessThan(1);
   expect(before.data.includes(0)).toBe(true);
   expect(Buffer.compare(after.data, before.data)).toBe(0);
+});
+
+test.each([false, true])(
+  'marks show over form fields with a filled ground (signed: %s)',
+  async (isSigned) => {
+    const pdf = await (isSigned ? signedPdf() : awkwardPdf([0]));
+    const [form, page] = [pdf.getForm(), pdf.getPage(0)];
+    form.createTextField('Date').addToPage(page, { x: 50, y: 430, width: 120, height: 40 });
+    form
+      .createCheckBox('Agreed')
+      .addToPage(page, { x: 170, y: 350, width: 75, height: 120, rotate: degrees(90) });
+
+    const { worstPt, output } = await markEveryPage(await pdf.save());
+
+    expect(worstPt).toBeLessThan(1);
+    expect((await PDFDocument.load(output)).getForm().getFieldMaybe('Date')).toBeDefined();
+  },
+);
+
+test('print stays black under a highlight', async () => {
+  const { engine, store, write } = await openMarking();
+  const source = await store(await (await awkwardPdf([0], '0 0 40.5 600 re f')).save());
+  const area = { leftPt: 0, topPt: 0, widthPt: 20, heightPt: 10 };
+
+  const marked = await write(source, [
+    { id: 'h', kind: 'highlight', pageIndex: 0, color: '#FFFF00', rects: [area] },
+  ]);
+
+  const { data } = await renderInPdfium(engine, marked, 0, area);
+  const colourAt = (xPx: number) => [0, 1, 2].map((at) => Math.round(data[xPx * 4 + at] / 51));
+  expect([colourAt(10).join(), colourAt(70).join()]).toEqual(['0,0,0', '5,5,0']);
 });
 
 test('highlights and ink are standard annotations with appearances, and nothing else is one', async () => {

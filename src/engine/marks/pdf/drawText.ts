@@ -1,8 +1,9 @@
-import type { Font } from 'fontkit';
+import type { Font } from 'fontkit/core';
 
 import type { TextMark } from '@/domain/marks';
 
 import { outlineOf, type PlacedGlyph, type PlacedPiece } from '../text/setText';
+import { shownText } from '../text/words';
 import { createPathPen, operator, rgbOf, rounded } from './operators';
 import { GLYPH_UNITS, type SubsetFont } from './subsetFont';
 
@@ -15,9 +16,10 @@ interface Carrier extends PlacedGlyph {
  * Deals a piece's characters out to its glyphs in the order of typing, whatever shaping has joined
  * or moved. Accents and dots carry none: readers take a raised character for a new word or line.
  */
-function dealCharacters({ text, glyphs, isRightToLeft }: PlacedPiece) {
+function dealCharacters(piece: PlacedPiece) {
+  const { glyphs, isRightToLeft } = piece;
   const turned = <Item>(items: Item[]) => (isRightToLeft ? [...items].reverse() : items);
-  const left = Array.from(text);
+  const left = Array.from(shownText(piece));
   const carriers: Carrier[] = [];
   const riders: PlacedGlyph[] = [];
   for (const placed of turned(glyphs)) {

@@ -6,7 +6,7 @@ import type { PagePoint } from '@/domain/marks';
 
 import { rounded } from './operators';
 
-type Rectangle = [left: number, bottom: number, right: number, top: number];
+export type Rectangle = [left: number, bottom: number, right: number, top: number];
 
 /** The way from a page as it is shown to the page's own coordinates. */
 export interface PageSpace {
@@ -21,7 +21,7 @@ export interface PageSpace {
 const LETTER: Rectangle = [0, 0, 612, 792];
 
 /** A rectangle may be given by either pair of opposite corners. */
-const normalised = ([x1, y1, x2, y2]: number[]): Rectangle => [
+export const normalised = ([x1, y1, x2, y2]: number[]): Rectangle => [
   Math.min(x1, x2),
   Math.min(y1, y2),
   Math.max(x1, x2),

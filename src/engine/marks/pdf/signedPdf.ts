@@ -1,4 +1,4 @@
-import { ParseSpeeds, PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
+import { ParseSpeeds, PDFDocument, type PDFRef } from '@cantoo/pdf-lib';
 
 import { AppError } from '@/domain/errors';
 import type { SignatureFate } from '@/domain/marks';
@@ -14,7 +14,7 @@ type Ports = Pick<EnginePorts, 'files' | 'pdfReader'>;
 
 export interface Revision {
   pdf: PDFDocument;
-  save(target: StoredPath, changedPages: PDFPage[]): Promise<void>;
+  save(target: StoredPath, changed: PDFRef[]): Promise<void>;
 }
 
 export async function isSigned({ pdfReader }: Ports, path: StoredPath): Promise<boolean> {
@@ -43,8 +43,8 @@ async function startUpdate(files: Files, bytes: Uint8Array, task: Task): Promise
 
   return {
     pdf,
-    async save(target, changedPages) {
-      snapshot.markRefsForSave(changedPages.map(({ ref }) => ref));
+    async save(target, changed) {
+      snapshot.markRefsForSave(changed);
       const update = await pdf.saveIncremental(snapshot, { useObjectStreams });
       await files.writeInParts(target, (append) => {
         const sink = createSink(append, task);

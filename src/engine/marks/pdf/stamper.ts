@@ -1,5 +1,5 @@
 import type { PDFDocument, PDFPage, PDFRef } from '@cantoo/pdf-lib';
-import type { Font } from 'fontkit';
+import type { Font } from 'fontkit/core';
 
 import type { BoxedMark, PictureMark, TextMark } from '@/domain/marks';
 import type { EnginePorts } from '@/domain/ports';
@@ -13,6 +13,7 @@ import { drawText } from './drawText';
 import { operator } from './operators';
 import { overlay } from './overlay';
 import { spaceOf } from './pageSpace';
+import { showThrough } from './showThrough';
 import { createSubsetFont, type SubsetFont } from './subsetFont';
 
 type Resources = Record<'Font' | 'XObject', Record<string, PDFRef>>;
@@ -43,9 +44,10 @@ export function createStamper(ports: EnginePorts, pdf: PDFDocument, task: Task) 
   }
 
   return {
-    async stamp(page: PDFPage, marks: BoxedMark[]): Promise<void> {
-      if (marks.length === 0) return;
-      const { matrix, shown } = spaceOf(page.node);
+    /** Gives the objects that it changed, besides the page. */
+    async stamp(page: PDFPage, marks: BoxedMark[]): Promise<PDFRef[]> {
+      if (marks.length === 0) return [];
+      const { matrix, shown, rectangleOf } = spaceOf(page.node);
       const Resources: Resources = { Font: {}, XObject: {} };
       let content = operator('cm', ...matrix);
       for (const mark of marks) {
@@ -54,8 +56,11 @@ export function createStamper(ports: EnginePorts, pdf: PDFDocument, task: Task) 
           mark.kind === 'text' ? textOperators(mark, Resources) : pictureOperators(mark, Resources);
         content += `\nq\n${await drawing}\nQ`;
       }
-      const form = { Type: 'XObject', Subtype: 'Form', BBox: shown, Resources };
-      await overlay(page.node, await addStream(context, content, form, task), task);
+      const entries = { Type: 'XObject', Subtype: 'Form', BBox: shown, Resources };
+      const form = await addStream(context, content, entries, task);
+      await overlay(page.node, form, task);
+      const boxes = marks.map(({ box }) => rectangleOf(box));
+      return showThrough(page.node, form, boxes);
     },
 
     async embedFonts(): Promise<void> {

@@ -1,5 +1,5 @@
 import { type PDFContext, PDFString } from '@cantoo/pdf-lib';
-import type { Font, Glyph } from 'fontkit';
+import type { Font, Glyph } from 'fontkit/core';
 
 import type { Task } from '@/domain/task';
 

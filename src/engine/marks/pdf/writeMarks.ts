@@ -1,3 +1,5 @@
+import type { PDFRef } from '@cantoo/pdf-lib';
+
 import { isBoxed } from '@/domain/markGeometry';
 import type { Mark } from '@/domain/marks';
 import type { EnginePorts } from '@/domain/ports';
@@ -36,12 +38,12 @@ export async function writeMarks(
   const { pdf, save } = await openRevision(ports, input, task);
   const pages = pdf.getPages();
   const stamper = createStamper(ports, pdf, task);
-  const groups = groupByPage(marks);
+  const changed: PDFRef[] = [];
 
-  for (const [pageIndex, onPage] of groups) {
+  for (const [pageIndex, onPage] of groupByPage(marks)) {
     const page = pages.at(pageIndex);
     if (!page) throw toDamagedError(input);
-    await stamper.stamp(page, onPage.filter(isBoxed));
+    changed.push(page.ref, ...(await stamper.stamp(page, onPage.filter(isBoxed))));
     await annotate(
       page,
       onPage.filter((mark) => !isBoxed(mark)),
@@ -49,8 +51,5 @@ export async function writeMarks(
     );
   }
   await stamper.embedFonts();
-  await save(
-    target,
-    Array.from(groups.keys(), (pageIndex) => pages[pageIndex]),
-  );
+  await save(target, changed);
 }

@@ -1,6 +1,16 @@
-import { create, type Font } from 'fontkit';
+import { create, type Font, registerFormat, registerShaper } from 'fontkit/core';
+import { TTFFont } from 'fontkit/formats/TTFFont';
+import { ArabicShaper } from 'fontkit/shapers/ArabicShaper';
+import { HangulShaper } from 'fontkit/shapers/HangulShaper';
+import { HebrewShaper } from 'fontkit/shapers/HebrewShaper';
+import { IndicShaper } from 'fontkit/shapers/IndicShaper';
 
 import type { Face, Fonts } from '@/domain/ports/fonts';
+
+// Only what the bundled faces need: the whole of fontkit brings Brotli with it.
+registerFormat(TTFFont);
+for (const shaper of [ArabicShaper, HangulShaper, HebrewShaper, IndicShaper])
+  registerShaper(shaper);
 
 const opened = new WeakMap<Fonts, Map<Face, Promise<Font>>>();
 

@@ -1,4 +1,4 @@
-import type { Font, Glyph, Path } from 'fontkit';
+import type { Font, Glyph, Path } from 'fontkit/core';
 
 import type { PageSize } from '@/domain/geometry';
 import type { TextRequest } from '@/domain/marks';

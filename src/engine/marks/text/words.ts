@@ -1,5 +1,5 @@
 import bidiFactory, { type EmbeddingLevels } from 'bidi-js';
-import type { Font, GlyphRun } from 'fontkit';
+import type { Font, GlyphRun } from 'fontkit/core';
 import { LineBreaker } from 'linebreak';
 
 import type { Fonts } from '@/domain/ports/fonts';
@@ -7,6 +7,7 @@ import type { Task } from '@/domain/task';
 
 import { splitByFace } from '../../fonts/coverage';
 import { openFace } from './faces';
+import { createRecall } from './recall';
 
 export const bidi = bidiFactory();
 
@@ -22,22 +23,24 @@ export interface Piece {
 /** All that lies between two places where a line may break. */
 export type Word = Piece[];
 
-// Enough for a page of text, so that a keystroke shapes one word and not all of them.
-const RUNS_KEPT = 2000;
-const runs = new Map<string, GlyphRun>();
+const recallRun = createRecall<GlyphRun>();
 
-const mirrored = (text: string) =>
-  Array.from(text, (character) => bidi.getMirroredCharacter(character) ?? character).join('');
+/** In right-to-left text a bracket shows as its twin. PDFium turns it back when it is copied. */
+export function shownText({ text, font, isRightToLeft }: Piece): string {
+  if (!isRightToLeft) return text;
+  return text.replace(/./g, (character) => {
+    const mirror = bidi.getMirroredCharacter(character);
+    return mirror && font.hasGlyphForCodePoint(mirror.charCodeAt(0)) ? mirror : character;
+  });
+}
 
 /** Its glyphs, from left to right. */
-export function shape({ text, font, isRightToLeft }: Piece): GlyphRun {
+export function shape(piece: Piece): GlyphRun {
+  const { text, font, isRightToLeft } = piece;
   const direction = isRightToLeft ? 'rtl' : 'ltr';
-  const key = `${font.postscriptName} ${direction} ${text}`;
-  const run =
-    runs.get(key) ?? font.layout(isRightToLeft ? mirrored(text) : text, [], null, null, direction);
-  if (runs.size >= RUNS_KEPT) runs.clear();
-  runs.set(key, run);
-  return run;
+  return recallRun([font.postscriptName, direction, text], () =>
+    font.layout(shownText(piece), [], null, null, direction),
+  );
 }
 
 export const widthEmOf = (pieces: Piece[]) =>

@@ -19,6 +19,14 @@ const keptAndThenChanged: Act = async (app, id) => {
   await placePicture(app, id, 'passport');
 };
 
+const keptAndThenReplaced: Act = async (app, id) => {
+  const { history, marks } = app.services;
+  await placePicture(app, id, 'passport');
+  await history.keepDraft(id);
+  await history.undo(id);
+  await marks.add(id, note('instead'));
+};
+
 const sign: Act = async ({ services }, id) => {
   const [signature] = await services.signatures.list();
   return services.marks.addSignature(id, signature.id, onPage(0));
@@ -30,13 +38,13 @@ export const operations: Operation[] = [
   onLease('marks: saving a signature', async () => {}, saveSignature),
   onLease('marks: signing a page', saveSignature, sign),
   onLease('marks: undoing', keptAndThenChanged, ({ services }, id) => services.history.undo(id)),
-  onLease('marks: keeping a draft', keptAndThenChanged, ({ services }, id) =>
-    services.history.keepDraft(id),
-  ),
   onLease('marks: saving a copy', keptAndThenChanged, ({ services }, id) =>
     services.marks.saveCopy(id),
   ),
   ...[
+    onLease('marks: keeping a draft', keptAndThenReplaced, ({ services }, id) =>
+      services.history.keepDraft(id),
+    ),
     onLease('marks: discarding', keptAndThenChanged, ({ services }, id) =>
       services.history.discard(id),
     ),
