@@ -18,9 +18,9 @@ const run = (program: string, ...args: string[]) =>
 const all = corpusFiles('pdf');
 const opening = all.filter((path) => run('pdfinfo', path).status === 0);
 
-function renderPages(path: string): Buffer[] {
+function renderPages(path: string, ...range: string[]): Buffer[] {
   const pages: Buffer[] = [];
-  for (let rest = run('pdftoppm', '-r', DPI, '-cropbox', path).stdout; rest.length > 0;) {
+  for (let rest = run('pdftoppm', '-r', DPI, '-cropbox', ...range, path).stdout; rest.length > 0;) {
     const [header, width, height] = PPM_HEADER.exec(rest.toString('latin1', 0, 40)) ?? [''];
     const end = header.length + Number(width) * Number(height) * 3;
     pages.push(rest.subarray(0, end));
@@ -52,9 +52,12 @@ function featuresOf(path: string, firstPage = 0) {
     '1',
     path,
   ).stdout.toString();
+  // qpdf gives up on some files that have no form.
+  const hasForm = !/^Form:\s+none/m.test(run('pdfinfo', path).stdout.toString());
   const json = run('qpdf', '--json', '--json-key=acroform', path).stdout.toString();
-  const widgets: { value: unknown; fieldtype: string; pageposfrom1: number }[] =
-    JSON.parse(json).acroform.fields;
+  const widgets: { value: unknown; fieldtype: string; pageposfrom1: number }[] = hasForm
+    ? JSON.parse(json).acroform.fields
+    : [];
   return {
     bookmarks: [...xml.matchAll(/<item(?: page="(\d+)")?>([^<]*)/g)].map(
       ([, page, title]) => `${title} on ${Number(page) > 0 && Number(page) + firstPage}`,
@@ -74,18 +77,27 @@ test(
     const [merged] = lines[0].outputs;
     expectSound(merged);
 
-    const pages = renderPages(merged);
     const expected: ReturnType<typeof featuresOf> = { bookmarks: [], values: [] };
     let pageCount = 0;
     for (const path of opening) {
       const { bookmarks, values } = featuresOf(path, pageCount);
       expected.bookmarks.push(...bookmarks);
       expected.values.push(...values);
-      originalPages(path).forEach((page, index) => {
-        expect.soft(page.equals(pages[pageCount++]), `${basename(path)} p${index + 1}`).toBe(true);
+      const before = originalPages(path);
+      // In one run, Poppler carries state from one page to the next, so each input gets its own.
+      const after = renderPages(
+        merged,
+        '-f',
+        `${pageCount + 1}`,
+        '-l',
+        `${pageCount + before.length}`,
+      );
+      before.forEach((page, index) => {
+        expect.soft(page.equals(after[index]), `${basename(path)} p${index + 1}`).toBe(true);
       });
+      pageCount += before.length;
     }
-    expect(pages).toHaveLength(pageCount);
+    expect(Number(run('qpdf', '--show-npages', merged).stdout)).toBe(pageCount);
     expect(featuresOf(merged)).toEqual(expected);
   },
 );

@@ -55,6 +55,7 @@ export async function flattenPageTree(catalog: PDFDict, task: Task) {
     const page = PDFPageLeaf.fromMapWithContext(node.asMap(), context);
     INHERITED.forEach((name, index) => setAt(page, name, attributes[index]));
     if (!valueAt(page, 'MediaBox')) setAt(page, 'MediaBox', context.obj(LETTER_BOX));
+    if (!dictAt(page, 'Resources')) setAt(page, 'Resources', context.obj({}));
     setAt(page, 'Type', key('Page'));
     setAt(page, 'Parent', rootReference);
     const reference = entry instanceof PDFRef && !kids.has(entry) ? entry : context.nextRef();

@@ -1,6 +1,7 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { expect, test } from 'vitest';
 
+import { syntaxOf } from '@/engine/pdf/file/syntax';
 import { loadPdf } from '@/engine/pdf/loadPdf';
 import { NOTES } from '@/engine/pdf/pages/notes';
 import { savePdf } from '@/engine/pdf/savePdf';
@@ -131,6 +132,18 @@ test.each(
     code: 'cannotOpen',
     reason: expect.stringContaining('“Input 2” is damaged'),
   });
+});
+
+test('an encrypted file that lost its trailer does not come out blank', async () => {
+  const cut = syntaxIn(await encrypted(handbook('A'), 'AES-256')).replace(/\nxref[^]*/, '');
+  expect((await (await loadAndSave(bytesOf(cut))).show()).texts[0]).toBe('A one');
+});
+
+test('a huge real number does not become an integer', async () => {
+  const source = writtenPdf({ texts: ['wide'], pages: ['/ArtBox [0 0.00000001 9999999999.0 9]'] });
+  expect(syntaxOf((await loadAndSave(source)).pages[0]!)).toContain(
+    '[0 0.00000001 9999999999.0 9]',
+  );
 });
 
 test('Cancel acts while a file is read', async () => {

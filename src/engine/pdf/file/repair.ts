@@ -2,7 +2,7 @@ import { type PDFContext, type PDFDict, PDFRawStream, PDFRef } from '@cantoo/pdf
 
 import type { Task } from '@/domain/task';
 
-import { asDict, nameAt } from '../objects';
+import { asDict, key, nameAt } from '../objects';
 import type { CrossReferences } from './crossReferences';
 import { cursorAt, readObject } from './directObjects';
 import { readObjectBody, readObjectId } from './indirectObjects';
@@ -19,7 +19,8 @@ export async function rebuildCrossReferences(context: PDFContext, bytes: Uint8Ar
   const trailers: PDFDict[] = [];
   const objectStreams: { number: number; offset: number }[] = [];
   const cursor = cursorAt(context, bytes, 0);
-  let catalog: PDFRef | undefined;
+  // Stands in for a lost trailer. Without `Encrypt`, encrypted pages would come out blank.
+  const found: { Root?: PDFRef; Encrypt?: PDFRef } = {};
 
   function takeObject(): boolean {
     const { offset } = cursor;
@@ -28,7 +29,8 @@ export async function rebuildCrossReferences(context: PDFContext, bytes: Uint8Ar
     const object = readObjectBody(cursor);
     const dict = object instanceof PDFRawStream ? object.dict : asDict(object);
     const type = nameAt(dict, 'Type');
-    if (type === 'Catalog') catalog = PDFRef.of(number);
+    if (type === 'Catalog') found.Root = PDFRef.of(number);
+    if (nameAt(dict, 'Filter') === 'Standard') found.Encrypt = PDFRef.of(number);
     if (type === 'ObjStm') objectStreams.push({ number, offset });
     if (type === 'XRef' && dict) trailers.unshift(dict);
     places.set(number, { offset });
@@ -59,6 +61,6 @@ export async function rebuildCrossReferences(context: PDFContext, bytes: Uint8Ar
     }
     if (step % STEPS_PER_CHECKPOINT === 0) await task.checkpoint();
   }
-  if (catalog) trailers.push(context.obj({ Root: catalog }));
+  if (!trailers.some((trailer) => trailer.has(key('Root')))) trailers.push(context.obj(found));
   return { places, trailers, objectStreams };
 }

@@ -21,11 +21,17 @@ const SALVAGE_SLICE_BYTES = 64;
 // No page's text and drawing comes near it, and a phone could not hold much more.
 const MAX_DECODED_BYTES = 256 * 1024 * 1024;
 const ZLIB_HEADER_BYTES = 2;
+// Meant for inline pictures, but readers take them anywhere.
+const FULL_NAMES = new Map<unknown, PDFObject>(
+  Object.entries({ Fl: 'Flate', A85: 'ASCII85', AHx: 'ASCIIHex', LZW: 'LZW', RL: 'RunLength' }).map(
+    ([short, full]) => [key(short), key(`${full}Decode`)],
+  ),
+);
 
 export function filtersOf({ dict }: PDFRawStream): Filter[] {
   const parameters = valuesAt(dict, 'DecodeParms');
   return valuesAt(dict, 'Filter').map((name, index) => ({
-    name,
+    name: FULL_NAMES.get(name) ?? name,
     parameters: asDict(parameters[index]),
   }));
 }
@@ -77,7 +83,7 @@ async function inflate(
 
 /** Leaves a predictor in place. Throws on the filters that only pictures use. */
 export function undoFilter(bytes: Uint8Array, { name, parameters }: Filter, task: Task) {
-  if (name === key('FlateDecode') || name === key('Fl')) return inflate(bytes, task);
+  if (name === key('FlateDecode')) return inflate(bytes, task);
   const dict = fresh.obj({ Filter: name, DecodeParms: parameters });
   const decoder = decodePDFRawStream(PDFRawStream.of(dict, bytes));
   return gather(() => {

@@ -1,4 +1,7 @@
-import { PDFArray, PDFDict, PDFName, PDFObject, PDFRef } from '@cantoo/pdf-lib';
+import { PDFArray, PDFDict, PDFName, PDFNumber, PDFObject, PDFRef } from '@cantoo/pdf-lib';
+
+// Any number of this length fits in 32 bits.
+const SAFE_DIGITS = 9;
 
 /** A value that is already in the output's terms, and is written as it stands. */
 export class Written extends PDFObject {
@@ -44,6 +47,11 @@ export function syntaxOf(value: PDFObject, findSlot?: FindSlot): string {
   if (value instanceof PDFRef) return findSlot?.(value)?.toString() ?? 'null';
   if (value instanceof PDFDict) return '<<' + entriesSyntax(value, findSlot) + '>>';
   if (!(value instanceof PDFArray)) return value.toString();
-  const items = value.asArray().map((item) => syntaxOf(item, findSlot));
+  const items = value.asArray().map((item) => {
+    if (!(item instanceof PDFNumber)) return syntaxOf(item, findSlot);
+    // The corner of a boundless box overflows a reader's integers unless it keeps its point.
+    const digits = item.toString();
+    return digits.length > SAFE_DIGITS && !digits.includes('.') ? digits + '.0' : digits;
+  });
   return '[' + items.join(' ') + ']';
 }

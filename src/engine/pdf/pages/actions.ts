@@ -25,9 +25,11 @@ const TARGETS_BY_KIND = new Map([
 
 function copyTarget({ copier, renamedFields }: Selection, target: PDFObject | undefined) {
   if (!isString(target)) return copier.slotOf(target);
-  const [topName, ...rest] = target.decodeText().split('.');
+  const name = target.decodeText();
+  // Some writers put a whole dotted name on one top-level field.
+  const topName = renamedFields.has(name) ? name : name.split('.')[0];
   const renamed = renamedFields.get(topName);
-  return renamed ? PDFHexString.fromText([renamed, ...rest].join('.')) : target;
+  return renamed ? PDFHexString.fromText(renamed + name.slice(topName.length)) : target;
 }
 
 function copyStep(selection: Selection, action: PDFDict): PDFDict | undefined {

@@ -1,4 +1,4 @@
-import { PDFBool, type PDFDict, PDFHexString, type PDFObject } from '@cantoo/pdf-lib';
+import { type PDFDict, PDFHexString, type PDFObject } from '@cantoo/pdf-lib';
 
 import type { Task } from '@/domain/task';
 
@@ -8,7 +8,7 @@ import { dictAt, dictsAt, fresh, isString, setAt, valueAt } from '../objects';
 import { draftFields, keptFields } from './formFields';
 import { gatherFormFonts } from './formFonts';
 import { inSlices } from './inSlices';
-import { keyOf } from './nameTree';
+import { gatherRedraws } from './needAppearances';
 import { NOTES } from './notes';
 import type { Draft, Selection } from './selection';
 import { unusedName } from './unusedName';
@@ -16,20 +16,12 @@ import { unusedName } from './unusedName';
 /** What a form gives to the fields that have none of their own: font and alignment. */
 const DEFAULTS = ['DA', 'Q'];
 
-function holdsText({ dict, type }: Field): boolean {
-  const value = valueAt(dict, 'V');
-  return (type === 'Tx' || type === 'Ch') && value !== undefined && keyOf(value) !== '';
-}
-
 export function gatherForm(writer: PdfWriter, notes: Set<string>, task: Task) {
   const roots: (PDFObject | undefined)[] = [];
   const calculated: PDFObject[] = [];
   const takenNames = new Set<string>();
   const fonts = gatherFormFonts();
-  // The flag makes readers redraw every field, also those of other sources. So it is set only when
-  // all forms ask for it, or when a value might not show without it.
-  let doAllAskForRedraw = true;
-  let isRedrawNeeded = false;
+  const redraws = gatherRedraws(writer, task);
 
   /** Fields of one name share one value, so those of different sources must differ. */
   async function renameTaken({ renamedFields }: Selection, fields: Field[], draft: Draft) {
@@ -74,18 +66,16 @@ export function gatherForm(writer: PdfWriter, notes: Set<string>, task: Task) {
         if (slot && isIntact) calculated.push(slot);
         else if (slot) notes.add(NOTES.calculations);
       }
-      const asksForRedraw = valueAt(form, 'NeedAppearances') === PDFBool.True;
-      doAllAskForRedraw &&= asksForRedraw;
-      isRedrawNeeded ||= asksForRedraw && fields.some(holdsText);
+      await redraws.add(selection, fields, draft);
     },
 
-    finish(catalog: PDFDict) {
+    async finish(catalog: PDFDict) {
       if (roots.length === 0 && !fonts.resources()) return;
       const form = fresh.obj({
         Fields: roots,
         DR: fonts.resources(),
         CO: calculated.length > 0 ? calculated : undefined,
-        NeedAppearances: (roots.length > 0 && doAllAskForRedraw) || isRedrawNeeded || undefined,
+        NeedAppearances: await redraws.finish(),
       });
       setAt(catalog, 'AcroForm', writer.add(form));
     },

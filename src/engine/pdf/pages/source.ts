@@ -1,5 +1,6 @@
 import { type PDFDict, type PDFObject, PDFRef } from '@cantoo/pdf-lib';
 
+import { hasCode } from '@/domain/errors';
 import type { EnginePorts } from '@/domain/ports';
 import type { Task } from '@/domain/task';
 import type { ToolInput } from '@/domain/tools';
@@ -25,19 +26,24 @@ const isTag = (object: PDFObject) => TAG_TYPES.has(asDict(object)?.get(key('Type
 
 /** Whether it belongs to the document's frame, from where every page can be reached. */
 function isFrame(dict: PDFDict): boolean {
-  const type = dict.get(key('Type'));
-  if (type) return DOCUMENT_TYPES.has(type);
+  const type = valueAt(dict, 'Type');
   const has = (name: string) => dict.has(key(name));
   const refersTo = (name: string) => dict.get(key(name)) instanceof PDFRef;
   const isAnnotation = has('Rect') && has('Subtype');
+  if (type) return isAnnotation || DOCUMENT_TYPES.has(type);
   const isTagOrBead = refersTo('P') && (has('K') || has('Pg') || has('R'));
   return isAnnotation || isTagOrBead || refersTo('Parent');
 }
 
 async function countShownPages({ pdfReader }: PagePorts, { path }: ToolInput) {
-  const shown = await pdfReader.open(path);
-  await shown.close();
-  return shown.pages.length;
+  try {
+    const shown = await pdfReader.open(path);
+    await shown.close();
+    return shown.pages.length;
+  } catch (error) {
+    if (hasCode(error, 'cannotOpen')) return 0;
+    throw error;
+  }
 }
 
 /** Reads an input once, for any number of outputs. */
@@ -45,7 +51,7 @@ export async function openSource(ports: PagePorts, input: ToolInput, task: Task)
   const { pdf, pages, ...state } = await readPdf(ports.files, input, task, isTag);
   // PDFium goes by the declared count, so it can differ only for a file that needed mending.
   if (state.isRepaired || !state.isCountAsDeclared) {
-    const shownCount = await countShownPages(ports, input).catch(() => 0);
+    const shownCount = await countShownPages(ports, input);
     if (shownCount !== pages.length) throw toDamagedError(input);
   }
   const { catalog } = pdf;

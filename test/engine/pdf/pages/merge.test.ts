@@ -96,6 +96,30 @@ test('a renamed field takes no name in use, its Reset button follows it, and its
   expect(notes).toEqual([NOTES.calculations]);
 });
 
+test('a form that asks to be redrawn shows its value, and leaves other forms as they were', async () => {
+  const outdated = writtenPdf({
+    texts: ['outdated'],
+    pages: ['/Annots [10 0 R]'],
+    catalog: '/AcroForm <</Fields [10 0 R] /NeedAppearances true /DA (/F1 40 Tf 0 g) /DR 3 0 R>>',
+    objects: {
+      10: annotation('Widget', '/FT /Tx /T (late) /V (new) /AP <</N 11 0 R>>'),
+      11: formXObject(''),
+    },
+  });
+  const { merge, showSource } = await openTools();
+  const [mixed, alike] = [
+    await merge([outdated, handbook('A')]),
+    await merge([outdated, outdated]),
+  ];
+  const [redrawn, ...others] = (await mixed.show()).pictures;
+
+  expect(others).toEqual((await showSource(handbook('A'))).pictures);
+  expect([redrawn]).not.toEqual((await showSource(writtenPdf({ texts: ['outdated'] }))).pictures);
+  expect(at(mixed.pdf.catalog, 'AcroForm', 'NeedAppearances')).toBeUndefined();
+  expect(String(at(alike.pdf.catalog, 'AcroForm', 'NeedAppearances'))).toBe('true');
+  expect(at(alike.pages[1], 'Annots', 0, 'AP', 'N')).toBeDefined();
+});
+
 test('a comment keeps its pop-up, its reply and its page', async () => {
   const commented = writtenPdf({
     texts: ['commented'],
