@@ -43,6 +43,12 @@ const pdfium = (): Noticed => ({
   notices: [readNotice('@embedpdf/pdfium', 'LICENSE.pdfium')],
 });
 
+const inPlainWords = (spdx: string) =>
+  spdx
+    .replace(/[()]/g, '')
+    .replace(/ (AND|OR) /g, (word) => word.toLowerCase())
+    .replace('blessing', 'Public domain');
+
 export function collectLicences(): Licences {
   // A stale list must not stop an install. A test reports it.
   const folders = readShipped().filter((folder) => existsSync(join(MODULES, folder)));
@@ -57,6 +63,7 @@ export function collectLicences(): Licences {
   const texts = [...new Set(noticed.flatMap(({ notices }) => notices))];
   const works = noticed.map(({ notices, ...work }) => ({
     ...work,
+    licence: inPlainWords(work.licence),
     textIndexes: notices.map((notice) => texts.indexOf(notice)),
   }));
   return { works, texts };

@@ -4,7 +4,6 @@ export interface Work {
   group: 'Engines' | 'Fonts' | 'Android libraries' | 'Packages';
   /** Its version, or what it does. */
   detail: string;
-  /** An SPDX expression. */
   licence: string;
   /** Its notices, as places in `texts`. */
   textIndexes: number[];

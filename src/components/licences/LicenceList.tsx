@@ -29,14 +29,14 @@ export function LicenceList() {
   const works = useLicences()?.works;
   return (
     <Screen>
-      <Header title="Open-source licences" />
+      <Header title="Licences" />
       {works ? (
         <FlashList
           data={works}
           contentContainerStyle={styles.content}
           ListHeaderComponent={
             <Text color="secondText" style={styles.thanks}>
-              Deckle is built on the work of these projects. Tap one to read its licence.
+              Deckle is built on these open-source projects. Tap one to read its licence.
             </Text>
           }
           renderItem={({ item, index }) => (

@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { textBlocks } from '@/hooks/textFile/textBlocks';
-import { SPACE } from '@/theme/metrics';
+import { SPACE, TOUCH_TARGET } from '@/theme/metrics';
 
 interface LongTextProps {
   text: string;
   /** Follows the last line. */
   footer?: ReactElement | false;
 }
+
+const TOAST_CLEARANCE = TOUCH_TARGET + SPACE.xxl;
 
 // The next row starts a line by itself. A space holds the height of an empty last line.
 const shown = (block: string) => block.replace(/\n$/, '').replace(/(^|\n)$/, '$1 ');
@@ -37,7 +39,7 @@ export function LongText({ text, footer }: LongTextProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: SPACE.lg, paddingBottom: SPACE.wide },
+  content: { paddingTop: SPACE.lg, paddingBottom: TOAST_CLEARANCE },
   column: { width: '100%', maxWidth: 720, alignSelf: 'center', paddingHorizontal: SPACE.xl },
   text: { lineHeight: 25 },
   footer: { paddingTop: SPACE.xl },

@@ -5,17 +5,16 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
+import { ToastBar } from '@/components/ui/ToastBar';
 import type { Document } from '@/domain/document';
 import { useTextFile } from '@/hooks/textFile/useTextFile';
 import { tintOf } from '@/theme/colors';
 import { SPACE } from '@/theme/metrics';
-import { useColors } from '@/theme/palette';
 
 import { LongText } from './LongText';
 import { TextFileBar } from './TextFileBar';
 
 export function TextFileView({ document }: { document: Pick<Document, 'path'> }) {
-  const colors = useColors();
   const { part, error, goToPart, retry } = useTextFile(document.path);
   if (error) {
     return (
@@ -35,23 +34,26 @@ export function TextFileView({ document }: { document: Pick<Document, 'path'> })
     />
   );
   return (
-    <View style={[styles.view, { backgroundColor: colors.page, borderColor: colors.border }]}>
+    <View style={styles.fill}>
       {warning ? (
         <View role="alert" style={styles.warning}>
           <Icon name="warning-outline" size={20} color="warning" />
-          <Text variant="meta" style={styles.cause}>
+          <Text variant="meta" style={styles.fill}>
             {warning}
           </Text>
         </View>
       ) : null}
-      <LongText key={partIndex} text={text} footer={readOn} />
+      <View style={styles.fill}>
+        <LongText key={partIndex} text={text} footer={readOn} />
+        <ToastBar />
+      </View>
       <TextFileBar part={part} onGoTo={goToPart} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  view: { flex: 1, borderTopWidth: 1 },
+  fill: { flex: 1 },
   warning: {
     flexDirection: 'row',
     gap: SPACE.md,
@@ -59,5 +61,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xl,
     backgroundColor: tintOf('amber'),
   },
-  cause: { flex: 1 },
 });

@@ -51,12 +51,12 @@ test('a 300 MB file is added, shared and saved without passing through JavaScrip
     }
     return result;
   };
-  const { library, sharing, whenIdle } = await phone.start();
+  const { imports, library, marks, sharing, whenIdle } = await phone.start();
 
-  const added = await library.addFile(
-    { uri: pathToFileURL(outside).href, name: 'Atlas.pdf' },
-    null,
-  );
+  const picked = [{ uri: pathToFileURL(outside).href, name: 'Atlas.pdf' }];
+  const [added] = (await imports.importFiles(picked, null)).added;
+  await marks.saveCopy(added.id);
+  expect(phone.savedCopies[0].bytes.length).toBe(sizeBytes);
   await sharing.shareDocument(added.id);
   expect(await phone.files.sizeOf(phone.shared[0].path)).toBe(sizeBytes);
   await library.replaceFile(added.id, (target, current) => phone.files.copy(current.path, target));
