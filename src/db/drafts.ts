@@ -43,6 +43,13 @@ export async function updateDraft(tx: Sql, documentId: string, now: Timestamp): 
   return isDirty;
 }
 
+/** Dates a document by its last edit, if it has one that was neither kept nor saved yet. */
+export const dateByLastEdit = (tx: Sql, documentId: string) =>
+  tx.run(
+    'UPDATE documents SET modifiedAt = updatedAt FROM drafts WHERE id = ? AND documentId = id AND dirty',
+    [documentId],
+  );
+
 export type Drafted = Pick<Document, 'id' | 'name' | 'deletedAt'> & { updatedAt: Timestamp };
 
 export const selectDrafted = (sql: Sql) =>

@@ -64,8 +64,6 @@ export interface Signature extends PixelSize {
   imagePath: StoredPath;
 }
 
-export const DEFAULT_HIGHLIGHT_COLOR = '#FFE94D';
-
 export interface TextRequest {
   text: string;
   fontSizePt: number;

@@ -5,8 +5,8 @@ export function ClearDrafts() {
   const { summary, clear } = useClearDrafts();
   return (
     <Row
-      icon="create-outline"
-      accent="amber"
+      icon="arrow-undo-outline"
+      accent="violet"
       label="Clear drafts"
       detail={summary}
       onPress={clear}

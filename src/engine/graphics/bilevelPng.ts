@@ -9,7 +9,7 @@ const CHUNK_OVERHEAD = 12;
 const IDAT = 0x49444154;
 const CRC_POLYNOMIAL = 0xedb88320;
 
-function crc32(bytes: Uint8Array) {
+export function crc32(bytes: Uint8Array) {
   let crc = ~0;
   for (const byte of bytes) {
     crc ^= byte;

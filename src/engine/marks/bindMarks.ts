@@ -1,11 +1,10 @@
 import type { MarksEngine } from '@/domain/marks';
 
 import type { Binder } from '../bind';
-import { drawSignature } from './drawSignature';
 import { takePictureIn } from './takePictureIn';
 
 export const bindMarks = ({ bind, bindLazily }: Binder): MarksEngine => ({
-  drawSignature: bind(drawSignature),
+  drawSignature: bindLazily(async () => (await import('./drawSignature')).drawSignature),
   takePictureIn: bind(takePictureIn),
   layOutText: bindLazily(async () => (await import('./text/layOutText')).layOutText),
   writeMarks: bindLazily(async () => (await import('./pdf/writeMarks')).writeMarks),

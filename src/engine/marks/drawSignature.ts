@@ -13,7 +13,9 @@ import type { EnginePorts } from '@/domain/ports';
 import type { StoredPath } from '@/domain/ports/files';
 import type { Graphics } from '@/domain/ports/graphics';
 
-import { FORMAT_PNG } from '../graphics/skiaEnums';
+import { readCanvas } from '../graphics/pixels';
+import { planeOf } from '../image/planes';
+import { encodeStencilPng } from './stencilPng';
 
 // 300 dpi for a signature three inches long.
 const SIDE_PX = 900;
@@ -24,9 +26,10 @@ const STYLE_STROKE: PaintStyle.Stroke = 1;
 const CAP_ROUND: StrokeCap.Round = 1;
 const JOIN_ROUND: StrokeJoin.Round = 1;
 
-function drawInk({ skia }: Graphics, canvas: SkCanvas, path: SkPath, { color, widthPt }: Ink) {
+function drawWhiteOnBlack({ skia }: Graphics, canvas: SkCanvas, path: SkPath, widthPt: number) {
+  canvas.clear(Float32Array.of(0, 0, 0, 1));
   const paint = skia.Paint();
-  paint.setColor(skia.Color(color));
+  paint.setColor(Float32Array.of(1, 1, 1, 1));
   paint.setStyle(STYLE_STROKE);
   paint.setStrokeWidth(widthPt);
   paint.setStrokeCap(CAP_ROUND);
@@ -48,19 +51,13 @@ export async function drawSignature(
   const [width, height] = [widthPt, heightPt].map((pt) => Math.round(pt * pxPerPt) + 2 * MARGIN_PX);
   const size = { widthPx: width, heightPx: height };
 
-  const png = graphics.withSurface(size, (surface) => {
+  const opacity = graphics.withSurface(size, (surface) => {
     const canvas = surface.getCanvas();
     canvas.translate(MARGIN_PX - leftPt * pxPerPt, MARGIN_PX - topPt * pxPerPt);
     canvas.scale(pxPerPt, pxPerPt);
-    drawInk(graphics, canvas, path, ink);
-    surface.flush();
-    const image = surface.makeImageSnapshot({ x: 0, y: 0, width, height });
-    try {
-      return image.encodeToBytes(FORMAT_PNG);
-    } finally {
-      image.dispose();
-    }
+    drawWhiteOnBlack(graphics, canvas, path, ink.widthPt);
+    return planeOf(readCanvas(canvas, size));
   });
-  await files.write(target, png);
+  await files.write(target, encodeStencilPng(graphics, opacity, ink.color));
   return size;
 }

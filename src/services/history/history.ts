@@ -1,6 +1,7 @@
 import type { Sql } from '@/db/database';
 import { requireDocument, selectDocument } from '@/db/documents';
 import {
+  dateByLastEdit,
   deleteKeptPoint,
   insertRestorePoint,
   rewindToRestorePoint,
@@ -19,7 +20,7 @@ import { createLines } from '../scans/lines';
 import type { Storage } from '../storage/storage';
 import type { Editor } from './editor';
 
-export const STEPS_KEPT = 200;
+const STEPS_KEPT = 200;
 
 type AnyEditor = Editor<unknown, unknown>;
 type Change = (tx: Sql, documentId: string, editor: AnyEditor) => Promise<void>;
@@ -42,8 +43,10 @@ const redo: Change = async (tx, id, editor) => {
   if (edit !== null) await editor.apply(tx, id, edit);
 };
 
-const keep: Change = async (tx, id, editor) =>
-  insertRestorePoint(tx, id, 'kept', await editor.read(tx, id));
+const keep: Change = async (tx, id, editor) => {
+  await dateByLastEdit(tx, id);
+  await insertRestorePoint(tx, id, 'kept', await editor.read(tx, id));
+};
 
 const discard: Change = async (tx, id, editor) =>
   editor.restore(tx, id, await rewindToRestorePoint(tx, id));
@@ -54,6 +57,7 @@ const returnToSaved: Change = async (tx, id, editor) => {
 };
 
 const confirmSaved: Change = async (tx, id, editor) => {
+  await dateByLastEdit(tx, id);
   await deleteEditOps(tx, id);
   await deleteKeptPoint(tx, id);
   await insertRestorePoint(tx, id, 'saved', await editor.read(tx, id));
@@ -81,7 +85,7 @@ export function createHistory(core: Core, thumbnails: Thumbnails) {
   async function perform(id: string, change: Change, commit = storage.commit) {
     const { isDirty, hasNewBadge } = await commit((tx) => changeRows(tx, id, change));
     changes.emit('edits');
-    if (hasNewBadge) changes.emit('library');
+    if (hasNewBadge || !isDirty) changes.emit('library');
     // The thumbnail waits until the user has done.
     if (!isDirty) thumbnails.catchUp();
   }

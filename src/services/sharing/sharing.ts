@@ -86,7 +86,19 @@ export function createSharing(core: Core) {
     });
   }
 
+  /** The names of the documents whose digital signature a ZIP with their marks would not keep. */
+  async function losingSignatures(selection: Selection, task = createTask()): Promise<string[]> {
+    const names: string[] = [];
+    for (const { document } of await listZipEntries(db, selection)) {
+      if (!document?.hasMarks) continue;
+      if ((await core.engine.signatureFate(document.path, task)) === 'lost')
+        names.push(document.name);
+    }
+    return names;
+  }
+
   return {
+    losingSignatures,
     shareDocument: (id: string, version: Version = 'asSeen', task: Task = createTask()) =>
       once(id, () => shareDocument(id, version, task)),
     shareAsZip: (name: string, selection: Selection, task: Task = createTask()) =>

@@ -68,6 +68,21 @@ test('of 230 steps the last 200 can be undone, and no mark goes with the others'
   expect(await marksOn(services, id)).toEqual([]);
 });
 
+test('keeping an edit moves the modified date, and discarding one or saving none does not', async () => {
+  const { library, history, marks, id, write } = await openLease();
+  const modifiedAt = async () => (await library.getDocument(id))!.modifiedAt;
+  const imported = await modifiedAt();
+
+  await write('discarded');
+  await history.discard(id);
+  await marks.saveCopy(id);
+  expect(await modifiedAt()).toBe(imported);
+
+  await write('kept');
+  await history.keepDraft(id);
+  expect(await modifiedAt()).toBeGreaterThan(imported);
+});
+
 test('Clear drafts lists the documents that have one, and clears only those that it is given', async () => {
   const app = await openLease();
   const { services, history, marks, id, write } = app;

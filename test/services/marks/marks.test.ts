@@ -43,6 +43,20 @@ test('Share, a ZIP and a saved copy hold the marks, and the stored file never do
   expect(phone.files.text(path)).toBe(LEASE);
 });
 
+test('a digital signature that marks would cost is known before anything is sent', async () => {
+  const { phone, library, marks, sharing, id } = await openLease();
+  const deed = await library.addFile(phone.files.incoming('Deed.pdf', fakePdf('%SIGNED')), null);
+  const both = { documentIds: [id, deed.id] };
+  await marks.add(id, note('agreed'));
+  expect(await sharing.losingSignatures(both)).toEqual([]);
+
+  await marks.add(deed.id, note('agreed'));
+
+  expect(await sharing.losingSignatures(both)).toEqual(['Deed']);
+  expect(await marks.signatureWarning(deed.id)).toContain('no longer valid');
+  expect(await marks.signatureWarning(id)).toBeNull();
+});
+
 test('a saved copy clears the history and the draft, and keeps the marks', async () => {
   const { phone, marks, library, id } = await openLease();
   await marks.add(id, note('agreed'));

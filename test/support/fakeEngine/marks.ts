@@ -28,5 +28,5 @@ export const fakeMethods = ({ read, write, work }: FakeBench): MarksEngine => ({
     }
     await write(target, text);
   },
-  signatureFate: async (path) => ((await read(path)).includes('%SIGNED') ? 'kept' : 'unsigned'),
+  signatureFate: async (path) => ((await read(path)).includes('%SIGNED') ? 'lost' : 'unsigned'),
 });
