@@ -1,3 +1,4 @@
+import type { PixelSize } from '@/domain/geometry';
 import type { EnginePorts } from '@/domain/ports';
 import type { StoredPath } from '@/domain/ports/files';
 import type { Task } from '@/domain/task';
@@ -16,10 +17,18 @@ import { takePhotoIn } from './takePhotoIn';
 
 export type PicturePorts = Pick<EnginePorts, 'files' | 'graphics' | 'photoCodec'>;
 
-// Skia decodes at full size, here 67 MB a copy. The codec reduces anything larger to this.
+// Skia decodes at full size, here 67 MB a copy.
 const LARGEST_DECODED_PIXELS = 4096 * 4096;
+const LARGEST_RECODED_PIXELS = 16_000_000;
 // Lets a small drawing stay exact even where it grows.
 const SPARE_BYTES = 10_000;
+
+/** The limit is on area, as one on length would leave a long screenshot too narrow to read. */
+const longestSideFor = ({ widthPx, heightPx }: PixelSize) =>
+  Math.floor(
+    Math.max(widthPx, heightPx) *
+      Math.min(1, Math.sqrt(LARGEST_RECODED_PIXELS / (widthPx * heightPx))),
+  );
 
 const blendOnWhite = (palette: Uint8Array, opacity: Uint8Array) =>
   palette.map(
@@ -66,7 +75,8 @@ export async function readCodedPicture(
   const picture =
     (await read(path)) ??
     (await withScratchFile(ports.files, async (recoded) => {
-      await takePhotoIn(ports, path, recoded);
+      const size = await readPictureHeader(await openFileReader(ports.files, path));
+      await takePhotoIn(ports, path, recoded, longestSideFor(size));
       return read(recoded);
     }));
   if (!picture) throw damagedPicture();

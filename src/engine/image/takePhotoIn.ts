@@ -18,6 +18,7 @@ export async function takePhotoIn(
   { files, photoCodec }: Pick<EnginePorts, 'files' | 'photoCodec'>,
   input: StoredPath,
   target: StoredPath,
+  maxSidePx = SOURCE_SIDE_PX,
 ): Promise<PixelSize> {
   const file = await openFileReader(files, input);
   const { format, widthPx, heightPx, isSurelyOpaque } = await readPictureHeader(file);
@@ -26,7 +27,7 @@ export async function takePhotoIn(
   if (format === JPEG) {
     const segments = await readJpegSegments(file, MARKER.EOI);
     // The usual camera shot: nothing is decoded, and nothing is lost.
-    if (Math.max(widthPx, heightPx) <= SOURCE_SIDE_PX && (await looksTheSameBare(file, segments))) {
+    if (Math.max(widthPx, heightPx) <= maxSidePx && (await looksTheSameBare(file, segments))) {
       await writeBareJpeg(files, file, segments, target);
       return { widthPx, heightPx };
     }
@@ -34,7 +35,7 @@ export async function takePhotoIn(
 
   try {
     return await photoCodec.recode(input, target, {
-      maxSidePx: SOURCE_SIDE_PX,
+      maxSidePx,
       // In a JPEG, what was transparent would be black.
       format: isSurelyOpaque ? 'jpeg' : 'png',
       quality: SOURCE_QUALITY,

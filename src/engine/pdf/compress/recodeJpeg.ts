@@ -2,7 +2,7 @@ import type { PixelSize } from '@/domain/geometry';
 import type { Task } from '@/domain/task';
 
 import { encodePixels } from '../../graphics/encode';
-import { readCanvas } from '../../graphics/pixels';
+import { decodeImage, readCanvas, readScaled } from '../../graphics/pixels';
 import { findTag, readerOf } from '../../image/bytes';
 import { readCodedJpeg } from '../../image/codedJpeg';
 import type { CodedPicture } from '../../image/codedPicture';
@@ -22,6 +22,8 @@ export type NewJpeg = PixelSize & { data: Uint8Array };
 const STANDARD_TABLE_SUM = 3688;
 // A grey picture is coded once more, so this step must add no visible loss.
 const PASSING_QUALITY = 95;
+// Skia decodes this much within one slice, and spares the codec's trip to the disk.
+const LARGEST_SKIA_PIXELS = 500_000;
 
 /** The quality at which libjpeg would make a first table as coarse as this JPEG's. */
 export function estimateQuality({ data }: CodedPicture): number {
@@ -31,31 +33,57 @@ export function estimateQuality({ data }: CodedPicture): number {
   return scale > 1 ? 50 / scale : 100 - 50 * scale;
 }
 
-/** Reduces a grey or colour JPEG in the codec, which on a phone works off the screen's thread. */
-export async function recodeJpeg(
-  { files, graphics, photoCodec }: PicturePorts,
-  { data, components }: CodedPicture,
-  goal: Goal,
-  task: Task,
-): Promise<NewJpeg | null> {
-  const isGrey = components === 1;
-  const recoded = await withScratchFile(files, async (folder) => {
-    await files.write(`${folder}/source.jpg`, data);
+/** On a phone the codec works off the screen's thread. It writes only colour. */
+const recodeInCodec = ({ files, photoCodec }: PicturePorts, jpeg: Uint8Array, goal: Goal) =>
+  withScratchFile(files, async (folder) => {
+    await files.write(`${folder}/source.jpg`, jpeg);
     await photoCodec.recode(`${folder}/source.jpg`, `${folder}/recoded.jpg`, {
       maxSidePx: Math.max(goal.widthPx, goal.heightPx),
       format: 'jpeg',
-      quality: (isGrey ? PASSING_QUALITY : goal.quality) / 100,
+      quality: goal.quality / 100,
     });
-    return readCodedJpeg(readerOf(await files.read(`${folder}/recoded.jpg`)));
+    const recoded = await readCodedJpeg(readerOf(await files.read(`${folder}/recoded.jpg`)));
+    if (recoded?.components !== 3) throw new Error('The codec wrote no plain colour JPEG');
+    return recoded;
   });
-  if (!recoded || !isGrey) return recoded?.components === components ? recoded : null;
 
-  // The codec writes only colour.
-  await task.giveWay();
-  const grey = await withOwnCanvas(graphics, recoded, async (canvas) => {
-    drawFile(graphics, canvas, recoded.data);
-    return planeOf(readCanvas(canvas, recoded));
-  });
-  await task.giveWay();
-  return { ...recoded, data: encodePixels(graphics, grey, 'jpeg', goal.quality) };
+async function readReduced({ graphics }: PicturePorts, jpeg: CodedPicture, size: PixelSize) {
+  if (size.widthPx === jpeg.widthPx && size.heightPx === jpeg.heightPx) {
+    return withOwnCanvas(graphics, size, async (canvas) => {
+      drawFile(graphics, canvas, jpeg.data);
+      return readCanvas(canvas, size);
+    });
+  }
+  const image = decodeImage(graphics, jpeg.data);
+  try {
+    return readScaled(graphics, image, size);
+  } finally {
+    image.dispose();
+  }
+}
+
+/** Reduces a grey or colour JPEG, and codes it again. */
+export async function recodeJpeg(
+  ports: PicturePorts,
+  jpeg: CodedPicture,
+  goal: Goal,
+  task: Task,
+): Promise<NewJpeg> {
+  const isGrey = jpeg.components === 1;
+  const isLarge = jpeg.widthPx * jpeg.heightPx > LARGEST_SKIA_PIXELS;
+  if (isLarge && !isGrey) return recodeInCodec(ports, jpeg.data, goal);
+
+  const source = isLarge
+    ? await recodeInCodec(ports, jpeg.data, { ...goal, quality: PASSING_QUALITY })
+    : jpeg;
+  await task.checkpoint();
+  const pixels = await readReduced(ports, source, isLarge ? source : goal);
+  await task.checkpoint();
+  const data = encodePixels(
+    ports.graphics,
+    isGrey ? planeOf(pixels) : pixels,
+    'jpeg',
+    goal.quality,
+  );
+  return { widthPx: pixels.widthPx, heightPx: pixels.heightPx, data };
 }

@@ -44,6 +44,9 @@ function scopeIn(holder: PDFDict | undefined, outer: Scope): Scope {
   return own && own !== outer[0] ? [own, ...outer] : outer;
 }
 
+const areAlike = (one: unknown[], other: unknown[]) =>
+  one.length === other.length && one.every((item, index) => Object.is(item, other[index]));
+
 /** Follows what each page draws, to find how large these pictures are drawn and which never are. */
 export async function surveyPages(pages: PDFDict[], pictures: Set<PDFRawStream>, task: Task) {
   const finder = createPictureFinder(pictures);
@@ -51,7 +54,7 @@ export async function surveyPages(pages: PDFDict[], pictures: Set<PDFRawStream>,
   const drawn = new Set<PDFObject | undefined>();
   const usesByForm = new Map<PDFRawStream, ResourceUse[] | null>();
   const [listsRead, listsGivenUp] = [new Set<PDFDict>(), new Set<PDFDict>()];
-  const visitsOnPage = new Map<PDFRawStream, { stretch: string; resources: PDFDict }[]>();
+  const visitsOnPage = new Map<PDFRawStream, unknown[][]>();
   let pageIndex = 0;
 
   function place(picture: PDFRawStream, [a, b, c, d]: Stretch) {
@@ -86,14 +89,13 @@ export async function surveyPages(pages: PDFDict[], pictures: Set<PDFRawStream>,
   async function visit(drawing: PDFRawStream, outer: Stretch, outerScope: Scope, depth: number) {
     drawn.add(drawing);
     if (pictures.has(drawing)) place(drawing, outer);
-    if (isPicture(drawing)) return;
+    if (isPicture(drawing) || usesByForm.get(drawing)?.length === 0) return;
 
     const stretch = within(ownStretchOf(drawing.dict), outer);
     const scope = scopeIn(drawing.dict, outerScope);
-    const now = { stretch: stretch.join(), resources: scope[0] };
+    const now = [...stretch, ...scope];
     const visits = visitsOnPage.get(drawing) ?? [];
-    if (visits.some((one) => one.stretch === now.stretch && one.resources === now.resources))
-      return;
+    if (visits.some((earlier) => areAlike(earlier, now))) return;
     if (visits.length > MOST_VISITS_TO_A_FORM || depth > DEEPEST_NESTING) return giveUp(scope);
     visitsOnPage.set(drawing, [...visits, now]);
     if (!usesByForm.has(drawing))
@@ -106,10 +108,7 @@ export async function surveyPages(pages: PDFDict[], pictures: Set<PDFRawStream>,
     for (const font of valuesIn(dictAt(scope[0], 'Font')).map(asDict)) {
       const fontScope = scopeIn(font, scope);
       if (!dictAt(font, 'CharProcs') || !finder.isAmong(fontScope[0])) continue;
-      for (const glyph of drawingsOf(font)) {
-        if (usesByForm.get(glyph)?.length !== 0)
-          await visit(glyph, UNKNOWN_STRETCH, fontScope, depth);
-      }
+      for (const glyph of drawingsOf(font)) await visit(glyph, UNKNOWN_STRETCH, fontScope, depth);
     }
   }
 
@@ -149,6 +148,7 @@ export async function surveyPages(pages: PDFDict[], pictures: Set<PDFRawStream>,
         );
       }
     }
+    visitsOnPage.clear();
     pageIndex++;
   }
 

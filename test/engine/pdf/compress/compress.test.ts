@@ -15,6 +15,7 @@ import {
   picturePdf,
   SIDE_PX,
 } from '../../../support/picturePdfs';
+import { readJpeg } from '../../../support/readerPdfs';
 import {
   annotation,
   formXObject,
@@ -24,7 +25,7 @@ import {
   syntaxIn,
   writtenPdf,
 } from '../../../support/writtenPdfs';
-import { objectsIn, openCompressor, picturesIn } from './compressing';
+import { compressAtHigh, objectsIn, openCompressor, picturesIn } from './compressing';
 import { KIND_PX, SHRINKING_KINDS, UNTOUCHED_KINDS } from './kinds';
 
 const SCAN = picturePdf(jpegObject());
@@ -63,16 +64,31 @@ test.each(Object.entries(SHRINKING_KINDS))(
 
 test.each(Object.entries(UNTOUCHED_KINDS))('a picture keeps its bytes with %s', async (_, make) => {
   const original = await make();
-  const { pictures, isSmaller } = await (await openCompressor()).compress(original);
+  const { pictures, isSmaller } = await compressAtHigh(original);
   expect(pictures[0].data.equals((await picturesIn(original))[0].data)).toBe(true);
   expect(isSmaller).toBe(false);
 });
 
+test('a picture too long for PDFium to draw at once is joined without a seam', async () => {
+  const [widthPx, heightPx] = [10_000, 60];
+  const ramp = randomBytes(widthPx * heightPx).map(
+    (grain, at) => (at % widthPx) / 50 + (grain >> 5),
+  );
+  const entries = `/Subtype /Image /Width ${widthPx} /Height ${heightPx} /BitsPerComponent 8 /ColorSpace /DeviceGray`;
+  const { pictures } = await compressAtHigh(
+    picturePdf(stream(syntaxIn(ramp), entries), { content: '2400 0 0 14.4 0 0 cm /P Do' }),
+  );
+  const { width, colorAt } = readJpeg(pictures[0].data);
+  const misses = Array.from({ length: width }, (_, x) => Math.abs(colorAt(x, 15)[0] - x / 25 - 3));
+  expect(width).toBe(5000);
+  expect(Math.max(...misses)).toBeLessThan(6);
+});
+
 test('a plain one-bit page is deflated, and keeps every bit', async () => {
   const bits = Buffer.concat(photoRows(1, 1));
-  const { pictures, isSmaller } = await (
-    await openCompressor()
-  ).compress(picturePdf(pictureObject(bits, '/ColorSpace /DeviceGray', 1)));
+  const { pictures, isSmaller } = await compressAtHigh(
+    picturePdf(pictureObject(bits, '/ColorSpace /DeviceGray', 1)),
+  );
   expect([isSmaller, pictures[0].entry('BitsPerComponent')]).toEqual([true, '1']);
   expect(inflateSync(pictures[0].data).equals(bits)).toBe(true);
 });
@@ -80,9 +96,9 @@ test('a plain one-bit page is deflated, and keeps every bit', async () => {
 test('a drawing that would grow as a JPEG stays as it is', async () => {
   const bars = randomBytes(SIDE_PX).map((value) => (value > 127 ? 255 : 0));
   const data = deflateSync(Buffer.concat(Array(SIDE_PX).fill(bars)));
-  const { pictures } = await (
-    await openCompressor()
-  ).compress(picturePdf(pictureObject(data, '/ColorSpace /DeviceGray /Filter /FlateDecode')));
+  const { pictures } = await compressAtHigh(
+    picturePdf(pictureObject(data, '/ColorSpace /DeviceGray /Filter /FlateDecode')),
+  );
   expect(pictures[0].data.equals(data)).toBe(true);
 });
 
@@ -101,18 +117,16 @@ test('a picture stays of one size with a matted mask that cannot shrink', async 
     deflateSync(Buffer.alloc(SIDE_PX ** 2, 255)),
     '/ColorSpace /DeviceGray /Filter /FlateDecode /Matte [0 0 0]',
   );
-  const { pictures, isSmaller } = await (
-    await openCompressor()
-  ).compress(picturePdf(jpegObject('/SMask 11 0 R'), { objects: { 11: opaque } }));
+  const { pictures, isSmaller } = await compressAtHigh(
+    picturePdf(jpegObject('/SMask 11 0 R'), { objects: { 11: opaque } }),
+  );
   expect([isSmaller, ...pictures.map(({ widthPx }) => widthPx)]).toEqual([true, SIDE_PX, SIDE_PX]);
 });
 
 test('equal pictures and fonts are kept once, and those that nothing draws are dropped', async () => {
   const font = '<</Type /Font /Subtype /Type1 /BaseFont /Courier>>';
   const picture = jpegObject('', 300);
-  const { bytes, pictures, measureChange } = await (
-    await openCompressor()
-  ).compress(
+  const { bytes, pictures, measureChange } = await compressAtHigh(
     picturePdf(picture, {
       content: `${FILL_PAGE} 100 0 0 100 0 0 cm /Twin Do`,
       objects: {
@@ -132,9 +146,7 @@ test('equal pictures and fonts are kept once, and those that nothing draws are d
 
 test('equal pages, annotations, appearances and layers stay apart', async () => {
   const layer = '<</Type /OCG /Name (Layer)>>';
-  const { bytes } = await (
-    await openCompressor()
-  ).compress(
+  const { bytes } = await compressAtHigh(
     writtenPdf({
       texts: ['Same', 'Same', 'Same'],
       pages: ['/Annots [10 0 R 11 0 R]'],
@@ -167,15 +179,13 @@ test.each([
     texts: [''],
     objects: { 5001: write(`${showText('Rent')}\n`.repeat(500)) },
   });
-  const { bytes, measureChange } = await (await openCompressor()).compress(original);
+  const { bytes, measureChange } = await compressAtHigh(original);
   expect(bytes.length).toBeLessThan(original.length / 10);
   expect(await measureChange()).toBe(0);
 });
 
 test('bookmarks, links and filled fields stay', async () => {
-  const syntax = (
-    await objectsIn((await (await openCompressor()).compress(handbook('Ada'))).bytes)
-  ).join();
+  const syntax = (await objectsIn((await compressAtHigh(handbook('Ada'))).bytes)).join();
   expect([/\/Title/g, /\/Link/g, /\/V \(Ada\)/g].map((part) => syntax.match(part)?.length)).toEqual(
     [3, 4, 1],
   );
@@ -188,7 +198,7 @@ test.each(CIPHERS)(
       picturePdf(flateObject(3, '/ColorSpace /DeviceRGB', 8, 500)),
       cipher,
     );
-    const { isSmaller, notes, measureChange } = await (await openCompressor()).compress(original);
+    const { isSmaller, notes, measureChange } = await compressAtHigh(original);
     expect([isSmaller, notes]).toEqual([true, [expect.stringContaining('Limits on printing')]]);
     expect(await measureChange()).toBeLessThan(4);
   },

@@ -7,9 +7,13 @@ import { createTask } from '@/utils/task';
 import { readRender } from '../../../support/readerPdfs';
 import { openRealEngine } from '../../../support/realEngine';
 
+/** Without the object streams that hold them. */
 export async function objectsIn(bytes: Uint8Array) {
   const { context } = await PDFDocument.load(bytes, { updateMetadata: false });
-  return context.enumerateIndirectObjects().map(([, object]) => object);
+  return context
+    .enumerateIndirectObjects()
+    .map(([, object]) => object)
+    .filter((object) => !(object instanceof PDFRawStream && object.dict.has(PDFName.of('First'))));
 }
 
 export async function picturesIn(bytes: Uint8Array) {
@@ -54,3 +58,5 @@ export async function openCompressor() {
   }
   return { ...bench, compress, render };
 }
+
+export const compressAtHigh = async (pdf: Uint8Array) => (await openCompressor()).compress(pdf);

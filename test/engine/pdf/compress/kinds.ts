@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { deflateSync } from 'node:zlib';
 
 import { encodePixels } from '@/engine/graphics/encode';
@@ -83,6 +84,8 @@ export const SHRINKING_KINDS: Kinds = {
       withSegment(await planarJpeg(4), 0xee, bytesOf('Adobe\0d\0\0\0\0\0')),
       `${INVERTED_INKS} /Filter /DCTDecode`,
     ),
+  'JPEG 2000 that names its own colours': () =>
+    coded(readFileSync(new URL('blend.jp2', import.meta.url)), '/Filter /JPXDecode'),
   'plain samples': () => coded(Buffer.concat(photoRows(3, 8, KIND_PX)), RGB),
   'Flate with an inverted channel': () => onYellow(flate(3, `${RGB} /Decode [1 0 0 1 0 1]`)),
   'Flate with a predictor': () => {

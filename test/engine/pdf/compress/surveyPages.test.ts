@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { jpegObject, picturePdf } from '../../../support/picturePdfs';
 import { annotation, formXObject, stream } from '../../../support/writtenPdfs';
-import { openCompressor } from './compressing';
+import { compressAtHigh } from './compressing';
 
 const SIDE_PX = 400;
 const PICTURE = jpegObject('', SIDE_PX);
@@ -87,7 +87,7 @@ const UNKNOWN_SIZE: Drawings = {
 };
 
 async function widthsAfterHigh(drawing: Drawings[string]) {
-  const { pictures } = await (await openCompressor()).compress(picturePdf(PICTURE, drawing));
+  const { pictures } = await compressAtHigh(picturePdf(PICTURE, drawing));
   return pictures.map(({ widthPx }) => widthPx);
 }
 
@@ -104,3 +104,18 @@ test.each(Object.entries(UNKNOWN_SIZE))(
     expect(await widthsAfterHigh(drawing)).toEqual([SIDE_PX]);
   },
 );
+
+test("a form that borrows each page's picture keeps them all", async () => {
+  const widths = await widthsAfterHigh({
+    texts: ['', ''],
+    resources: WITH_FORM,
+    pages: ['', '/Resources <</XObject <</P 12 0 R /F 11 0 R>>>>'],
+    content: '/F Do',
+    objects: {
+      11: formXObject(drawAt(72), '/Resources <<>>'),
+      12: jpegObject('', 300),
+      5002: stream('/F Do'),
+    },
+  });
+  expect(widths).toEqual([150, 150]);
+});
