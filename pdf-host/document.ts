@@ -35,8 +35,10 @@ export function openDocument(pdfium: Pdfium, source: ByteSource): HostDocument {
     forText.close();
   }
 
-  const readWith = <Result>(read: (pdfium: Pdfium, page: Pointer) => Result, pageIndex: number) =>
-    forText.lend(pageIndex, ({ loadFlatPage }) => read(pdfium, loadFlatPage(pageIndex)));
+  function readWith<Result>(read: (pdfium: Pdfium, page: Pointer) => Result, pageIndex: number) {
+    if (forText.lend(pageIndex, ({ isSpoiled }) => isSpoiled(pageIndex))) forText.close();
+    return forText.lend(pageIndex, ({ loadFlatPage }) => read(pdfium, loadFlatPage(pageIndex)));
+  }
 
   function draw(request: PageRequest) {
     const { pageIndex } = request;

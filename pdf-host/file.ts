@@ -40,6 +40,7 @@ export function loadFile(pdfium: Pdfium, source: ByteSource) {
   const loadedPages = new Map<number, Pointer>();
   const earlierFontRequests = pdfium.substitutes.requestCount();
   const flatPages: Pointer[] = [];
+  const spoiledPages = new Set<number>();
   let bytesRead = 0;
   let readFailure: AppError | undefined;
 
@@ -136,9 +137,14 @@ export function loadFile(pdfium: Pdfium, source: ByteSource) {
     loadFlatPage(pageIndex: number): Pointer {
       flatPages.splice(FLAT_PAGES).forEach((page) => pdfium.FPDF_ClosePage(page));
       flatPages.unshift(openPage(pageIndex));
-      if (absorbAnnotations(pdfium, flatPages[0], form)) flatPages.unshift(openPage(pageIndex));
+      if (absorbAnnotations(pdfium, flatPages[0], form, () => openPage(pageIndex))) {
+        spoiledPages.add(pageIndex);
+      }
       return flatPages[0];
     },
+
+    /** Such a page can be loaded again only from a fresh opening. */
+    isSpoiled: (pageIndex: number) => spoiledPages.has(pageIndex),
 
     close() {
       [...loadedPages].forEach(closePage);

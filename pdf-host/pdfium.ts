@@ -12,6 +12,7 @@ export type BarePdfium = WrappedPdfiumModule & {
     HEAPU32: Uint32Array;
     HEAPF32: Float32Array;
     HEAPF64: Float64Array;
+    wasmExports: Pick<WrappedPdfiumModule, 'FPDFText_GetUnicode'>;
   };
 };
 

@@ -19,15 +19,18 @@ const REMOVED = [
   ['provider', 'expo.modules.clipboard.ClipboardFileProvider'],
 ] as const;
 
+type Tag = (typeof REMOVED)[number][0];
+
 const withNoTelemetry: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
     const application = getMainApplicationOrThrow(ensureToolsAvailable(mod.modResults));
+    const elements: Partial<Record<Tag, { $: { 'android:name': string } }[]>> = application;
     for (const [tag, name] of REMOVED) {
-      const others = (application[tag] ?? []).filter(({ $ }) => $['android:name'] !== name);
+      const others = (elements[tag] ?? []).filter(({ $ }) => $['android:name'] !== name);
       const removal = {
         $: { 'android:name': name, 'tools:node': 'remove', 'tools:ignore': 'MissingClass' },
       };
-      Object.assign(application, { [tag]: [...others, removal] });
+      elements[tag] = [...others, removal];
     }
     // The WebView sends both through other apps, which do hold the internet permission.
     addMetaDataItemToMainApplication(application, 'android.webkit.WebView.MetricsOptOut', 'true');

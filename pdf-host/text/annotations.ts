@@ -3,6 +3,7 @@ import type { Pdfium, Pointer } from '../pdfium';
 // PDFium's numbers for the kinds of annotation that show text: FreeText, Stamp and Widget.
 const WITH_TEXT = [3, 13, 20];
 const AS_ON_SCREEN = 0;
+const FORM_OBJECT = 5;
 
 function hasAnnotationText(pdfium: Pdfium, page: Pointer) {
   for (let index = pdfium.FPDFPage_GetAnnotCount(page) - 1; index >= 0; index--) {
@@ -16,9 +17,14 @@ function hasAnnotationText(pdfium: Pdfium, page: Pointer) {
 
 /**
  * PDFium reads the text of a page's content alone. This makes filled fields and typed comments
- * part of that content, in memory. True if it did, and the page must be loaded again.
+ * part of that content, in memory. True if it did, which spoils the page for a later loading.
  */
-export function absorbAnnotations(pdfium: Pdfium, page: Pointer, form: Pointer): boolean {
+export function absorbAnnotations(
+  pdfium: Pdfium,
+  page: Pointer,
+  form: Pointer,
+  loadAgain: () => Pointer,
+): boolean {
   if (!hasAnnotationText(pdfium, page)) return false;
   // Gives an appearance to each field that has only a value.
   pdfium.FORM_OnAfterLoadPage(page, form);
@@ -30,5 +36,16 @@ export function absorbAnnotations(pdfium: Pdfium, page: Pointer, form: Pointer):
   pdfium.FPDFPage_SetMediaBox(page, left, bottom, right, top);
   pdfium.FPDFPage_SetCropBox(page, left, bottom, right, top);
   pdfium.FPDFPage_Flatten(page, AS_ON_SCREEN);
+
+  // It also loses inherited fonts. So the page stays as first loaded, and gains only what is new.
+  const flattened = loadAgain();
+  const count = pdfium.FPDFPage_CountObjects(flattened);
+  const last = pdfium.FPDFPage_GetObject(flattened, count - 1);
+  const isNew =
+    count !== pdfium.FPDFPage_CountObjects(page) &&
+    pdfium.FPDFPageObj_GetType(last) === FORM_OBJECT;
+  if (isNew && pdfium.FPDFPage_RemoveObject(flattened, last))
+    pdfium.FPDFPage_InsertObject(page, last);
+  pdfium.FPDF_ClosePage(flattened);
   return true;
 }

@@ -47,10 +47,12 @@ export function withTextPage<Result>(
 ): Result {
   const textPage = loadTextPage(pdfium, page);
   try {
+    // The package's wrapper costs many times more than this call itself.
+    const { FPDFText_GetUnicode } = pdfium.pdfium.wasmExports;
     const codes: number[] = [];
     const count = pdfium.FPDFText_CountChars(textPage);
     for (let index = 0; index < count; index++) {
-      const code = pdfium.FPDFText_GetUnicode(textPage, index);
+      const code = FPDFText_GetUnicode(textPage, index);
       codes.push(code >= 0 && code <= LAST_CODE_POINT ? code : 0);
     }
     return read({ textPage, codes });

@@ -7,6 +7,7 @@ import { rangeRects, rangeText, wholeRange } from '@/engine/pageText/ranges';
 
 import type { HostDocument } from '../../pdf-host/document';
 import { numberedPdf } from '../support/readerPdfs';
+import { bareFontPdf } from '../support/textPdfs';
 import { openPdf } from './openPdf';
 
 const RED = rgb(1, 0, 0);
@@ -106,6 +107,17 @@ it.each(['has', 'lacks'])('finds the value of a field that %s an appearance', as
   if (kind === 'lacks') field.acroField.getWidgets()[0].dict.delete(PDFName.of('AP'));
 
   expectOverRedInk(await openPdf(pdf), 'Ingrid');
+});
+
+it('keeps the text of a page that has a field and inherits its fonts', async () => {
+  const pdf = await bareFontPdf([{ text: 'Ключ', fontName: 'ArialMT', kind: 'TrueType' }]);
+  const page = pdf.getPage(0);
+  pdf.getForm().createTextField('tenant').addToPage(page, { x: 200, y: 5, height: 14 });
+  pdf.catalog.Pages().set(PDFName.of('Resources'), page.node.get(PDFName.of('Resources'))!);
+  page.node.delete(PDFName.of('Resources'));
+  const document = await openPdf(pdf);
+
+  expect([document.readText(0).text, ...document.readPlainTexts(0)]).toEqual(['Ключ', 'Ключ']);
 });
 
 it('copies a hyphenated word whole, and marks it on both lines', async () => {
