@@ -1,6 +1,7 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
 
-import { AppError, toAppError } from '@/domain/errors';
+import { AppError, hasCode, toAppError } from '@/domain/errors';
+import type { EnginePorts } from '@/domain/ports';
 import type { Files } from '@/domain/ports/files';
 import type { Task } from '@/domain/task';
 import type { ToolInput } from '@/domain/tools';
@@ -46,6 +47,24 @@ export async function readPdf(
     if (!(error instanceof LockedError)) throw toDamagedError(input, error);
     throw new AppError('cannotOpen', `“${input.name}” needs a password. Use a copy without one.`);
   }
+}
+
+/** `readPdf`, which also refuses a file that has more or fewer pages than the viewer shows. */
+export async function readPdfAsShown(
+  { files, pdfReader }: Pick<EnginePorts, 'files' | 'pdfReader'>,
+  input: ToolInput,
+  task: Task,
+  leavesOut?: LeavesOut,
+): Promise<ReadPdf> {
+  const read = await readPdf(files, input, task, leavesOut);
+  // PDFium goes by the declared count, so it can differ only for a file that needed mending.
+  if (read.isCountAsDeclared && !read.isRepaired) return read;
+  const shown = await pdfReader.open(input.path).catch((error: unknown) => {
+    throw hasCode(error, 'cannotOpen') ? toDamagedError(input) : error;
+  });
+  await shown.close();
+  if (shown.pages.length !== read.pages.length) throw toDamagedError(input);
+  return read;
 }
 
 /**

@@ -105,13 +105,16 @@ export async function decodeStream(stream: PDFRawStream, task: Task): Promise<Ui
   return bytes;
 }
 
-export async function deflate(bytes: Uint8Array, task: Task): Promise<Uint8Array> {
-  // Twice as fast as the usual level 6, for some 5% more bytes.
-  const options = { level: 2 } as const;
+/** Level 2 is twice as fast as 6, and up to a third larger. */
+export async function deflate(
+  bytes: Uint8Array,
+  task: Task,
+  level: 2 | 6 = 2,
+): Promise<Uint8Array> {
   await task.checkpoint();
-  if (bytes.length <= DEFLATE_SLICE_BYTES) return zlibSync(bytes, options);
+  if (bytes.length <= DEFLATE_SLICE_BYTES) return zlibSync(bytes, { level });
   const parts: Uint8Array[] = [];
-  const deflater = new Zlib({ ...options, mem: 4 }, (part) => parts.push(part));
+  const deflater = new Zlib({ level, mem: 4 }, (part) => parts.push(part));
   for (let offset = 0; offset < bytes.length; offset += DEFLATE_SLICE_BYTES) {
     const end = offset + DEFLATE_SLICE_BYTES;
     deflater.push(bytes.subarray(offset, end), end >= bytes.length);

@@ -34,17 +34,8 @@ const OBJECTS_PER_DRAIN = 32;
 const [IN_FILE, IN_OBJECT_STREAM] = [1, 2];
 const ROW_WIDTHS = [1, 4, 2];
 const ROW_BYTES = 7;
-// Setting Flate up costs more than all else in a one-page file, and gains little below this.
-const SMALLEST_DEFLATED_BYTES = 512;
-
-async function packedStream(
-  bytes: Uint8Array,
-  dict: Parameters<typeof fresh.stream>[1],
-  task: Task,
-) {
-  if (bytes.length < SMALLEST_DEFLATED_BYTES) return fresh.stream(bytes, dict);
-  return fresh.stream(await deflate(bytes, task), { ...dict, Filter: 'FlateDecode' });
-}
+// Setting Flate up is slow, and gains little on a table shorter than this.
+const SMALLEST_DEFLATED_BYTES = 256;
 
 function createWriter(sink: Sink, task: Task) {
   // By object number. A slot that is never filled stays free, which reads as null.
@@ -82,8 +73,8 @@ function createWriter(sink: Sink, task: Task) {
         head += slot.number + ' ' + body.length + ' ';
         body += syntax + '\n';
       });
-      const dict = { Type: 'ObjStm', N: packed.length, First: head.length };
-      put(holder, await packedStream(typedArrayFor(head + body), dict, task));
+      const dict = { Type: 'ObjStm', N: packed.length, First: head.length, Filter: 'FlateDecode' };
+      put(holder, fresh.stream(await deflate(typedArrayFor(head + body), task), dict));
     }
     memberBytes = 0;
   }
@@ -121,8 +112,9 @@ function createWriter(sink: Sink, task: Task) {
       view.setUint32(number * ROW_BYTES + 1, place);
       view.setUint16(number * ROW_BYTES + 5, index);
     });
-    const dict = { Type: 'XRef', Size: rows.length, W: ROW_WIDTHS };
-    put(slot, await packedStream(table, { ...dict, ...rest, Info }, task));
+    const Filter = table.length < SMALLEST_DEFLATED_BYTES ? undefined : 'FlateDecode';
+    const dict = { Type: 'XRef', Size: rows.length, W: ROW_WIDTHS, Filter, ...rest, Info };
+    put(slot, fresh.stream(Filter ? await deflate(table, task) : table, dict));
     sink.push(`startxref\n${offset}\n%%EOF\n`);
     await sink.flush();
   }

@@ -25,7 +25,8 @@ export async function compactStream(stream: PDFRawStream, task: Task) {
       bytes = await undoFilter(bytes, filters[0], task);
     }
     if (filters.length === 0 || filters[0].name === LZW) {
-      bytes = await deflate(filters[0] ? await undoFilter(bytes, filters[0], task) : bytes, task);
+      const plain = filters[0] ? await undoFilter(bytes, filters[0], task) : bytes;
+      bytes = await deflate(plain, task, 6);
       filters[0] = { name: key('FlateDecode'), parameters: filters[0]?.parameters };
     }
   } catch (error) {

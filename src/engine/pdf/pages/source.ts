@@ -1,14 +1,13 @@
-import { type PDFDict, type PDFObject, PDFRef } from '@cantoo/pdf-lib';
+import { PDFArray, type PDFDict, type PDFObject } from '@cantoo/pdf-lib';
 
-import { hasCode } from '@/domain/errors';
 import type { EnginePorts } from '@/domain/ports';
 import type { Task } from '@/domain/task';
 import type { ToolInput } from '@/domain/tools';
 
 import { removeSignatures } from '../digitalSignatures';
 import { readFieldTree } from '../fieldTree';
-import { readPdf, toDamagedError } from '../loadPdf';
-import { asDict, dictAt, key, nameAt, valueAt } from '../objects';
+import { readPdfAsShown } from '../loadPdf';
+import { asDict, dictAt, isString, key, nameAt, valueAt } from '../objects';
 import { readDestinations } from './destinations';
 import { readOutline } from './outline';
 import { readPageLabels } from './pageLabels';
@@ -24,36 +23,26 @@ const DOCUMENT_TYPES = new Set<unknown>(
 // Tags can be most of a file's objects, so they are not even read.
 const isTag = (object: PDFObject) => TAG_TYPES.has(asDict(object)?.get(key('Type')));
 
-/** Whether it belongs to the document's frame, from where every page can be reached. */
+/**
+ * Whether it belongs to the document's frame, from where every page can be reached. Without a type it
+ * is known by its values: keys alone say nothing, as a font may have glyphs called P, K and R.
+ */
 function isFrame(dict: PDFDict): boolean {
   const type = valueAt(dict, 'Type');
-  const has = (name: string) => dict.has(key(name));
-  const refersTo = (name: string) => dict.get(key(name)) instanceof PDFRef;
-  const isAnnotation = has('Rect') && has('Subtype');
-  if (type) return isAnnotation || DOCUMENT_TYPES.has(type);
-  const isTagOrBead = refersTo('P') && (has('K') || has('Pg') || has('R'));
-  return isAnnotation || isTagOrBead || refersTo('Parent');
-}
-
-async function countShownPages({ pdfReader }: PagePorts, { path }: ToolInput) {
-  try {
-    const shown = await pdfReader.open(path);
-    await shown.close();
-    return shown.pages.length;
-  } catch (error) {
-    if (hasCode(error, 'cannotOpen')) return 0;
-    throw error;
-  }
+  const isAnnotation =
+    valueAt(dict, 'Rect') instanceof PDFArray && nameAt(dict, 'Subtype') !== undefined;
+  if (type || isAnnotation) return isAnnotation || DOCUMENT_TYPES.has(type);
+  const isUntypedTag =
+    nameAt(dict, 'S') && (dict.has(key('K')) || dict.has(key('Pg'))) && dict.has(key('P'));
+  const isBead = nameAt(dictAt(dict, 'P'), 'Type') === 'Page';
+  const isBookmarkOrField =
+    dictAt(dict, 'Parent') && isString(valueAt(dict, 'Title') ?? valueAt(dict, 'T'));
+  return Boolean(isUntypedTag || isBead || isBookmarkOrField);
 }
 
 /** Reads an input once, for any number of outputs. */
 export async function openSource(ports: PagePorts, input: ToolInput, task: Task): Promise<Source> {
-  const { pdf, pages, ...state } = await readPdf(ports.files, input, task, isTag);
-  // PDFium goes by the declared count, so it can differ only for a file that needed mending.
-  if (state.isRepaired || !state.isCountAsDeclared) {
-    const shownCount = await countShownPages(ports, input);
-    if (shownCount !== pages.length) throw toDamagedError(input);
-  }
+  const { pdf, pages, ...state } = await readPdfAsShown(ports, input, task, isTag);
   const { catalog } = pdf;
   const fields = await readFieldTree(catalog, pages, task);
   const destinations = await readDestinations(catalog, pages, task);

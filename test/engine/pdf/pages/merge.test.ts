@@ -141,6 +141,27 @@ test('a comment keeps its pop-up, its reply and its page', async () => {
   }
 });
 
+test('resources and states with names like the keys of a tag or a field are kept', async () => {
+  const names = ['P', 'K', 'R', 'S', 'T', 'Parent', 'Rect', 'Subtype'];
+  const table = `<<${names.map((name) => `/${name} 10 0 R`).join(' ')}>>`;
+  const source = writtenPdf({
+    texts: [''],
+    pages: ['/Annots [13 0 R]'],
+    resources: '/XObject 11 0 R',
+    objects: {
+      10: formXObject('0 0 50 50 re f'),
+      11: table,
+      12: table,
+      13: annotation('Stamp', '/AS /Parent /AP <</N 12 0 R>>'),
+      5001: stream('1 0 0 1 90 90 cm /K Do'),
+    },
+  });
+  const { merge, showSource } = await openTools();
+  expect((await (await merge([source])).show()).pictures).toEqual(
+    (await showSource(source)).pictures,
+  );
+});
+
 test('hidden layers stay hidden', async () => {
   const layered = (settings: string) =>
     writtenPdf({
