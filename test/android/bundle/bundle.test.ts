@@ -8,9 +8,11 @@ import type { RequireContext } from 'expo-router/build/types';
 import type * as ReactNative from 'react-native';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
+import { SHIPPED_FILE } from '../../../licences/collect';
 import { main } from '../../../package.json';
 import { startOnHollowPhone } from './hollowPhone';
 import { buildBundle, compileBundle, type Bundle } from './releaseBundle';
+import { shippedPackages } from './shippedPackages';
 import { callsAcrossThreads } from './worklets';
 
 const NOT_FOR_RELEASE =
@@ -132,4 +134,8 @@ describe('a faulty bundle is caught', UNLESS_STUCK, () => {
     const link = 'deckle://scan/capture';
     expect(await follow({ ...release, code }, link)).toEqual([link, link]);
   });
+});
+
+test('the licences screen lists what a release holds (to update it: npm run licences)', async () => {
+  await expect(shippedPackages(release)).toMatchFileSnapshot(SHIPPED_FILE);
 });

@@ -69,5 +69,6 @@ test('a 300 MB file is added, shared and saved without passing through JavaScrip
     pageCount: 1,
     warning: null,
   });
-  expect(passedBytes).toBeLessThan(sizeBytes / 100);
+  // The test's save dialog reads the copy back. On a phone, Android writes it.
+  expect(passedBytes - phone.savedCopies[0].bytes.length).toBeLessThan(sizeBytes / 100);
 });
