@@ -1,5 +1,3 @@
-import { DEFAULT_HIGHLIGHT_COLOR } from '@/domain/marks';
-
 /** Colours by their names. They lie on paper, so they are the same in both themes. */
 export type Inks = Record<string, string>;
 
@@ -14,7 +12,7 @@ export const PEN_INKS = {
 };
 
 export const HIGHLIGHTER_INKS = {
-  Yellow: DEFAULT_HIGHLIGHT_COLOR,
+  Yellow: '#FFE94D',
   Green: '#9BF2A6',
   Blue: '#9AD9FF',
   Pink: '#FFB0D9',

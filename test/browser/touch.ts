@@ -37,6 +37,15 @@ export async function touch(page: Page, ...points: Point[]) {
       }
       fingers = targets;
     },
+    /** Takes a lone finger through these very points. */
+    async trace(path: Point[]) {
+      for (const point of path) await send('touchMove', (fingers = [point]));
+    },
+    /** Lands one more finger. */
+    async add(point: Point) {
+      fingers = [...fingers, point];
+      await send('touchStart', fingers);
+    },
     async lift() {
       await send('touchEnd', []);
       await session.detach();
@@ -50,6 +59,13 @@ export async function drag(page: Page, from: Point, to: Point) {
   const finger = await touch(page, from);
   await finger.moveTo(to);
   // A finger that lifts while moving starts a fling, and Chromium spends the next tap stopping it.
+  await page.waitForTimeout(REST_MS);
+  await finger.lift();
+}
+
+export async function write(page: Page, [start, ...rest]: Point[]) {
+  const finger = await touch(page, start);
+  await finger.trace(rest);
   await page.waitForTimeout(REST_MS);
   await finger.lift();
 }

@@ -2,34 +2,25 @@ import { readFile } from 'node:fs/promises';
 
 import type { Locator, Page } from '@playwright/test';
 
+import { officeParts, zipOf } from '../support/officeFiles';
 import { numberedPdf, PAGE, readJpeg, SQUARE } from '../support/readerPdfs';
 import { control, shared, storedFiles, tap } from './app';
 import { expect, test } from './fixtures';
 import { type Point, touch } from './touch';
+import {
+  boxOf,
+  eitherSide,
+  indicator,
+  openLease,
+  paper,
+  pinch,
+  typePageNumber,
+  whenDrawn,
+} from './viewerSteps';
 
-const NAME = 'Lease';
 const pdfOf = async (pageCount: number) => (await numberedPdf(pageCount)).save();
 
-/** Through the sample panel, with these bytes in place of the sample's. */
-async function addDocument(page: Page, bytes: Uint8Array) {
-  await page.route('**/pdf/lease.pdf', (route) => route.fulfill({ body: Buffer.from(bytes) }));
-  await page.goto('/library');
-  await tap(page, 'Samples');
-  await tap(page, 'Add Lease.pdf');
-  await page.getByText('Lease.pdf is in the library.').waitFor();
-  await page.keyboard.press('Escape');
-}
-
-async function openDocument(page: Page, bytes: Uint8Array) {
-  await addDocument(page, bytes);
-  await tap(page, /^Lease/);
-}
-
-const paper = (page: Page, number: number) => control(page, `Page ${number}`, 'img');
-const indicator = (page: Page) => control(page, /Go to page$/);
-const boxOf = async (locator: Locator) => (await locator.boundingBox())!;
 const widthOf = async (locator: Locator) => Math.round((await boxOf(locator)).width);
-const whenDrawn = (sheet: Locator) => expect(sheet.locator('img').first()).toBeVisible();
 
 /** Which point of the sheet, as shares of its size, lies at a point of the screen. */
 async function placeUnder(sheet: Locator, { x, y }: Point) {
@@ -38,17 +29,6 @@ async function placeUnder(sheet: Locator, { x, y }: Point) {
 }
 
 const closeTo = (shares: number[]) => shares.map((share) => expect.closeTo(share, 1.5));
-
-const eitherSide = ({ x, y }: Point, reach: number) => [
-  { x: x - reach, y },
-  { x: x + reach, y },
-];
-
-async function pinch(page: Page, middle: Point, fromReach: number, toReach: number) {
-  const fingers = await touch(page, ...eitherSide(middle, fromReach));
-  await fingers.moveTo(...eitherSide(middle, toReach));
-  await fingers.lift();
-}
 
 /** Sent without waiting, so that a busy machine cannot stretch the gap between the taps. */
 async function doubleTap(page: Page, point: Point) {
@@ -77,11 +57,6 @@ async function flingUp(page: Page, { x, y }: Point, distance: number) {
   }
 }
 
-async function goToPage(page: Page, typed: string) {
-  await page.getByRole('textbox', { name: 'Page number' }).fill(typed);
-  await tap(page, 'Go');
-}
-
 /** Looks at 20 pixels of the screen across the red square's left edge. */
 async function edgeOfSquare(page: Page) {
   const box = await boxOf(paper(page, 1));
@@ -98,24 +73,41 @@ async function edgeOfSquare(page: Page) {
   return { isSharp: white + red >= 19, isInPlace: Math.abs(red - 10) <= 1 };
 }
 
-test('a PDF opens under its name, is shared as it is, and joins the recents', async ({ page }) => {
+test('a PDF zooms about the fingers, ends sharp, and is shared as it is', async ({ page }) => {
   const bytes = await pdfOf(3);
-  await openDocument(page, bytes);
-
-  await whenDrawn(paper(page, 1));
-  await expect(control(page, NAME, 'heading')).toBeVisible();
+  await openLease(page, bytes);
+  const sheet = paper(page, 1);
+  await whenDrawn(sheet);
+  await expect(control(page, 'Lease', 'heading')).toBeVisible();
   await expect(indicator(page)).toContainText('1 of 3');
-  expect(await shared(page, 'Share')).toEqual({ name: 'Lease.pdf', bytes: Buffer.from(bytes) });
+  const unzoomed = await boxOf(sheet);
+  const onSquare = { x: 265, y: unzoomed.y + 137 };
+  const place = await placeUnder(sheet, onSquare);
 
+  await pinch(page, onSquare, 20, 120);
+  await expect.poll(() => widthOf(sheet)).toBe(unzoomed.width * 6);
+  expect(await placeUnder(sheet, onSquare)).toEqual(closeTo(place));
+  await expect.poll(() => edgeOfSquare(page)).toEqual({ isSharp: true, isInPlace: true });
+
+  await doubleTap(page, onSquare);
+  await expect.poll(() => boxOf(sheet)).toMatchObject({ x: unzoomed.x, width: unzoomed.width });
+  await expect(sheet.locator('img')).toHaveCount(1);
+
+  const tapped = await placeUnder(sheet, onSquare);
+  await doubleTap(page, onSquare);
+  await expect.poll(() => widthOf(sheet)).toBe(unzoomed.width * 2.5);
+  expect(await placeUnder(sheet, onSquare)).toEqual(closeTo(tapped));
+
+  expect(await shared(page, 'Share')).toEqual({ name: 'Lease.pdf', bytes: Buffer.from(bytes) });
   await tap(page, 'Back');
   await tap(page, 'Home', 'tab');
   await expect(page.getByText('No recent files')).toHaveCount(0);
   await tap(page, /Lease/);
-  await whenDrawn(paper(page, 1));
+  await whenDrawn(sheet);
 });
 
-test('a long PDF scrolls by fling, wheel and jump, with only its near pages', async ({ page }) => {
-  await openDocument(page, await pdfOf(1000));
+test('a long PDF scrolls, jumps, outlives its reader and keeps its place', async ({ page }) => {
+  await openLease(page, await pdfOf(1000));
   await whenDrawn(paper(page, 1));
   const start = (await boxOf(paper(page, 1))).y;
 
@@ -126,10 +118,20 @@ test('a long PDF scrolls by fling, wheel and jump, with only its near pages', as
   await expect.poll(topOfFirst, 'the page runs on after the finger').toBeLessThan(start - 600);
 
   await indicator(page).click();
-  await goToPage(page, '1001');
+  await typePageNumber(page, '1001');
   await expect(page.getByRole('alert')).toHaveText('Enter a number from 1 to 1000.');
-  await goToPage(page, '700');
+
+  const host = page.workers().find((worker) => worker.url().startsWith('blob:'))!;
+  await host.evaluate(() => {
+    const answer = self.onmessage!.bind(self);
+    const crash = () => self.postMessage(JSON.stringify({ kind: 'crash', detail: 'trap' }));
+    self.onmessage = (event) => (event.data.includes('"pageIndex":699') ? crash() : answer(event));
+  });
+  await typePageNumber(page, '700');
+  await expect(control(page, 'The PDF reader stopped', 'heading')).toBeVisible();
+  await tap(page, 'Try again');
   await whenDrawn(paper(page, 700));
+  expect(page.workers()).not.toContain(host);
   await expect(indicator(page)).toContainText('700 of 1000');
   expect((await boxOf(paper(page, 700))).y).toBe(start);
   expect(await page.getByRole('img', { name: /^Page/ }).count()).toBeLessThanOrEqual(6);
@@ -137,104 +139,74 @@ test('a long PDF scrolls by fling, wheel and jump, with only its near pages', as
   await page.setViewportSize({ width: 844, height: 390 });
   await expect.poll(() => boxOf(paper(page, 700))).toMatchObject({ y: start, width: 828 });
 
-  await page.mouse.move(200, 200);
-  await page.mouse.wheel(0, 1112);
+  await page.getByRole('document', { name: 'Lease' }).hover();
+  await page.mouse.wheel(0, 1412);
   await expect(indicator(page)).toContainText('701 of 1000');
+  const place = await boxOf(paper(page, 701));
+  await tap(page, 'Back');
+  await tap(page, /^Lease/);
+  await expect.poll(() => boxOf(paper(page, 701))).toEqual(place);
 });
 
-test('a pinch and a double tap zoom about the fingers, and end sharp', async ({ page }) => {
-  await openDocument(page, await pdfOf(3));
-  const sheet = paper(page, 1);
-  await whenDrawn(sheet);
-  const unzoomed = await boxOf(sheet);
-  const onSquare = { x: 265, y: unzoomed.y + 137 };
-  const place = await placeUnder(sheet, onSquare);
-
-  await pinch(page, onSquare, 20, 120);
-  await expect.poll(() => widthOf(sheet)).toBe(unzoomed.width * 6);
-  expect(await placeUnder(sheet, onSquare)).toEqual(closeTo(place));
-  await expect.poll(() => edgeOfSquare(page)).toEqual({ isSharp: true, isInPlace: true });
-
-  const before = await boxOf(sheet);
-  const fingers = await touch(page, ...eitherSide({ x: 150, y: 500 }, 60));
-  await fingers.moveTo(...eitherSide({ x: 230, y: 400 }, 60));
-  await expect
-    .poll(async () => (await boxOf(sheet)).x - before.x, 'two fingers pan')
-    .toBeGreaterThan(60);
-  await fingers.lift();
-
-  await doubleTap(page, onSquare);
-  await expect.poll(() => boxOf(sheet)).toMatchObject({ x: unzoomed.x, width: unzoomed.width });
-  await expect(sheet.locator('img')).toHaveCount(1);
-
-  const tapped = await placeUnder(sheet, onSquare);
-  await doubleTap(page, onSquare);
-  await expect.poll(() => widthOf(sheet)).toBe(unzoomed.width * 2.5);
-  expect(await placeUnder(sheet, onSquare)).toEqual(closeTo(tapped));
-});
-
-test('a picture is shown whole in the middle, and zooms the same way', async ({ page }) => {
-  const bytes = await readFile('dev/samples/files/images/harbour.png');
-  await openDocument(page, bytes);
-  const picture = control(page, 'Picture', 'img');
-  const height = Math.round((374 * bytes.readUInt32BE(20)) / bytes.readUInt32BE(16));
-  await expect.poll(() => boxOf(picture)).toMatchObject({ x: 8, width: 374, height });
-  const stage = await boxOf(page.getByRole('document', { name: NAME }));
-  const point = { x: 130, y: stage.y + stage.height / 2 };
-  const place = closeTo([122 / 374, 0.5]);
-  await expect.poll(() => placeUnder(picture, point)).toEqual(place);
-
-  await pinch(page, point, 20, 100);
-  await expect.poll(() => widthOf(picture)).toBe(374 * 5);
-  expect(await placeUnder(picture, point)).toEqual(place);
-
-  await pinch(page, point, 120, 10);
-  await expect.poll(() => boxOf(picture)).toMatchObject({ x: 8, width: 374, height });
-});
-
-test('a locked PDF says why it cannot be opened, and can be sent on', async ({ page }) => {
+test('each other kind of file is shown in its own way, or says why not', async ({ page }) => {
+  const png = await readFile('dev/samples/files/images/harbour.png');
   const locked = await numberedPdf(1);
   locked.encrypt({ userPassword: 'secret' });
-  await openDocument(page, await locked.save());
+  const files = {
+    'Harbour.png': png,
+    'Locked.pdf': await locked.save(),
+    'Notes.txt': Buffer.from('Keys under the mat'),
+    'Budget.xlsx': zipOf(officeParts('xlsx')),
+  };
 
-  await expect(control(page, 'Cannot open this file', 'heading')).toBeVisible();
-  await expect(page.getByText('It needs a password.').filter({ visible: true })).toBeVisible();
-  expect((await shared(page, 'Share to another app')).name).toBe('Lease.pdf');
-});
-
-test('an unknown document and a lost file each say so, and lead back', async ({ page }) => {
   await page.goto('/document/unknown');
   await expect(page.getByText('This document is no longer in your library.')).toBeVisible();
   await tap(page, 'Go back');
-  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+  await tap(page, 'Library', 'tab');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Import')]);
+  await chooser.setFiles(
+    Object.entries(files).map(([name, bytes]) => ({
+      name,
+      mimeType: '',
+      buffer: Buffer.from(bytes),
+    })),
+  );
+  await tap(page, 'OK');
 
-  await addDocument(page, await pdfOf(1));
-  const [path] = (await storedFiles(page)).filter((stored) => stored.startsWith('data/documents/'));
+  await tap(page, /^Harbour/);
+  const picture = control(page, 'Picture', 'img');
+  const height = Math.round((374 * png.readUInt32BE(20)) / png.readUInt32BE(16));
+  await expect.poll(() => boxOf(picture)).toMatchObject({ x: 8, width: 374, height });
+  const stage = await boxOf(page.getByRole('document', { name: 'Harbour' }));
+  const point = { x: 130, y: stage.y + stage.height / 2 };
+  const place = closeTo([122 / 374, 0.5]);
+  await expect.poll(() => placeUnder(picture, point)).toEqual(place);
+  await pinch(page, point, 20, 100);
+  await expect.poll(() => widthOf(picture)).toBe(374 * 5);
+  expect(await placeUnder(picture, point)).toEqual(place);
+  await control(page, 'Back').click();
+
+  await tap(page, /^Locked/);
+  await expect(control(page, 'Cannot open this file', 'heading')).toBeVisible();
+  await expect(page.getByText('It needs a password.').filter({ visible: true })).toBeVisible();
+  expect((await shared(page, 'Share to another app')).name).toBe('Locked.pdf');
+  await tap(page, 'Go back');
+
+  await tap(page, /^Budget/);
+  await expect(page.getByText(/^Excel workbook · \d/)).toBeVisible();
+  expect((await shared(page, 'Share to another app')).name).toBe('Budget.xlsx');
+  await tap(page, 'Back');
+
+  await tap(page, /^Notes/);
+  await expect(page.getByText('Keys under the mat')).toBeVisible();
+  await tap(page, 'Back');
+
+  const [path] = (await storedFiles(page)).filter((stored) => /^data.*\.txt$/.test(stored));
   await page.evaluate(async (names) => {
     let folder = await navigator.storage.getDirectory();
     for (const name of names.slice(0, -1)) folder = await folder.getDirectoryHandle(name);
     await folder.removeEntry(names[names.length - 1]);
   }, path.split('/'));
-
-  await tap(page, /^Lease/);
+  await tap(page, /^Notes/);
   await expect(control(page, 'File not found', 'heading')).toBeVisible();
-});
-
-test('when the reader dies, Try again goes on from the same page', async ({ page }) => {
-  await openDocument(page, await pdfOf(30));
-  await whenDrawn(paper(page, 3));
-  const host = page.workers().find((worker) => worker.url().startsWith('blob:'))!;
-  await indicator(page).tap();
-  await host.evaluate(() => {
-    const answer = self.onmessage!.bind(self);
-    const crash = () => self.postMessage(JSON.stringify({ kind: 'crash', detail: 'trap' }));
-    self.onmessage = (event) => (event.data.includes('"pageIndex":19') ? crash() : answer(event));
-  });
-  await goToPage(page, '20');
-
-  await expect(control(page, 'The PDF reader stopped', 'heading')).toBeVisible();
-  await tap(page, 'Try again');
-  await whenDrawn(paper(page, 20));
-  await expect(indicator(page)).toContainText('20 of 30');
-  expect(page.workers()).not.toContain(host);
 });

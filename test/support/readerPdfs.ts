@@ -97,13 +97,15 @@ export function readJpeg(bytes: Uint8Array) {
     const start = (Math.floor(y) * width + Math.floor(x)) * 4;
     return [data[start], data[start + 1], data[start + 2]];
   };
-  /** Each channel as off or on, which JPEG's losses cannot change. */
-  const inkAt = (x: number, y: number) =>
-    INKS[colorAt(x, y).reduce((bits, channel) => bits * 2 + Number(channel > 127), 0)];
+  const inkAt = (x: number, y: number) => inkOf(colorAt(x, y));
   return { width, height, colorAt, inkAt };
 }
 
 const INKS = ['black', 'blue', 'green', 'cyan', 'red', 'magenta', 'yellow', 'white'] as const;
+
+/** Each channel as off or on, which JPEG's losses cannot change. */
+export const inkOf = (color: Rgb) =>
+  INKS[color.reduce((bits, channel) => bits * 2 + Number(channel > 127), 0)];
 
 export const readRender = (dataUri: string) =>
   readJpeg(Buffer.from(dataUri.replace(RENDER_PREFIX, ''), 'base64'));

@@ -31,10 +31,9 @@ export function PdfViewer({ document, pdf, readingPlace }: PdfViewerProps) {
   const sending = useSending(markup);
   const [stage, onLayout] = useLayoutSize();
   const isSearching = useStore(finding.store, (state) => state.isOpen);
-  const isDirty = useStore(markup.store, (state) => state.isDirty);
   const hasSelection = useStore(markup.store, (state) => !!(state.selection ?? state.selectedId));
 
-  useLeaveQuestion(document.id, isDirty);
+  useLeaveQuestion(markup);
   useBackButton(() => markup.select(null), hasSelection);
 
   return (

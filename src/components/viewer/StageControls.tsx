@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ToastBar } from '@/components/ui/ToastBar';
 import type { Markup } from '@/hooks/viewer/markup/createMarkup';
+import { hideToast } from '@/store/notices';
 import { SPACE, TOUCH_TARGET } from '@/theme/metrics';
 
 import { HistoryButtons, useIsBarNarrow } from './markup/ToolBar';
@@ -16,9 +17,11 @@ export const FOOTROOM = TRAY_HEIGHT + TOUCH_TARGET + SPACE.sm;
 /** What floats over the pages. It takes none of the stage's room, so a tool never shifts them. */
 export function StageControls({ markup, children }: { markup: Markup; children: ReactNode }) {
   const isBarNarrow = useIsBarNarrow();
+  // What the last screen had to say would only cover the page.
+  useLayoutEffect(() => hideToast(), []);
   return (
     <View style={styles.controls}>
-      <View style={styles.clear}>
+      <View style={styles.messages}>
         <ToolHint markup={markup} />
         <ToastBar bottom={0} />
       </View>
@@ -39,7 +42,7 @@ export function StageControls({ markup, children }: { markup: Markup; children: 
 
 const styles = StyleSheet.create({
   controls: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  clear: { flex: 1, pointerEvents: 'box-none' },
+  messages: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 420, pointerEvents: 'none' },
   // One line where there is room, as on a phone's side.
   foot: {
     flexDirection: 'row',

@@ -6,7 +6,7 @@ import type { Size } from '@/utils/fit';
 import { useServices } from '../useServices';
 import type { Markup } from './markup/createMarkup';
 import { layOutPages } from './pageLayout';
-import { readingPlaceOf } from './pagesInView';
+import { pagesInView, readingPlaceOf } from './pagesInView';
 import { placePage, shownRegion } from './placedPage';
 import { useCurrentPage } from './useCurrentPage';
 import { usePagePictures } from './usePagePictures';
@@ -16,7 +16,7 @@ import type { Viewpoint } from './viewpoint';
 
 /** Lays a PDF's pages out, opens them at the reading place, and keeps up with where the user looks. */
 export function usePdfStage(markup: Markup, stage: Size, footroom: number, readingPlace: number) {
-  const { documentId, pdf, store, lookAt } = markup;
+  const { documentId, pdf, store, lookAt, letGoUnlessOn } = markup;
   const { marks } = useServices();
   const pages = useStore(store, (state) => state.pages);
   const layout = useMemo(() => layOutPages(pages, stage, footroom), [pages, stage, footroom]);
@@ -43,8 +43,11 @@ export function usePdfStage(markup: Markup, stage: Size, footroom: number, readi
   useViewpointListener(viewpoint, onMove);
 
   const onRest = useCallback(
-    (at: Viewpoint) => void marks.keepReadingPlace(documentId, readingPlaceOf(layout, at)),
-    [marks, documentId, layout],
+    (at: Viewpoint) => {
+      letGoUnlessOn(pagesInView(layout, at));
+      void marks.keepReadingPlace(documentId, readingPlaceOf(layout, at));
+    },
+    [letGoUnlessOn, marks, documentId, layout],
   );
   useRestListener(viewpoint, onRest);
 

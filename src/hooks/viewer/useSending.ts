@@ -10,7 +10,7 @@ import { useServices } from '../useServices';
 import type { Markup } from './markup/createMarkup';
 
 /** The ways in which a marked PDF is kept or sent. */
-export function useSending({ documentId, pdf, store, refresh }: Markup) {
+export function useSending({ documentId, pdf, store, refresh, whenLanded }: Markup) {
   const { marks, history, sharing } = useServices();
   const { haptics } = usePorts();
   const [isSending, whileSending] = useBusy();
@@ -24,6 +24,7 @@ export function useSending({ documentId, pdf, store, refresh }: Markup) {
 
   const send = (confirmLabel: string, work: (task: Task) => Promise<unknown>) =>
     whileSending(async () => {
+      await whenLanded();
       const isChanged = pdf.isSigned && store.getState().marks.length > 0;
       const message = isChanged && (await marks.signatureWarning(documentId));
       if (message && !(await ask({ title: 'A signed PDF', message, confirmLabel }))) return;
@@ -42,6 +43,7 @@ export function useSending({ documentId, pdf, store, refresh }: Markup) {
       }),
     keepDraft: () =>
       whileSending(async () => {
+        await whenLanded();
         const { isDirty, hasDraft } = store.getState();
         if (isDirty) await history.keepDraft(documentId).then(refresh);
         showToast({ text: isDirty || hasDraft ? 'Draft kept' : 'There are no new edits to keep' });

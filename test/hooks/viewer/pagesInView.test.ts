@@ -3,10 +3,13 @@ import { describe, expect, it } from 'vitest';
 import { layOutImage, layOutPages } from '@/hooks/viewer/pageLayout';
 import { parsePageNumber } from '@/hooks/viewer/pageNumber';
 import {
+  atReadingPlace,
   atTopOfPage,
   currentPageIndex,
   pagesInView,
+  readingPlaceOf,
   samePlaceIn,
+  withInView,
 } from '@/hooks/viewer/pagesInView';
 import { keptInBounds, zoomedAbout } from '@/hooks/viewer/viewpoint';
 
@@ -74,5 +77,31 @@ describe('a typed page number', () => {
 
   it.each(['', '0', '13', '-1', '1.5', '1e1', '1 2', 'two'])('refuses "%s"', (typed) => {
     expect(parsePageNumber(typed, 12)).toBeNull();
+  });
+});
+
+describe('the reading place', () => {
+  it('is the same line at any zoom and on any screen', () => {
+    const place = readingPlaceOf(book, at(3 * (46 * 608 + 152), 3));
+    expect(place).toBe(46.25);
+    const wide = layOutPages(pagesOf(5000), { width: 816, height: 300 }, 50);
+    expect(atReadingPlace(wide, place)).toEqual(at(46.25 * 1208));
+  });
+
+  it('is the last page when the document has grown shorter', () => {
+    expect(currentPageIndex(slides, atReadingPlace(slides, 46.25))).toBe(9);
+  });
+});
+
+describe('a match', () => {
+  const match = { left: 100, top: 200, width: 60, height: 12 };
+
+  it('that is in clear view moves nothing', () => {
+    expect(withInView(book, at(1000), match)).toEqual(at(1000));
+  });
+
+  it('is brought above the keyboard, and in from the side', () => {
+    const hidden = { ...match, left: 700, top: 600 };
+    expect(withInView(book, at(1000, 3), hidden)).toEqual({ zoom: 3, scrollX: 522, scrollY: 1425 });
   });
 });

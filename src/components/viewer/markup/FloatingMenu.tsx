@@ -82,7 +82,7 @@ export function FloatingMenu({ actions, around, stage, isDragging }: FloatingMen
 }
 
 const styles = StyleSheet.create({
-  menu: { position: 'absolute', left: 0, top: 0 },
+  menu: { position: 'absolute', left: 0, top: 0, zIndex: 1 },
   tray: { paddingHorizontal: SPACE.xs },
   action: { justifyContent: 'center', paddingHorizontal: SPACE.md },
 });

@@ -1,4 +1,4 @@
-import { Canvas, FilterMode, Group, Image, MipmapMode, Path } from '@shopify/react-native-skia';
+import { Canvas, Group, Path, Picture } from '@shopify/react-native-skia';
 import { memo, type ReactNode, useLayoutEffect, useState } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 
@@ -16,8 +16,6 @@ interface MarkCanvasProps extends Tile, Pick<ToolHand, 'liveMark'> {
   selectedId: string | null;
   artStore: ArtStore;
 }
-
-const SMOOTH = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 // A browser blanks its oldest canvas at the 17th. Four are left for the live ink and the pad.
 const MOST_LIVE_CANVASES = 12;
@@ -46,15 +44,8 @@ function UnitArt({ mark, artStore }: { mark: BoxedMark; artStore: ArtStore }) {
   if (!art) return null;
   return (
     <Group transform={[{ scale: 1 / art.width }]}>
-      {'image' in art ? (
-        <Image
-          image={art.image}
-          x={0}
-          y={0}
-          width={art.width}
-          height={art.image.height()}
-          sampling={SMOOTH}
-        />
+      {'picture' in art ? (
+        <Picture picture={art.picture} />
       ) : (
         mark.kind === 'text' && <Path path={art.outline} color={mark.color} />
       )}

@@ -17,7 +17,7 @@ export function MarkupDialogs({ markup }: { markup: Markup }) {
   return (
     pad && (
       <SignaturePad
-        onSaved={({ id }) => markup.placeSignature(id, pad.spot)}
+        onSaved={(signature) => markup.placeSignature(signature, pad.spot)}
         onClose={markup.closePad}
       />
     )

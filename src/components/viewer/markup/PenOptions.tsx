@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useSceneChange } from '@/hooks/useSceneChange';
 import type { Pen, PenKind } from '@/hooks/viewer/markup/pens';
 import { HIGHLIGHTER_INKS, PEN_INKS } from '@/theme/inks';
-import { SPACE } from '@/theme/metrics';
+import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
 
 import { Tray } from './Tray';
@@ -64,7 +64,12 @@ export function PenOptions({ kind, pen, onChange }: PenOptionsProps) {
           <Icon name="chevron-expand" size={14} color="secondText" />
         </Touchable>
       )}
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        fadingEdgeLength={SPACE.huge}
+        style={styles.inks}
+      >
         <InkChoices
           inks={kind === 'highlight' ? HIGHLIGHTER_INKS : PEN_INKS}
           chosen={pen.color}
@@ -100,5 +105,6 @@ const styles = StyleSheet.create({
     width: 60,
     borderRightWidth: 1,
   },
+  inks: { borderTopRightRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   sizes: { paddingHorizontal: 2 },
 });

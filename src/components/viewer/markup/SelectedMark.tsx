@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';
 import { boundsOf, isBoxed, moveMark, resizeMark } from '@/domain/markGeometry';
-import type { BoxedMark, Mark } from '@/domain/marks';
+import type { BoxedMark, Mark, PagePoint } from '@/domain/marks';
 import type { Markup } from '@/hooks/viewer/markup/createMarkup';
 import { selectedMarkOf } from '@/hooks/viewer/markup/desk';
 import { FRAME_GAP, HANDLE_SIZE } from '@/hooks/viewer/markup/grips';
@@ -30,13 +30,16 @@ const GROWTH = 1.15;
 
 function nudgesOf({ change }: Markup, mark: BoxedMark, page: PlacedPage) {
   const stepPt = page.widthPt * NUDGE;
+  const move = (by: PagePoint) => () => change(mark, (stored) => moveMark(stored, by, page));
+  const resize = (factor: number) => () =>
+    change(mark, (stored) => resizeMark(stored, factor, page));
   return [
-    { label: 'Move left', run: () => change(moveMark(mark, [-stepPt, 0], page)) },
-    { label: 'Move right', run: () => change(moveMark(mark, [stepPt, 0], page)) },
-    { label: 'Move up', run: () => change(moveMark(mark, [0, -stepPt], page)) },
-    { label: 'Move down', run: () => change(moveMark(mark, [0, stepPt], page)) },
-    { label: 'Make larger', run: () => change(resizeMark(mark, GROWTH, page)) },
-    { label: 'Make smaller', run: () => change(resizeMark(mark, 1 / GROWTH, page)) },
+    { label: 'Move left', run: move([-stepPt, 0]) },
+    { label: 'Move right', run: move([stepPt, 0]) },
+    { label: 'Move up', run: move([0, -stepPt]) },
+    { label: 'Move down', run: move([0, stepPt]) },
+    { label: 'Make larger', run: resize(GROWTH) },
+    { label: 'Make smaller', run: resize(1 / GROWTH) },
   ];
 }
 

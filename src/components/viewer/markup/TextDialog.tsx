@@ -18,7 +18,11 @@ interface TextDialogProps {
   onClose(): void;
 }
 
+type Caret = ReturnType<typeof endOf>;
+
 const MOST_NAMED = 8;
+
+const endOf = ({ length }: string) => ({ start: length, end: length });
 
 function flagUncovered(text: string) {
   const uncovered = uncoveredCharacters(text);
@@ -32,12 +36,16 @@ export function TextDialog({ oldText, onDone, onClose }: TextDialogProps) {
   const { clock } = usePorts();
   const [typed, setTyped] = useState(oldText);
   const [insertions, setInsertions] = useState(0);
+  // Only until the field is shown. After that the caret is the user's.
+  const [caret, setCaret] = useState<Caret | undefined>(endOf(oldText));
   const [isSaving, whileSaving] = useBusy();
   const text = typed.trimEnd();
   const error = flagUncovered(text);
 
   function addDate() {
-    setTyped(typed + (/\S$/.test(typed) ? ' ' : '') + format(clock.now(), 'd MMMM yyyy'));
+    const dated = typed + (/\S$/.test(typed) ? ' ' : '') + format(clock.now(), 'd MMMM yyyy');
+    setTyped(dated);
+    setCaret(endOf(dated));
     setInsertions(insertions + 1);
   }
 
@@ -74,6 +82,8 @@ export function TextDialog({ oldText, onDone, onClose }: TextDialogProps) {
         numberOfLines={3}
         returnKeyType="default"
         textAlignVertical="top"
+        selection={caret}
+        onLayout={() => setCaret(undefined)}
         onChangeText={setTyped}
       />
       <Button

@@ -38,10 +38,7 @@ export function ToolOptions({ markup }: { markup: Markup }) {
   return (
     kind === 'signature' && (
       <Tray>
-        <SignatureStrip
-          onChoose={({ id }) => markup.placeSignature(id)}
-          onAdd={() => markup.openPad()}
-        />
+        <SignatureStrip onChoose={markup.placeSignature} onAdd={() => markup.openPad()} />
       </Tray>
     )
   );

@@ -17,7 +17,7 @@ interface MatchLayerProps extends LayerProps {
   finding: Finding;
 }
 
-const RING = 2;
+const RING = 1.5;
 
 function Matches({
   markup,

@@ -26,7 +26,7 @@ const TYPING_PAUSE_MS = 300;
 
 function describe(state: FindingState, isScan: boolean): [headline: string, detail?: string] {
   const { current, stage } = state;
-  const scanNote = isScan ? 'This page is a scan, with no text to search' : undefined;
+  const scanNote = isScan ? 'No text on this page. It may be a scan.' : undefined;
   if (!current) {
     if (stage === 'idle') return ['', scanNote ?? 'Searches this page first, then the rest'];
     return stage === 'done' ? ['No matches', scanNote] : ['Searching…'];

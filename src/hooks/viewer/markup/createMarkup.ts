@@ -2,6 +2,7 @@ import { isBoxed, markAt } from '@/domain/markGeometry';
 import type { Mark } from '@/domain/marks';
 import { rangeRects } from '@/engine/pageText/ranges';
 import { hideToast, showError } from '@/store/notices';
+import { noteTap } from '@/store/tapShield';
 
 import { createDesk, type DeskOptions, NOTHING_SELECTED, selectedMarkOf, type Touch } from './desk';
 import { createHighlighting } from './highlighting';
@@ -48,6 +49,7 @@ export function createMarkup(options: DeskOptions) {
     if (tool === 'text' && hit === selected && hit?.kind === 'text') typing.startTyping(hit);
     // A tap beside the selected mark only lets go of it.
     if (hit || selected?.pageIndex === touch.pageIndex) return;
+    if (tool === 'text' || tool === 'signature') noteTap();
     if (tool === 'highlight') await highlighting.highlightWord(touch);
     if (tool === 'text') typing.startTyping(touch);
     if (tool === 'signature') await placing.signAt(touch);
@@ -55,6 +57,7 @@ export function createMarkup(options: DeskOptions) {
 
   async function hold(touch: Touch) {
     const hit = markUnder({ ...touch, reachPt: 0 }, isBoxed);
+    hideToast();
     if (hit) select(hit.id);
     else await selecting.selectWord(touch);
   }
@@ -71,6 +74,7 @@ export function createMarkup(options: DeskOptions) {
     refresh,
     readText,
     select,
+    whenLanded: desk.whenLanded,
     ...createMarkEditing(desk),
     ...highlighting,
     ...selecting,
@@ -78,8 +82,8 @@ export function createMarkup(options: DeskOptions) {
     ...placing,
     tap: (touch: Touch) => tap(touch).catch(showError),
     hold: (touch: Touch) => hold(touch).catch(showError),
-    undo: () => land(services.history.undo(documentId)),
-    redo: () => land(services.history.redo(documentId)),
+    undo: () => land(() => services.history.undo(documentId)),
+    redo: () => land(() => services.history.redo(documentId)),
 
     /** Once. If the reader has stopped, the pages say so, and the next call tries again. */
     measurePages: () =>
@@ -103,6 +107,12 @@ export function createMarkup(options: DeskOptions) {
         rangeRects(selection.text, selection.range),
       );
       select(null);
+    },
+
+    /** A colour chosen for the next mark must not change one that has been scrolled away. */
+    letGoUnlessOn(shownPages: number[]) {
+      const selected = selectedMarkOf(store.getState());
+      if (selected && !shownPages.includes(selected.pageIndex)) select(null);
     },
 
     /** For a screen reader, which cannot aim a tap. */

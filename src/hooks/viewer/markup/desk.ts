@@ -29,6 +29,8 @@ export interface TextSelection {
 }
 
 export interface MarkupState extends MarkedState {
+  /** Edits that have been made, and are not yet stored and shown. */
+  landingCount: number;
   pages: PageSize[];
   currentPageIndex: number;
   tool: Tool;
@@ -65,6 +67,7 @@ export function createDesk(options: DeskOptions) {
     canRedo: false,
     isDirty: false,
     hasDraft: false,
+    landingCount: 0,
     pages: pdf.pages,
     currentPageIndex: 0,
     tool: 'select',
@@ -90,23 +93,44 @@ export function createDesk(options: DeskOptions) {
     }));
   }
 
+  const countLanding = (change: number) =>
+    store.setState(({ landingCount }) => ({ landingCount: landingCount + change }));
+
+  async function follow<Result>(edit: Promise<Result>): Promise<Result | undefined> {
+    countLanding(1);
+    try {
+      const result = await edit;
+      await refresh();
+      return result;
+    } catch (error) {
+      store.setState({ selectedId: null });
+      return void showError(error);
+    } finally {
+      countLanding(-1);
+    }
+  }
+
+  let allLanded: Promise<unknown> = Promise.resolve();
+
   return {
     ...options,
     store,
     refresh,
     readText: keepPageTexts(pdf),
     select: (selectedId: string | null) => store.setState({ selectedId, selection: null }),
+    whenLanded: () => allLanded,
+    /** A mark as it is stored now, which an edit made a moment earlier may have changed. */
+    latest: <Kind extends Mark>(mark: Kind) =>
+      (store.getState().marks.find(({ id }) => id === mark.id) ?? mark) as Kind,
 
-    /** Resolves once an edit is stored and shown, or with undefined once its failure is. */
-    async land<Result>(edit: Promise<Result>): Promise<Result | undefined> {
-      try {
-        const result = await edit;
-        await refresh();
-        return result;
-      } catch (error) {
-        store.setState({ selectedId: null });
-        return void showError(error);
-      }
+    /**
+     * Makes an edit once those before it are stored, so that it starts from their result.
+     * Resolves when it is shown, or with undefined when its failure is.
+     */
+    land<Result>(edit: () => Promise<Result>) {
+      const landing = follow(allLanded.then(edit));
+      allLanded = landing;
+      return landing;
     },
   };
 }

@@ -37,18 +37,15 @@ function atLeast(region: PageRegion, sidePt: number): PageRegion {
 
 export function createHighlighting({ documentId, services, store, land, readText }: Desk) {
   let lastSweep = 0;
-  let lastLanding: Promise<unknown> = Promise.resolve();
 
   /** What is already highlighted is left alone, so a double tap does not mark it twice. */
   function highlight(pageIndex: number, rects: PageRegion[]) {
     const { color } = usePens.getState().highlight;
-    return (lastLanding = lastLanding.then(() => {
-      const alike = store
-        .getState()
-        .marks.filter((mark) => 'color' in mark && mark.color === color);
+    return land(async () => {
+      const alike = store.getState().marks.filter((one) => 'color' in one && one.color === color);
       if (rects.length === 0 || isHighlighted(alike, pageIndex, rects)) return;
-      return land(services.marks.add(documentId, { kind: 'highlight', pageIndex, color, rects }));
-    }));
+      await services.marks.add(documentId, { kind: 'highlight', pageIndex, color, rects });
+    });
   }
 
   async function sweptRects({ pageIndex, point }: Spot, to: PagePoint) {

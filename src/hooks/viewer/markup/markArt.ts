@@ -1,4 +1,11 @@
-import { type SkImage, Skia, type SkPath } from '@shopify/react-native-skia';
+import {
+  createPicture,
+  FilterMode,
+  MipmapMode,
+  Skia,
+  type SkPath,
+  type SkPicture,
+} from '@shopify/react-native-skia';
 import { useEffect, useMemo, useState } from 'react';
 
 import type { BoxedMark, InkMark, TextMark } from '@/domain/marks';
@@ -10,7 +17,7 @@ import { useServices } from '../../useServices';
 import { pathOfStrokes } from '../useWetInk';
 
 /** What a boxed mark is drawn with, at a size of its own. */
-export type Art = { width: number } & ({ image: SkImage } | { outline: SkPath });
+export type Art = { width: number } & ({ picture: SkPicture } | { outline: SkPath });
 
 export type ArtStore = ReturnType<typeof useArtStore>;
 
@@ -39,7 +46,12 @@ export function useArtStore() {
       // A copy, as Skia on the phone takes a view's whole buffer.
       const data = Skia.Data.fromBytes((await files.read(path)).slice());
       const image = Skia.Image.MakeImageFromEncoded(data);
-      return image && { image, width: image.width() };
+      if (!image) return null;
+      // Skia's own Image element never uses mipmaps, and a reduced signature would come out ragged.
+      const picture = createPicture((canvas) =>
+        canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear),
+      );
+      return { picture, width: image.width() };
     }
     async function make(mark: BoxedMark) {
       const art = await (mark.kind === 'text' ? loadOutline(mark) : loadPicture(mark.picturePath));

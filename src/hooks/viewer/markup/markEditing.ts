@@ -28,9 +28,11 @@ const lookOf = (mark: BoxedMark) =>
     mark.kind === 'text' ? mark.text : mark.picturePath,
   ].join();
 
-export function createMarkEditing({ documentId, pdf, services, store, land, select }: Desk) {
+export function createMarkEditing(desk: Desk) {
+  const { documentId, pdf, services, store, land, latest, select } = desk;
   const { marks } = services;
-  const change = (mark: Mark) => land(marks.change(documentId, mark));
+  const change = <Kind extends Mark>(mark: Kind, alter: (stored: Kind) => Mark) =>
+    land(() => marks.change(documentId, alter(latest(mark))));
 
   async function addCopies(mark: BoxedMark) {
     const pages = await pdf.measurePages();
@@ -44,12 +46,17 @@ export function createMarkEditing({ documentId, pdf, services, store, land, sele
 
   return {
     change,
-    remove: (mark: Mark) => land(marks.remove(documentId, mark.id)),
+    /** Stores where a drag has left a mark. */
+    putDown: (dragged: BoxedMark) =>
+      change(dragged, (stored) =>
+        stored.kind === 'text' ? { ...dragged, color: stored.color } : dragged,
+      ),
+    remove: (mark: Mark) => land(() => marks.remove(documentId, mark.id)),
 
     addStroke(pageIndex: number, stroke: Stroke) {
       const { color, sizePt } = usePens.getState().ink;
       const widthPt = penSizeOn(store.getState().pages[pageIndex], sizePt);
-      return land(
+      return land(() =>
         marks.add(documentId, { kind: 'ink', pageIndex, color, widthPt, strokes: [stroke] }),
       );
     },
@@ -57,7 +64,7 @@ export function createMarkEditing({ documentId, pdf, services, store, land, sele
     async repeatOnEveryPage(mark: BoxedMark) {
       if (store.getState().selectedId !== mark.id) return;
       select(null);
-      const added = await land(addCopies(mark));
+      const added = await land(() => addCopies(latest(mark)));
       if (added?.length === 0) showToast({ text: 'It is on every page already' });
       else if (added) showToast({ text: `Added to ${countOf(added.length, 'more page')}` });
     },
@@ -69,11 +76,13 @@ export function createMarkEditing({ documentId, pdf, services, store, land, sele
       if (!mark || mark.kind !== kind || !('color' in mark)) return;
       const page = store.getState().pages[mark.pageIndex];
       const sizePt = wanted.sizePt && penSizeOn(page, wanted.sizePt);
-      if (wanted.color) await change({ ...mark, color: wanted.color });
-      else if (sizePt && mark.kind === 'ink') await change({ ...mark, widthPt: sizePt });
-      else if (sizePt && mark.kind === 'text') {
-        await change(resizeMark(mark, sizePt / mark.fontSizePt, page));
-      }
+      await change(mark, (stored) => {
+        if (sizePt && stored.kind === 'ink') return { ...stored, widthPt: sizePt };
+        if (sizePt && stored.kind === 'text') {
+          return resizeMark(stored, sizePt / stored.fontSizePt, page);
+        }
+        return { ...stored, color: wanted.color ?? stored.color };
+      });
     },
   };
 }

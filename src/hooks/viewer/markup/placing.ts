@@ -1,14 +1,19 @@
 import type { PageRegion } from '@/domain/engine';
 import type { PageSize } from '@/domain/geometry';
 import { isBoxed, keepOnPage } from '@/domain/markGeometry';
+import type { Signature } from '@/domain/marks';
 
 import type { Desk, Spot } from './desk';
 
-// Shares of the page's shorter side: about the room on a form's signature line.
-const SIGNATURE = { width: 0.3, height: 0.075 };
 // Of the part of the page in view.
 const IMAGE_SHARE = 0.6;
 const SIGNATURE_DEPTH = 0.6;
+
+/** About the room on a form's line. What is less than twice as wide as high is taken for initials. */
+function usualRoom({ widthPx, heightPx }: Signature, page: PageSize): PageSize {
+  const sidePt = Math.min(page.widthPt, page.heightPt);
+  return { widthPt: sidePt * 0.3, heightPt: sidePt * (widthPx < 2 * heightPx ? 0.045 : 0.075) };
+}
 
 /** Puts signatures and pictures on the page, selected and ready to be moved. */
 export function createPlacing({ documentId, services, ports, store, land, select }: Desk) {
@@ -37,27 +42,29 @@ export function createPlacing({ documentId, services, ports, store, land, select
   async function alone(place: () => Promise<{ id: string } | undefined>) {
     if (isPlacing) return;
     isPlacing = true;
-    const mark = await land(place());
-    isPlacing = false;
+    const mark = await place().finally(() => (isPlacing = false));
     if (mark) select(mark.id);
   }
 
-  /** It comes at the size that it was last given, which is what initials need. */
-  const placeSignature = (signatureId: string, spot = spotInView(SIGNATURE_DEPTH)) =>
-    alone(async () => {
-      const { pages, marks: placed } = store.getState();
-      const sidePt = Math.min(pages[spot.pageIndex].widthPt, pages[spot.pageIndex].heightPt);
-      const usual = { widthPt: sidePt * SIGNATURE.width, heightPt: sidePt * SIGNATURE.height };
-      const last = placed.filter(isBoxed).find(({ id }) => id === lastMarkOf.get(signatureId));
-      const mark = await marks.addSignature(
-        documentId,
-        signatureId,
-        around(spot, last?.box ?? usual),
-      );
-      lastMarkOf.set(signatureId, mark.id);
-      lastSignatureId = signatureId;
-      return mark;
-    });
+  /** It comes at the size that it was last given. */
+  async function addSignature(signature: Signature, spot: Spot) {
+    const { pages, marks: placed } = store.getState();
+    const last = placed.filter(isBoxed).find(({ id }) => id === lastMarkOf.get(signature.id));
+    const room = last?.box ?? usualRoom(signature, pages[spot.pageIndex]);
+    const mark = await marks.addSignature(documentId, signature.id, around(spot, room));
+    lastMarkOf.set(signature.id, mark.id);
+    lastSignatureId = signature.id;
+    return mark;
+  }
+
+  const placeSignature = (signature: Signature, spot = spotInView(SIGNATURE_DEPTH)) =>
+    alone(() => land(() => addSignature(signature, spot)));
+
+  async function pickImage() {
+    const [file] = await ports.gallery.pick({ multiple: false });
+    const room = { widthPt: shown.widthPt * IMAGE_SHARE, heightPt: shown.heightPt * IMAGE_SHARE };
+    return file && land(() => marks.addImage(documentId, file, around(spotInView(), room)));
+  }
 
   return {
     spotInView,
@@ -67,28 +74,18 @@ export function createPlacing({ documentId, services, ports, store, land, select
 
     lookAt(currentPageIndex: number, region: PageRegion) {
       shown = region;
-      if (currentPageIndex !== store.getState().currentPageIndex)
-        store.setState({ currentPageIndex });
+      if (currentPageIndex === store.getState().currentPageIndex) return;
+      store.setState({ currentPageIndex });
     },
 
     /** With the signature that was used last, or else by way of the pad. */
     async signAt(spot: Spot) {
       const saved = await signatures.list();
       const signature = saved.find(({ id }) => id === lastSignatureId) ?? saved.at(0);
-      if (signature) await placeSignature(signature.id, spot);
+      if (signature) await placeSignature(signature, spot);
       else store.setState({ pad: { spot } });
     },
 
-    placeImage() {
-      async function pickAndAdd() {
-        const [file] = await ports.gallery.pick({ multiple: false });
-        const room = {
-          widthPt: shown.widthPt * IMAGE_SHARE,
-          heightPt: shown.heightPt * IMAGE_SHARE,
-        };
-        return file && marks.addImage(documentId, file, around(spotInView(), room));
-      }
-      return alone(() => pickAndAdd().finally(services.holdIncoming()));
-    },
+    placeImage: () => alone(() => pickImage().finally(services.holdIncoming())),
   };
 }

@@ -9,7 +9,7 @@ import { asTextPoint } from './highlighting';
 
 export type SelectionEnd = keyof TextRange;
 
-const NO_TEXT = 'This page is a scan or a picture, with no text to select';
+const NO_TEXT = 'This page has no text to select. It may be a scan.';
 
 export function createTextSelecting({ ports, store, readText }: Desk) {
   /** What a drag grows from: the other handle's place, or the word that was long-pressed. */

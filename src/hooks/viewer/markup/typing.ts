@@ -10,7 +10,7 @@ const NARROWEST_COLUMN = 0.4;
 // In font sizes, from the top of a line to the middle of its letters, which go where the tap was.
 const MIDDLE_OF_LINE = 0.75;
 
-export function createTyping({ documentId, services: { marks }, store, land }: Desk) {
+export function createTyping({ documentId, services: { marks }, store, land, latest }: Desk) {
   function blankAt({ pageIndex, point }: Spot): TextMark {
     const { color, sizePt } = usePens.getState().text;
     const fontSizePt = penSizeOn(store.getState().pages[pageIndex], sizePt);
@@ -20,7 +20,7 @@ export function createTyping({ documentId, services: { marks }, store, land }: D
   }
 
   async function write(target: Spot | TextMark, text: string) {
-    const old = 'kind' in target ? target : blankAt(target);
+    const old = 'kind' in target ? latest(target) : blankAt(target);
     const page = store.getState().pages[old.pageIndex];
     const roomPt = page.widthPt * (1 - RIGHT_MARGIN) - old.box.leftPt;
     const { widthPt, heightPt } = await marks.layOutText({
@@ -30,7 +30,7 @@ export function createTyping({ documentId, services: { marks }, store, land }: D
     });
     // Text that is taller than the page shrinks, so that none of it is cut off.
     const mark = resizeMark({ ...old, text, box: { ...old.box, widthPt, heightPt } }, 1, page);
-    if (old !== target) return marks.add(documentId, { ...mark, id: undefined });
+    if (!('kind' in target)) return marks.add(documentId, { ...mark, id: undefined });
     await marks.change(documentId, mark);
     return mark;
   }
@@ -41,7 +41,7 @@ export function createTyping({ documentId, services: { marks }, store, land }: D
     /** If it cannot be stored, the dialog stays open with the text in it. */
     async finishTyping(text: string) {
       const { typing } = store.getState();
-      const mark = typing && (await land(write(typing, text)));
+      const mark = typing && (await land(() => write(typing, text)));
       if (mark) store.setState({ typing: null, selectedId: mark.id });
     },
   };

@@ -47,7 +47,7 @@ export function useToolHand(markup: Markup, viewpoint: LiveViewpoint, nearPages:
 
   const hand = useMemo((): Hand => {
     const { read } = viewpoint;
-    const { tap, hold, select, change, sweep, dropSweep, takeHandle, dragSelection } = markup;
+    const { tap, hold, select, putDown, sweep, dropSweep, takeHandle, dragSelection } = markup;
     const { strokes, beginStroke, extendStroke, lastStroke, wipeStroke, letDry } = wetInk;
 
     const keepStroke = (pageIndex: number, id: number, points: Stroke) =>
@@ -150,7 +150,7 @@ export function useToolHand(markup: Markup, viewpoint: LiveViewpoint, nearPages:
         else scheduleOnRN(dropSweep);
       } else if (held.kind === 'mark') {
         const moved = liveMark.get();
-        if (how === 'dragged' && moved) scheduleOnRN(change, moved);
+        if (how === 'dragged' && moved) scheduleOnRN(putDown, moved);
         else liveMark.set(held.mark);
       }
     };

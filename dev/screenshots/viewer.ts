@@ -1,0 +1,98 @@
+import { readFile } from 'node:fs/promises';
+
+import { control } from '../../test/browser/app';
+import { drag, write } from '../../test/browser/touch';
+import {
+  goToPage,
+  longPress,
+  paper,
+  pinch,
+  pointOn,
+  scrawl,
+  signOnPad,
+  tapAt,
+  whenDrawn,
+} from '../../test/browser/viewerSteps';
+import type { Visitor } from './tour';
+
+const SAMPLES = 'dev/samples/files';
+// On the stage, and clear of its controls, at any size of screen.
+const IN_REACH_Y = 200;
+
+export async function viewer({ page, tap, shot }: Visitor) {
+  async function pick(button: string, file: string, name: string) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(button)]);
+    const mimeType = file.endsWith('png') ? 'image/png' : 'application/pdf';
+    await chooser.setFiles({ name, mimeType, buffer: await readFile(`${SAMPLES}/${file}`) });
+  }
+  async function reach(number: number, across: number, down: number) {
+    await page.getByRole('document', { name: 'Flat 3 lease' }).hover({ position: { x: 2, y: 2 } });
+    await page.mouse.wheel(0, (await pointOn(paper(page, number), across, down)).y - IN_REACH_Y);
+    await page.waitForTimeout(300);
+    return pointOn(paper(page, number), across, down);
+  }
+
+  await tap('Library', 'tab');
+  await pick('Import', 'pdf/lease.pdf', 'Flat 3 lease.pdf');
+  await tap(/^Flat 3 lease/);
+  await whenDrawn(paper(page, 1));
+  await shot('reading');
+
+  await tap('Search');
+  await page.getByRole('searchbox', { name: 'Find in document' }).fill('deposit');
+  await tap('Next match');
+  await tap('Next match');
+  await tap('Highlight this match');
+  await tap('Next match');
+  await shot('search');
+  await tap('Close search');
+
+  await longPress(page, await reach(4, 0.3, 0.25), control(page, 'Copy', 'menuitem'));
+  await shot('selection');
+  await tap('Highlight', 'radio');
+  await drag(page, await reach(4, 0.19, 0.305), await pointOn(paper(page, 4), 0.45, 0.33));
+  await shot('highlighter');
+  await tap('Draw', 'radio');
+  await tap('Red', 'radio');
+  await write(page, scrawl(await reach(4, 0.55, 0.13), 4, 36));
+  await shot('draw');
+  await tap('Line width');
+  await pinch(page, await reach(4, 0.5, 0.13), 20, 60);
+  await shot('draw-zoomed');
+  await pinch(page, { x: 150, y: IN_REACH_Y }, 80, 20);
+
+  await goToPage(page, 12);
+  await tap('Text', 'radio');
+  await tapAt(page, await reach(12, 0.53, 0.495));
+  await page.getByRole('textbox', { name: 'Text' }).fill('Signed 🙂');
+  await shot('text-flagged');
+  await page.getByRole('textbox', { name: 'Text' }).fill('');
+  await tap('Today’s date');
+  await tap('Done');
+  await control(page, 'Edit', 'menuitem').waitFor();
+  await shot('text-placed');
+
+  await tap('Sign', 'radio');
+  await shot('pad-empty');
+  await signOnPad(page, 7);
+  await shot('pad');
+  await tap('Save');
+  await tap('Delete', 'menuitem');
+  await tapAt(page, await reach(12, 0.3, 0.4));
+  await control(page, 'Selected signature', 'img').waitFor();
+  await shot('signed');
+  await tap('Manage signatures');
+  await shot('signatures');
+  await tap('Back');
+
+  await pick('Image', 'images/harbour.png', 'Harbour.png');
+  await control(page, 'Selected image', 'img').waitFor();
+  await shot('image');
+  await tap('Undo');
+  await tap('Save');
+  await shot('save');
+  await tap('Close');
+  await tap('Back');
+  await shot('leaving');
+  await tap('Keep draft');
+}
