@@ -11,8 +11,8 @@ type Condition = [text: string, ...params: SqlValue[]];
 const NO_LIMIT = -1;
 
 const ORDERS: Record<LibrarySort, { terms: string; index: string }> = {
-  newest: { terms: 'modifiedAt DESC, sortKey', index: 'ByDate' },
-  oldest: { terms: 'modifiedAt, sortKey', index: 'ByDate' },
+  newest: { terms: 'modifiedAt DESC, sortKey', index: 'ByNewest' },
+  oldest: { terms: 'modifiedAt, sortKey', index: 'ByOldest' },
   nameUp: { terms: 'sortKey', index: 'ByName' },
   nameDown: { terms: 'sortKey DESC', index: 'ByName' },
   largest: { terms: 'sizeBytes DESC', index: 'BySize' },

@@ -50,7 +50,9 @@ test.describe('in a wide window', () => {
   }) => {
     await openTab(page, 'Library');
     const status = panelOf(page).getByRole('status');
-    const documents = appOf(page).getByRole('button', { name: /^Share (Lease|Invoice|Harbour)/ });
+    const documents = appOf(page).getByRole('button', {
+      name: /^More for (Lease|Invoice|Harbour)/,
+    });
 
     await page.route('**/samples/pdf/invoice.pdf', (route) => route.fulfill({ body: '' }));
     await page.getByRole('button', { name: 'Add Invoice.pdf' }).click();

@@ -6,7 +6,10 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Trail } from '@/domain/listing';
 import { ROOT_NAME } from '@/hooks/library/itemWording';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { TOUCH_TARGET } from '@/theme/metrics';
+
+const PARENT_ROOM = 78;
 
 interface BreadcrumbProps {
   trail: Trail;
@@ -15,10 +18,14 @@ interface BreadcrumbProps {
 
 export function Breadcrumb({ trail, onOpen }: BreadcrumbProps) {
   const scroller = useRef<ScrollView>(null);
+  const [size, onLayout] = useLayoutSize();
+  // However long the open folder's name is, the end of its parent's stays in view to be tapped.
+  const maxWidth = size ? Math.max(size.width - PARENT_ROOM, PARENT_ROOM) : undefined;
   const crumbs = [{ id: null, name: ROOT_NAME }, ...trail];
   return (
     <ScrollView
       ref={scroller}
+      onLayout={onLayout}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
@@ -29,14 +36,14 @@ export function Breadcrumb({ trail, onOpen }: BreadcrumbProps) {
       {crumbs.slice(0, -1).map(({ id, name }) => (
         <Fragment key={id ?? ROOT_NAME}>
           <Touchable onPress={() => onOpen(id)} style={styles.link}>
-            <Text variant="label" color="primary" numberOfLines={1} style={styles.name}>
+            <Text variant="label" color="primary" numberOfLines={1} style={{ maxWidth }}>
               {name}
             </Text>
           </Touchable>
           <Icon name="chevron-forward" size={14} color="faintText" />
         </Fragment>
       ))}
-      <Text variant="strong" numberOfLines={1} style={styles.name}>
+      <Text variant="strong" numberOfLines={1} style={{ maxWidth }}>
         {crumbs[crumbs.length - 1].name}
       </Text>
     </ScrollView>
@@ -47,5 +54,4 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   trail: { minHeight: TOUCH_TARGET, alignItems: 'center', gap: 6 },
   link: { justifyContent: 'center' },
-  name: { maxWidth: 220 },
 });

@@ -11,6 +11,7 @@ import { idsOf, isDocument, type LibraryItem } from '@/domain/listing';
 import { MAX_NAME_LENGTH } from '@/domain/names';
 import { useImport } from '@/hooks/imports/useImport';
 import { useListing } from '@/hooks/library/useListing';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useBusy } from '@/hooks/useBusy';
 import { useSceneChange } from '@/hooks/useSceneChange';
 import { SPACE } from '@/theme/metrics';
@@ -54,7 +55,9 @@ export function DocumentChooser({
   // The search field must not move as the results under it come and go.
   const minHeight = useWindowDimensions().height - SHEET_FRAME_HEIGHT;
   const chosenIds = idsOf(chosen);
+  const folder = isByFolder ? listing?.trail.at(-1) : undefined;
   useSceneChange(folderId);
+  useBackButton(() => setFolderId(folder?.parentId ?? null), folder !== undefined && !isSearching);
 
   function finish(documents: Document[]) {
     onClose();
@@ -62,7 +65,7 @@ export function DocumentChooser({
   }
 
   async function importAndChoose() {
-    const added = await importFiles({ folderId: isByFolder ? folderId : null, types, multiple });
+    const added = await importFiles({ folderId: folder?.id ?? null, types, multiple });
     if (added.length > 0) finish([...chosen, ...added]);
   }
 

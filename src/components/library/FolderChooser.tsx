@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { idsOf, type LibraryItem, parentOf } from '@/domain/listing';
 import { useListing } from '@/hooks/library/useListing';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useSceneChange } from '@/hooks/useSceneChange';
 import { useServices } from '@/hooks/useServices';
 import { SPACE } from '@/theme/metrics';
@@ -32,7 +33,12 @@ export function FolderChooser(props: FolderChooserProps) {
   const { listing, readMore } = useListing({ folderId, types: [] });
   const movedIds = new Set(idsOf(moved ?? []));
   const isAlreadyHere = moved?.every((item) => parentOf(item) === folderId);
+  const folder = listing?.trail.at(-1);
   useSceneChange(folderId);
+  useBackButton(
+    () => setFolderId(folder?.parentId ?? null),
+    folder !== undefined && folderId !== initialFolderId,
+  );
 
   function choose(id: string | null) {
     onClose();

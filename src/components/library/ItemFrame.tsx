@@ -29,14 +29,17 @@ export function ItemFrame(props: ItemFrameProps) {
   const { chosen, actions, isDisabled, onPress, onLongPress, style, bodyStyle, children } = props;
   const colors = useColors();
   const isChoice = chosen !== undefined;
+  // A row that is selected by holding it stays a button: a new role would lose the finger on it.
+  const isCheckbox = isChoice && !onLongPress;
   const look = chosen
     ? { backgroundColor: colors.primaryTint, borderColor: colors.primary }
     : { backgroundColor: colors.panel, borderColor: colors.border };
   return (
     <View style={[style, look]}>
       <Touchable
-        role={isChoice ? 'checkbox' : 'button'}
-        aria-checked={isChoice ? Boolean(chosen) : undefined}
+        role={isCheckbox ? 'checkbox' : 'button'}
+        aria-checked={isCheckbox ? Boolean(chosen) : undefined}
+        aria-selected={isCheckbox ? undefined : Boolean(chosen)}
         disabled={isDisabled}
         onPress={onPress}
         onLongPress={onLongPress}

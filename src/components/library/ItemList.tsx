@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isDocument, type LibraryItem, type LibraryView, type Listing } from '@/domain/listing';
@@ -7,19 +7,14 @@ import { placeName } from '@/hooks/library/itemWording';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { SPACE } from '@/theme/metrics';
 
-import { MenuButton, StarButton } from './ItemButtons';
-import { ItemRow } from './ItemRow';
-import { ItemTile } from './ItemTile';
+import { type ItemEvent, ListedItem } from './ListedItem';
 
-interface ItemListProps {
+interface ItemListProps extends Record<ItemEvent, (item: LibraryItem) => void> {
   listing: Listing;
   view: LibraryView;
   /** The item to start near. */
   startIndex: number;
   chosenIds: ReadonlySet<string> | null;
-  onPress(item: LibraryItem): void;
-  onLongPress(item: LibraryItem): void;
-  onMenu(item: LibraryItem): void;
   onEndReached(): void;
 }
 
@@ -45,27 +40,26 @@ export function ItemList({ listing, view, startIndex, chosenIds, ...on }: ItemLi
   const { width } = useWindowDimensions();
   const columns = view === 'grid' ? Math.max(2, Math.floor(width / LEAST_TILE_WIDTH)) : 1;
   const lines = useMemo(() => intoLines(items, columns), [items, columns]);
-  const startLine = Math.min(Math.floor(startIndex / columns), lines.length - 1);
+  const [firstIndex] = useState(startIndex);
+  const startLine = Math.min(Math.floor(firstIndex / columns), lines.length - 1);
   const paddingBottom = Math.max(LIST_FOOT, useBottomClearance());
 
-  function renderItem(item: LibraryItem) {
-    const menu = <MenuButton name={item.name} onPress={() => on.onMenu(item)} />;
-    const props = {
-      item,
-      place: placeOf ? placeName(placeOf(item)) : undefined,
-      chosen: chosenIds?.has(item.id),
-      onPress: () => on.onPress(item),
-      onLongPress: () => on.onLongPress(item),
-    };
-    if (view === 'grid') return <ItemTile {...props} hasDate actions={menu} />;
-    const actions = (
-      <>
-        {isDocument(item) && <StarButton document={item} />}
-        {menu}
-      </>
-    );
-    return <ItemRow {...props} actions={actions} />;
-  }
+  const handlers = useRef(on);
+  useLayoutEffect(() => void (handlers.current = on));
+  const send = useCallback(
+    (event: ItemEvent, item: LibraryItem) => handlers.current[event](item),
+    [],
+  );
+
+  const renderItem = (item: LibraryItem) => (
+    <ListedItem
+      item={item}
+      view={view}
+      place={placeOf ? placeName(placeOf(item)) : undefined}
+      chosen={chosenIds?.has(item.id)}
+      send={send}
+    />
+  );
 
   return (
     <FlashList

@@ -61,7 +61,11 @@ export function ItemRow({ status, ...props }: ItemRowProps) {
           {place ? <Place name={place} /> : null}
         </View>
       </View>
-      {chosen !== undefined && <ChoiceMark chosen={chosen} />}
+      {chosen !== undefined && (
+        <View style={Boolean(actions && document) && styles.inPlaceOfTwoButtons}>
+          <ChoiceMark chosen={chosen} />
+        </View>
+      )}
     </ItemFrame>
   );
 }
@@ -77,6 +81,8 @@ const styles = StyleSheet.create({
     paddingLeft: 10,
   },
   inset: { paddingRight: SPACE.md },
+  // The name keeps its width, so that rows do not change height when a selection begins.
+  inPlaceOfTwoButtons: { marginLeft: SPACE.wide },
   thumbnail: { width: PICTURE_WIDTH, height: 60, borderWidth: 1, borderRadius: RADIUS.thumbnail },
   words: { flex: 1, gap: 2 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useLibrary } from '@/store/library';
 
@@ -10,5 +10,7 @@ export function Library() {
   const [answered, setAnswered] = useState(0);
   // Only a field that is on screen can take the focus.
   if (useIsFocused() && answered !== requests) setAnswered(requests);
+  // Android may build the screens again, and the store outlives them.
+  useEffect(() => () => useLibrary.setState({ searchRequests: 0 }), []);
   return <LibraryBrowser key={answered} startsSearching={answered > 0} />;
 }

@@ -1,22 +1,16 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import type { MenuItemProps } from '@/components/ui/MenuItem';
 import { MenuSheet } from '@/components/ui/MenuSheet';
-import { SearchField } from '@/components/ui/SearchField';
 import { TabTitle } from '@/components/ui/TabTitle';
-import { Text } from '@/components/ui/Text';
-import { MAX_NAME_LENGTH } from '@/domain/names';
 import { ROOT_NAME } from '@/hooks/library/itemWording';
 import type { Browsing } from '@/hooks/library/useBrowsing';
-import { useBusy } from '@/hooks/useBusy';
 import { useServices } from '@/hooks/useServices';
-import { SPACE } from '@/theme/metrics';
 
+import { SearchHeader, SelectionHeader } from './ModeHeaders';
 import { NameDialog } from './NameDialog';
 
 interface LibraryBarProps {
@@ -28,50 +22,17 @@ interface LibraryBarProps {
 /** The top of the screen: its title, or the search field, or the count of a selection. */
 export function LibraryBar(props: LibraryBarProps) {
   const { selection, selectAll, search, setSearch } = props.browsing;
-  const [isSelectingAll, whileSelectingAll] = useBusy();
   if (selection.ids) {
     return (
-      <View style={styles.bar}>
-        <IconButton icon="close" label="End selection" fill="panel" onPress={selection.end} />
-        <Text
-          role="heading"
-          aria-live="polite"
-          variant="title"
-          numberOfLines={1}
-          style={styles.middle}
-        >
-          {selection.items.length} selected
-        </Text>
-        <Button
-          label="Select all"
-          look="text"
-          isBusy={isSelectingAll}
-          onPress={() => whileSelectingAll(selectAll)}
-          style={styles.tight}
-        />
-      </View>
+      <SelectionHeader
+        count={selection.items.length}
+        onSelectAll={selectAll}
+        onEnd={selection.end}
+      />
     );
   }
   if (search === null) return <TitleBar {...props} />;
-  return (
-    <View style={styles.bar}>
-      <IconButton
-        icon="arrow-back"
-        label="Close search"
-        fill="panel"
-        onPress={() => setSearch(null)}
-      />
-      <View style={styles.middle}>
-        <SearchField
-          label="Search by name"
-          initialText={search}
-          autoFocus={search === ''}
-          maxLength={MAX_NAME_LENGTH}
-          onChangeText={setSearch}
-        />
-      </View>
-    </View>
-  );
+  return <SearchHeader search={search} onChange={setSearch} onEnd={() => setSearch(null)} />;
 }
 
 function TitleBar({ browsing, isTab, onImport }: LibraryBarProps) {
@@ -129,16 +90,3 @@ function TitleBar({ browsing, isTab, onImport }: LibraryBarProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    minHeight: 64,
-    paddingLeft: 14,
-    paddingRight: SPACE.lg,
-  },
-  middle: { flex: 1 },
-  tight: { paddingHorizontal: SPACE.xs },
-});

@@ -7,7 +7,6 @@ import { isDocument, type LibraryItem } from '@/domain/listing';
 import { useImport } from '@/hooks/imports/useImport';
 import { useBrowsing } from '@/hooks/library/useBrowsing';
 import { openDocument } from '@/hooks/navigation';
-import { usePorts } from '@/hooks/usePorts';
 import { useSettings } from '@/store/settings';
 import { SPACE } from '@/theme/metrics';
 
@@ -30,7 +29,6 @@ interface LibraryBrowserProps {
 const WIDE = 560;
 
 export function LibraryBrowser({ startFolderId, startsSearching = false }: LibraryBrowserProps) {
-  const { haptics } = usePorts();
   const importFiles = useImport();
   const view = useSettings((settings) => settings.libraryView);
   const isWide = useWindowDimensions().width >= WIDE;
@@ -54,9 +52,14 @@ export function LibraryBrowser({ startFolderId, startsSearching = false }: Libra
     else browsing.openFolder(item.id);
   }
 
-  function hold({ id }: LibraryItem) {
-    haptics.tick();
-    selection.begin([id]);
+  function renderSelectionBar(items: LibraryItem[]) {
+    const { share, move, star, remove, more } = commandsFor(items);
+    return (
+      <SelectionBar
+        commands={[share, move, star, remove, more]}
+        canRun={(command) => (command === star ? items.some(isDocument) : items.length > 0)}
+      />
+    );
   }
 
   return (
@@ -66,7 +69,7 @@ export function LibraryBrowser({ startFolderId, startsSearching = false }: Libra
         <View style={isWide && styles.sideBySide}>
           <View style={isWide && styles.chips}>
             {selection.ids ? (
-              <SelectionBar items={selection.items} commands={commandsFor(selection.items)} />
+              renderSelectionBar(selection.items)
             ) : (
               <FilterChips chosen={filter} onChoose={browsing.setFilter} />
             )}
@@ -95,7 +98,7 @@ export function LibraryBrowser({ startFolderId, startsSearching = false }: Libra
             startIndex={browsing.returnIndex}
             chosenIds={selection.ids}
             onPress={press}
-            onLongPress={hold}
+            onLongPress={selection.hold}
             onMenu={(item) => commandsFor([item]).more.onPress()}
             onEndReached={browsing.readMore}
           />
@@ -110,7 +113,7 @@ export function LibraryBrowser({ startFolderId, startsSearching = false }: Libra
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row-reverse', alignItems: 'center' },
-  chips: { flex: 1.2 },
+  chips: { flex: 1.5 },
   place: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,23 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import type { MenuItemProps } from '@/components/ui/MenuItem';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { isDocument, type LibraryItem } from '@/domain/listing';
 import { SPACE } from '@/theme/metrics';
 
-import type { Commands } from './useItemCommands';
+interface SelectionBarProps {
+  commands: MenuItemProps[];
+  canRun(command: MenuItemProps): boolean;
+}
 
-export function SelectionBar({ items, commands }: { items: LibraryItem[]; commands: Commands }) {
-  const { share, move, star, remove, more } = commands;
+export function SelectionBar({ commands, canRun }: SelectionBarProps) {
   return (
     <View role="toolbar" aria-label="With the selection" style={styles.bar}>
-      {[share, move, star, remove, more].map((command) => {
+      {commands.map((command) => {
         const color = command.isDestructive ? 'danger' : 'text';
         return (
           <Touchable
             key={command.label}
-            disabled={command === star ? !items.some(isDocument) : items.length === 0}
+            disabled={!canRun(command)}
             onPress={command.onPress}
             style={styles.command}
           >

@@ -20,10 +20,7 @@ interface Asking {
   items: LibraryItem[];
 }
 
-export type Commands = Record<
-  'share' | 'move' | 'star' | 'rename' | 'remove' | 'more',
-  MenuItemProps
->;
+type Commands = Record<'share' | 'move' | 'star' | 'rename' | 'remove' | 'more', MenuItemProps>;
 
 /** What can be done with one item or several, and the sheet or dialog that is asking about it. */
 export function useItemCommands(onDone: () => void) {

@@ -1,33 +1,31 @@
 import { StyleSheet } from 'react-native';
 
+import type { ItemProps } from '@/components/library/ItemFrame';
 import { ItemRow } from '@/components/library/ItemRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import type { LibraryItem } from '@/domain/listing';
 import { daysLeft } from '@/domain/retention';
 import { usePorts } from '@/hooks/usePorts';
 import { useSettings } from '@/store/settings';
 import { SPACE } from '@/theme/metrics';
 import { countOf } from '@/utils/wording';
 
-interface RecycledRowProps {
-  item: LibraryItem;
-  onPress(item: LibraryItem): void;
-  onRestore(item: LibraryItem): void;
-  onDeleteForever(item: LibraryItem): void;
+interface RecycledRowProps extends ItemProps {
+  onRestore(): void;
+  onDeleteForever(): void;
 }
 
 // Less than half of the shortest retention.
 const FEW_DAYS = 3;
 
-export function RecycledRow({ item, onPress, onRestore, onDeleteForever }: RecycledRowProps) {
+export function RecycledRow({ item, onRestore, onDeleteForever, ...row }: RecycledRowProps) {
   const now = usePorts().clock.now();
   const retentionDays = useSettings((settings) => settings.retentionDays);
   const days = daysLeft(item.deletedAt ?? now, retentionDays, now);
   return (
     <ItemRow
       item={item}
-      onPress={() => onPress(item)}
+      {...row}
       status={
         <Text variant="badge" color={days <= FEW_DAYS ? 'danger' : 'secondText'}>
           {days === 0 ? 'Erased at next start' : `${countOf(days, 'day')} left`}
@@ -39,14 +37,14 @@ export function RecycledRow({ item, onPress, onRestore, onDeleteForever }: Recyc
             icon="arrow-undo-outline"
             label={`Restore ${item.name}`}
             color="primary"
-            onPress={() => onRestore(item)}
+            onPress={onRestore}
             style={styles.first}
           />
           <IconButton
             icon="trash-outline"
             label={`Delete ${item.name} forever`}
             color="danger"
-            onPress={() => onDeleteForever(item)}
+            onPress={onDeleteForever}
           />
         </>
       }
@@ -55,5 +53,6 @@ export function RecycledRow({ item, onPress, onRestore, onDeleteForever }: Recyc
 }
 
 const styles = StyleSheet.create({
-  first: { marginLeft: -SPACE.sm },
+  // Laps over the row, to leave the name more room.
+  first: { marginLeft: -SPACE.lg, paddingLeft: SPACE.sm },
 });

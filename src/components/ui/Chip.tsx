@@ -28,5 +28,5 @@ export function Chip({ label, isChosen, onPress }: ChipProps) {
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center' },
-  chip: { paddingVertical: 7, paddingHorizontal: 14, borderRadius: RADIUS.round },
+  chip: { paddingVertical: 7, paddingHorizontal: 13, borderRadius: RADIUS.round },
 });

@@ -24,7 +24,8 @@ CREATE INDEX ${table}InRecycler ON ${table} (deletedWith, deletedAt DESC, sortKe
 
 /** An index for each order, so that a list reads only the rows that it shows. */
 const listOf = (name: string, columns: string, where: string) => `
-CREATE INDEX ${name}ByDate ON documents (${columns} modifiedAt DESC, sortKey) ${where};
+CREATE INDEX ${name}ByOldest ON documents (${columns} modifiedAt, sortKey) ${where};
+CREATE INDEX ${name}ByNewest ON documents (${columns} modifiedAt DESC, sortKey) ${where};
 CREATE INDEX ${name}ByName ON documents (${columns} sortKey) ${where};
 CREATE INDEX ${name}BySize ON documents (${columns} sizeBytes DESC) ${where};`;
 

@@ -1,53 +1,64 @@
-import { isDocument, type LibraryItem } from '@/domain/listing';
+import { idsOf, isDocument, type LibraryItem } from '@/domain/listing';
 import { ask, attempt } from '@/store/notices';
 
-import { quoted } from '../library/itemWording';
+import { subjectOf } from '../library/itemWording';
 import { useItemActions } from '../library/useItemActions';
 import { usePaged } from '../library/usePaged';
+import { useSelection } from '../library/useSelection';
+import { useBackButton } from '../useBackButton';
 import { useBusy } from '../useBusy';
 import { useSceneChange } from '../useSceneChange';
 import { useServices } from '../useServices';
 import { describeTotals, NO_WAY_BACK } from './recyclerWording';
 
+const confirmErasing = (title: string, subject: string, confirmLabel: string) =>
+  ask({
+    title,
+    message: `${subject} will be erased from this phone. ${NO_WAY_BACK}`,
+    confirmLabel,
+    isDestructive: true,
+  });
+
 export function useRecycler() {
   const { recycler } = useServices();
   const { restore } = useItemActions();
-  const { answer: recycled, readMore } = usePaged(recycler.list);
+  const { answer: recycled, readMore, readUpTo } = usePaged(recycler.list);
+  const selection = useSelection(recycled?.items);
   const [isEmptying, whileEmptying] = useBusy();
+  const total = recycled ? recycled.documentCount + recycled.folderCount : 0;
+  useBackButton(selection.end, selection.ids !== null);
   // The next row takes the place of one that goes.
-  useSceneChange(recycled && recycled.documentCount + recycled.folderCount);
+  useSceneChange(`${total} ${selection.ids === null}`);
 
-  async function deleteForever(item: LibraryItem) {
-    const subject =
-      isDocument(item) || item.itemCount === 0
-        ? quoted(item.name)
-        : `${quoted(item.name)} and everything in it`;
-    const isSure = await ask({
-      title: 'Delete forever?',
-      message: `${subject} will be erased from this phone. ${NO_WAY_BACK}`,
-      confirmLabel: 'Delete forever',
-      isDestructive: true,
-    });
-    if (isSure) attempt(recycler.deleteForever([item.id]));
-  }
-
-  async function empty() {
-    if (!recycled) return;
-    const isSure = await ask({
-      title: 'Empty the recycler?',
-      message: `${describeTotals(recycled)} will be erased from this phone. ${NO_WAY_BACK}`,
-      confirmLabel: 'Empty recycler',
-      isDestructive: true,
-    });
-    if (isSure) await whileEmptying(recycler.empty);
+  async function deleteForever(items: LibraryItem[]) {
+    const hasContents = items.some((item) => !isDocument(item) && item.itemCount > 0);
+    const subject = subjectOf(items) + (hasContents ? ', with everything inside,' : '');
+    if (!(await confirmErasing('Delete forever?', subject, 'Delete forever'))) return;
+    selection.end();
+    await recycler.deleteForever(idsOf(items));
   }
 
   return {
     recycled,
     readMore,
-    restore: (item: LibraryItem) => attempt(restore([item])),
-    deleteForever,
-    empty,
+    selection,
     isEmptying,
+    restore: (items: LibraryItem[]) => attempt(restore(items).then(selection.end)),
+    deleteForever: (items: LibraryItem[]) => attempt(deleteForever(items)),
+
+    async selectAll() {
+      const { items } = await recycler.list(total);
+      readUpTo(items.length);
+      selection.begin(idsOf(items));
+    },
+
+    async empty() {
+      if (
+        recycled &&
+        (await confirmErasing('Empty the recycler?', describeTotals(recycled), 'Empty recycler'))
+      ) {
+        await whileEmptying(recycler.empty);
+      }
+    },
   };
 }

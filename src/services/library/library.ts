@@ -6,7 +6,7 @@ import { acceptName } from '@/domain/names';
 import type { IncomingFile } from '@/domain/ports/files';
 
 import type { Core } from '../core';
-import { addFile } from './addFile';
+import { addFile, type AddTerms } from './addFile';
 import { createArranging } from './arranging';
 import { browse, listDocumentsUnder } from './browse';
 import { replaceFile, type WriteVersion } from './replaceFile';
@@ -49,8 +49,8 @@ export function createLibrary(core: Core, thumbnails: Thumbnails) {
       return folder;
     },
 
-    addFile: (file: IncomingFile, folderId: string | null) =>
-      addFile(core, file, folderId).then(announce),
+    addFile: (file: IncomingFile, folderId: string | null, terms?: AddTerms) =>
+      addFile(core, file, folderId, terms).then(announce),
     replaceFile: (id: string, writeVersion: WriteVersion) =>
       replaceFile(core, id, writeVersion).then(announce),
   };

@@ -18,7 +18,6 @@ import { nextTurn } from '@/utils/task';
 
 import type { Core } from '../core';
 import type { Eraser } from '../eraser';
-import type { Jobs } from '../jobs/jobs';
 import { rearrange } from './arranging';
 
 export interface Recycled extends RecycledTotals {
@@ -31,7 +30,7 @@ const ANY_TIME = Number.MAX_SAFE_INTEGER;
 
 const deletedBefore = (time: Timestamp) => (sql: Sql) => selectDeletedBefore(sql, time);
 
-export function createRecycler(core: Core, _jobs: Jobs, eraser: Eraser) {
+export function createRecycler(core: Core, eraser: Eraser) {
   const { db, clock, changes, background } = core;
   const cutoffOf = (days: RetentionDays) => expiryCutoff(days, clock.now());
   let purging: Promise<unknown> = Promise.resolve();

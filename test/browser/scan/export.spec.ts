@@ -92,7 +92,8 @@ test('several pictures go, numbered, into a new folder inside the chosen one', a
   await tap(page, 'Library', 'tab');
   await tap(page, 'Flat 1 item');
   await tap(page, 'Lease 2 items');
-  const { name, bytes } = await shared(page, 'Share Lease 02');
+  await tap(page, 'More for Lease 02');
+  const { name, bytes } = await shared(page, 'Share');
   expect([name, bytes.toString('latin1', 1, 4)]).toEqual(['Lease 02.png', 'PNG']);
 });
 

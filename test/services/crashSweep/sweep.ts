@@ -1,9 +1,11 @@
 import { expect } from 'vitest';
 
+import type { StoredPath } from '@/domain/ports/files';
 import type { Services } from '@/services/openServices';
 
 import { expectRowsAndFilesToMatch } from '../../support/disk';
 import type { Running } from '../../support/library';
+import { readMarkedState } from '../../support/marks';
 import { createTestPhone, type TestPhone } from '../../support/testPhone';
 import { changesTheDisk, type Fault } from './faults';
 
@@ -12,8 +14,8 @@ const TRIALS_AT_ONCE = 4;
 
 /** All that the user has, by name and by content. */
 export async function readState({ phone, services }: Running) {
-  const { library, scans } = services;
-  const contentOf = (path: Parameters<TestPhone['files']['text']>[0]) =>
+  const { library, scans, settings } = services;
+  const contentOf = (path: StoredPath) =>
     phone.files.stored.has(path) ? phone.files.text(path) : 'no file';
 
   async function readFolder(folderId: string | null, place: string): Promise<string[]> {
@@ -28,11 +30,19 @@ export async function readState({ phone, services }: Running) {
   }
 
   const lines = await readFolder(null, '/');
+  const recycled = await phone.sql<{ name: string; path: StoredPath | null }>(`
+    SELECT name, path FROM documents WHERE deletedAt
+    UNION ALL SELECT name, NULL FROM folders WHERE deletedAt`);
+  lines.push(
+    ...recycled.map(({ name, path }) => `recycled ${name} ${path && contentOf(path)}`),
+    JSON.stringify(await settings.read()),
+  );
   for (const { id } of await phone.sql<{ id: string }>('SELECT id FROM scanSessions')) {
     const { session, pages } = (await scans.get(id))!;
     if (session.status === 'done') continue;
     lines.push(`scan of ${pages.map((page) => contentOf(page.sourcePath))}`);
   }
+  lines.push(...(await readMarkedState({ phone, services })));
   return lines.sort();
 }
 
