@@ -26,8 +26,8 @@ export async function viewer({ page, tap, shot }: Visitor) {
     await chooser.setFiles({ name, mimeType, buffer: await readFile(`${SAMPLES}/${file}`) });
   }
   async function reach(number: number, across: number, down: number) {
-    await page.getByRole('document', { name: 'Flat 3 lease' }).hover({ position: { x: 2, y: 2 } });
-    await page.mouse.wheel(0, (await pointOn(paper(page, number), across, down)).y - IN_REACH_Y);
+    const deltaY = (await pointOn(paper(page, number), across, down)).y - IN_REACH_Y;
+    await control(page, 'Flat 3 lease', 'document').dispatchEvent('wheel', { deltaY });
     await page.waitForTimeout(300);
     return pointOn(paper(page, number), across, down);
   }

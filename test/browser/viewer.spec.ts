@@ -6,10 +6,9 @@ import { officeParts, zipOf } from '../support/officeFiles';
 import { numberedPdf, PAGE, readJpeg, SQUARE } from '../support/readerPdfs';
 import { control, shared, storedFiles, tap } from './app';
 import { expect, test } from './fixtures';
-import { type Point, touch } from './touch';
+import type { Point } from './touch';
 import {
   boxOf,
-  eitherSide,
   indicator,
   openLease,
   paper,
@@ -111,6 +110,7 @@ test('a long PDF scrolls, jumps, outlives its reader and keeps its place', async
   await whenDrawn(paper(page, 1));
   const start = (await boxOf(paper(page, 1))).y;
 
+  await page.getByTestId('tap-shield').waitFor({ state: 'detached' });
   await flingUp(page, { x: 200, y: 700 }, 400);
   // A page that has been flung far off is no longer there.
   const topOfFirst = () =>

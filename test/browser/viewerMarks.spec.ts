@@ -65,7 +65,8 @@ test('Undo after restart', async ({ page }) => {
     await tap(page, 'Back');
     await control(page, 'Discard').waitFor();
     await page.keyboard.press('Escape');
-    await tap(page, 'Back');
+    await expect(highlights(page)).toBeVisible();
+    await page.goBack();
     await tap(page, 'Discard');
     await tap(page, /^Lease/);
     await expect(highlights(page)).toHaveCount(2);

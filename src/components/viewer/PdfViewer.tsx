@@ -33,7 +33,7 @@ export function PdfViewer({ document, pdf, readingPlace }: PdfViewerProps) {
   const isSearching = useStore(finding.store, (state) => state.isOpen);
   const hasSelection = useStore(markup.store, (state) => !!(state.selection ?? state.selectedId));
 
-  useLeaveQuestion(markup);
+  useLeaveQuestion(document.name, markup);
   useBackButton(() => markup.select(null), hasSelection);
 
   return (

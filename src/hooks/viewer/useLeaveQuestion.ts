@@ -1,36 +1,50 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
-import { choose, showToast } from '@/store/notices';
+import { attempt, choose, hideToast, showToast } from '@/store/notices';
 
 import { useBusy } from '../useBusy';
 import { useServices } from '../useServices';
 import type { Markup } from './markup/createMarkup';
 
-/** Asks about unsaved edits before the screen goes, whatever it is that takes it away. */
-export function useLeaveQuestion({ documentId, store, whenLanded }: Markup) {
-  const mayBeDirty = useStore(store, (state) => state.isDirty || state.landingCount > 0);
+/** Asks about unsaved edits when the screen goes, whatever it is that takes it away. */
+export function useLeaveQuestion(name: string, markup: Markup) {
+  const { documentId, store, refresh, whenLanded } = markup;
   const { history } = useServices();
   const navigation = useNavigation();
-  const [, whileAsking] = useBusy();
+  const mayBeDirty = useStore(store, (state) => state.isDirty || state.landingCount > 0);
+  const [isAsking, whileAsking] = useBusy();
+
+  /** False when the user backs out of the question. */
+  async function settleEdits() {
+    await whenLanded();
+    if (!store.getState().isDirty) return true;
+    hideToast();
+    const answer = await choose({
+      title: 'Keep your edits?',
+      message: `A draft of “${name}” stays in your library, and you can still undo each edit later.`,
+      options: [
+        { value: 'discard', label: 'Discard', look: 'plain' },
+        { value: 'keepDraft', label: 'Keep draft' },
+      ],
+    });
+    if (!answer) return false;
+    await history[answer](documentId).then(refresh);
+    if (answer === 'keepDraft') showToast({ text: 'Draft kept' });
+    return true;
+  }
 
   usePreventRemove(mayBeDirty, ({ data }) =>
     whileAsking(async () => {
-      await whenLanded();
-      if (!store.getState().isDirty) return navigation.dispatch(data.action);
-      const answer = await choose({
-        title: 'Keep your edits?',
-        message: 'A draft stays in your library, and you can still undo each edit later.',
-        options: [
-          { value: 'discard', label: 'Discard', look: 'plain' },
-          { value: 'keepDraft', label: 'Keep draft' },
-        ],
-      });
-      if (!answer) return;
-      await history[answer](documentId);
-      navigation.dispatch(data.action);
-      if (answer === 'keepDraft') showToast({ text: 'Draft kept' });
+      if (await settleEdits()) navigation.dispatch(data.action);
     }),
   );
+
+  // A reset of the whole stack cannot be held back, so the question follows it.
+  const askAfterwards = useEffectEvent(() => {
+    if (!isAsking) attempt(settleEdits());
+  });
+  useEffect(() => () => askAfterwards(), []);
 }

@@ -11,7 +11,7 @@ const SIGNATURE_DEPTH = 0.6;
 
 /** About the room on a form's line. What is less than twice as wide as high is taken for initials. */
 function usualRoom({ widthPx, heightPx }: Signature, page: PageSize): PageSize {
-  const sidePt = Math.min(page.widthPt, page.heightPt);
+  const sidePt = page.widthPt / (page.widthPt > page.heightPt ? Math.SQRT2 : 1);
   return { widthPt: sidePt * 0.3, heightPt: sidePt * (widthPx < 2 * heightPx ? 0.045 : 0.075) };
 }
 
