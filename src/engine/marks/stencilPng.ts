@@ -4,6 +4,7 @@ import { crc32 } from '../graphics/bilevelPng';
 import { encodePixels } from '../graphics/encode';
 import type { GreyPixels } from '../graphics/pixels';
 import { joinBytes } from '../image/bytes';
+import type { CodedPicture } from '../image/codedPicture';
 import { readPngParts } from '../image/codedPng';
 import { SIGNATURE } from '../image/png';
 
@@ -33,4 +34,10 @@ export function encodeStencilPng(graphics: Graphics, opacity: GreyPixels, color:
     chunkOf('IDAT', data),
     chunkOf('IEND'),
   ]);
+}
+
+/** The rows of such a PNG serve as their own mask. */
+export function readStencilPng(png: Uint8Array): CodedPicture {
+  const { picture } = readPngParts(png);
+  return { ...picture, opacity: { ...picture, palette: undefined } };
 }

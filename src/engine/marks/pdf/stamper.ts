@@ -1,4 +1,4 @@
-import type { PDFDocument, PDFPage, PDFRef } from '@cantoo/pdf-lib';
+import type { PDFDocument, PDFObject, PDFPage, PDFRef } from '@cantoo/pdf-lib';
 import type { Font } from 'fontkit/core';
 
 import type { BoxedMark, PictureMark, TextMark } from '@/domain/marks';
@@ -7,6 +7,8 @@ import type { StoredPath } from '@/domain/ports/files';
 import type { Task } from '@/domain/task';
 
 import { embedPicture } from '../../pdf/embedPicture';
+import { createPictureWriter } from '../../pdf/pictureWriter';
+import { readStencilPng } from '../stencilPng';
 import { setText } from '../text/setText';
 import { addStream } from './addStream';
 import { drawText } from './drawText';
@@ -16,13 +18,13 @@ import { spaceOf } from './pageSpace';
 import { showThrough } from './showThrough';
 import { createSubsetFont, type SubsetFont } from './subsetFont';
 
-type Resources = Record<'Font' | 'XObject', Record<string, PDFRef>>;
+type Resources = Record<'Font' | 'XObject', Record<string, PDFObject>>;
 
 /** Draws text and pictures into pages. Each font and each picture is embedded once. */
 export function createStamper(ports: EnginePorts, pdf: PDFDocument, task: Task) {
   const { context } = pdf;
   const subsets = new Map<Font, SubsetFont>();
-  const pictures = new Map<StoredPath, PDFRef>();
+  const pictures = new Map<StoredPath, PDFObject>();
 
   async function textOperators(mark: TextMark, resources: Resources) {
     const { pieces } = await setText(ports.fonts, { ...mark, widthPt: mark.box.widthPt }, task);
@@ -34,10 +36,19 @@ export function createStamper(ports: EnginePorts, pdf: PDFDocument, task: Task) 
     });
   }
 
-  async function pictureOperators({ picturePath: path, box }: PictureMark, resources: Resources) {
-    const ref = pictures.get(path) ?? (await embedPicture(ports, pdf, path, task)).ref;
+  async function embed(kind: PictureMark['kind'], path: StoredPath): Promise<PDFObject> {
+    if (kind === 'image') return (await embedPicture(ports, pdf, path, task)).ref;
+    const write = createPictureWriter(context, (stream) => context.register(stream), task);
+    return (await write(readStencilPng(await ports.files.read(path)))).resources.XObject.Picture;
+  }
+
+  async function pictureOperators(
+    { kind, picturePath: path, box }: PictureMark,
+    resources: Resources,
+  ) {
+    const ref = pictures.get(path) ?? (await embed(kind, path));
     pictures.set(path, ref);
-    const name = `P${ref.objectNumber}`;
+    const name = `P${Object.keys(resources.XObject).length}`;
     resources.XObject[name] = ref;
     const { leftPt, topPt, widthPt, heightPt } = box;
     return `${operator('cm', widthPt, 0, 0, -heightPt, leftPt, topPt + heightPt)} /${name} Do`;
