@@ -92,6 +92,15 @@ const PNGS: [string, PngRecipe, string][] = [
     { type: 'colour', depth: 16, samplesAt: halves([0xff00, 255, 255], [0, 0, 0xff00]) },
     'red blue',
   ],
+  [
+    'one ink at every opacity',
+    {
+      type: 'palette',
+      samplesAt: halves([255], [0]),
+      chunks: { PLTE: new Uint8Array(768), tRNS: Uint8Array.from(Array(256).keys()) },
+    },
+    'black clear',
+  ],
   ['one bit', { type: 'grey', depth: 1, samplesAt: halves([0], [1]) }, 'black white'],
   [
     'a palette',

@@ -11,7 +11,7 @@ import {
 
 import { removeSignatures } from '../digitalSignatures';
 import { readFieldTree } from '../fieldTree';
-import { readPdf } from '../loadPdf';
+import { readPdfAsShown } from '../loadPdf';
 import { NOTES } from '../pages/notes';
 import { savePdf } from '../savePdf';
 import { leaveAlone } from './leaveAlone';
@@ -35,7 +35,7 @@ export async function compress(
   task: Task,
 ): ReturnType<ToolsEngine['compress']> {
   const { files } = ports;
-  const { pdf, pages, wasEncrypted } = await readPdf(files, input, task);
+  const { pdf, pages, wasEncrypted } = await readPdfAsShown(ports, input, task);
   const wasSigned = removeSignatures(pdf.catalog, await readFieldTree(pdf.catalog, pages, task));
   await mergeDuplicates(pdf.context, pages, task);
   const streams = streamsIn(pdf.context);

@@ -16,11 +16,6 @@ import { redrawPicture, type RedrawPorts } from './redrawPicture';
 
 export type CompressPorts = PicturePorts & RedrawPorts;
 
-interface Shrunk {
-  picture: Picture;
-  jpeg: NewJpeg;
-}
-
 export interface Setting {
   jpegQuality: number;
   dpi: number;
@@ -74,7 +69,7 @@ async function shrinkJpeg(ports: CompressPorts, picture: Picture, goal: Goal, ta
 }
 
 /** The colour space, Decode array and masks stay, as the new samples mean what the old ones did. */
-export function replaceData({ picture: { stream, palette, colourSpace }, jpeg }: Shrunk) {
+function replaceData({ stream, palette, colourSpace }: Picture, jpeg: NewJpeg) {
   const { dict } = stream;
   stream.updateContents(jpeg.data);
   setFilters(stream, [{ name: key('DCTDecode') }]);
@@ -86,28 +81,27 @@ export function replaceData({ picture: { stream, palette, colourSpace }, jpeg }:
   if (palette || !valueAt(dict, 'ColorSpace')) setAt(dict, 'ColorSpace', colourSpace);
 }
 
-/** Codes a picture anew, for the size at which it is drawn. Null unless that is safe and gains enough. */
+/** Codes a picture anew, for the size at which it is drawn, if that is safe and gains enough. */
 export async function shrinkPicture(
   ports: CompressPorts,
   stream: PDFRawStream,
   drawn: PageSize,
   setting: Setting,
   task: Task,
-): Promise<Shrunk | null> {
+): Promise<void> {
   if (filtersOf(stream).length > 1 || stream.contents.length <= LARGEST_TRIAL_BYTES)
     await packStream(stream, task);
   const picture = describePicture(stream);
-  if (!picture) return null;
+  if (!picture) return;
   const { coding, widthPx, heightPx } = picture;
   const { goal, drawnDpi } = goalFor(picture, drawn, setting);
   const mayBeCoarse = !(drawnDpi >= COARSE.dpi) && widthPx * heightPx < COARSE.pixels;
-  if (coding === 'lossless' && mayBeCoarse) return null;
+  if (coding === 'lossless' && mayBeCoarse) return;
 
   const allowedBytes = stream.contents.length * LARGEST_SHARE[coding];
   const goalPixels = goal.widthPx * goal.heightPx;
-  if (stream.contents.length < SMALLEST_PICTURE_BYTES || goalPixels > LARGEST_GOAL_PIXELS)
-    return null;
-  if (goalPixels * LEAST_JPEG_BYTES_PER_PIXEL > allowedBytes) return null;
+  if (stream.contents.length < SMALLEST_PICTURE_BYTES || goalPixels > LARGEST_GOAL_PIXELS) return;
+  if (goalPixels * LEAST_JPEG_BYTES_PER_PIXEL > allowedBytes) return;
   const jpeg = await (coding === 'jpeg' ? shrinkJpeg : redrawPicture)(ports, picture, goal, task);
-  return jpeg && jpeg.data.length <= allowedBytes ? { picture, jpeg } : null;
+  if (jpeg && jpeg.data.length <= allowedBytes) replaceData(picture, jpeg);
 }

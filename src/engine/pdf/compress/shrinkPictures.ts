@@ -6,7 +6,6 @@ import type { Task } from '@/domain/task';
 import { leaveAlone } from './leaveAlone';
 import {
   type CompressPorts,
-  replaceData,
   type Setting,
   shrinkPicture,
   SMALLEST_PICTURE_BYTES,
@@ -38,27 +37,18 @@ export async function shrinkPictures(
   dropUndrawn();
   const masks = placeSoftMasks(pictures, placings, setting.dpi);
 
-  const shrink = (stream: PDFRawStream, size: PageSize, change?: Partial<Setting>) =>
+  const shrink = (stream: PDFRawStream, size: PageSize, change: Partial<Setting>) =>
     shrinkPicture(ports, stream, size, { ...setting, ...change }, task).catch(leaveAlone);
-
-  async function shrinkMaskOnce(mask: PDFRawStream) {
-    const size = masks.get(mask);
-    masks.delete(mask);
-    return size && shrink(mask, size, { jpegQuality: MASK_QUALITY });
-  }
 
   for (const [picture, placing] of placings) {
     task.report(placing.firstPageIndex, pages.length);
     await task.checkpoint();
     const mask = softMaskOf(picture);
-    const newMask = mask && (await shrinkMaskOnce(mask));
-    const mustKeepPixels = isMatted(mask) && !newMask;
-    const newPicture = await shrink(picture, placing, mustKeepPixels ? { dpi: Infinity } : {});
-    const isOneSize =
-      newMask?.jpeg.widthPx === newPicture?.jpeg.widthPx &&
-      newMask?.jpeg.heightPx === newPicture?.jpeg.heightPx;
-    if (newMask && isMatted(mask) && !isOneSize) continue;
-    if (newMask) replaceData(newMask);
-    if (newPicture) replaceData(newPicture);
+    await shrink(picture, placing, isMatted(mask) ? { dpi: Infinity } : {});
+    const maskSize = mask && masks.get(mask);
+    if (!maskSize) continue;
+    // Several pictures may share it.
+    masks.delete(mask);
+    await shrink(mask, maskSize, { jpegQuality: MASK_QUALITY });
   }
 }

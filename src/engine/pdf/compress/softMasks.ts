@@ -14,7 +14,7 @@ export function softMaskOf({ dict }: PDFRawStream) {
   return isStream(mask) ? mask : undefined;
 }
 
-/** Its picture's colours are mixed with it pixel by pixel, so the two must stay of one size. */
+/** Its picture's colours are mixed with it pixel by pixel, so both keep their pixel count. */
 export const isMatted = (mask: PDFRawStream | undefined) => !!valueAt(mask?.dict, 'Matte');
 
 /** The soft masks that are far finer than this, each with the size of the largest picture that it serves. */
@@ -27,8 +27,7 @@ export function placeSoftMasks(
   for (const picture of pictures) {
     const mask = softMaskOf(picture);
     if (!mask) continue;
-    const isPinned = isMatted(mask) && masks.has(mask);
-    const { widthPt = NaN, heightPt = NaN } = (isPinned ? null : sizes.get(picture)) ?? {};
+    const { widthPt = NaN, heightPt = NaN } = sizes.get(picture) ?? {};
     const known = masks.get(mask) ?? { widthPt, heightPt };
     masks.set(mask, {
       widthPt: Math.max(known.widthPt, widthPt),
@@ -37,7 +36,7 @@ export function placeSoftMasks(
   }
   for (const [mask, { widthPt }] of masks) {
     const scale = (dpi * widthPt) / POINTS_PER_INCH / (numberAt(mask.dict, 'Width') ?? 0);
-    if (!(scale < LARGEST_SCALE) || sizes.has(mask)) masks.delete(mask);
+    if (!(scale < LARGEST_SCALE) || isMatted(mask) || sizes.has(mask)) masks.delete(mask);
   }
   return masks;
 }

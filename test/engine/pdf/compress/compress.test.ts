@@ -112,13 +112,10 @@ test('a second run gains nothing, and costs the picture no more detail', async (
   }
 });
 
-test('a picture stays of one size with a matted mask that cannot shrink', async () => {
-  const opaque = pictureObject(
-    deflateSync(Buffer.alloc(SIDE_PX ** 2, 255)),
-    '/ColorSpace /DeviceGray /Filter /FlateDecode /Matte [0 0 0]',
-  );
+test('a picture and its matted mask keep their pixel count', async () => {
+  const mask = flateObject(1, '/ColorSpace /DeviceGray /Matte [0 0 0]');
   const { pictures, isSmaller } = await compressAtHigh(
-    picturePdf(jpegObject('/SMask 11 0 R'), { objects: { 11: opaque } }),
+    picturePdf(jpegObject('/SMask 11 0 R'), { objects: { 11: mask } }),
   );
   expect([isSmaller, ...pictures.map(({ widthPx }) => widthPx)]).toEqual([true, SIDE_PX, SIDE_PX]);
 });
