@@ -81,6 +81,7 @@ async function recycle({ page, tap, shot }: Visitor) {
   await tap('Empty recycler');
   await shot('recycler-question');
   await tap('Empty recycler');
+  await page.getByText('The recycler is empty').waitFor();
   await shot('recycler-empty');
   await tap('Back');
 }
