@@ -51,13 +51,14 @@ export async function pinch(page: Page, middle: Point, fromReach: number, toReac
   await fingers.lift();
 }
 
+/** By mouse: after a quick stroke, Chromium spends the next tap on stopping a fling of its own. */
 export async function typePageNumber(page: Page, typed: string) {
   await page.getByRole('textbox', { name: 'Page number' }).fill(typed);
-  await tap(page, 'Go');
+  await control(page, 'Go').click();
 }
 
 export async function goToPage(page: Page, number: number) {
-  await indicator(page).tap();
+  await indicator(page).click();
   await typePageNumber(page, String(number));
   await whenDrawn(paper(page, number));
 }
