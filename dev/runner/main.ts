@@ -1,12 +1,31 @@
 import { parseArgs } from 'node:util';
 
 import { type Command, UsageError } from './command';
+import { compress } from './commands/compress';
 import { detect } from './commands/detect';
+import { highlight } from './commands/highlight';
+import { imagesToPdf } from './commands/imagesToPdf';
+import { inspect } from './commands/inspect';
+import { merge } from './commands/merge';
 import { scan } from './commands/scan';
+import { split } from './commands/split';
+import { text } from './commands/text';
 import { reportFailure, reportResult } from './report';
 import { openWorkbench } from './workbench';
 
-const COMMANDS = new Map<string, Command>(Object.entries({ detect, scan }));
+const COMMANDS = new Map<string, Command>(
+  Object.entries({
+    detect,
+    scan,
+    inspect,
+    text,
+    merge,
+    split,
+    compress,
+    'images-to-pdf': imagesToPdf,
+    highlight,
+  }),
+);
 const USAGE_STATUS = 2;
 
 const USAGE = [
@@ -27,14 +46,15 @@ function readArguments([name, ...args]: string[]) {
   });
   if (inputs.length === 0) throw new UsageError('Name at least one file.');
   return {
+    preload: command.preload,
     work: command.configure(values, inputs.length),
     batches: command.resultFor === 'all files' ? [inputs] : inputs.map((input) => [input]),
     outFolder: values.out ?? 'out',
   };
 }
 
-async function run({ work, batches, outFolder }: ReturnType<typeof readArguments>) {
-  const workbench = await openWorkbench(outFolder);
+async function run({ preload, work, batches, outFolder }: ReturnType<typeof readArguments>) {
+  const [workbench] = await Promise.all([openWorkbench(outFolder), preload?.()]);
   for (const inputs of batches) {
     const start = performance.now();
     try {

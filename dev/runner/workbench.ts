@@ -1,13 +1,15 @@
+import { rmSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import type { Engine } from '@/domain/engine';
-import { AppError } from '@/domain/errors';
-import type { StoredPath } from '@/domain/ports/files';
+import { AppError, hasCode } from '@/domain/errors';
+import type { Files, StoredPath } from '@/domain/ports/files';
 import type { Task } from '@/domain/task';
 import { createEngine } from '@/engine/createEngine';
+import { takeIn } from '@/services/storage/takeIn';
 import { createTask } from '@/utils/task';
 
 import { loadNodePdfium } from '../standins/node/pdfReader';
@@ -16,6 +18,7 @@ import { createNodeEnginePorts } from '../standins/node/ports';
 /** The production engine on temporary storage, with a way in and a way out for files. */
 export interface Workbench {
   engine: Engine;
+  files: Files;
   task: Task;
   freshPath(): StoredPath;
   takeIn(input: string): Promise<StoredPath>;
@@ -44,19 +47,26 @@ export async function openWorkbench(outFolder: string): Promise<Workbench> {
     loadNodePdfium(),
     import('@/engine/pdf/assembleScanPdf'),
   ]);
+  process.once('exit', () => rmSync(root, { recursive: true, force: true }));
   let pathCount = 0;
   const freshPath = (): StoredPath => `data/${pathCount++}`;
 
   return {
     engine: createEngine(ports),
+    files: ports.files,
     // There is no screen to wait for.
     task: createTask({ waitForTurn: async () => {} }),
     freshPath,
     async takeIn(input) {
       const path = freshPath();
       try {
-        await ports.files.takeIn(pathToFileURL(fromCaller(input)).href, path);
+        await takeIn(
+          ports.files,
+          { uri: pathToFileURL(fromCaller(input)).href, name: input },
+          path,
+        );
       } catch (error) {
+        if (hasCode(error, 'overLimit') || hasCode(error, 'notEnoughSpace')) throw error;
         throw new AppError('missing', 'There is no readable file at this path.', error);
       }
       return path;
@@ -73,6 +83,6 @@ export async function openWorkbench(outFolder: string): Promise<Workbench> {
         throw new AppError('cannotSave', `Nothing can be written under ${outFolder}.`, error);
       }
     },
-    clear: () => fs.rm(root, { recursive: true, force: true }),
+    clear: () => fs.rm(join(root, 'data'), { recursive: true, force: true }),
   };
 }

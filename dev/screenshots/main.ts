@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { type Browser, chromium } from '@playwright/test';
 
 import { findChromium } from '../chromium';
-import { tour } from './tour';
+import { LEGS, tour } from './tour';
 
 const FOLDER = 'out/screenshots';
 // Longer than any transition.
@@ -20,13 +20,14 @@ const { values: options } = parseArgs({
   options: {
     size: { type: 'string', default: '390x844' },
     theme: { type: 'string' },
+    leg: { type: 'string' },
     readme: { type: 'boolean' },
   },
 });
 
-async function photograph(browser: Browser, theme: 'light' | 'dark') {
+async function photograph(browser: Browser, theme: 'light' | 'dark', leg: keyof typeof LEGS) {
   const [width, height] = options.size.split('x').map(Number);
-  const folder = `${FOLDER}/${options.size}-${theme}`;
+  const folder = `${FOLDER}/${options.size}-${theme}/${leg}`;
   await rm(folder, { recursive: true, force: true });
   await mkdir(folder, { recursive: true });
 
@@ -42,7 +43,7 @@ async function photograph(browser: Browser, theme: 'light' | 'dark') {
   await page.routeWebSocket(/./, () => {});
 
   let count = 0;
-  await tour(page, async (name) => {
+  await tour(page, LEGS[leg], async (name) => {
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({ path: `${folder}/${String(++count).padStart(2, '0')}-${name}.png` });
     if (options.readme && IN_README[theme].includes(name)) {
@@ -57,7 +58,10 @@ async function main() {
   const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     for (const theme of ['light', 'dark'] as const) {
-      if ((options.theme ?? theme) === theme) await photograph(browser, theme);
+      for (const leg of Object.keys(LEGS) as (keyof typeof LEGS)[]) {
+        const isAsked = (options.theme ?? theme) === theme && (options.leg ?? leg) === leg;
+        if (isAsked) await photograph(browser, theme, leg);
+      }
     }
   } finally {
     await browser.close();

@@ -1,6 +1,7 @@
 import type { Visitor } from './tour';
 
 export async function scanning({ page, tap, shot, rest }: Visitor) {
+  await shot('home-empty');
   await tap('Scan', 'tab');
   await shot('capture-empty');
   for (const count of [1, 2, 3]) {

@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { imports } from './imports';
+import { library } from './library';
 import { scanning } from './scanning';
 import { settings } from './settings';
+import { tools } from './tools';
+import { viewer } from './viewer';
 
 export interface Visitor {
   page: Page;
@@ -11,10 +15,14 @@ export interface Visitor {
   rest(): Promise<void>;
 }
 
-/** In order, on one library. Each starts and ends with the tab bar in view. */
-const LEGS = [scanning, settings];
+/** Each starts on the Home of a fresh install. */
+export const LEGS = { scanning, library, imports, tools, viewer, settings };
 
-export async function tour(page: Page, shot: Visitor['shot']) {
+export async function tour(
+  page: Page,
+  leg: (visitor: Visitor) => Promise<void>,
+  shot: Visitor['shot'],
+) {
   const visitor: Visitor = {
     page,
     shot,
@@ -23,8 +31,5 @@ export async function tour(page: Page, shot: Visitor['shot']) {
   };
   await page.goto('/');
   await page.getByText('No recent files').waitFor();
-  await shot('home-empty');
-  await visitor.tap('Library', 'tab');
-  await shot('library-empty');
-  for (const leg of LEGS) await leg(visitor);
+  await leg(visitor);
 }

@@ -73,14 +73,17 @@ export const updateJobStatus = (tx: Sql, id: string, status: JobStatus, error?: 
 export const updateJobOutputs = (
   tx: Sql,
   id: string,
-  { outputIds, outputFolderId, notes }: Pick<Job, 'outputIds' | 'outputFolderId' | 'notes'>,
-) =>
-  tx.run('UPDATE jobs SET outputIds = ?, outputFolderId = ?, notes = ? WHERE id = ?', [
-    JSON.stringify(outputIds),
+  {
+    outputIds,
     outputFolderId,
-    JSON.stringify(notes),
-    id,
-  ]);
+    notes,
+    sizeBeforeBytes,
+  }: Pick<Job, 'outputIds' | 'outputFolderId' | 'notes' | 'sizeBeforeBytes'>,
+) =>
+  tx.run(
+    'UPDATE jobs SET outputIds = ?, outputFolderId = ?, notes = ?, sizeBeforeBytes = ? WHERE id = ?',
+    [JSON.stringify(outputIds), outputFolderId, JSON.stringify(notes), sizeBeforeBytes, id],
+  );
 
 export const markJobSeen = (sql: Sql, id: string, now: Timestamp) =>
   sql.run("UPDATE jobs SET seenAt = ? WHERE id = ? AND status IN ('done', 'failed')", [now, id]);

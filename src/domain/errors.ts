@@ -4,6 +4,8 @@ const TITLES = {
   notEnoughSpace: 'Not enough space',
   overLimit: 'Too large',
   invalidName: 'Choose another name',
+  invalidPages: 'Check the pages',
+  cannotMove: 'Cannot move it there',
   missing: 'File not found',
   cannotSave: 'Could not save',
   cannotShare: 'Could not share',

@@ -22,6 +22,8 @@ export interface Job<Params = unknown> extends JobRequest<Params> {
   outputFolderId: string | null;
   /** What was left out or replaced, in the user's words. */
   notes: string[];
+  /** The input's size, for a job whose point is to shrink it. */
+  sizeBeforeBytes: number | null;
   error: AppError | null;
   createdAt: Timestamp;
   seenAt: Timestamp | null;

@@ -4,6 +4,7 @@ export const LIMITS = {
   importBytes: 500 * MEGABYTE,
   toolInputBytes: 200 * MEGABYTE,
   toolInputPages: 5_000,
+  officeUnpackedBytes: 500 * MEGABYTE,
   picturePixels: 250_000_000,
   scanPages: 500,
 } as const;

@@ -1,26 +1,21 @@
 import type { Engine } from '@/domain/engine';
-import { toAppError } from '@/domain/errors';
 import type { EnginePorts } from '@/domain/ports';
 
+import { createBinder } from './bind';
 import { reducePhoto } from './image/reducePhoto';
 import { takePhotoIn } from './image/takePhotoIn';
 import { inspect } from './inspect/inspect';
+import { bindMarks } from './marks/bindMarks';
 import { detectCorners } from './scan/detect/detectCorners';
 import { estimateScanPage } from './scan/estimateScanPage';
 import { prepareScanPage } from './scan/prepareScanPage';
 import { previewScanPage } from './scan/previewScanPage';
+import { bindTextFile } from './textFile/bindTextFile';
 import { makeThumbnail } from './thumbnail';
 
 export function createEngine(ports: EnginePorts): Engine {
-  const bind =
-    <Args extends unknown[], Result>(run: (ports: EnginePorts, ...args: Args) => Promise<Result>) =>
-    async (...args: Args) => {
-      try {
-        return await run(ports, ...args);
-      } catch (error) {
-        throw toAppError(error);
-      }
-    };
+  const binder = createBinder(ports);
+  const { bind, bindLazily } = binder;
 
   return {
     takePhotoIn: bind(takePhotoIn),
@@ -29,12 +24,17 @@ export function createEngine(ports: EnginePorts): Engine {
     previewScanPage: bind(previewScanPage),
     prepareScanPage: bind(prepareScanPage),
     estimateScanPage,
-    // pdf-lib is large, so it loads on first use and not at start-up.
-    assembleScanPdf: bind(async (...args) =>
-      (await import('./pdf/assembleScanPdf')).assembleScanPdf(...args),
+    assembleScanPdf: bindLazily(
+      async () => (await import('./pdf/assembleScanPdf')).assembleScanPdf,
     ),
+    merge: bindLazily(async () => (await import('./pdf/pages/merge')).merge),
+    split: bindLazily(async () => (await import('./pdf/pages/split')).split),
+    compress: bindLazily(async () => (await import('./pdf/compress/compress')).compress),
+    imagesToPdf: bindLazily(async () => (await import('./pdf/imagesToPdf')).imagesToPdf),
     inspect: bind(inspect),
     openPdf: bind(({ pdfReader }, path) => pdfReader.open(path)),
     makeThumbnail: bind(makeThumbnail),
+    ...bindTextFile(binder),
+    ...bindMarks(binder),
   };
 }

@@ -6,16 +6,20 @@ import { createBackground } from './background';
 import { createChanges } from './changes';
 import type { Core } from './core';
 import { createEraser } from './eraser';
+import { createImports } from './imports/imports';
 import { createJobs } from './jobs/jobs';
 import { createLedger } from './jobs/ledger';
 import { createLibrary } from './library/library';
+import { createRecycler } from './library/recycler';
 import { createThumbnails } from './library/thumbnails';
+import { createMarking } from './marks/marking';
 import { createScans } from './scans/scans';
 import { createSettings } from './settings';
 import { createSharing } from './sharing/sharing';
 import { mendLibrary, tidyInBackground } from './startUp';
 import { createLeftovers } from './storage/leftovers';
 import { createStorage } from './storage/storage';
+import { createTools } from './tools/tools';
 import { createViewing } from './viewing';
 
 export type Services = Awaited<ReturnType<typeof openServices>>;
@@ -35,11 +39,15 @@ export async function openServices(ports: ServicePorts, engine: Engine) {
   const ledger = createLedger(core);
   const jobs = createJobs(core, ledger, thumbnails);
   const eraser = createEraser(core, jobs);
+  const library = createLibrary(core, thumbnails);
+  const { recycler, purgeExpired } = createRecycler(core, eraser);
+  const tools = createTools(core, jobs);
   const { scans, resumeScans } = createScans(core, jobs, eraser);
 
   // Job handlers are registered above this line, so that they hear of their interrupted jobs.
   const notices = await mendLibrary(core, ledger);
   await resumeScans();
+  await purgeExpired();
   tidyInBackground(core);
   thumbnails.catchUp();
 
@@ -48,7 +56,11 @@ export async function openServices(ports: ServicePorts, engine: Engine) {
     notices,
     changes: core.changes,
     settings: createSettings(core),
-    library: createLibrary(core, thumbnails),
+    library,
+    recycler,
+    tools,
+    ...createImports(core, library),
+    ...createMarking(core, thumbnails),
     sharing: createSharing(core),
     viewing: createViewing(core),
     scans,

@@ -4,13 +4,27 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useImport } from '@/hooks/imports/useImport';
+import { searchLibrary } from '@/hooks/library/searchLibrary';
+import { openDocument } from '@/hooks/navigation';
 import { SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
 
 const MARK = require('../../../assets/mark.png');
 
+const ON_BAND = { color: 'onFill', fill: 'veil' } as const;
+
 export function Band() {
   const colors = useColors();
+  const importFiles = useImport();
+
+  // Home lists only what has been opened, so it would show nothing of an import.
+  async function importToLibrary() {
+    const added = await importFiles({ folderId: null });
+    if (added.length === 1 && added[0].warning === null) openDocument(added[0].id);
+    else if (added.length > 0) router.navigate('/library');
+  }
+
   return (
     <View style={[styles.band, { backgroundColor: colors.primaryFill }]}>
       <Image
@@ -28,13 +42,8 @@ export function Band() {
           Stays on this phone
         </Text>
       </View>
-      <IconButton
-        icon="shield-checkmark-outline"
-        label="Privacy"
-        color="onFill"
-        fill="veil"
-        onPress={() => router.navigate('/privacy')}
-      />
+      <IconButton icon="search" label="Search" {...ON_BAND} onPress={searchLibrary} />
+      <IconButton icon="download-outline" label="Import" {...ON_BAND} onPress={importToLibrary} />
     </View>
   );
 }

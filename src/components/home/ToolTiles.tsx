@@ -1,36 +1,34 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { TintedIcon } from '@/components/ui/TintedIcon';
-import { Touchable } from '@/components/ui/Touchable';
-import { openCamera } from '@/hooks/navigation';
-import { RADIUS, SPACE } from '@/theme/metrics';
-import { useColors } from '@/theme/palette';
+import { openTool, type Tool, TOOLS } from '@/components/tools/toolList';
+import { ToolButton } from '@/components/ui/ToolButton';
+import { SPACE } from '@/theme/metrics';
+
+import { ScanTile } from './ScanTile';
 
 export function ToolTiles() {
-  const colors = useColors();
   return (
-    <Touchable onPress={openCamera} style={[styles.scan, { backgroundColor: colors.primaryTint }]}>
-      <TintedIcon name="scan" accent="blue" size={56} />
-      <View style={styles.words}>
-        <Text variant="barTitle">Scan</Text>
-        <Text variant="meta" color="secondText">
-          Turn paper into a PDF, JPEG or PNG
-        </Text>
+    <View role="group" aria-label="Tools" style={styles.tools}>
+      <ScanTile />
+      <View style={styles.grid}>
+        {Object.values<Tool>(TOOLS).map((tool) => (
+          <ToolButton
+            key={tool.label}
+            icon={tool.icon}
+            label={tool.label}
+            accent={tool.accent}
+            size={56}
+            onPress={() => openTool(tool)}
+            style={styles.tile}
+          />
+        ))}
       </View>
-      <Icon name="chevron-forward" size={20} color="onPrimaryTint" />
-    </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scan: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-    padding: SPACE.lg,
-    borderRadius: RADIUS.card,
-  },
-  words: { flex: 1, gap: 2 },
+  tools: { gap: SPACE.lg },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.lg },
+  tile: { width: '25%' },
 });

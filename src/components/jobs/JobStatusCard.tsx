@@ -2,6 +2,7 @@ import type { JobCard } from '@/domain/job';
 import { useSceneChange } from '@/hooks/useSceneChange';
 
 import { FailureCard } from './FailureCard';
+import { NoGainCard } from './NoGainCard';
 import { ProgressCard } from './ProgressCard';
 import { ResultCard } from './ResultCard';
 
@@ -12,6 +13,9 @@ interface JobStatusCardProps {
 
 export function JobStatusCard({ card, onDismiss }: JobStatusCardProps) {
   useSceneChange(card.status);
+  if (card.status === 'done' && card.outputIds.length === 0) {
+    return <NoGainCard card={card} onDismiss={onDismiss} />;
+  }
   if (card.status === 'done') return <ResultCard card={card} onDismiss={onDismiss} />;
   if (card.status === 'failed') return <FailureCard card={card} onDismiss={onDismiss} />;
   return <ProgressCard card={card} />;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { lengthOf, TYPE_LOOKS } from '@/components/library/documentLooks';
-import { ShareFolderSheet } from '@/components/library/ShareFolderSheet';
+import { ShareItemsSheet } from '@/components/library/ShareItemsSheet';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { CardHead } from '@/components/ui/CardHead';
@@ -18,6 +18,8 @@ import { attempt } from '@/store/notices';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
 import { countOf, formatSize, joinFacts } from '@/utils/wording';
+
+import { SizeChange } from './SizeChange';
 
 interface ResultCardProps {
   card: JobCard;
@@ -36,7 +38,7 @@ export function ResultCard({ card, onDismiss }: ResultCardProps) {
   const { jobs, sharing } = useServices();
   const [isSharing, whileSharing] = useBusy();
   const [isListing, setIsListing] = useState(false);
-  const { documents, folder, notes } = card;
+  const { documents, folder, notes, sizeBeforeBytes } = card;
   const first = documents.at(0);
   if (!first) return null;
 
@@ -68,6 +70,9 @@ export function ResultCard({ card, onDismiss }: ResultCardProps) {
             </View>
           }
         />
+        {sizeBeforeBytes !== null && (
+          <SizeChange beforeBytes={sizeBeforeBytes} afterBytes={first.sizeBytes} />
+        )}
         {notes.map((note) => (
           <Text key={note} variant="meta" color="onFill">
             {note}
@@ -85,7 +90,7 @@ export function ResultCard({ card, onDismiss }: ResultCardProps) {
         </ButtonRow>
       </LinearGradient>
       {isListing && folder && (
-        <ShareFolderSheet folder={folder} onClose={() => setIsListing(false)} />
+        <ShareItemsSheet items={[folder]} onClose={() => setIsListing(false)} />
       )}
     </View>
   );

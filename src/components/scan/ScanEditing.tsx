@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import type { Scan } from '@/domain/scan';
@@ -12,15 +11,13 @@ import { ExportSheet } from './export/ExportSheet';
 export function ScanEditing({ scan }: { scan: Scan }) {
   const { scans } = useServices();
   const scanExport = useScanExport(scan);
-  // The result waits under the viewer, so that Back returns to Edit pages.
-  const isFocused = useIsFocused();
   const { id } = scan.session;
   useEffect(() => attempt(scans.markEditing(id)), [scans, id]);
 
   return (
     <>
       <PageEditor scan={scan} onExport={scanExport.open} />
-      {scanExport.isOpen && isFocused && <ExportSheet scan={scan} scanExport={scanExport} />}
+      {scanExport.isOpen && <ExportSheet scan={scan} scanExport={scanExport} />}
     </>
   );
 }

@@ -26,7 +26,7 @@ const PROMISES: { icon: IconName; accent: Accent; title: string; text: string }[
     icon: 'share-social-outline',
     accent: 'cyan',
     title: 'Nothing leaves until you tap',
-    text: 'Share is the only way out. It hands a read-only copy to the app that you choose. Files that Deckle makes carry no location or camera details.',
+    text: 'There are three ways out. Share hands a read-only copy to the app that you choose, Save copy writes one where you choose, and Copy puts text on the clipboard. Files that Deckle makes carry no location or camera details.',
   },
   {
     icon: 'trash-outline',

@@ -2,6 +2,9 @@ import { router } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { TYPE_LOOKS } from '@/components/library/documentLooks';
+import { StorageUsed } from '@/components/library/StorageUsed';
+import { ClearDrafts } from '@/components/marks/ClearDrafts';
+import { RetentionSetting } from '@/components/recycler/RetentionSetting';
 import type { Choice } from '@/components/ui/ChoiceDialog';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -14,6 +17,7 @@ import { attempt } from '@/store/notices';
 import { useSettings } from '@/store/settings';
 import { SPACE } from '@/theme/metrics';
 
+import config from '../../../app.json';
 import { ChoiceSetting } from './ChoiceSetting';
 
 const THEMES: Choice<ThemeChoice>[] = [
@@ -41,7 +45,7 @@ export function SettingsList() {
             onChoose={(chosen) => attempt(settings.update({ theme: chosen }))}
           />
         </Section>
-        <Section title="Scanning">
+        <Section title="Documents">
           <ChoiceSetting
             label="Default export format"
             icon="document-outline"
@@ -50,6 +54,18 @@ export function SettingsList() {
             chosen={defaultExport}
             onChoose={(chosen) => attempt(settings.update({ defaultExport: chosen }))}
           />
+          <Row
+            icon="create-outline"
+            accent="pink"
+            label="Signatures"
+            detail="Add or delete the ones you sign with"
+            onPress={() => router.navigate('/signatures')}
+          />
+        </Section>
+        <Section title="Storage">
+          <StorageUsed />
+          <RetentionSetting />
+          <ClearDrafts />
         </Section>
         <Section title="About">
           <Row
@@ -58,6 +74,13 @@ export function SettingsList() {
             label="Privacy"
             detail="No account, no internet, no backup"
             onPress={() => router.navigate('/privacy')}
+          />
+          <Row
+            icon="information-circle-outline"
+            accent="cyan"
+            label={`Deckle ${config.expo.version}`}
+            detail="Open-source licences"
+            onPress={() => router.navigate('/licences')}
           />
         </Section>
       </ScrollView>

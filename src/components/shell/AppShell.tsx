@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { ImportProgress } from '@/components/imports/ImportProgress';
 import { useInterruptedPick } from '@/hooks/scan/useInterruptedPick';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { useChosenPalette } from '@/hooks/useChosenPalette';
@@ -56,6 +57,7 @@ function OpenApp({ children }: { children: ReactNode }) {
       onTouchCancel={() => darkroom.setTouching(false)}
     >
       <OverlayHost>{children}</OverlayHost>
+      <ImportProgress />
       <QuestionDialog />
       <TapShield />
     </View>

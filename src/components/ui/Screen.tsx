@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { useSceneChange } from '@/hooks/useSceneChange';
 import type { ColorName } from '@/theme/colors';
 import { useColors, useIsDark } from '@/theme/palette';
@@ -15,18 +16,21 @@ interface ScreenProps {
   isTab?: boolean;
   /** Carries the blue band up behind the status bar. */
   hasBand?: boolean;
+  /** For a form: the screen ends above the keyboard. */
+  avoidsKeyboard?: boolean;
 }
 
-export function Screen({ children, fill = 'page', isTab, hasBand }: ScreenProps) {
+export function Screen({ children, fill = 'page', isTab, hasBand, avoidsKeyboard }: ScreenProps) {
   const colors = useColors();
   const isDark = useIsDark();
   const insets = useSafeAreaInsets();
+  const covered = useBottomClearance();
   const isFocused = useIsFocused();
   useSceneChange(isFocused);
   const clearance = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isTab ? 0 : insets.bottom,
+    paddingBottom: isTab ? 0 : avoidsKeyboard ? covered : insets.bottom,
   };
   return (
     <View style={[{ flex: 1, backgroundColor: colors[fill] }, clearance]}>

@@ -1,6 +1,6 @@
 import type { Timestamp } from '../document';
 import type { ThemeChoice } from '../settings';
-import type { StoredPath } from './files';
+import type { IncomingFile, StoredPath } from './files';
 
 export interface Clock {
   now(): Timestamp;
@@ -28,4 +28,18 @@ export interface BackButton {
 export interface SystemTheme {
   /** Brings what the system draws for the app, such as its window, in line with the app's theme. */
   match(choice: ThemeChoice, pageColor: string): void;
+}
+
+export interface FilePicker {
+  /** Empty when the user backs out. Without `mimeTypes`, any file can be picked. */
+  pick(options: { multiple: boolean; mimeTypes?: string[] }): Promise<IncomingFile[]>;
+}
+
+export interface SaveDialog {
+  /** True once the copy is written where the user chose, and false when they back out. */
+  saveCopy(path: StoredPath, fileName: string, mimeType: string): Promise<boolean>;
+}
+
+export interface Clipboard {
+  copy(text: string): Promise<void>;
 }

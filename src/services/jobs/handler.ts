@@ -26,6 +26,7 @@ export interface JobResult {
   newFolderName?: string;
   /** What was left out or replaced, for the card. */
   notes?: string[];
+  sizeBeforeBytes?: Job['sizeBeforeBytes'];
 }
 
 /** A cancelled job leaves no row, so `cancelled` is never stored. */

@@ -60,7 +60,8 @@ export async function runJob(core: Core, ledger: Ledger, job: Job, task: Task): 
 
     await write.commit(async (tx) => {
       const inserted = await insertOutputs(tx, core, result, outputs);
-      await updateJobOutputs(tx, job.id, { ...inserted, notes: result.notes ?? [] });
+      const { notes = [], sizeBeforeBytes = null } = result;
+      await updateJobOutputs(tx, job.id, { ...inserted, notes, sizeBeforeBytes });
       await ledger.record(tx, job, 'done');
     });
   });

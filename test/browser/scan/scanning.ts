@@ -33,8 +33,8 @@ export async function shoot(page: Page, count: number, before = 0) {
   }
 }
 
-export async function pick(page: Page, files: PickedFile[]) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Gallery')]);
+export async function pick(page: Page, files: PickedFile[], button = 'Gallery') {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, button)]);
   await chooser.setFiles(files);
 }
 

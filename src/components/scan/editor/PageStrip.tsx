@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { moveActions } from '@/components/ui/moveActions';
 import { ReorderStrip } from '@/components/ui/ReorderStrip';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -21,10 +22,6 @@ interface PageStripProps {
 }
 
 const BORDER = 2;
-const MOVES = [
-  { name: 'earlier', label: 'Move earlier' },
-  { name: 'later', label: 'Move later' },
-];
 
 export function PageStrip({ pages, currentIndex, isCompact, onSelect, onMove }: PageStripProps) {
   const colors = useColors();
@@ -39,11 +36,7 @@ export function PageStrip({ pages, currentIndex, isCompact, onSelect, onMove }: 
         role="tab"
         aria-selected={isCurrent}
         aria-label={`Page ${index + 1}, ${FILTER_LABELS[page.filter]}${isUnsure ? ', check the crop' : ''}`}
-        accessibilityActions={MOVES}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-          const toIndex = index + (actionName === 'earlier' ? -1 : 1);
-          if (pages[toIndex]) attempt(onMove(page, toIndex));
-        }}
+        {...moveActions(index, pages.length, (toIndex) => attempt(onMove(page, toIndex)))}
         onPress={() => onSelect(index)}
         style={[styles.page, { borderColor: colors[isCurrent ? 'primary' : 'border'] }]}
       >

@@ -1,0 +1,1 @@
+export { Compress as default } from '@/components/tools/Compress';

@@ -1,0 +1,1 @@
+export { ImagesToPdf as default } from '@/components/tools/ImagesToPdf';

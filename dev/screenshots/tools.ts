@@ -1,0 +1,53 @@
+import type { Visitor } from './tour';
+
+const SAMPLES = 'dev/samples/files';
+
+export async function tools({ page, tap, shot, rest }: Visitor) {
+  async function pick(button: string, ...files: string[]) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(button)]);
+    await chooser.setFiles(files.map((file) => `${SAMPLES}/${file}`));
+    await page.getByRole('textbox', { name: 'Name', exact: true }).waitFor();
+    await rest();
+  }
+  async function run(button: string, name: string) {
+    await tap(button);
+    await page.getByRole('button', { name: 'Done' }).waitFor();
+    await shot(name);
+    await tap('Done');
+  }
+
+  await tap('Home', 'tab');
+  await tap('Merge');
+  await shot('merge-empty');
+  await tap('Choose PDFs');
+  await pick('Import', 'pdf/lease.pdf', 'pdf/invoice.pdf');
+  await shot('merge');
+  await run('Merge', 'merge-done');
+  await tap('Dismiss');
+
+  await tap('Split');
+  await tap('Choose a PDF');
+  await shot('document-chooser');
+  await tap(/^lease merged/);
+  await page.getByRole('textbox', { name: 'Pages' }).fill('3-16');
+  await shot('split-invalid');
+  await page.getByRole('textbox', { name: 'Pages' }).fill('1-3, 5');
+  await page.locator('img[src^="data:"]').nth(7).waitFor();
+  await shot('split');
+  await run('Split', 'split-done');
+  await tap('Dismiss');
+
+  await tap('Images to PDF');
+  await pick('Gallery', 'photos/leaflet.jpg', 'photos/notes.jpg');
+  await shot('images-to-pdf');
+  await run('Create PDF', 'images-to-pdf-done');
+  await tap('Dismiss');
+
+  await tap('Compress');
+  await tap('Choose a PDF');
+  await tap(/^leaflet/);
+  await tap(/^High/, 'radio');
+  await shot('compress');
+  await run('Compress', 'compress-done');
+  await tap('Dismiss');
+}

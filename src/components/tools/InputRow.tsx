@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { type AccessibilityProps, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { lengthOf } from '@/components/library/documentLooks';
+import { DocumentThumbnail } from '@/components/library/DocumentThumbnail';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { Document } from '@/domain/document';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/theme/metrics';
+import { useColors } from '@/theme/palette';
+import { TYPE } from '@/theme/type';
+
+interface InputRowProps {
+  document: Document;
+  /** Given for a row that can be moved. */
+  moves?: AccessibilityProps;
+  action: ReactNode;
+}
+
+export const useInputRowHeight = () =>
+  Math.round((TYPE.rowTitle.lineHeight + TYPE.meta.lineHeight) * useWindowDimensions().fontScale) +
+  SPACE.wide;
+
+export function InputRow({ document, moves, action }: InputRowProps) {
+  const colors = useColors();
+  const { name, warning } = document;
+  return (
+    <View
+      style={[
+        styles.row,
+        { backgroundColor: colors.panel, borderColor: colors[warning ? 'danger' : 'border'] },
+      ]}
+    >
+      <View style={moves ? styles.grip : styles.noGrip}>
+        {moves && <Icon name="reorder-two-outline" size={24} color="faintText" />}
+      </View>
+      <DocumentThumbnail document={document} style={styles.thumbnail} />
+      <View accessible {...moves} style={styles.words}>
+        <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
+          {name}
+        </Text>
+        <Text variant="meta" color={warning ? 'danger' : 'secondText'} numberOfLines={1}>
+          {warning ?? lengthOf(document)}
+        </Text>
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
+  grip: { width: TOUCH_TARGET, alignItems: 'center' },
+  noGrip: { width: SPACE.md },
+  thumbnail: { width: 40, height: 50, borderWidth: 1, borderRadius: RADIUS.thumbnail },
+  words: { flex: 1, gap: 2, marginLeft: SPACE.md },
+});

@@ -1,0 +1,141 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { JobSheet } from '@/components/jobs/JobSheet';
+import { DocumentChooser } from '@/components/library/DocumentChooser';
+import { FolderField } from '@/components/library/FolderField';
+import { AddButton } from '@/components/ui/AddButton';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { moveActions } from '@/components/ui/moveActions';
+import { ReorderList } from '@/components/ui/ReorderList';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import type { Document } from '@/domain/document';
+import { nameProblem } from '@/domain/names';
+import { goBack } from '@/hooks/navigation';
+import type { ToolForm } from '@/hooks/tools/useToolForm';
+import type { ToolOptions } from '@/services/tools/runTool';
+import { SPACE } from '@/theme/metrics';
+import { useColors } from '@/theme/palette';
+
+import { InputRow, useInputRowHeight } from './InputRow';
+import type { Tool } from './toolList';
+
+interface ToolScreenProps {
+  tool: Tool;
+  form: ToolForm;
+  /** Null while the tool's own choices are incomplete. */
+  options: ToolOptions | null;
+  actionLabel?: string;
+  /** A second way to add files, beside the library. */
+  otherSource?: ReactNode;
+  /** The tool's own choices. */
+  children?: ReactNode;
+}
+
+/** What every tool shares: its files, a name and a folder, the button, and then the job. */
+export function ToolScreen({
+  tool,
+  form,
+  options,
+  actionLabel = tool.label,
+  otherSource,
+  children,
+}: ToolScreenProps) {
+  const colors = useColors();
+  const rowHeight = useInputRowHeight();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const choose = () => setIsChoosing(true);
+  const { documents, card } = form;
+  const problem = nameProblem(form.name);
+
+  const renderInput = (document: Document, index: number) => (
+    <InputRow
+      document={document}
+      moves={
+        documents.length > 1
+          ? moveActions(index, documents.length, (to) => form.move(document, to))
+          : undefined
+      }
+      action={
+        tool.takesSeveral ? (
+          <IconButton
+            icon="close"
+            label={`Remove ${document.name}`}
+            color="secondText"
+            onPress={() => form.remove(document)}
+          />
+        ) : (
+          <Button label="Change" look="text" onPress={choose} />
+        )
+      }
+    />
+  );
+
+  return (
+    <Screen avoidsKeyboard>
+      <Header title={tool.label} />
+      {form.isLoaded && documents.length === 0 && (
+        <EmptyState icon={tool.icon} accent={tool.accent} hint={tool.hint}>
+          <Button label={tool.chooseLabel} icon="folder-open-outline" onPress={choose} />
+          {otherSource}
+        </EmptyState>
+      )}
+      {documents.length > 0 && (
+        <>
+          <ReorderList
+            items={documents}
+            itemHeight={rowHeight}
+            renderItem={renderInput}
+            onMove={form.move}
+          >
+            {tool.takesSeveral && (
+              <ButtonRow>
+                <AddButton label="Add files" onPress={choose} />
+                {otherSource}
+              </ButtonRow>
+            )}
+            {children}
+            <TextField
+              key={form.suggestedName}
+              label="Name"
+              initialText={form.name}
+              error={problem}
+              selectTextOnFocus
+              onChangeText={form.setName}
+            />
+            <FolderField folderId={form.folderId} onChange={form.setFolderId} />
+          </ReorderList>
+          <View style={[styles.foot, { borderColor: colors.border }]}>
+            <Button
+              label={actionLabel}
+              isDisabled={options === null || problem !== null}
+              isBusy={form.isStarting}
+              onPress={() => options && form.start(options)}
+            />
+          </View>
+        </>
+      )}
+      {isChoosing && (
+        <DocumentChooser
+          title={tool.chooseLabel}
+          types={tool.types}
+          multiple={tool.takesSeveral}
+          onChoose={tool.takesSeveral ? form.add : form.replace}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+      {card && (
+        <JobSheet card={card} backLabel="Change options" onBack={form.backToForm} onDone={goBack} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { paddingVertical: SPACE.md, paddingHorizontal: SPACE.lg, borderTopWidth: 1 },
+});

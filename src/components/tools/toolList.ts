@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+
+import type { IconName } from '@/components/ui/Icon';
+import type { Document, DocumentType } from '@/domain/document';
+import type { Accent } from '@/theme/colors';
+
+export interface Tool {
+  label: string;
+  route: string;
+  icon: IconName;
+  accent: Accent;
+  /** What it is for, shown until a file is chosen. */
+  hint: string;
+  chooseLabel: string;
+  types: DocumentType[];
+  takesSeveral: boolean;
+}
+
+export const TOOLS = {
+  merge: {
+    label: 'Merge',
+    route: '/tools/merge',
+    icon: 'layers-outline',
+    accent: 'violet',
+    hint: 'Join two or more PDFs into one. Bookmarks, links and filled forms are kept.',
+    chooseLabel: 'Choose PDFs',
+    types: ['pdf'],
+    takesSeveral: true,
+  },
+  split: {
+    label: 'Split',
+    route: '/tools/split',
+    icon: 'cut-outline',
+    accent: 'orange',
+    hint: 'Take pages out of a PDF as new files. They hold nothing of the pages left out.',
+    chooseLabel: 'Choose a PDF',
+    types: ['pdf'],
+    takesSeveral: false,
+  },
+  compress: {
+    label: 'Compress',
+    route: '/tools/compress',
+    icon: 'contract-outline',
+    accent: 'cyan',
+    hint: 'Make a smaller copy of a PDF by shrinking its pictures. Text stays sharp.',
+    chooseLabel: 'Choose a PDF',
+    types: ['pdf'],
+    takesSeveral: false,
+  },
+  imagesToPdf: {
+    label: 'Images to PDF',
+    route: '/tools/images-to-pdf',
+    icon: 'images-outline',
+    accent: 'pink',
+    hint: 'Put pictures into one PDF, a page for each.',
+    chooseLabel: 'Choose images',
+    types: ['jpeg', 'png'],
+    takesSeveral: true,
+  },
+} satisfies Record<string, Tool>;
+
+export const openTool = ({ route }: Tool, documents: Document[] = []) =>
+  router.navigate({
+    pathname: route,
+    params: documents.length > 0 ? { ids: documents.map(({ id }) => id).join() } : {},
+  });
+
+const fits = ({ types, takesSeveral }: Tool, documents: Document[]) =>
+  (takesSeveral ? documents.length > 0 : documents.length === 1) &&
+  documents.every(({ type, warning }) => types.includes(type) && warning === null);
+
+/** The tools that take these documents, for a menu. */
+export const toolsFor = (documents: Document[]) =>
+  Object.values<Tool>(TOOLS)
+    .filter((tool) => fits(tool, documents))
+    .map((tool) => ({ label: tool.label, icon: tool.icon, open: () => openTool(tool, documents) }));

@@ -1,0 +1,83 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { Document } from '@/domain/document';
+import { mendName } from '@/domain/names';
+import type { ToolOptions } from '@/services/tools/runTool';
+import { ask } from '@/store/notices';
+
+import { useBusy } from '../useBusy';
+import { useJobCard } from '../useJob';
+import { useLiveQuery } from '../useLiveQuery';
+import { useServices } from '../useServices';
+
+export type ToolForm = ReturnType<typeof useToolForm>;
+
+const confirmWarnings = (warnings: string[]) =>
+  ask({
+    title: 'The signature will be lost',
+    message: `${warnings.join('\n\n')}\n\nThe original stays as it is.`,
+    confirmLabel: 'Continue',
+  });
+
+/** The chosen documents, in order, starting with those that the route names. */
+function useInputs() {
+  const { library } = useServices();
+  const routeIds = useLocalSearchParams<{ ids?: string }>().ids;
+  const [ids, setIds] = useState(routeIds ? routeIds.split(',') : []);
+  const query = useCallback(() => Promise.all(ids.map(library.getDocument)), [library, ids]);
+  const found = useLiveQuery('library', query);
+  // Ordered here, so that a move or a removal shows before the rows are read again.
+  const documents = useMemo(
+    () => ids.flatMap((id) => found?.find((document) => document?.id === id) ?? []),
+    [ids, found],
+  );
+
+  const without = (id: string) => ids.filter((other) => other !== id);
+  return {
+    documents,
+    isLoaded: found !== undefined,
+    replace: (chosen: Document[]) => setIds(chosen.map(({ id }) => id)),
+    add: (chosen: Document[]) =>
+      setIds((known) => [...new Set([...known, ...chosen.map(({ id }) => id)])]),
+    remove: ({ id }: Document) => setIds(without(id)),
+    async move({ id }: Document, toIndex: number) {
+      setIds([...without(id).slice(0, toIndex), id, ...without(id).slice(toIndex)]);
+    },
+  };
+}
+
+/** Until the user sets them, the result's name and folder follow the first input's. */
+export function useToolForm(nameEnding: string) {
+  const { tools } = useServices();
+  const inputs = useInputs();
+  const [typedName, setName] = useState<string | null>(null);
+  const [chosenFolderId, setFolderId] = useState<string | null>();
+  const [jobId, setJobId] = useState<string | null>(null);
+  const [isQueueing, whileQueueing] = useBusy();
+  const { card, isLoading } = useJobCard(jobId);
+
+  const first = inputs.documents.at(0);
+  const suggestedName = first ? mendName(first.name + nameEnding) : '';
+  const name = typedName ?? suggestedName;
+  const folderId = chosenFolderId === undefined ? (first?.folderId ?? null) : chosenFolderId;
+
+  return {
+    ...inputs,
+    name,
+    suggestedName,
+    folderId,
+    card,
+    isStarting: isQueueing || isLoading,
+    setName,
+    setFolderId,
+    backToForm: () => setJobId(null),
+    start: (options: ToolOptions) =>
+      whileQueueing(async () => {
+        Keyboard.dismiss();
+        const documentIds = inputs.documents.map(({ id }) => id);
+        setJobId(await tools.start({ options, documentIds, name, folderId }, confirmWarnings));
+      }),
+  };
+}

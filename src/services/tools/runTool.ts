@@ -1,0 +1,63 @@
+import type { PageRange } from '@/domain/pageRanges';
+import type { CompressLevel, PaperChoice, ToolInput } from '@/domain/tools';
+
+import type { Core } from '../core';
+import type { JobContext, JobOutput, JobResult } from '../jobs/handler';
+import { planSplit } from './planSplit';
+
+export type ToolOptions =
+  | { kind: 'merge' }
+  | { kind: 'split'; ranges: PageRange[]; isOneFile: boolean }
+  | { kind: 'compress'; level: CompressLevel }
+  | { kind: 'imagesToPdf'; paper: PaperChoice };
+
+export interface ToolRun extends JobContext {
+  name: string;
+  inputs: ToolInput[];
+  /** Of all the inputs together. */
+  pageCount: number;
+}
+
+function whyNoSmaller(level: CompressLevel): string {
+  const way =
+    level === 'high' ? 'Deckle cannot make it any smaller.' : 'A higher level may still shrink it.';
+  return `No file was added. ${way}`;
+}
+
+export async function runTool(
+  { engine, files }: Core,
+  options: ToolOptions,
+  { name, inputs, pageCount, task, newOutputPath }: ToolRun,
+): Promise<Omit<JobResult, 'origin' | 'folderId'>> {
+  if (options.kind === 'split') {
+    const parts = planSplit(name, options.ranges, options.isOneFile).map((part) => ({
+      ...part,
+      target: newOutputPath('pdf'),
+    }));
+    const { notes } = await engine.split(inputs[0], parts, task);
+    const outputs = parts.map((part): JobOutput => ({
+      name: part.name,
+      type: 'pdf',
+      path: part.target,
+      pageCount: part.pageIndexes.length,
+    }));
+    return { outputs, notes, newFolderName: outputs.length > 1 ? name : undefined };
+  }
+
+  const path = newOutputPath('pdf');
+  const outputs: JobOutput[] = [{ name, type: 'pdf', path, pageCount }];
+  switch (options.kind) {
+    case 'merge': {
+      // The engine knows the total only once it has opened the last input.
+      const report = (done: number) => task.report(done, pageCount);
+      return { outputs, ...(await engine.merge(inputs, path, { ...task, report })) };
+    }
+    case 'imagesToPdf':
+      return { outputs, ...(await engine.imagesToPdf(inputs, options.paper, path, task)) };
+    case 'compress': {
+      const { isSmaller, notes } = await engine.compress(inputs[0], options.level, path, task);
+      if (!isSmaller) return { outputs: [], notes: [whyNoSmaller(options.level)] };
+      return { outputs, notes, sizeBeforeBytes: await files.sizeOf(inputs[0].path) };
+    }
+  }
+}

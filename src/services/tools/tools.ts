@@ -1,0 +1,89 @@
+import { selectDocumentsById } from '@/db/documents';
+import type { Document } from '@/domain/document';
+import { AppError, toAppError } from '@/domain/errors';
+import { acceptName } from '@/domain/names';
+import type { ToolInput } from '@/domain/tools';
+
+import type { Core } from '../core';
+import type { JobHandler } from '../jobs/handler';
+import type { Jobs } from '../jobs/jobs';
+import { fileAsSeen } from '../marks/asSeen';
+import { checkPdfs, checkSizes } from './checkInputs';
+import { runTool, type ToolOptions } from './runTool';
+
+export interface ToolRequest {
+  options: ToolOptions;
+  /** In order. */
+  documentIds: string[];
+  name: string;
+  folderId: string | null;
+}
+
+interface ToolParams extends Pick<ToolRequest, 'options' | 'folderId'> {
+  pageCount: number;
+}
+
+const KINDS: ToolOptions['kind'][] = ['merge', 'split', 'compress', 'imagesToPdf'];
+
+export function createTools(core: Core, jobs: Jobs) {
+  async function requireDocuments(ids: string[]): Promise<Document[]> {
+    const documents = await selectDocumentsById(core.db, ids);
+    if (ids.length > 0 && documents.length === ids.length) return documents;
+    throw new AppError(
+      'missing',
+      'A file that this needs is no longer in your library. It may be in the Recycler.',
+    );
+  }
+
+  async function check({ options: { kind }, documentIds }: ToolRequest) {
+    const documents = await requireDocuments(documentIds);
+    const damaged = documents.find(({ warning }) => warning !== null);
+    if (damaged) throw new AppError('cannotOpen', `“${damaged.name}”: ${damaged.warning}`);
+    if (kind !== 'imagesToPdf') return checkPdfs(core, documents);
+    await checkSizes(core, documents);
+    return { pageCounts: [documents.length], warnings: [] };
+  }
+
+  const handler: JobHandler<ToolParams> = {
+    estimateBytes: async ({ inputIds }) =>
+      (await requireDocuments(inputIds)).reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
+
+    async run({ title, inputIds, params: { options, folderId, pageCount } }, context) {
+      // Only the tool's own pages count as progress.
+      const quietTask = { ...context.task, report: () => {} };
+      const inputs: ToolInput[] = [];
+      for (const document of await requireDocuments(inputIds)) {
+        const path = await fileAsSeen(core, document, context.newScratchPath, quietTask);
+        inputs.push({ path, name: document.name });
+      }
+      const result = await runTool(core, options, { ...context, name: title, inputs, pageCount });
+      return { ...result, origin: 'tool', folderId };
+    },
+  };
+  for (const kind of KINDS) jobs.register(kind, handler);
+
+  return {
+    /** For choosing among a PDF's pages. The caller closes it. */
+    openPages: ({ path }: Pick<Document, 'path'>) => core.engine.openPdf(path),
+
+    /** The job's id, or null if the user would not go on. Bad input rejects before a job exists. */
+    async start(
+      request: ToolRequest,
+      confirm: (warnings: string[]) => Promise<boolean>,
+    ): Promise<string | null> {
+      const { options, documentIds: inputIds, folderId } = request;
+      const title = acceptName(request.name);
+      const { pageCounts, warnings } = await check(request).catch((error: unknown) => {
+        throw toAppError(error);
+      });
+      if (warnings.length > 0 && !(await confirm(warnings))) return null;
+      const pageCount = pageCounts.reduce((sum, count) => sum + count, 0);
+      return jobs.enqueue<ToolParams>({
+        kind: options.kind,
+        title,
+        inputIds,
+        params: { options, folderId, pageCount },
+      });
+    },
+  };
+}
