@@ -101,7 +101,7 @@ body > .panel {
       grid-template-columns: auto 1fr auto;
       align-items: center;
       gap: 14px;
-      padding: 9px 12px;
+      padding: 6px 12px;
     }
 
     li + li {

@@ -99,7 +99,7 @@ test.describe('at phone size', () => {
     await expect(panelOf(page).getByRole('status')).toHaveText('Lease.pdf is in the library.');
     await page.getByRole('dialog').getByRole('button', { name: 'Close' }).tap();
     await expect(panelOf(page)).toBeHidden();
-    await expect(page.getByRole('button', { name: /^Share Lease/ })).toBeVisible();
+    await expect(page.getByRole('button', { name: /^More for Lease/ })).toBeVisible();
 
     await page.evaluate(() => localStorage.setItem('deckle.panel', 'hidden'));
     await openTab(page, 'Home');

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { tracesOf } from '../support/disk';
-import { addPdf, exportScan, namesIn, shootScan, shot } from '../support/library';
+import { addPdf, exportScan, namesIn, shot } from '../support/library';
 import { startTestPhone } from '../support/testPhone';
 import { CONTENT, type Life, NAME } from './erasure/life';
 import { editedScan } from './erasure/scansAndFiles.lives';

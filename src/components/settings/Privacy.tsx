@@ -20,13 +20,13 @@ const PROMISES: { icon: IconName; accent: Accent; title: string; text: string }[
     icon: 'lock-closed-outline',
     accent: 'violet',
     title: 'Private storage',
-    text: 'Other apps cannot read your library. It is left out of cloud backups and phone-to-phone transfers.',
+    text: 'Other apps cannot read your library. It is left out of cloud backups and phone-to-phone transfers. Files that Deckle makes carry no location or camera details.',
   },
   {
     icon: 'share-social-outline',
     accent: 'cyan',
     title: 'Nothing leaves until you tap',
-    text: 'There are three ways out. Share hands a read-only copy to the app that you choose, Save copy writes one where you choose, and Copy puts text on the clipboard. Files that Deckle makes carry no location or camera details.',
+    text: 'There are three ways out. Share hands a read-only copy to the app that you choose, Save copy writes one where you choose, and Copy puts text on the clipboard.',
   },
   {
     icon: 'trash-outline',
