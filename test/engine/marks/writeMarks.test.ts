@@ -102,14 +102,28 @@ test('print stays black under a highlight', async () => {
   expect([colourAt(10).join(), colourAt(70).join()]).toEqual(['0,0,0', '5,5,0']);
 });
 
+test('a highlight tints ink that was drawn after it, as it does on the screen', async () => {
+  const { engine, store, write } = await openMarking();
+  const source = await store(await (await awkwardPdf([0])).save());
+  const area = { leftPt: 0, topPt: 0, widthPt: 20, heightPt: 10 };
+
+  const marked = await write(source, [
+    { id: 'h', kind: 'highlight', pageIndex: 0, color: '#FFFF00', rects: [area] },
+    { id: 'i', kind: 'ink', pageIndex: 0, color: '#00FFFF', widthPt: 30, strokes: [[[5, 5]]] },
+  ]);
+
+  const { data } = await renderInPdfium(engine, marked, 0, area);
+  expect([0, 1, 2].map((at) => Math.round(data[10 * 4 + at] / 51))).toEqual([0, 5, 0]);
+});
+
 test('highlights and ink are standard annotations with appearances, and nothing else is one', async () => {
   const { output } = await markEveryPage(await (await awkwardPdf([0])).save());
 
   const annotations = dictsAt((await PDFDocument.load(output)).getPage(0).node, 'Annots');
 
-  expect(annotations.map((one) => nameAt(one, 'Subtype'))).toEqual(['Highlight', 'Ink']);
+  expect(annotations.map((one) => nameAt(one, 'Subtype'))).toEqual(['Ink', 'Highlight']);
   expect(annotations.map((one) => dictAt(one, 'AP')?.keys().join())).toEqual(['/N', '/N']);
-  expect(numbersAt(annotations[0], 'QuadPoints')).toEqual([
+  expect(numbersAt(annotations[1], 'QuadPoints')).toEqual([
     70.5, 540, 150.5, 540, 70.5, 520, 150.5, 520,
   ]);
 });

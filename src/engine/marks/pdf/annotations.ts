@@ -58,7 +58,9 @@ export async function annotate(page: PDFPage, marks: Drawn[], task: Task) {
   // A new list, since pages may share one.
   const annotations = itemsAt(page.node, 'Annots');
   const space = spaceOf(page.node);
-  for (const mark of marks) {
+  // As on the screen, where highlights lie over ink whichever was made first.
+  const ofKind = (wanted: Drawn['kind']) => marks.filter(({ kind }) => kind === wanted);
+  for (const mark of [...ofKind('ink'), ...ofKind('highlight')]) {
     await task.checkpoint();
     annotations.push(await createAnnotation(page, space, mark, task));
   }
