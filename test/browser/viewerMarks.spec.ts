@@ -215,6 +215,14 @@ test('text is selected by its handles and copied, and found on a far page', asyn
   await copy.tap();
   await expect.poll(copied).toBe('Page 1\nThe tenant keeps the garden tidy');
 
+  await chooseTool(page, 'Highlight');
+  await tap(page, 'Blue', 'radio');
+  await chooseTool(page, 'Select');
+  await longPress(page, onTenant, copy);
+  await tap(page, 'Highlight', 'menuitem');
+  await expect(highlights(page).first()).toHaveCSS('background-color', /^rgba\(0, \d+, 255/);
+  await expect(highlights(page), 'a new colour replaces the old').toHaveCount(1);
+
   await search(page, 'creme');
   await expect(page.getByText('1 on page 47')).toBeVisible();
   await expect(page.getByTestId('current-match')).toBeInViewport();

@@ -1,6 +1,6 @@
 import type { PageRegion } from '@/domain/engine';
 import { keepOnPage } from '@/domain/markGeometry';
-import type { Mark, PagePoint } from '@/domain/marks';
+import type { HighlightMark, Mark, PagePoint } from '@/domain/marks';
 import type { TextPoint } from '@/domain/pageText';
 import { draggedRange, wordAt } from '@/engine/pageText/pointing';
 import { rangeRects } from '@/engine/pageText/ranges';
@@ -21,13 +21,17 @@ const covers = (outer: PageRegion, inner: PageRegion) =>
   outer.leftPt + outer.widthPt + 1 >= inner.leftPt + inner.widthPt &&
   outer.topPt + outer.heightPt + 1 >= inner.topPt + inner.heightPt;
 
-export const isHighlighted = (marks: Mark[], pageIndex: number, rects: PageRegion[]) =>
-  marks.some(
-    (mark) =>
-      mark.kind === 'highlight' &&
-      mark.pageIndex === pageIndex &&
-      rects.every((rect) => mark.rects.some((marked) => covers(marked, rect))),
+const coverAll = (outers: PageRegion[], inners: PageRegion[]) =>
+  inners.every((inner) => outers.some((outer) => covers(outer, inner)));
+
+const highlightsOver = (marks: Mark[], pageIndex: number, rects: PageRegion[]) =>
+  marks.filter(
+    (mark): mark is HighlightMark =>
+      mark.kind === 'highlight' && mark.pageIndex === pageIndex && coverAll(mark.rects, rects),
   );
+
+export const isHighlighted = (marks: Mark[], pageIndex: number, rects: PageRegion[]) =>
+  highlightsOver(marks, pageIndex, rects).length > 0;
 
 function atLeast(region: PageRegion, sidePt: number): PageRegion {
   const [widthPt, heightPt] = [Math.max(region.widthPt, sidePt), Math.max(region.heightPt, sidePt)];
@@ -38,13 +42,15 @@ function atLeast(region: PageRegion, sidePt: number): PageRegion {
 export function createHighlighting({ documentId, services, store, land, readText }: Desk) {
   let lastSweep = 0;
 
-  /** What is already highlighted is left alone, so a double tap does not mark it twice. */
+  /** The same words are never marked twice: a new colour replaces the old one, and does not mix. */
   function highlight(pageIndex: number, rects: PageRegion[]) {
     const { color } = usePens.getState().highlight;
     return land(async () => {
-      const alike = store.getState().marks.filter((one) => 'color' in one && one.color === color);
-      if (rects.length === 0 || isHighlighted(alike, pageIndex, rects)) return;
-      await services.marks.add(documentId, { kind: 'highlight', pageIndex, color, rects });
+      const earlier = highlightsOver(store.getState().marks, pageIndex, rects);
+      if (rects.length === 0 || earlier.some((mark) => mark.color === color)) return;
+      const same = earlier.find((mark) => coverAll(rects, mark.rects));
+      if (same) await services.marks.change(documentId, { ...same, color });
+      else await services.marks.add(documentId, { kind: 'highlight', pageIndex, color, rects });
     });
   }
 
