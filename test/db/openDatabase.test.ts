@@ -33,14 +33,15 @@ test('an update that fails half way leaves the library as the older release can 
   expect(before.equals(file.bytes)).toBe(true);
 });
 
-test('every column that names a file is listed as an owner, and is indexed', async () => {
+test('every column that names a file is an owner or a foreign key to one, and is indexed', async () => {
   const db = await openDatabase(createDatabaseFile().open);
 
   const columns = await db.all<{ owner: string; isIndexed: number }>(`
-    SELECT t.name || '.' || c.name AS owner, EXISTS (
+    SELECT DISTINCT ifnull(f."table" || '.' || f."to", t.name || '.' || c.name) AS owner, EXISTS (
       SELECT 1 FROM pragma_index_list(t.name) i, pragma_index_info(i.name) k
       WHERE k.seqno = 0 AND k.name = c.name) AS isIndexed
     FROM sqlite_schema t, pragma_table_info(t.name) c
+    LEFT JOIN pragma_foreign_key_list(t.name) f ON f."from" = c.name
     WHERE t.type = 'table' AND c.name LIKE '%path' AND owner != 'freshFiles.path' ORDER BY owner`);
 
   const listed = FILE_OWNERS.map(({ table, column }) => `${table}.${column}`).sort();
