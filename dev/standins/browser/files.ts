@@ -20,9 +20,15 @@ export async function createBrowserFiles(): Promise<Files> {
   // `uriOf` cannot wait, so each file gets its address when it is found or written.
   const addresses = new Map<string, string>();
 
+  // Each step of a path is a call to another process. A handle stands for its path, there or not.
+  const folders = new Map<string, FileSystemDirectoryHandle>();
+
   async function folderAt(path: string, create = false) {
+    const known = folders.get(path);
+    if (known && !create) return known;
     let folder = root;
     for (const name of path.split('/')) folder = await folder.getDirectoryHandle(name, { create });
+    folders.set(path, folder);
     return folder;
   }
 

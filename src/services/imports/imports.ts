@@ -6,15 +6,12 @@ import { createTask } from '@/utils/task';
 
 import type { Core } from '../core';
 import type { AddTerms } from '../library/addFile';
+import type { Library } from '../library/library';
 
 export interface ImportOutcome {
   /** In the order of choosing. One that is locked or damaged is here, with its warning. */
   added: Document[];
   rejected: { name: string; error: AppError }[];
-}
-
-interface Library {
-  addFile(file: IncomingFile, folderId: string | null, terms: AddTerms): Promise<Document>;
 }
 
 export function createImports({ engine }: Pick<Core, 'engine'>, library: Library) {
@@ -25,16 +22,18 @@ export function createImports({ engine }: Pick<Core, 'engine'>, library: Library
     { task = createTask(), ...terms }: AddTerms = {},
   ): Promise<ImportOutcome> {
     const outcome: ImportOutcome = { added: [], rejected: [] };
+    const adding = library.beginAdding();
     for (const [index, file] of incoming.entries()) {
       try {
         task.report(index, incoming.length);
         await task.checkpoint();
-        outcome.added.push(await library.addFile(file, folderId, { ...terms, task }));
+        outcome.added.push(await adding.addFile(file, folderId, { ...terms, task }));
       } catch (error) {
         if (hasCode(error, 'cancelled')) break;
         outcome.rejected.push({ name: mendName(file.name), error: toAppError(error) });
       }
     }
+    adding.end();
     return outcome;
   }
 

@@ -11,17 +11,39 @@ import { createArranging } from './arranging';
 import { browse, listDocumentsUnder } from './browse';
 import { replaceFile, type WriteVersion } from './replaceFile';
 import { measureStorage } from './storageUse';
-import type { Thumbnails } from './thumbnails';
+import { ANNOUNCE_EVERY_MS, type Thumbnails } from './thumbnails';
 
 const RECENTS_SHOWN = 10;
+
+export type Library = ReturnType<typeof createLibrary>;
 
 export function createLibrary(core: Core, thumbnails: Thumbnails) {
   const { db, changes, clock, newId } = core;
 
-  function announce(document: Document): Document {
+  function announceAll() {
     changes.emit('library');
     thumbnails.catchUp();
+  }
+
+  function announce(document: Document): Document {
+    announceAll();
     return document;
+  }
+
+  /** Many files in a row. The lists follow now and then, and the thumbnails wait for `end`. */
+  function beginAdding() {
+    let announcedAt = clock.now();
+    return {
+      async addFile(file: IncomingFile, folderId: string | null, terms: AddTerms) {
+        const document = await addFile(core, file, folderId, terms);
+        if (Math.abs(clock.now() - announcedAt) >= ANNOUNCE_EVERY_MS) {
+          announcedAt = clock.now();
+          changes.emit('library');
+        }
+        return document;
+      },
+      end: announceAll,
+    };
   }
 
   return {
@@ -51,6 +73,7 @@ export function createLibrary(core: Core, thumbnails: Thumbnails) {
 
     addFile: (file: IncomingFile, folderId: string | null, terms?: AddTerms) =>
       addFile(core, file, folderId, terms).then(announce),
+    beginAdding,
     replaceFile: (id: string, writeVersion: WriteVersion) =>
       replaceFile(core, id, writeVersion).then(announce),
   };

@@ -13,7 +13,7 @@ import type { Core } from '../core';
 import { fileAsSeen } from '../marks/asSeen';
 
 // Each announcement makes the lists read their rows again.
-const ANNOUNCE_EVERY_MS = 500;
+export const ANNOUNCE_EVERY_MS = 500;
 
 const isFirstPage = (pageIndex: number) => pageIndex === 0;
 

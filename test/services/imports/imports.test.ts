@@ -35,6 +35,19 @@ test('of 200 files with 3 bad ones, 197 open and the 3 are named', async () => {
   expect(phone.files.pathsIn('data/scratch')).toEqual([]);
 });
 
+test('the lists are not read again for each file, and every thumbnail follows', async () => {
+  const { phone, services } = await startTestPhone();
+  const files = [...'abcdefgh'].map((name) => phone.files.incoming(name, fakePdf(name)));
+  let announcements = 0;
+  services.changes.subscribe('library', () => announcements++);
+
+  await services.imports.importFiles(files, null);
+  expect(announcements).toBe(1);
+
+  await services.whenIdle();
+  expect(phone.files.pathsIn('data/thumbnails')).toHaveLength(files.length);
+});
+
 test('names are mended, and a duplicate is numbered', async () => {
   const { phone, services } = await startTestPhone();
   const { id } = await services.library.createFolder('Home', null);
