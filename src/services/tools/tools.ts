@@ -1,7 +1,7 @@
 import { selectDocumentsById } from '@/db/documents';
 import type { Document } from '@/domain/document';
 import { AppError, toAppError } from '@/domain/errors';
-import { acceptName } from '@/domain/names';
+import { acceptDocumentName } from '@/domain/names';
 import type { ToolInput } from '@/domain/tools';
 
 import type { Core } from '../core';
@@ -72,7 +72,7 @@ export function createTools(core: Core, jobs: Jobs) {
       confirm: (warnings: string[]) => Promise<boolean>,
     ): Promise<string | null> {
       const { options, documentIds: inputIds, folderId } = request;
-      const title = acceptName(request.name);
+      const title = acceptDocumentName(request.name, 'pdf');
       const { pageCounts, warnings } = await check(request).catch((error: unknown) => {
         throw toAppError(error);
       });

@@ -53,6 +53,16 @@ test('a split gives a folder with a file for each range, or all of them as one f
   expect(contents(app, joined.documents)).toEqual({ [`${'x'.repeat(112)} p1-3, 5`]: 'abce' });
 });
 
+test('an extension typed after the name is no part of it', async () => {
+  const app = await startTestPhone();
+  const source = await addText(app, 'Lease', fakePdf('a', 'b'));
+  const options = { kind: 'split', ranges: readRanges('2', 2).ranges!, isOneFile: false } as const;
+
+  const { documents } = await finishTool(app, options, [source], 'Annex.PDF');
+
+  expect(contents(app, documents)).toEqual({ 'Annex p2': 'b' });
+});
+
 test('Compress records the size before, and adds no document when it gains nothing', async () => {
   const app = await startTestPhone();
   const source = await addText(app, 'Large', fakePdf(`a${PADDING}`));
