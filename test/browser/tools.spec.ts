@@ -36,10 +36,15 @@ test('Merge', async ({ page }) => {
   const gripOf = async (index: number) => ({ ...(await centreOf(rows.nth(index))), x: 40 });
   await drag(page, await gripOf(0), await gripOf(1));
   await expect(control(page, 'Name', 'textbox')).toHaveValue('Three merged');
+  await tap(page, 'Back');
+  await expect(page.getByText('Leave without saving?')).toBeVisible();
+  await tap(page, 'Cancel');
   await tap(page, 'Merge');
 
   await expect(greenCard(page)).toContainText('5 pages');
   expect(await sharedWidths(page)).toEqual([301, 302, 303, 201, 202]);
+  await tap(page, 'Done');
+  await expect(control(page, 'Library', 'tab')).toBeVisible();
 });
 
 test('Invalid split', async ({ page }) => {

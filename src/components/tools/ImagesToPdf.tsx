@@ -29,13 +29,7 @@ export function ImagesToPdf() {
       options={{ kind: 'imagesToPdf', paper }}
       actionLabel="Create PDF"
       otherSource={
-        <Button
-          label="Gallery"
-          icon="images-outline"
-          look="tinted"
-
-          onPress={pickPhotos}
-        />
+        <Button label="Gallery" icon="images-outline" look="tinted" onPress={pickPhotos} />
       }
     >
       <ChoiceTiles label="Page size" tiles={PAPERS} chosen={paper} onChoose={setPaper} />

@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Document } from '@/domain/document';
+import { idsOf } from '@/domain/listing';
 import { mendName } from '@/domain/names';
 import type { ToolOptions } from '@/services/tools/runTool';
 import { ask } from '@/store/notices';
@@ -11,6 +12,7 @@ import { useBusy } from '../useBusy';
 import { useJobCard } from '../useJob';
 import { useLiveQuery } from '../useLiveQuery';
 import { useServices } from '../useServices';
+import { useLeaveGuard } from './useLeaveGuard';
 
 export type ToolForm = ReturnType<typeof useToolForm>;
 
@@ -30,20 +32,23 @@ function useInputs() {
   const found = useLiveQuery('library', query);
   // Ordered here, so that a move or a removal shows before the rows are read again.
   const documents = useMemo(
-    () => ids.flatMap((id) => found?.find((document) => document?.id === id) ?? []),
+    () =>
+      ids.flatMap(
+        (id) => found?.find((document) => document?.id === id && document.deletedAt === null) ?? [],
+      ),
     [ids, found],
   );
 
-  const without = (id: string) => ids.filter((other) => other !== id);
   return {
     documents,
     isLoaded: found !== undefined,
-    replace: (chosen: Document[]) => setIds(chosen.map(({ id }) => id)),
-    add: (chosen: Document[]) =>
-      setIds((known) => [...new Set([...known, ...chosen.map(({ id }) => id)])]),
-    remove: ({ id }: Document) => setIds(without(id)),
+    replace: (chosen: Document[]) => setIds(idsOf(chosen)),
+    add: (chosen: Document[]) => setIds((known) => [...new Set([...known, ...idsOf(chosen)])]),
+    remove: ({ id }: Document) => setIds(ids.filter((other) => other !== id)),
     async move({ id }: Document, toIndex: number) {
-      setIds([...without(id).slice(0, toIndex), id, ...without(id).slice(toIndex)]);
+      // From the rows shown: a document deleted meanwhile must not count as a place.
+      const others = idsOf(documents).filter((other) => other !== id);
+      setIds([...others.slice(0, toIndex), id, ...others.slice(toIndex)]);
     },
   };
 }
@@ -57,6 +62,7 @@ export function useToolForm(nameEnding: string) {
   const [jobId, setJobId] = useState<string | null>(null);
   const [isQueueing, whileQueueing] = useBusy();
   const { card, isLoading } = useJobCard(jobId);
+  const setHasWork = useLeaveGuard(inputs.documents.length > 0);
 
   const first = inputs.documents.at(0);
   const suggestedName = first ? mendName(first.name + nameEnding) : '';
@@ -70,14 +76,23 @@ export function useToolForm(nameEnding: string) {
     folderId,
     card,
     isStarting: isQueueing || isLoading,
-    setName,
+    move(document: Document, toIndex: number) {
+      setHasWork(true);
+      return inputs.move(document, toIndex);
+    },
+    setName(typed: string) {
+      setHasWork(true);
+      setName(typed);
+    },
     setFolderId,
     backToForm: () => setJobId(null),
     start: (options: ToolOptions) =>
       whileQueueing(async () => {
         Keyboard.dismiss();
         const documentIds = inputs.documents.map(({ id }) => id);
-        setJobId(await tools.start({ options, documentIds, name, folderId }, confirmWarnings));
+        const id = await tools.start({ options, documentIds, name, folderId }, confirmWarnings);
+        if (id !== null) setHasWork(false);
+        setJobId(id);
       }),
   };
 }
