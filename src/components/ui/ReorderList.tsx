@@ -55,8 +55,10 @@ export function ReorderList<Item extends { id: string }>(props: ReorderListProps
     .onUpdate(({ absoluteY }) => finger.set(absoluteY - grab.get().viewTop))
     .onEnd((_, isFinished) => scheduleOnRN(drop, finger.get(), isFinished));
 
+  // The row stays in sight when the finger goes past an edge to scroll.
+  const lowest = viewLength - itemHeight;
   const lifted = useAnimatedStyle(() => ({
-    transform: [{ translateY: finger.get() - itemHeight / 2 }],
+    transform: [{ translateY: Math.max(0, Math.min(lowest, finger.get() - itemHeight / 2)) }],
   }));
 
   return (
