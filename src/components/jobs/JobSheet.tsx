@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import type { JobCard } from '@/domain/job';
 import { goHome } from '@/hooks/navigation';
 import { useServices } from '@/hooks/useServices';
@@ -39,6 +40,9 @@ export function JobSheet({ card, backLabel, onBack, onDone }: JobSheetProps) {
 
   const isDone = card.status === 'done';
   const hasOutput = card.outputIds.length > 0;
+  // Open leads to the Library, where the result can be deleted.
+  const isDeleted = hasOutput && card.documents.length === 0;
+  const doneTitle = isDeleted ? 'The result was deleted' : 'Saved to your library';
   const leaveBy = (way: () => void) => () => {
     // Only a green card waits on Home: this one has been read.
     if (!(isDone && hasOutput)) attempt(jobs.dismiss(card.id));
@@ -46,7 +50,7 @@ export function JobSheet({ card, backLabel, onBack, onDone }: JobSheetProps) {
   };
   return (
     <Sheet
-      title={!isDone ? 'Not saved' : hasOutput ? 'Saved to your library' : 'Nothing to save'}
+      title={!isDone ? 'Not saved' : hasOutput ? doneTitle : 'Nothing to save'}
       onClose={leaveBy(isDone ? onDone : onBack)}
       ignoresBackdrop
       footer={
@@ -56,7 +60,11 @@ export function JobSheet({ card, backLabel, onBack, onDone }: JobSheetProps) {
         </ButtonRow>
       }
     >
-      <JobStatusCard card={card} />
+      {isDeleted ? (
+        <Text color="secondText">Restore it from the Recycler, or make it again.</Text>
+      ) : (
+        <JobStatusCard card={card} />
+      )}
     </Sheet>
   );
 }
