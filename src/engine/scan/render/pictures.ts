@@ -14,6 +14,8 @@ const HOLLOW = 0.975;
 const LEAST_PICTURE_SHARE = 0.08;
 // Blurred print has no gaps, so it sinks the ground and is shallow. A crease is smooth or narrow.
 const BLURRED_PRINT = { leastDepth: 0.03, mostDepth: 0.25, leastShare: 0.7, leastCells: 60 };
+// Crisp print that runs across a hollow shows it to be creased or stained paper.
+const CRISP_PRINT_DEPTH = 0.5;
 
 /** Whether what passed for unevenly lit paper is the tones of a photograph. */
 function isPhotograph(light: Light, isPaper: Uint8Array) {
@@ -42,15 +44,16 @@ function findPrintedHollows(light: Light, isPaper: Uint8Array) {
   const { leastDepth, mostDepth, leastShare, leastCells } = BLURRED_PRINT;
   const printed = new Float64Array(ground.length);
   for (const area of takeAreas(light, sunken)) {
-    let [pictured, blurred] = [0, 0];
+    let [pictured, blurred, written] = [0, 0, 0];
     for (const at of area) {
       const depth = detail[at] - SENSOR_NOISE / ground[at];
       if (!isPaper[at]) pictured++;
       else if (depth > leastDepth && depth < mostDepth) blurred++;
+      if (isPaper[at] && light.depth[at] > CRISP_PRINT_DEPTH) written++;
     }
     const isPrinted =
-      pictured > LEAST_PICTURE_SHARE * area.length ||
-      blurred > Math.max(leastCells, leastShare * area.length);
+      pictured - written > LEAST_PICTURE_SHARE * area.length ||
+      blurred - written > Math.max(leastCells, leastShare * area.length);
     if (isPrinted) for (const at of area) printed[at] = 1;
   }
   return printed;
