@@ -4,5 +4,10 @@ import { useTapShield } from '@/store/tapShield';
 
 export function TapShield() {
   const isUp = useTapShield((state) => state.isUp);
-  return isUp && <View collapsable={false} testID="tap-shield" style={StyleSheet.absoluteFill} />;
+  return isUp && <View collapsable={false} testID="tap-shield" style={styles.shield} />;
 }
+
+const styles = StyleSheet.create({
+  // With a mouse, the second click would otherwise select the screen's text.
+  shield: { position: 'absolute', inset: 0, userSelect: 'none' },
+});
