@@ -12,8 +12,8 @@ const FOLDER = 'out/screenshots';
 const SETTLE_MS = 450;
 
 const IN_README: Record<string, string[]> = {
-  light: ['capture', 'editor', 'home'],
-  dark: ['crop', 'viewer'],
+  light: ['editor', 'home', 'signed'],
+  dark: ['crop', 'library-list'],
 };
 
 const { values: options } = parseArgs({
