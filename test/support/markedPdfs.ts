@@ -171,7 +171,9 @@ export function offsetPt(before: Raster, after: Raster, region: PageRegion, marg
       const at = (y * after.width + x) * after.channels;
       // A mark darkens a light ground, and tints a dark one.
       const gain = magentaOf(after, at) - Math.max(0, magentaOf(before, at));
-      if (Math.max(gain, lossAt(at), lossAt(at + 1)) < 64) continue;
+      // A highlight can only take light away, and a dark ground has little to lose.
+      const hasLostItsGreen = lossAt(at + 1) > Math.max(24, before.data[at + 1] / 2);
+      if (Math.max(gain, lossAt(at), lossAt(at + 1)) < 64 && !hasLostItsGreen) continue;
       found = [
         Math.min(found[0], x),
         Math.min(found[1], y),
