@@ -1,4 +1,4 @@
-import type { PageRequest } from '@/domain/engine';
+import type { PageRequest } from '@/domain/openPdf';
 import { AppError, hasCode } from '@/domain/errors';
 import type { PageSize } from '@/domain/geometry';
 import type { PageText } from '@/domain/pageText';

@@ -1,4 +1,4 @@
-import type { PageRequest } from '@/domain/engine';
+import type { PageRequest } from '@/domain/openPdf';
 import type { PixelSize } from '@/domain/geometry';
 import { renderSizeOf } from '@/domain/ports/pdfReader';
 

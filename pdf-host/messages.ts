@@ -1,5 +1,5 @@
 // What the app and the host say to each other. Each message travels as one JSON string.
-import type { PageRequest } from '@/domain/engine';
+import type { PageRequest } from '@/domain/openPdf';
 import type { ErrorCode } from '@/domain/errors';
 import type { PageText } from '@/domain/pageText';
 

@@ -1,7 +1,9 @@
+import type { ConvertEngine } from './convert';
 import type { DocumentType } from './document';
 import type { Corners, PageSize, PixelSize } from './geometry';
 import type { MarksEngine } from './marks';
-import type { PageText } from './pageText';
+import type { OfficeEngine } from './office';
+import type { OpenPdf } from './openPdf';
 import type { StoredPath } from './ports/files';
 import type { Detection, ScanFilter, ScanOutput, ScanPage } from './scan';
 import type { Task } from './task';
@@ -37,36 +39,9 @@ export interface FileFacts {
   warning: string | null;
 }
 
-/** Part of a PDF page as it is shown, in points from its top left. */
-export interface PageRegion extends PageSize {
-  leftPt: number;
-  topPt: number;
-}
-
-export interface PageRequest {
-  pageIndex: number;
-  /** The whole page when left out. */
-  region?: PageRegion;
-  widthPx: number;
-}
-
-export interface OpenPdf {
-  /** One for each page. Past `PAGES_MEASURED_ON_OPENING` they are a guess: each repeats the last. */
-  pages: PageSize[];
-  /** It bears a digital signature, and not merely a field for one. */
-  isSigned: boolean;
-  /** Every page's true size. Where the guess was right, this is `pages` itself. */
-  measurePages(): Promise<PageSize[]>;
-  /** A `data:` address of the picture, so that what is read leaves nothing on the disk. */
-  renderPage(request: PageRequest): Promise<string>;
-  readText(pageIndex: number): Promise<PageText>;
-  /** The `text` alone of this page, and of as many after it as can be read in a moment. */
-  readPlainTexts(firstPageIndex: number): Promise<string[]>;
-  close(): Promise<void>;
-}
-
 /** Documents in, documents out. Every failure is an `AppError`. */
-export interface Engine extends ToolsEngine, MarksEngine, TextFileEngine {
+export interface Engine
+  extends ToolsEngine, MarksEngine, TextFileEngine, OfficeEngine, ConvertEngine {
   /** Checks a shot or picked picture, and writes it upright and without metadata. */
   takePhotoIn(input: StoredPath, target: StoredPath): Promise<PixelSize>;
   /** Writes the small working copy that detection and previews read. */

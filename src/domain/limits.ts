@@ -5,6 +5,8 @@ export const LIMITS = {
   toolInputBytes: 200 * MEGABYTE,
   toolInputPages: 5_000,
   officeUnpackedBytes: 500 * MEGABYTE,
+  xmlDepth: 256,
+  workbookCells: 2_000_000,
   picturePixels: 250_000_000,
   scanPages: 500,
 } as const;

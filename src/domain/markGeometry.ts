@@ -1,4 +1,4 @@
-import type { PageRegion } from './engine';
+import type { PageRegion } from './openPdf';
 import type { PageSize, PixelSize } from './geometry';
 import type { BoxedMark, Mark, PagePoint, Stroke } from './marks';
 

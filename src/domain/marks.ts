@@ -1,4 +1,4 @@
-import type { PageRegion } from './engine';
+import type { PageRegion } from './openPdf';
 import type { PageSize, PixelSize } from './geometry';
 import type { StoredPath } from './ports/files';
 import type { Task } from './task';

@@ -1,5 +1,5 @@
 import type { Document } from '@/domain/document';
-import type { OpenPdf } from '@/domain/engine';
+import type { OpenPdf } from '@/domain/openPdf';
 import { AppError } from '@/domain/errors';
 import { missingFileError } from '@/domain/ports/pdfReader';
 

@@ -1,7 +1,8 @@
 import { PDFDocument, PDFHexString, PDFName, PDFString } from '@cantoo/pdf-lib';
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
-import type { Engine, PageRegion } from '@/domain/engine';
+import type { Engine } from '@/domain/engine';
+import type { PageRegion } from '@/domain/openPdf';
 import type { PageSize } from '@/domain/geometry';
 import { boundsOf } from '@/domain/markGeometry';
 import type { Mark } from '@/domain/marks';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PageRegion } from '@/domain/engine';
+import type { PageRegion } from '@/domain/openPdf';
 
 interface PatchesProps {
   rects: PageRegion[];

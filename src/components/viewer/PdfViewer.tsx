@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Document } from '@/domain/document';
-import type { OpenPdf } from '@/domain/engine';
+import type { OpenPdf } from '@/domain/openPdf';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useMarkup } from '@/hooks/viewer/markup/useMarkup';

@@ -1,4 +1,4 @@
-import type { OpenPdf } from '../engine';
+import type { OpenPdf } from '../openPdf';
 import { AppError } from '../errors';
 import type { PageSize, PixelSize } from '../geometry';
 import type { StoredPath } from './files';

@@ -1,5 +1,6 @@
 import type { Graphics } from '@/domain/ports/graphics';
 import type { Task } from '@/domain/task';
+import { crc32 } from '@/utils/crc32';
 
 import { forEachRow, type Bilevel } from './bilevel';
 import { encodePixels } from './encode';
@@ -7,16 +8,6 @@ import { encodePixels } from './encode';
 const HEADER = { type: 12, width: 16, bitDepth: 24, checksum: 29, end: 33 };
 const CHUNK_OVERHEAD = 12;
 const IDAT = 0x49444154;
-const CRC_POLYNOMIAL = 0xedb88320;
-
-export function crc32(bytes: Uint8Array) {
-  let crc = ~0;
-  for (const byte of bytes) {
-    crc ^= byte;
-    for (let bit = 0; bit < 8; bit++) crc = (crc >>> 1) ^ (crc & 1 ? CRC_POLYNOMIAL : 0);
-  }
-  return ~crc >>> 0;
-}
 
 function clearRuns(packed: Uint8Array, start: number, row: Uint16Array) {
   for (let at = 0, count = row.length; at < count; at += 2) {

@@ -1,3 +1,5 @@
+import { crc32 } from '@/utils/crc32';
+
 import type { FileReader } from '../fileReader';
 import { hasTag, viewOf } from './bytes';
 import { cutShortPicture, damagedPicture, type PictureFormat } from './pictureFormat';
@@ -5,20 +7,6 @@ import { cutShortPicture, damagedPicture, type PictureFormat } from './pictureFo
 export const SIGNATURE = '\x89PNG\r\n\x1a\n';
 // A chunk is a length, a type, its data and a checksum.
 const FIELD_BYTES = 4;
-
-const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
-  let crc = byte;
-  for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? 0xedb88320 ^ (crc >>> 1) : crc >>> 1;
-  return crc;
-});
-
-function continueCrc(start: number, bytes: Uint8Array): number {
-  let crc = start;
-  for (let index = 0, count = bytes.length; index < count; index++) {
-    crc = CRC_TABLE[(crc ^ bytes[index]) & 0xff] ^ (crc >>> 8);
-  }
-  return crc;
-}
 
 /** The span that each picture chunk's checksum covers. Rejects a file with no IEND. */
 async function findPictureChunks(file: FileReader) {
@@ -41,14 +29,14 @@ export async function checkPngEnd(file: FileReader): Promise<void> {
 /** Decoders leave the rows after a fault blank and report nothing, so the checksums are read. */
 export async function checkPngData(file: FileReader): Promise<void> {
   for (const { start, end } of await findPictureChunks(file)) {
-    let crc = -1;
+    let crc = 0;
     for (let offset = start; offset < end;) {
       const part = (await file.readAtLeast(offset, 1)).subarray(0, end - offset);
       if (part.length === 0) throw cutShortPicture();
-      crc = continueCrc(crc, part);
+      crc = crc32(part, crc);
       offset += part.length;
     }
-    if (~crc !== viewOf(await file.read(end, FIELD_BYTES)).getInt32(0)) throw damagedPicture();
+    if (crc !== viewOf(await file.read(end, FIELD_BYTES)).getUint32(0)) throw damagedPicture();
   }
 }
 

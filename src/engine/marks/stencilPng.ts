@@ -1,6 +1,6 @@
 import type { Graphics } from '@/domain/ports/graphics';
+import { crc32 } from '@/utils/crc32';
 
-import { crc32 } from '../graphics/bilevelPng';
 import { encodePixels } from '../graphics/encode';
 import type { GreyPixels } from '../graphics/pixels';
 import { joinBytes } from '../image/bytes';

@@ -1,4 +1,4 @@
-import type { OpenPdf } from '@/domain/engine';
+import type { OpenPdf } from '@/domain/openPdf';
 import type { TextRange } from '@/domain/pageText';
 import type { Task } from '@/domain/task';
 

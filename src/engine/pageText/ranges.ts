@@ -1,4 +1,4 @@
-import type { PageRegion } from '@/domain/engine';
+import type { PageRegion } from '@/domain/openPdf';
 import {
   endOfRun,
   turnPoint,

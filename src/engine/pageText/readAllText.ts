@@ -1,4 +1,4 @@
-import type { OpenPdf } from '@/domain/engine';
+import type { OpenPdf } from '@/domain/openPdf';
 import type { Task } from '@/domain/task';
 
 import { rangeText, wholeRange } from './ranges';

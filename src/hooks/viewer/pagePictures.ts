@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { OpenPdf, PageRegion, PageRequest } from '@/domain/engine';
+import type { OpenPdf, PageRegion, PageRequest } from '@/domain/openPdf';
 import { type AppError, hasCode, toAppError } from '@/domain/errors';
 
 import type { DetailRequest, PicturePlan } from './picturePlan';

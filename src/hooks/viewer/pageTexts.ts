@@ -1,4 +1,4 @@
-import type { OpenPdf } from '@/domain/engine';
+import type { OpenPdf } from '@/domain/openPdf';
 import type { PageText } from '@/domain/pageText';
 
 export type ReadText = (pageIndex: number) => Promise<PageText>;

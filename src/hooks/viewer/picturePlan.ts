@@ -1,4 +1,4 @@
-import type { PageRegion, PageRequest } from '@/domain/engine';
+import type { PageRegion, PageRequest } from '@/domain/openPdf';
 import type { PageSize } from '@/domain/geometry';
 import { renderSizeOf } from '@/domain/ports/pdfReader';
 

@@ -1,4 +1,4 @@
-import type { PageRegion } from '@/domain/engine';
+import type { PageRegion } from '@/domain/openPdf';
 import type { PageSize } from '@/domain/geometry';
 import type { PagePoint } from '@/domain/marks';
 import type { Size } from '@/utils/fit';

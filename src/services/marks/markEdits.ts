@@ -2,7 +2,7 @@ import type { Sql } from '@/db/database';
 import { requireDocument } from '@/db/documents';
 import { insertMarkPicture, selectSignatureCopy, selectStoredMark, timeOnTop } from '@/db/marks';
 import { selectSignature } from '@/db/signatures';
-import type { PageRegion } from '@/domain/engine';
+import type { PageRegion } from '@/domain/openPdf';
 import { AppError } from '@/domain/errors';
 import type { PixelSize } from '@/domain/geometry';
 import { fitPicture } from '@/domain/markGeometry';

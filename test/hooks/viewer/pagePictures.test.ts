@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import type { PageRequest } from '@/domain/engine';
+import type { PageRequest } from '@/domain/openPdf';
 import { AppError } from '@/domain/errors';
 import type { PageSize } from '@/domain/geometry';
 import { layOutPages } from '@/hooks/viewer/pageLayout';

@@ -2,7 +2,7 @@ import { Canvas, Group, Path, Picture } from '@shopify/react-native-skia';
 import { memo, type ReactNode, useLayoutEffect, useState } from 'react';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import type { PageRegion } from '@/domain/engine';
+import type { PageRegion } from '@/domain/openPdf';
 import { isBoxed } from '@/domain/markGeometry';
 import type { BoxedMark, Mark } from '@/domain/marks';
 import { type ArtStore, useArt } from '@/hooks/viewer/markup/markArt';

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { PageRegion } from '@/domain/engine';
+import type { PageRegion } from '@/domain/openPdf';
 import { rangeRects } from '@/engine/pageText/ranges';
 import { isHighlighted } from '@/hooks/viewer/markup/highlighting';
 import type { Finding, PageMatches } from '@/hooks/viewer/search/createFinding';

@@ -1,7 +1,6 @@
 import { isomorphicDecode } from '@exodus/bytes/encoding.js';
 
-import type { FileReader } from '../../fileReader';
-import { hasTag, viewOf } from '../../image/bytes';
+import { type ByteReader, hasTag, viewOf } from '../../image/bytes';
 import { nullIfOutOfRange } from './outOfRange';
 
 /** What a ZIP's directory declares about one of its files. */
@@ -9,6 +8,7 @@ export interface ZipEntry {
   name: string;
   isEncrypted: boolean;
   isStored: boolean;
+  checksum: number;
   packedBytes: number;
   unpackedBytes: number;
   headerOffset: number;
@@ -31,7 +31,7 @@ const MOST_ENTRIES = 0xffff;
 const uint64At = (view: DataView, offset: number) =>
   view.getUint32(offset, true) + view.getUint32(offset + 4, true) * 2 ** 32;
 
-async function locateDirectory(file: FileReader) {
+async function locateDirectory(file: ByteReader) {
   const tailBytes = Math.min(file.sizeBytes, LOCATOR_64_BYTES + END_BYTES + LONGEST_COMMENT_BYTES);
   const tail = await file.read(file.sizeBytes - tailBytes, tailBytes);
   let end = tail.length - END_BYTES;
@@ -68,13 +68,14 @@ function parseEntry(record: Uint8Array): ZipEntry {
     name: isomorphicDecode(record.subarray(ENTRY_BYTES, nameEnd)).replace(/\\/g, '/'),
     isEncrypted: (view.getUint16(8, true) & 1) === 1,
     isStored: view.getUint16(10, true) === 0,
+    checksum: view.getUint32(16, true),
     unpackedBytes: numberAt(24),
     packedBytes: numberAt(20),
     headerOffset: numberAt(42),
   };
 }
 
-async function readEntries(file: FileReader): Promise<ZipEntry[] | null> {
+async function readEntries(file: ByteReader): Promise<ZipEntry[] | null> {
   const directory = await locateDirectory(file);
   if (!directory) return null;
   const entries: ZipEntry[] = [];
@@ -91,4 +92,4 @@ async function readEntries(file: FileReader): Promise<ZipEntry[] | null> {
 }
 
 /** Reads the directory alone, which JSZip cannot. Null when it is missing or broken. */
-export const readZipDirectory = (file: FileReader) => readEntries(file).catch(nullIfOutOfRange);
+export const readZipDirectory = (file: ByteReader) => readEntries(file).catch(nullIfOutOfRange);

@@ -1,6 +1,6 @@
 import { PDFArray, PDFName, PDFNumber, type PDFPageLeaf } from '@cantoo/pdf-lib';
 
-import type { PageRegion } from '@/domain/engine';
+import type { PageRegion } from '@/domain/openPdf';
 import { cornersOf } from '@/domain/markGeometry';
 import type { PagePoint } from '@/domain/marks';
 

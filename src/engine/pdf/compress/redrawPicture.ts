@@ -1,7 +1,7 @@
 import { PDFRawStream } from '@cantoo/pdf-lib';
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
-import type { OpenPdf } from '@/domain/engine';
+import type { OpenPdf } from '@/domain/openPdf';
 import type { PixelSize } from '@/domain/geometry';
 import type { EnginePorts } from '@/domain/ports';
 import type { Files, StoredPath } from '@/domain/ports/files';

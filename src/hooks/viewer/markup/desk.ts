@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { OpenPdf, PageRegion } from '@/domain/engine';
+import type { OpenPdf, PageRegion } from '@/domain/openPdf';
 import type { PageSize } from '@/domain/geometry';
 import type { Mark, PagePoint, TextMark } from '@/domain/marks';
 import type { PageText, TextRange } from '@/domain/pageText';

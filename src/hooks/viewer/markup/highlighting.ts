@@ -1,4 +1,4 @@
-import type { PageRegion } from '@/domain/engine';
+import type { PageRegion } from '@/domain/openPdf';
 import { keepOnPage } from '@/domain/markGeometry';
 import type { HighlightMark, Mark, PagePoint } from '@/domain/marks';
 import type { TextPoint } from '@/domain/pageText';

@@ -1,4 +1,4 @@
-import type { PageRegion } from '@/domain/engine';
+import type { PageRegion } from '@/domain/openPdf';
 import type { PageSize } from '@/domain/geometry';
 import { isBoxed, keepOnPage } from '@/domain/markGeometry';
 import type { Signature } from '@/domain/marks';

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 
-import type { OpenPdf } from '@/domain/engine';
+import type { OpenPdf } from '@/domain/openPdf';
 import { attempt } from '@/store/notices';
 
 import { usePorts } from '../../usePorts';

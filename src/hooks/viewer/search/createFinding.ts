@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { OpenPdf } from '@/domain/engine';
+import type { OpenPdf } from '@/domain/openPdf';
 import type { TextRange } from '@/domain/pageText';
 import { createPdfSearch } from '@/engine/pageText/pdfSearch';
 import { createTask } from '@/utils/task';

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { scheduleOnUI } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
-import type { PageRegion } from '@/domain/engine';
+import type { PageRegion } from '@/domain/openPdf';
 import type { PageSize } from '@/domain/geometry';
 import { rangeRects } from '@/engine/pageText/ranges';
 

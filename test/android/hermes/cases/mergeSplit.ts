@@ -1,4 +1,4 @@
-import type { OpenPdf } from '@/domain/engine';
+import type { OpenPdf } from '@/domain/openPdf';
 import type { SplitPart, ToolInput } from '@/domain/tools';
 import { merge } from '@/engine/pdf/pages/merge';
 import { split } from '@/engine/pdf/pages/split';

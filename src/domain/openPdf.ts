@@ -1,0 +1,30 @@
+import type { PageSize } from './geometry';
+import type { PageText } from './pageText';
+
+/** Part of a PDF page as it is shown, in points from its top left. */
+export interface PageRegion extends PageSize {
+  leftPt: number;
+  topPt: number;
+}
+
+export interface PageRequest {
+  pageIndex: number;
+  /** The whole page when left out. */
+  region?: PageRegion;
+  widthPx: number;
+}
+
+export interface OpenPdf {
+  /** One for each page. Past `PAGES_MEASURED_ON_OPENING` they are a guess: each repeats the last. */
+  pages: PageSize[];
+  /** It bears a digital signature, and not merely a field for one. */
+  isSigned: boolean;
+  /** Every page's true size. Where the guess was right, this is `pages` itself. */
+  measurePages(): Promise<PageSize[]>;
+  /** A `data:` address of the picture, so that what is read leaves nothing on the disk. */
+  renderPage(request: PageRequest): Promise<string>;
+  readText(pageIndex: number): Promise<PageText>;
+  /** The `text` alone of this page, and of as many after it as can be read in a moment. */
+  readPlainTexts(firstPageIndex: number): Promise<string[]>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,81 @@
+import JSZip, { type JSZipObject, type JSZipStreamHelper } from 'jszip';
+
+import { toAppError } from '@/domain/errors';
+import type { Task } from '@/domain/task';
+import { crc32 } from '@/utils/crc32';
+import { drainZip } from '@/utils/drainZip';
+
+import { joinBytes, readerOf } from '../../image/bytes';
+import { readZipDirectory } from '../../inspect/office/zipDirectory';
+import { damagedError } from '../xml/syntax';
+import { keyOf } from './partNames';
+
+/** A documented method that JSZip's types leave out. */
+type Entry = JSZipObject & { internalStream(type: 'uint8array'): JSZipStreamHelper<Uint8Array> };
+
+// Level 6 takes twice as long, for a file about a fifth smaller.
+const FASTEST_LEVEL = 1;
+const PACKED_ALREADY = /\.(jpe?g|png|gif|xlsx|docx|pptx|mp[34])$/i;
+
+export type Archive = Awaited<ReturnType<typeof openArchive>>;
+
+/** The ZIP under an Office file. Parts are asked for by `keyOf` their name. */
+export async function openArchive(bytes: Uint8Array) {
+  const directory = await readZipDirectory(readerOf(bytes));
+  const zip = await JSZip.loadAsync(bytes).catch(() => null);
+  if (!directory || !zip) throw damagedError();
+  const files = Object.entries(zip.files).filter(([, { dir }]) => !dir);
+  const names = new Map(files.map(([name]) => [keyOf(name), name]));
+  const checksums = new Set(directory.map(({ checksum }) => checksum));
+  const mostBytes = directory.reduce((most, entry) => Math.max(most, entry.unpackedBytes), 0);
+
+  // JSZip copies an entry's packed bytes when it is asked for the method that they already have.
+  for (const { name, isStored } of directory) {
+    if (isStored && zip.files[name]) zip.files[name].options.compression = 'STORE';
+  }
+
+  async function unpack(key: string, task: Task): Promise<Uint8Array> {
+    const all: Uint8Array[] = [];
+    let [sizeBytes, checksum] = [0, 0];
+    const take = async (chunks: Uint8Array[]) => {
+      for (const chunk of chunks) {
+        // An entry can lie about its size.
+        if ((sizeBytes += chunk.length) > mostBytes) throw damagedError();
+        checksum = crc32(chunk, checksum);
+        all.push(chunk);
+      }
+    };
+    try {
+      const entry = zip!.files[names.get(key)!] as Entry;
+      await drainZip(entry.internalStream('uint8array'), take, task);
+    } catch (error) {
+      throw toAppError(error, 'cannotOpen', damagedError().reason);
+    }
+    if (!checksums.has(checksum)) throw damagedError();
+    return joinBytes(all);
+  }
+
+  /** Null removes a part. All that is not named is copied without being unpacked. */
+  function pack(
+    changes: [name: string, content: Uint8Array | null][],
+    append: (bytes: Uint8Array) => Promise<void>,
+    task: Task,
+  ): Promise<void> {
+    const copy = new JSZip();
+    Object.assign(copy.files, zip!.files);
+    for (const [newName, content] of changes) {
+      const name = names.get(keyOf(newName)) ?? newName;
+      const compression = PACKED_ALREADY.test(name) ? 'STORE' : 'DEFLATE';
+      if (content) copy.file(name, content, { compression, createFolders: false });
+      else copy.remove(name);
+    }
+    const stream = copy.generateInternalStream({
+      type: 'uint8array',
+      compression: 'DEFLATE',
+      compressionOptions: { level: FASTEST_LEVEL },
+    });
+    return drainZip(stream, (chunks) => append(joinBytes(chunks)), task);
+  }
+
+  return { names, unpack, pack };
+}

@@ -1,0 +1,86 @@
+import { XMLBuilder, XMLParser } from 'fast-xml-parser';
+
+import { AppError } from '@/domain/errors';
+import { LIMITS } from '@/domain/limits';
+
+import { leaf, NO_ATTRIBUTES } from './build';
+import { CDATA, COMMENT, isElement, TEXT, type XmlElement } from './tree';
+
+// With any of these at its default, "007" becomes 7, spaces are trimmed or escapes are doubled.
+const AS_WRITTEN = {
+  preserveOrder: true,
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  trimValues: false,
+  parseTagValue: false,
+  parseAttributeValue: false,
+  suppressBooleanAttributes: false,
+  processEntities: false,
+  suppressEmptyNode: true,
+  textNodeName: TEXT,
+  cdataPropName: CDATA,
+  commentPropName: COMMENT,
+  maxNestedTags: LIMITS.xmlDepth,
+  jPath: false,
+};
+const ATTRIBUTES = ':@';
+
+/** The library's form of an element: its name holds its children. */
+type Ordered = Record<string, unknown>;
+
+const parser = new XMLParser(AS_WRITTEN);
+const builder = new XMLBuilder(AS_WRITTEN);
+
+export const damagedError = (cause?: unknown) =>
+  new AppError('cannotOpen', 'It is damaged.', cause);
+
+const tooDeepError = () =>
+  new AppError('cannotOpen', `Its content is nested more than ${LIMITS.xmlDepth} levels deep.`);
+
+function toElement(node: Ordered, names: Map<string, [string, string]>): XmlElement {
+  let name = '';
+  for (name in node) if (name !== ATTRIBUTES) break;
+  if (name === TEXT) return leaf(TEXT, node[TEXT] as string);
+  const inner = node[name] as Ordered[];
+  if (name[0] === '#') return leaf(name, (inner[0]?.[TEXT] as string) ?? '');
+
+  let parts = names.get(name);
+  if (!parts) {
+    const tagStart = name.indexOf(':') + 1;
+    names.set(name, (parts = [name.slice(0, tagStart), name.slice(tagStart)]));
+  }
+  return {
+    prefix: parts[0],
+    tag: parts[1],
+    attributes: (node[ATTRIBUTES] as XmlElement['attributes']) ?? NO_ATTRIBUTES,
+    children: inner.map((one) => toElement(one, names)),
+    written: '',
+  };
+}
+
+/** A whole part, or one element cut from it. Rejects with `cannotOpen`. */
+export function parseXml(xml: string): XmlElement {
+  let nodes: Ordered[];
+  try {
+    nodes = parser.parse(xml) as Ordered[];
+  } catch (error) {
+    throw /nested/i.test(String(error)) ? tooDeepError() : damagedError(error);
+  }
+  const names = new Map<string, [string, string]>();
+  const root = nodes.map((node) => toElement(node, names)).find(isElement);
+  // The parser closes by itself whatever was left open.
+  const isWhole = root && (!root.children.length || xml.lastIndexOf(`</${nameOf(root)}`) > 0);
+  if (!isWhole) throw damagedError();
+  return root;
+}
+
+const nameOf = ({ prefix, tag }: XmlElement) => prefix + tag;
+
+function toOrdered(element: XmlElement): Ordered {
+  const { tag, written, attributes, children } = element;
+  if (tag === TEXT) return { [TEXT]: written };
+  if (tag[0] === '#') return { [tag]: [{ [TEXT]: written }] };
+  return { [nameOf(element)]: children.map(toOrdered), [ATTRIBUTES]: attributes };
+}
+
+export const writeXml = (element: XmlElement): string => builder.build([toOrdered(element)]);

@@ -1,0 +1,117 @@
+import { expect, test } from 'vitest';
+
+import { FILE_KINDS } from '@/domain/document';
+import { freePartName, withNewPart, withoutOrphans } from '@/engine/office/package/contentTypes';
+import { newPackage } from '@/engine/office/package/newPackage';
+import { openPackage } from '@/engine/office/package/openPackage';
+import type { Parts } from '@/engine/office/package/parts';
+import {
+  findRelated,
+  withoutRelationships,
+  withRelationship,
+} from '@/engine/office/package/relationships';
+import { textOf } from '@/engine/office/xml/tree';
+import { createTask } from '@/utils/task';
+
+import { createMemoryFiles } from '../../support/memoryFiles';
+import { declaring, lockedOfficeFile, zipOf } from '../../support/officeFiles';
+import { changedParts, packageFaults, partsIn } from '../../support/officePackages';
+
+const MAIN = 'word/document.xml';
+const task = createTask();
+const files = createMemoryFiles();
+
+async function bytesOf(parts: Parts) {
+  await parts.write(files, 'data/out', task);
+  return files.read('data/out');
+}
+
+async function open(bytes: Uint8Array) {
+  await files.write('data/in', bytes);
+  return openPackage(files, 'data/in', 'docx', task);
+}
+
+const SAMPLE = await bytesOf(
+  await newPackage(
+    [
+      {
+        name: MAIN,
+        contentType: `${FILE_KINDS.docx.mimeType}.main+xml`,
+        content: '<document>Rent is 950</document>',
+        related: [
+          ['chart', 'word/charts/chart1.xml'],
+          ['image', 'word/media/logo.png'],
+        ],
+      },
+      {
+        name: 'word/charts/chart1.xml',
+        contentType: 'application/chart+xml',
+        content: '<chart/>',
+        related: [
+          ['package', 'word/embeddings/data.xlsx'],
+          ['image', 'word/media/logo.png'],
+        ],
+      },
+      { name: 'word/embeddings/data.xlsx', contentType: 'a/b', content: new Uint8Array(9) },
+      { name: 'word/media/logo.png', contentType: 'image/png', content: new Uint8Array(9) },
+    ],
+    task,
+  ),
+);
+
+test('a change to one part leaves every other as it was, and the old version whole', async () => {
+  const { parts, mainPart } = await open(SAMPLE);
+  const changed = parts.with({ [mainPart]: '<document>Rent is 900</document>' });
+  expect(changedParts(SAMPLE, await bytesOf(changed))).toEqual([MAIN]);
+  expect(changedParts(SAMPLE, await bytesOf(parts))).toEqual([]);
+  expect(packageFaults(SAMPLE)).toEqual([]);
+});
+
+test('a new part gets a free name, a content type and a relationship', async () => {
+  const { parts } = await open(SAMPLE);
+  const name = freePartName(parts, 'word/charts/chart1.xml');
+  const part = { name, content: '<chart/>', contentType: 'application/chart+xml' };
+  const grown = await withNewPart(parts, part, task);
+  const related = await withRelationship(grown, MAIN, { kind: 'chart', target: name }, task);
+  expect([name, related.id]).toEqual(['word/charts/chart2.xml', 'rId3']);
+  expect(packageFaults(await bytesOf(related.parts))).toEqual([]);
+});
+
+test('a part that nothing points at goes with its own parts, and a shared one stays', async () => {
+  const { parts } = await open(SAMPLE);
+  const cutOff = await withoutRelationships(parts, MAIN, ['rId1'], task);
+  const saved = await bytesOf(await withoutOrphans(parts, cutOff, task));
+  expect(Object.keys(partsIn(saved)).filter((name) => /chart|data|logo/.test(name))).toEqual([
+    'word/media/logo.png',
+  ]);
+  expect(packageFaults(saved)).toEqual([]);
+});
+
+test('a part is found in any case, with backslashes, and read in UTF-16', async () => {
+  const { [MAIN]: _, ...others } = partsIn(SAMPLE);
+  const xml = '\ufeff<?xml version="1.0" encoding="UTF-16"?><document>Zoë</document>';
+  const odd = zipOf({ ...others, 'Word\\Document.xml': Buffer.from(xml, 'utf16le') });
+  const { parts, mainPart } = await open(odd);
+  expect(textOf(await parts.readXml(mainPart, task))).toBe('Zoë');
+  expect(await findRelated(parts, mainPart, 'image', task)).toBe('word/media/logo.png');
+});
+
+const withFlippedDigit = () => {
+  const stored = Buffer.from(zipOf(partsIn(SAMPLE), 0));
+  stored.write('1', stored.indexOf('950'));
+  return new Uint8Array(stored);
+};
+const bomb = () => zipOf({ ...partsIn(SAMPLE), [MAIN]: new Uint8Array(20e6) });
+
+test.each([
+  ['cut short', () => SAMPLE.subarray(0, SAMPLE.length - 200), /cut short/],
+  ['with a changed byte', withFlippedDigit, /damaged/],
+  ['with a password', lockedOfficeFile, /password/],
+  ['that unpacks to too much', () => declaring(SAMPLE, MAIN, 600e6), /500 MB/],
+  ['that lies about its size', () => declaring(bomb(), MAIN, 100), /damaged/],
+])('a file %s cannot be opened, and says why', async (_, make, reason) => {
+  await expect(open(make()).then(({ parts }) => parts.readXml(MAIN, task))).rejects.toMatchObject({
+    code: 'cannotOpen',
+    reason: expect.stringMatching(reason),
+  });
+});
