@@ -10,7 +10,7 @@ const textLike = (pattern) => [
 
 // XML namespaces look like addresses, but nothing loads them. A selector cannot hold a slash.
 const REMOTE_ADDRESS =
-  /\b(https?|wss?|ftp):\x2f\x2f(?!(schemas\.(openxmlformats\.org|microsoft\.com)|www\.w3\.org|purl\.org|ns\.adobe\.com)\x2f)/i;
+  /\b(https?|wss?|ftp):\x2f\x2f(?!(schemas\.(openxmlformats\.org|microsoft\.com)|www\.w3\.org|purl\.(oclc\.)?org|ns\.adobe\.com)\x2f)/i;
 
 const noNetwork = ban(
   'Deckle never uses the network, and a request without the permission can crash it.',

@@ -94,8 +94,7 @@ export async function insertDocuments(tx: Sql, documents: NewDocument[], arrival
   if (documents.length === 0) return;
   const { createdAt, isInspected = true } = arrival;
   const folderId = await liveFolderOrRoot(tx, arrival.folderId);
-  const wantedNames = documents.map(({ name }) => name);
-  const names = await findFreeNames(tx, 'documents', folderId, wantedNames);
+  const names = await findFreeNames(tx, { table: 'documents', parentId: folderId }, documents);
   const rows = documents.map(
     ({ id, type, origin, path, sizeBytes, pageCount, warning }, index) => ({
       ...{

@@ -73,7 +73,7 @@ export async function liveFolderOrRoot(sql: Sql, id: string | null): Promise<str
 /** Gives a duplicate name its suffix. */
 export async function insertFolder(tx: Sql, wanted: Omit<Folder, 'deletedAt'>): Promise<Folder> {
   const parentId = await liveFolderOrRoot(tx, wanted.parentId);
-  const [name] = await findFreeNames(tx, 'folders', parentId, [wanted.name]);
+  const [name] = await findFreeNames(tx, { table: 'folders', parentId }, [wanted]);
   const { nameKey, searchKey, sortKey } = keyedName(name);
   await tx.run(
     `INSERT INTO folders (id, name, nameKey, searchKey, sortKey, parentId, createdAt)

@@ -1,18 +1,43 @@
+import type { DocumentType } from '@/domain/document';
 import { nameKey, numberedName } from '@/domain/names';
 
 import { LIST, type Sql } from './database';
 
 export const PARENT_COLUMN = { documents: 'folderId', folders: 'parentId' } as const;
+export const TYPE_COLUMN = { documents: 'type', folders: 'NULL' } as const;
 export type ItemTable = keyof typeof PARENT_COLUMN;
 
-/** For each name, the first of `name`, `name (2)`, `name (3)`… that is free in the folder. */
-export async function findFreeNames(
-  sql: Sql,
-  table: ItemTable,
-  parentId: string | null,
-  wanted: string[],
+interface Place {
+  table: ItemTable;
+  parentId: string | null;
   /** The item that is giving up its own name. */
-  exceptId: string | null = null,
+  exceptId?: string | null;
+}
+
+/** A folder has no type. */
+export interface WantedName {
+  name: string;
+  type?: DocumentType | null;
+}
+
+/**
+ * For each name, the first of `name`, `name (2)`, `name (3)`… that is free in the folder. Documents
+ * of different types may share a name, as their files differ in the extension.
+ */
+export async function findFreeNames(sql: Sql, place: Place, wanted: WantedName[]) {
+  const freeByType = new Map<WantedName['type'], string[]>();
+  for (const type of new Set(wanted.map((one) => one.type))) {
+    const names = wanted.filter((one) => one.type === type).map(({ name }) => name);
+    freeByType.set(type, (await findFreeOfType(sql, place, type ?? null, names)).reverse());
+  }
+  return wanted.map(({ type }) => freeByType.get(type)!.pop()!);
+}
+
+async function findFreeOfType(
+  sql: Sql,
+  { table, parentId, exceptId = null }: Place,
+  type: DocumentType | null,
+  wanted: string[],
 ): Promise<string[]> {
   const isTaken = new Map<string, boolean>();
 
@@ -21,8 +46,8 @@ export async function findFreeNames(
     const rows = await sql.all<{ nameKey: string }>(
       `SELECT nameKey FROM ${table}
        WHERE ifnull(${PARENT_COLUMN[table]}, '') = ? AND deletedAt IS NULL AND nameKey IN ${LIST}
-       AND id IS NOT ?`,
-      [parentId ?? '', JSON.stringify(keys), exceptId],
+       AND ${TYPE_COLUMN[table]} IS ? AND id IS NOT ?`,
+      [parentId ?? '', JSON.stringify(keys), type, exceptId],
     );
     for (const key of keys) isTaken.set(key, false);
     for (const row of rows) isTaken.set(row.nameKey, true);

@@ -2,7 +2,13 @@ import type { Placement } from '@/domain/listing';
 import { keyedName } from '@/domain/names';
 
 import { LIST, type Sql } from './database';
-import { findFreeNames, type ItemTable, PARENT_COLUMN } from './freeNames';
+import {
+  findFreeNames,
+  type ItemTable,
+  PARENT_COLUMN,
+  TYPE_COLUMN,
+  type WantedName,
+} from './freeNames';
 
 /** Folders first: a document can only return to a folder that is already back. */
 export const ITEM_TABLES: ItemTable[] = ['folders', 'documents'];
@@ -35,9 +41,14 @@ export async function placeItems(
   parentId: string | null,
 ): Promise<Placement[]> {
   if (items.length === 0) return [];
-  const wanted = items.map(({ name }) => name);
-  const loneId = items.length === 1 ? items[0].id : null;
-  const names = await findFreeNames(tx, table, parentId, wanted, loneId);
+  const typed = await tx.all<{ id: string; type: WantedName['type'] }>(
+    `SELECT id, ${TYPE_COLUMN[table]} AS type FROM ${table} WHERE id IN ${LIST}`,
+    [JSON.stringify(items.map(({ id }) => id))],
+  );
+  const types = new Map(typed.map(({ id, type }) => [id, type]));
+  const wanted = items.map(({ id, name }) => ({ name, type: types.get(id) }));
+  const exceptId = items.length === 1 ? items[0].id : null;
+  const names = await findFreeNames(tx, { table, parentId, exceptId }, wanted);
   const rows = Object.fromEntries(items.map(({ id }, index) => [id, keyedName(names[index])]));
   const naming = Object.keys(rows[items[0].id]).map(
     (column) => `${column} = value ->> '${column}'`,

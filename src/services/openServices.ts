@@ -6,6 +6,7 @@ import { createBackground } from './background';
 import { createChanges } from './changes';
 import type { Core } from './core';
 import { createEraser } from './eraser';
+import { createHistory } from './history/history';
 import { createImports } from './imports/imports';
 import { createJobs } from './jobs/jobs';
 import { createLedger } from './jobs/ledger';
@@ -13,6 +14,7 @@ import { createLibrary } from './library/library';
 import { createRecycler } from './library/recycler';
 import { createThumbnails } from './library/thumbnails';
 import { createMarking } from './marks/marking';
+import { createOffice } from './office/office';
 import { createScans } from './scans/scans';
 import { createSettings } from './settings';
 import { createSharing } from './sharing/sharing';
@@ -41,6 +43,7 @@ export async function openServices(ports: ServicePorts, engine: Engine) {
   const eraser = createEraser(core, jobs);
   const library = createLibrary(core, thumbnails);
   const { recycler, purgeExpired } = createRecycler(core, eraser);
+  const history = createHistory(core, thumbnails);
   const tools = createTools(core, jobs);
   const { scans, resumeScans } = createScans(core, jobs, eraser);
 
@@ -60,7 +63,9 @@ export async function openServices(ports: ServicePorts, engine: Engine) {
     recycler,
     tools,
     ...createImports(core, library),
-    ...createMarking(core, thumbnails),
+    history,
+    ...createMarking(core, history),
+    office: createOffice({ ...core, history, library }),
     sharing: createSharing(core),
     viewing: createViewing(core),
     scans,

@@ -5,7 +5,7 @@ import { missingFileError } from '@/domain/ports/pdfReader';
 
 import type { Core } from './core';
 
-export type Viewed = { kind: 'pdf'; pdf: OpenPdf } | { kind: 'image' | 'text' | 'office' };
+export type Viewed = { kind: 'pdf'; pdf: OpenPdf } | { kind: 'image' | 'text' };
 
 export function createViewing({ files, engine }: Pick<Core, 'files' | 'engine'>) {
   return {
@@ -15,8 +15,7 @@ export function createViewing({ files, engine }: Pick<Core, 'files' | 'engine'>)
       if ((await files.sizeOf(path)) === null) throw missingFileError();
       if (warning) throw new AppError('cannotOpen', warning);
       if (type === 'pdf') return { kind: 'pdf', pdf: await engine.openPdf(path) };
-      if (type === 'jpeg' || type === 'png') return { kind: 'image' };
-      return { kind: type === 'txt' ? 'text' : 'office' };
+      return { kind: type === 'txt' ? 'text' : 'image' };
     },
   };
 }

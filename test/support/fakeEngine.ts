@@ -7,7 +7,14 @@ import type { Task } from '@/domain/task';
 
 // The stand-in's files are text: a header for the type, then all that the input held. So a marker
 // word in a photo can be followed to every file that is made from it.
-const HEADERS = { pdf: '%PDF', jpeg: '%JPEG', png: '%PNG' } as const;
+const HEADERS = {
+  pdf: '%PDF',
+  jpeg: '%JPEG',
+  png: '%PNG',
+  docx: '%DOCX',
+  xlsx: '%XLSX',
+  pptx: '%PPTX',
+} as const;
 const PAGE_BREAK = '\n%PAGE ';
 const PHOTO_SIZE = { widthPx: 3000, heightPx: 4000 };
 const SMALL_SIZE = { widthPx: 1200, heightPx: 1600 };

@@ -45,8 +45,9 @@ export async function readMarkedState({ phone, services }: Running): Promise<str
       id: null,
       picturePath: 'picturePath' in mark && contentOf(mark.picturePath),
     }));
+    const edits = await phone.sql('SELECT seq, edit FROM officeEdits WHERE documentId = ?', [id]);
     const isTouched = marks.length > 0 || Object.values(state).includes(true);
-    if (isTouched) lines.push(`${name} ${JSON.stringify([described, state])}`);
+    if (isTouched) lines.push(`${name} ${JSON.stringify([described, edits, state])}`);
   }
   return lines;
 }

@@ -39,6 +39,7 @@ export const EACH_TOOL: ToolOptions[] = [
   },
   { kind: 'compress', level: 'high' },
   { kind: 'imagesToPdf', paper: 'a4' },
+  { kind: 'convert', from: 'pdf', fitsWidth: false },
 ];
 
 /** Documents that the tool can work on, holding this text. */

@@ -57,6 +57,16 @@ export const TOOLS = {
     types: ['jpeg', 'png'],
     takesSeveral: true,
   },
+  convert: {
+    label: 'Convert',
+    route: '/tools/convert',
+    icon: 'swap-horizontal-outline',
+    accent: 'amber',
+    hint: 'Turn a Word, Excel or PowerPoint file into a PDF, or a PDF into a Word file. The layout is kept.',
+    chooseLabel: 'Choose a file',
+    types: ['docx', 'xlsx', 'pptx', 'pdf'],
+    takesSeveral: false,
+  },
 } satisfies Record<string, Tool>;
 
 export const openTool = ({ route }: Tool, documents: Document[] = []) =>

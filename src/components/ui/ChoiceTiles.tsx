@@ -11,7 +11,8 @@ interface ChoiceTilesProps<Value> {
   label: string;
   tiles: readonly { value: Value; label: string; hint?: string; picture?: ReactNode }[];
   chosen: Value;
-  onChoose(value: Value): void;
+  /** Left out where there is only one. */
+  onChoose?(value: Value): void;
 }
 
 /** A labelled row of equal tiles, of which one is chosen. */
@@ -30,7 +31,7 @@ export function ChoiceTiles<Value>({ label, tiles, chosen, onChoose }: ChoiceTil
               key={tile.label}
               role="radio"
               aria-checked={isChosen}
-              onPress={() => onChoose(tile.value)}
+              onPress={() => onChoose?.(tile.value)}
               style={[styles.tile, isChosen ? active : resting]}
             >
               {tile.picture}

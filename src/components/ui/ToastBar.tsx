@@ -14,7 +14,8 @@ interface ToastBarProps {
   isLasting?: boolean;
 }
 
-const SHOWN_MS = 8000;
+const READING_MS = 4000;
+const ACTING_MS = 8000;
 
 /** Floats at the foot of its parent, which a screen picks so that no control is covered. */
 export function ToastBar({ bottom = SPACE.md, isLasting }: ToastBarProps) {
@@ -24,7 +25,7 @@ export function ToastBar({ bottom = SPACE.md, isLasting }: ToastBarProps) {
 
   useEffect(() => {
     if (!toast || isLasting) return;
-    const timer = setTimeout(hideToast, SHOWN_MS);
+    const timer = setTimeout(hideToast, toast.action ? ACTING_MS : READING_MS);
     return () => clearTimeout(timer);
   }, [toast, isLasting]);
 
@@ -34,7 +35,7 @@ export function ToastBar({ bottom = SPACE.md, isLasting }: ToastBarProps) {
     <View
       role="status"
       aria-live="polite"
-      style={[styles.bar, { bottom, backgroundColor: colors.toast }]}
+      style={[styles.bar, { bottom, backgroundColor: colors.toast }, !action && styles.passing]}
     >
       <Text color="onToast" numberOfLines={2} style={styles.text}>
         {text}
@@ -67,6 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     boxShadow: SHADOW.dialog,
   },
+  passing: { pointerEvents: 'none' },
   text: { flex: 1, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.lg },
   action: { justifyContent: 'center', paddingHorizontal: SPACE.lg },
 });

@@ -12,6 +12,7 @@ import type { useSending } from '@/hooks/viewer/useSending';
 import { SPACE } from '@/theme/metrics';
 import { countOf } from '@/utils/wording';
 
+import { SaveButton } from './SaveButton';
 import { ShareButton } from './ShareButton';
 
 interface PdfHeaderProps {
@@ -41,14 +42,7 @@ export function PdfHeader({ document, markup, sending, onSearch }: PdfHeaderProp
     <Header title={document.name} subtitle={isSending ? 'Preparing…' : standing}>
       <View style={styles.actions}>
         <IconButton icon="search-outline" label="Search" fill="panel" onPress={onSearch} />
-        <IconButton
-          icon="save-outline"
-          label="Save"
-          color={isDirty ? 'onPrimaryTint' : 'text'}
-          fill={isDirty ? 'primaryTint' : 'panel'}
-          disabled={isSending}
-          onPress={() => setIsChoosing(true)}
-        />
+        <SaveButton isDue={isDirty} isBusy={isSending} onPress={() => setIsChoosing(true)} />
         <ShareButton isBusy={isSending} onPress={share} />
       </View>
       {isChoosing && (

@@ -6,9 +6,9 @@ import type { Document } from '@/domain/document';
 import type { OpenPdf } from '@/domain/openPdf';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useLeaveQuestion } from '@/hooks/useLeaveQuestion';
 import { useMarkup } from '@/hooks/viewer/markup/useMarkup';
 import { createFinding } from '@/hooks/viewer/search/createFinding';
-import { useLeaveQuestion } from '@/hooks/viewer/useLeaveQuestion';
 import { useSending } from '@/hooks/viewer/useSending';
 import { useColors } from '@/theme/palette';
 

@@ -2,12 +2,14 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { lengthOf } from '@/components/library/documentLooks';
+import { OfficeEditor } from '@/components/office/OfficeEditor';
 import { TextFileView } from '@/components/textFile/TextFileView';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
 import type { Document } from '@/domain/document';
 import { AppError } from '@/domain/errors';
+import { isOfficeType } from '@/domain/office';
 import { useShareDocument } from '@/hooks/marks/useShareDocument';
 import { useBusy } from '@/hooks/useBusy';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -16,7 +18,6 @@ import { useServices } from '@/hooks/useServices';
 import { useViewed } from '@/hooks/viewer/useViewed';
 import { useColors } from '@/theme/palette';
 
-import { FileCard } from './FileCard';
 import { ImagePage } from './ImagePage';
 import { PdfViewer } from './PdfViewer';
 import { ShareButton } from './ShareButton';
@@ -48,7 +49,6 @@ function OpenedDocument({ document, onRetry }: { document: Document; onRetry(): 
           <ImagePage name={document.name} path={document.path} stage={stage} onShare={share} />
         )}
         {viewed.kind === 'text' && <TextFileView document={document} />}
-        {viewed.kind === 'office' && <FileCard document={document} onShare={share} />}
       </View>
     </>
   );
@@ -69,13 +69,13 @@ export function Viewer({ documentId }: { documentId: string }) {
       </Screen>
     );
   }
+  const retry = () => setTries(tries + 1);
+  if (isOfficeType(document.type)) {
+    return <OfficeEditor key={tries} document={document} type={document.type} onRetry={retry} />;
+  }
   return (
     <Screen>
-      <OpenedDocument
-        key={`${document.path} ${tries}`}
-        document={document}
-        onRetry={() => setTries(tries + 1)}
-      />
+      <OpenedDocument key={`${document.path} ${tries}`} document={document} onRetry={retry} />
     </Screen>
   );
 }

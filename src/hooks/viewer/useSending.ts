@@ -1,12 +1,10 @@
-import { useEffect, useRef } from 'react';
-
 import type { Task } from '@/domain/task';
 import { ask, showToast } from '@/store/notices';
-import { createTask } from '@/utils/task';
 
 import { useBusy } from '../useBusy';
 import { usePorts } from '../usePorts';
 import { useServices } from '../useServices';
+import { useTaskOnScreen } from '../useTaskOnScreen';
 import type { Markup } from './markup/createMarkup';
 
 /** The ways in which a marked PDF is kept or sent. */
@@ -14,13 +12,7 @@ export function useSending({ documentId, pdf, store, refresh, whenLanded }: Mark
   const { marks, history, sharing } = useServices();
   const { haptics } = usePorts();
   const [isSending, whileSending] = useBusy();
-
-  // A long file must not bring up a system sheet over whichever screen comes next.
-  const isLeft = useRef(false);
-  useEffect(() => {
-    isLeft.current = false;
-    return () => void (isLeft.current = true);
-  }, []);
+  const newTask = useTaskOnScreen();
 
   const send = (confirmLabel: string, work: (task: Task) => Promise<unknown>) =>
     whileSending(async () => {
@@ -28,7 +20,7 @@ export function useSending({ documentId, pdf, store, refresh, whenLanded }: Mark
       const isChanged = pdf.isSigned && store.getState().marks.length > 0;
       const message = isChanged && (await marks.signatureWarning(documentId));
       if (message && !(await ask({ title: 'A signed PDF', message, confirmLabel }))) return;
-      await work(createTask({ isCancelled: () => isLeft.current }));
+      await work(newTask());
     });
 
   return {

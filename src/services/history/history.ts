@@ -31,6 +31,10 @@ export interface Turn {
   edit(make: (tx: Sql) => Promise<unknown>, commit?: Storage['commit']): Promise<void>;
   /** Makes the present content the saved one, and clears the history. */
   confirmSaved(commit?: Storage['commit']): Promise<void>;
+  /** Drops the draft, kept or not. */
+  returnToSaved(commit: Storage['commit']): Promise<void>;
+  undo(): Promise<void>;
+  redo(): Promise<void>;
 }
 
 const undo: Change = async (tx, id, editor) => {
@@ -113,6 +117,9 @@ export function createHistory(core: Core, thumbnails: Thumbnails) {
         work({
           edit: (make, commit) => perform(id, record(make), commit),
           confirmSaved: (commit) => perform(id, confirmSaved, commit),
+          returnToSaved: (commit) => perform(id, returnToSaved, commit),
+          undo: () => perform(id, undo),
+          redo: () => perform(id, redo),
         }),
       ),
 

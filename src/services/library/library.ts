@@ -7,6 +7,7 @@ import type { IncomingFile } from '@/domain/ports/files';
 
 import type { Core } from '../core';
 import { addFile, type AddTerms } from './addFile';
+import { addMade, type Made } from './addMade';
 import { createArranging } from './arranging';
 import { browse, listDocumentsUnder } from './browse';
 import { replaceFile, type WriteVersion } from './replaceFile';
@@ -74,6 +75,7 @@ export function createLibrary(core: Core, thumbnails: Thumbnails) {
     addFile: (file: IncomingFile, folderId: string | null, terms?: AddTerms) =>
       addFile(core, file, folderId, terms).then(announce),
     beginAdding,
+    addMade: (made: Made) => addMade(core, made).then(announce),
     replaceFile: (id: string, writeVersion: WriteVersion) =>
       replaceFile(core, id, writeVersion).then(announce),
   };

@@ -1,5 +1,7 @@
 import { requireDocument, updateDocumentFile } from '@/db/documents';
+import { insertSavedDraft } from '@/db/savedDrafts';
 import { type Document, FILE_KINDS } from '@/domain/document';
+import { isOfficeType } from '@/domain/office';
 import type { StoredPath } from '@/domain/ports/files';
 
 import type { Core } from '../core';
@@ -16,6 +18,7 @@ export function replaceFile(core: Core, id: string, writeVersion: WriteVersion):
     await writeVersion(path, current);
     const file = await checkOutput(core, { path, type: current.type });
     return write.commit(async (tx) => {
+      if (isOfficeType(current.type)) await insertSavedDraft(tx, id, path);
       await updateDocumentFile(tx, id, file, clock.now());
       return requireDocument(tx, id);
     });

@@ -6,8 +6,7 @@ import type { Mark, TextRequest } from '@/domain/marks';
 import { createTask } from '@/utils/task';
 
 import type { Core } from '../core';
-import { createHistory } from '../history/history';
-import type { Thumbnails } from '../library/thumbnails';
+import type { History } from '../history/history';
 import { markEditor } from './markEditor';
 import { createMarkEdits } from './markEdits';
 import { SIGNATURE_WARNINGS } from './markRules';
@@ -19,9 +18,8 @@ export interface MarkedState extends HistoryState {
   marks: Mark[];
 }
 
-export function createMarking(core: Core, thumbnails: Thumbnails) {
+export function createMarking(core: Core, history: History) {
   const { db, engine } = core;
-  const history = createHistory(core, thumbnails);
   history.register('pdf', markEditor);
 
   const marks = {
@@ -48,5 +46,5 @@ export function createMarking(core: Core, thumbnails: Thumbnails) {
       updateReadingPlace(db, id, place).catch(() => {}),
   };
 
-  return { marks, history, signatures: createSignatures(core) };
+  return { marks, signatures: createSignatures(core) };
 }

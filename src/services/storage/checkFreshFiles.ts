@@ -6,6 +6,7 @@ import { selectDocumentShowing } from '@/db/marks';
 import { requestRedraw, requestThumbnail, requestThumbnailAgain } from '@/db/thumbnails';
 
 import type { Core } from '../core';
+import { rescuingEdits } from '../office/tornSave';
 import { fingerprintOf, FLUSH_MS } from './fingerprint';
 
 type OnDocumentLost = (tx: Sql, documentId: string) => Promise<void>;
@@ -23,14 +24,15 @@ async function undo(tx: Sql, file: FreshFile, onLost: OnDocumentLost): Promise<s
       : marked && `A picture or signature on “${marked.name}”`;
 
   await requestThumbnailAgain(tx, file.path);
-  await undoFreshFile(tx, file);
+  const drafted = await rescuingEdits(tx, file, () => undoFreshFile(tx, file));
   if (document) await (file.replacedPath ? requestThumbnail : onLost)(tx, document.id);
   if (marked) {
     await updateDraft(tx, marked.id, file.writtenAt);
     await requestRedraw(tx, marked.id);
   }
 
-  const outcome = file.replacedPath ? 'The version before it is back.' : 'It had to be removed.';
+  const loss = file.replacedPath ? 'The version before it is back.' : 'It had to be removed.';
+  const outcome = drafted ? `Your edits are back as a draft of “${drafted.name}”.` : loss;
   return subject && `${subject} was not fully saved when your phone switched off. ${outcome}`;
 }
 

@@ -1,3 +1,4 @@
+import { CONVERSIONS, type ConvertibleType } from '@/domain/convert';
 import type { PageRange } from '@/domain/pageRanges';
 import type { CompressLevel, PaperChoice, ToolInput } from '@/domain/tools';
 
@@ -9,7 +10,11 @@ export type ToolOptions =
   | { kind: 'merge' }
   | { kind: 'split'; ranges: PageRange[]; isOneFile: boolean }
   | { kind: 'compress'; level: CompressLevel }
-  | { kind: 'imagesToPdf'; paper: PaperChoice };
+  | { kind: 'imagesToPdf'; paper: PaperChoice }
+  | { kind: 'convert'; from: ConvertibleType; fitsWidth: boolean };
+
+export const outputTypeOf = (options: ToolOptions) =>
+  options.kind === 'convert' ? CONVERSIONS[options.from] : 'pdf';
 
 export interface ToolRun extends JobContext {
   name: string;
@@ -44,9 +49,18 @@ export async function runTool(
     return { outputs, notes, newFolderName: outputs.length > 1 ? name : undefined };
   }
 
-  const path = newOutputPath('pdf');
-  const outputs: JobOutput[] = [{ name, type: 'pdf', path, pageCount }];
+  const type = outputTypeOf(options);
+  const path = newOutputPath(type);
+  const outputs: JobOutput[] = [{ name, type, path, pageCount }];
   switch (options.kind) {
+    case 'convert': {
+      const source = { ...inputs[0], type: options.from, fitsWidth: options.fitsWidth };
+      const converted = await engine.convert(source, path, task);
+      return {
+        outputs: [{ ...outputs[0], pageCount: converted.pageCount }],
+        notes: converted.notes,
+      };
+    }
     case 'merge': {
       // The engine knows the total only once it has opened the last input.
       const report = (done: number) => task.report(done, pageCount);

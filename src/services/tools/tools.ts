@@ -9,7 +9,7 @@ import type { JobHandler } from '../jobs/handler';
 import type { Jobs } from '../jobs/jobs';
 import { fileAsSeen } from '../marks/asSeen';
 import { checkPdfs, checkSizes } from './checkInputs';
-import { runTool, type ToolOptions } from './runTool';
+import { outputTypeOf, runTool, type ToolOptions } from './runTool';
 
 export interface ToolRequest {
   options: ToolOptions;
@@ -23,7 +23,7 @@ interface ToolParams extends Pick<ToolRequest, 'options' | 'folderId'> {
   pageCount: number;
 }
 
-const KINDS: ToolOptions['kind'][] = ['merge', 'split', 'compress', 'imagesToPdf'];
+const KINDS: ToolOptions['kind'][] = ['merge', 'split', 'compress', 'imagesToPdf', 'convert'];
 
 export function createTools(core: Core, jobs: Jobs) {
   async function requireDocuments(ids: string[]): Promise<Document[]> {
@@ -35,11 +35,13 @@ export function createTools(core: Core, jobs: Jobs) {
     );
   }
 
-  async function check({ options: { kind }, documentIds }: ToolRequest) {
+  async function check({ options, documentIds }: ToolRequest) {
     const documents = await requireDocuments(documentIds);
     const damaged = documents.find(({ warning }) => warning !== null);
     if (damaged) throw new AppError('cannotOpen', `“${damaged.name}”: ${damaged.warning}`);
-    if (kind !== 'imagesToPdf') return checkPdfs(core, documents);
+    const takesPdfs =
+      options.kind === 'convert' ? options.from === 'pdf' : options.kind !== 'imagesToPdf';
+    if (takesPdfs) return checkPdfs(core, documents);
     await checkSizes(core, documents);
     return { pageCounts: [documents.length], warnings: [] };
   }
@@ -57,7 +59,7 @@ export function createTools(core: Core, jobs: Jobs) {
         inputs.push({ path, name: document.name });
       }
       const result = await runTool(core, options, { ...context, name: title, inputs, pageCount });
-      return { ...result, origin: 'tool', folderId };
+      return { ...result, origin: options.kind === 'convert' ? 'convert' : 'tool', folderId };
     },
   };
   for (const kind of KINDS) jobs.register(kind, handler);
@@ -72,7 +74,7 @@ export function createTools(core: Core, jobs: Jobs) {
       confirm: (warnings: string[]) => Promise<boolean>,
     ): Promise<string | null> {
       const { options, documentIds: inputIds, folderId } = request;
-      const title = acceptDocumentName(request.name, 'pdf');
+      const title = acceptDocumentName(request.name, outputTypeOf(options));
       const { pageCounts, warnings } = await check(request).catch((error: unknown) => {
         throw toAppError(error);
       });

@@ -1,14 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { BarButton, LARGEST_LABEL_SCALE } from '@/components/ui/BarButton';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
-import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import type { Markup } from '@/hooks/viewer/markup/createMarkup';
 import { attempt } from '@/store/notices';
-import { RADIUS, SPACE } from '@/theme/metrics';
-import { useColors } from '@/theme/palette';
 
 const TOOLS = [
   { tool: 'select', label: 'Select', icon: 'hand-left' },
@@ -21,39 +17,11 @@ const TOOLS = [
 
 // Seven least targets, and the word Highlight.
 const WIDTH_FOR_ALL = 390;
-// Six labels of this size still fit on the narrowest phone.
-const LARGEST_LABEL_SCALE = 1.25;
 
 /** Where they do not fit beside the tools, Undo and Redo float just above them. */
 export function useIsBarNarrow() {
   const { width, fontScale } = useWindowDimensions();
   return width < WIDTH_FOR_ALL * Math.max(1, Math.min(fontScale, LARGEST_LABEL_SCALE));
-}
-
-interface BarButtonProps extends TouchableProps {
-  icon: IconName;
-  label: string;
-  isActive?: boolean;
-}
-
-function BarButton({ icon, label, isActive, ...rest }: BarButtonProps) {
-  const colors = useColors();
-  const color = isActive ? 'onPrimaryTint' : 'secondText';
-  return (
-    <Touchable aria-label={label} style={styles.button} {...rest}>
-      <View style={[styles.face, { backgroundColor: colors[isActive ? 'primaryTint' : 'page'] }]}>
-        <Icon name={icon} color={color} />
-      </View>
-      <Text
-        variant="caption"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
-      >
-        {label}
-      </Text>
-    </Touchable>
-  );
 }
 
 export function HistoryButtons({ markup, isBare }: { markup: Markup; isBare?: boolean }) {
@@ -94,12 +62,4 @@ export function ToolBar({ markup, onChoose }: { markup: Markup; onChoose(): void
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: 600 },
-  button: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.xs + 2 },
-  face: {
-    width: 42,
-    height: 30,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.control,
-  },
 });

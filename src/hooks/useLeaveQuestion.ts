@@ -1,17 +1,26 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent } from 'react';
-import { useStore } from 'zustand';
+import { type StoreApi, useStore } from 'zustand';
 
 import { attempt, choose, hideToast, showToast } from '@/store/notices';
 
-import { useBusy } from '../useBusy';
-import { useServices } from '../useServices';
-import type { Markup } from './markup/createMarkup';
+import { useBusy } from './useBusy';
+import { useServices } from './useServices';
+
+interface Edited {
+  documentId: string;
+  store: Pick<
+    StoreApi<{ isDirty: boolean; landingCount: number }>,
+    'getState' | 'getInitialState' | 'subscribe'
+  >;
+  refresh(): Promise<unknown>;
+  whenLanded(): Promise<unknown>;
+}
 
 /** Asks about unsaved edits when the screen goes, whatever it is that takes it away. */
-export function useLeaveQuestion(name: string, markup: Markup) {
-  const { documentId, store, refresh, whenLanded } = markup;
+export function useLeaveQuestion(name: string, edited: Edited) {
+  const { documentId, store, refresh, whenLanded } = edited;
   const { history } = useServices();
   const navigation = useNavigation();
   const mayBeDirty = useStore(store, (state) => state.isDirty || state.landingCount > 0);

@@ -1,0 +1,1 @@
+export { Convert as default } from '@/components/tools/Convert';

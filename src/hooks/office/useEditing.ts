@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { type AppError, toAppError } from '@/domain/errors';
+import type { OfficeType } from '@/domain/office';
+import { createTask } from '@/utils/task';
+
+import { useServices } from '../useServices';
+import { createEditing, type Editing } from './editing';
+
+/** Opens an Office document with its draft, and puts it among the recents. */
+export function useEditing<Type extends OfficeType>(id: string, type: Type) {
+  const { office, history, library } = useServices();
+  const [opened, setOpened] = useState<{ editing?: Editing<Type>; error?: AppError }>({});
+  const { editing } = opened;
+
+  useEffect(() => {
+    let isLeft = false;
+    async function open() {
+      const session = await office.open(id, type, createTask({ isCancelled: () => isLeft }));
+      const made = await createEditing(history, id, session);
+      if (isLeft) return;
+      setOpened({ editing: made });
+      await library.markOpened(id);
+    }
+    open().catch((error: unknown) => isLeft || setOpened({ error: toAppError(error) }));
+    return () => void (isLeft = true);
+  }, [office, history, library, id, type]);
+
+  // Android may kill the app at any time once it is out of sight.
+  useEffect(() => {
+    const watch = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') editing?.landQuietly();
+    });
+    return () => watch.remove();
+  }, [editing]);
+
+  return opened;
+}
