@@ -1,0 +1,54 @@
+import type { PageSize } from '@/domain/geometry';
+import type { Task } from '@/domain/task';
+
+import { orElse } from '../drawingMl/orElse';
+import { clamp, pointsAttribute } from '../drawingMl/units';
+import type { OfficePackage } from '../package/openPackage';
+import { readRelationships } from '../package/relationships';
+import { damagedError } from '../xml/syntax';
+import { attribute, child, children, foreignAttribute, type XmlElement } from '../xml/tree';
+
+export interface SlideEntry {
+  id: string;
+  relationshipId: string;
+  partName: string;
+}
+
+export interface Deck extends OfficePackage {
+  presentation: XmlElement;
+  size: PageSize;
+  /** In the order of the show, hidden ones included. */
+  slides: readonly SlideEntry[];
+}
+
+// PowerPoint's own limits: 1 and 56 inches.
+const [SHORTEST_SIDE_PT, LONGEST_SIDE_PT] = [72, 4032];
+const HIDDEN = /<(?:[\w.-]+:)?sld\s(?:[^>]*\s)?show\s*=\s*["'](?:0|false)["']/;
+
+/** Parses no slide. */
+export async function readDeck({ parts, mainPart }: OfficePackage, task: Task): Promise<Deck> {
+  const presentation = await parts.readXml(mainPart, task);
+  if (presentation.tag !== 'presentation') throw damagedError();
+  const relationships = await readRelationships(parts, mainPart, task);
+  const slides = children(child(presentation, 'sldIdLst'), 'sldId').map((entry) => {
+    const relationshipId = foreignAttribute(entry, 'id') ?? '';
+    const partName = relationships.get(relationshipId)?.target ?? '';
+    return { id: attribute(entry, 'id') ?? '', relationshipId, partName };
+  });
+  const sideOf = (name: string, usualPt: number) =>
+    clamp(
+      pointsAttribute(child(presentation, 'sldSz'), name) || usualPt,
+      SHORTEST_SIDE_PT,
+      LONGEST_SIDE_PT,
+    );
+  const size = { widthPt: sideOf('cx', 720), heightPt: sideOf('cy', 540) };
+  return { parts, mainPart, presentation, size, slides };
+}
+
+/** Judges a slide's XML without parsing it. */
+export const saysHidden = (xml: string) => HIDDEN.test(xml);
+
+export const isSlideHidden = (deck: Deck, index: number, task: Task) =>
+  orElse(false, async () =>
+    saysHidden(await deck.parts.readText(deck.slides[index].partName, task)),
+  );
