@@ -4,21 +4,19 @@ import { scheduleOnUI } from 'react-native-worklets';
 
 import { MOTION_MS } from '@/theme/metrics';
 
-import type { PageLayout } from './pageLayout';
+import type { Extent, PageLayout } from './pageLayout';
 import { atReadingPlace, samePlaceIn } from './pagesInView';
 import { keptInBounds, type Viewpoint } from './viewpoint';
 
-export type LiveViewpoint = ReturnType<typeof useViewpoint>;
+export type LiveViewpoint = ReturnType<typeof useLiveViewpoint>;
 
 /** The zoom and scroll of a stage. They live on the UI thread, and the methods are worklets. */
-export function useViewpoint(layout: PageLayout, readingPlace = 0) {
-  const { extent } = layout;
-  const start = atReadingPlace(layout, readingPlace);
+export function useLiveViewpoint(extent: Extent, start: Viewpoint) {
   const zoom = useSharedValue(start.zoom);
   const scrollX = useSharedValue(start.scrollX);
   const scrollY = useSharedValue(start.scrollY);
 
-  const viewpoint = useMemo(() => {
+  return useMemo(() => {
     const read = (): Viewpoint => {
       'worklet';
       return { zoom: zoom.get(), scrollX: scrollX.get(), scrollY: scrollY.get() };
@@ -39,6 +37,11 @@ export function useViewpoint(layout: PageLayout, readingPlace = 0) {
     };
     return { extent, zoom, scrollX, scrollY, read, moveTo, glideTo };
   }, [extent, zoom, scrollX, scrollY]);
+}
+
+/** The same for a column of pages. */
+export function useViewpoint(layout: PageLayout, readingPlace = 0) {
+  const viewpoint = useLiveViewpoint(layout.extent, atReadingPlace(layout, readingPlace));
 
   // Turning the phone lays the pages out anew, and the reader's place must not change with it.
   const shownLayout = useRef(layout);

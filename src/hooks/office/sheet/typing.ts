@@ -1,0 +1,169 @@
+import { cellName } from '@/domain/cellNames';
+import { toAppError } from '@/domain/errors';
+import type { Clock } from '@/domain/ports/system';
+import type { CellEdit, CellRange } from '@/domain/sheet';
+import { ask } from '@/store/notices';
+import { createTask } from '@/utils/task';
+import { changeBetween } from '@/utils/textChange';
+
+import type { Editing } from '../editing';
+import {
+  type Entry,
+  entryOf,
+  type Stretch,
+  withFunction,
+  withReference,
+  withSign,
+} from './formulaText';
+import {
+  cellBeside,
+  type Choice,
+  choiceOf,
+  choiceOfRange,
+  placeOf,
+  type SheetStore,
+  type Typing,
+} from './sheetState';
+
+interface Surroundings {
+  editing: Editing<'xlsx'>;
+  store: SheetStore;
+  clock: Clock;
+  goTo(sheet: number, choice?: Choice): void;
+}
+
+/** What happens in the formula bar. Typed text is dropped only by Cancel. */
+export function createTyping({ editing, store, clock, goTo }: Surroundings) {
+  const { file } = editing;
+
+  function set(typing: Typing | null) {
+    store.setState({ typing });
+    editing.holdTyping(typing && typing.text !== typing.original ? land : null);
+  }
+
+  function begin(isSelected = false): Typing | null {
+    const { typing, view, sheet, choice } = store.getState();
+    if (typing || !view) return typing;
+    const place = placeOf(view, sheet, choice.cell);
+    const original = file.describeCell(place).typed;
+    return {
+      ...entryOf(original, isSelected),
+      place,
+      original,
+      cause: null,
+      pointer: null,
+      isCaretSet: true,
+    };
+  }
+
+  function change(how: (typing: Typing) => Partial<Typing>) {
+    const typing = begin();
+    if (typing) set({ ...typing, ...how(typing) });
+  }
+
+  const rewrite = (how: (entry: Entry) => Entry, pointer: Choice | null = null) =>
+    change((typing) => ({ ...how(typing), pointer, cause: null, isCaretSet: true }));
+
+  function refuse(typing: Typing, error: unknown) {
+    const { message: title, reason } = toAppError(error);
+    const later = store.getState().typing;
+    if (later && later !== typing && later.text !== later.original) {
+      void ask({
+        title,
+        message: `“${typing.text}” was not put in ${cellName(typing.place)}. ${reason}`,
+      });
+      return;
+    }
+    goTo(typing.place.sheet, choiceOf(typing.place));
+    set({ ...typing, cause: reason, isCaretSet: true });
+  }
+
+  /** Throws at once what cannot be understood, so that the next cell can be typed in without a wait. */
+  function send(): Promise<void> {
+    const { typing } = store.getState();
+    if (!typing) return Promise.resolve();
+    const fail = (error: unknown): never => {
+      refuse(typing, error);
+      throw error;
+    };
+    let edit: CellEdit | undefined;
+    try {
+      const thisYear = new Date(clock.now()).getFullYear();
+      if (typing.text !== typing.original)
+        edit = file.readTyped(typing.place, typing.text, thisYear);
+    } catch (error) {
+      fail(error);
+    }
+    set(null);
+    goTo(typing.place.sheet);
+    return edit ? editing.edit(edit).catch(fail) : Promise.resolve();
+  }
+
+  async function land() {
+    await send();
+  }
+
+  /** False when the entry was refused. Its cause is then beside the field. */
+  function finish(): boolean {
+    void land().catch(() => {});
+    return store.getState().typing === null;
+  }
+
+  function point(pointer: Choice) {
+    const { sheet, typing } = store.getState();
+    const otherSheet = sheet === typing?.place.sheet ? undefined : file.tabs[sheet].name;
+    rewrite((entry) => withReference(entry, pointer.range, otherSheet), pointer);
+  }
+
+  function cancel() {
+    const { typing } = store.getState();
+    set(null);
+    if (typing) goTo(typing.place.sheet);
+  }
+
+  return {
+    cancel,
+    finish,
+    point,
+    /** From the grid. */
+    start: () => change(({ caret }) => ({ caret: { ...caret }, isCaretSet: true })),
+    /** From a tap on the field, which places the caret by itself. */
+    focus() {
+      if (!store.getState().typing) change(() => ({ isCaretSet: false }));
+    },
+    type: (text: string) =>
+      change((typing) => {
+        const { start, text: added } = changeBetween(typing.text, text);
+        const caret = { start: start + added.length, end: start + added.length };
+        return { text, caret, pointed: null, pointer: null, cause: null, isCaretSet: false };
+      }),
+    moveCaret(caret: Stretch) {
+      const { typing } = store.getState();
+      if (!typing || (caret.start === typing.caret.start && caret.end === typing.caret.end)) return;
+      set({ ...typing, caret, isCaretSet: false });
+    },
+    pressSign: (sign: string) => rewrite((entry) => withSign(entry, sign)),
+    /** A formula that is only the function is offered the numbers beside its cell. */
+    async pressFunction(name: string, given?: CellRange) {
+      rewrite((entry) => withFunction(entry, name));
+      const { view, typing, sheet } = store.getState();
+      if (typing?.text !== `=${name}()` || typing.place.sheet !== sheet) return;
+      const range = given ?? (await view?.numbersBeside(typing.place, createTask()));
+      if (range && store.getState().typing?.text === typing.text) point(choiceOfRange(range));
+    },
+    enter() {
+      const isAtHome = store.getState().sheet === store.getState().typing?.place.sheet;
+      if (!finish() || !isAtHome) return;
+      const { view, sheet, choice } = store.getState();
+      if (view) goTo(sheet, choiceOf(cellBeside(view, choice.cell, 1, 0)));
+      set(begin(true));
+    },
+    /** For Back, which must neither lose an entry nor be held up for good by a refused one. */
+    async leave() {
+      const cause = store.getState().typing?.cause;
+      if (!cause) return void finish();
+      const question = { title: 'Discard what you typed?', message: cause };
+      if (await ask({ ...question, confirmLabel: 'Discard', isDestructive: true })) cancel();
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import type { SkPicture } from '@shopify/react-native-skia';
+import { useCallback, useEffect, useRef } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+
+import type { SheetView } from '@/domain/sheetLook';
+import { useColors } from '@/theme/palette';
+
+import { usePorts } from '../../usePorts';
+import type { LiveViewpoint } from '../../viewer/useViewpoint';
+import { useViewpointListener } from '../../viewer/useViewpointListener';
+import type { Viewpoint } from '../../viewer/viewpoint';
+import type { GridLayout } from './gridLayout';
+import { createTiler, planTiles, type Tile } from './tiles';
+
+// Photos are sharp at the usual zoom on a dense screen. All else is outlines, and sharp at any.
+const PICTURE_PX_PER_PT = 4.5;
+
+/** The recorded tiles in and around the view. React is not rendered again as they come and go. */
+export function useTiles(
+  view: SheetView,
+  layout: GridLayout,
+  viewpoint: LiveViewpoint,
+  onFailure: (error: unknown) => void,
+) {
+  const ports = usePorts();
+  const colors = useColors();
+  const tiles = useSharedValue<Tile<SkPicture>[]>([]);
+  const tiler = useRef<ReturnType<typeof createTiler>>(null);
+
+  useEffect(() => {
+    const ink = { text: colors.secondText, rule: colors.border };
+    tiler.current = createTiler<SkPicture>({
+      async record({ of, box }, task) {
+        const items = of === 'cells' ? await view.draw(box, task) : view.drawHeadings(of, box, ink);
+        const { withPainter } = await import('@/engine/drawing/paint/painter');
+        return withPainter(ports, items, PICTURE_PX_PER_PT, (paint) => {
+          const recorder = ports.graphics.skia.PictureRecorder();
+          paint(recorder.beginRecording());
+          const picture = recorder.finishRecordingAsPicture();
+          recorder.dispose();
+          return picture;
+        });
+      },
+      show: (shown) => tiles.set(shown),
+      onFailure,
+    });
+    return tiler.current.stop;
+  }, [view, colors, ports, tiles, onFailure]);
+
+  const follow = useCallback(
+    (from: Viewpoint) => void tiler.current?.follow(() => planTiles(layout, from)),
+    [layout],
+  );
+  useViewpointListener(viewpoint, follow);
+  useEffect(() => follow(viewpoint.read()), [follow, viewpoint, view, colors]);
+
+  return tiles;
+}
