@@ -1,5 +1,6 @@
 import { AppError } from '@/domain/errors';
 
+import { finishImage, finishPictures } from './content/images';
 import { openDocument, type HostDocument } from './document';
 import type { PagePixels } from './draw';
 import type { ByteSource } from './file';
@@ -51,6 +52,15 @@ export function createAnswerer({ pdfium, faces, openSource, toDataUri }: Surroun
       withFaces(documentId, ({ readText }) => readText(pageIndex)),
     plainTexts: ({ documentId, firstPageIndex }) =>
       withFaces(documentId, ({ readPlainTexts }) => readPlainTexts(firstPageIndex)),
+    pictureBoxes: ({ documentId, pageIndex }) => documentOf(documentId).readPictureBoxes(pageIndex),
+    content: ({ documentId, pageIndex }) =>
+      withFaces(documentId, ({ readContent }) => readContent(pageIndex)),
+    part({ documentId, pageIndex, part }) {
+      const image = documentOf(documentId).drawPart(pageIndex, part);
+      return image === null ? null : finishImage(image, toDataUri);
+    },
+    remains: ({ documentId, pageIndex, words }) =>
+      finishPictures(documentOf(documentId).drawRemains(pageIndex, words), toDataUri),
     close({ documentId }) {
       documents.get(documentId)?.close();
       documents.delete(documentId);

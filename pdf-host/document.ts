@@ -1,16 +1,17 @@
-import type { PageRequest } from '@/domain/openPdf';
+import type { PageRegion, PageRequest } from '@/domain/openPdf';
 import { AppError, hasCode } from '@/domain/errors';
 import type { PageSize } from '@/domain/geometry';
 import type { PageText } from '@/domain/pageText';
 import { PAGES_MEASURED_ON_OPENING } from '@/domain/ports/pdfReader';
 
+import { type ContentReader, createContentReader, readPictureBoxes } from './content/contentReader';
 import { drawPage, type PagePixels } from './draw';
 import { DAMAGED, type ByteSource } from './file';
 import { createOpening } from './opening';
 import type { Pdfium, Pointer } from './pdfium';
 import { readPlainText, readText } from './text/readText';
 
-export interface HostDocument {
+export interface HostDocument extends ContentReader {
   /** Past the pages that are measured on opening, each repeats the last. */
   pages: PageSize[];
   isSigned: boolean;
@@ -18,6 +19,7 @@ export interface HostDocument {
   draw(request: PageRequest): PagePixels;
   readText(pageIndex: number): PageText;
   readPlainTexts(firstPageIndex: number): string[];
+  readPictureBoxes(pageIndex: number): PageRegion[];
   /** Frees all that PDFium holds. A later call opens the file afresh. */
   close(): void;
 }
@@ -29,10 +31,12 @@ export function openDocument(pdfium: Pdfium, source: ByteSource): HostDocument {
   const forDrawing = createOpening(pdfium, source);
   // Reading a page's text changes the page, which must not show.
   const forText = createOpening(pdfium, source);
+  const contentReader = createContentReader(pdfium, source);
 
   function close() {
     forDrawing.close();
     forText.close();
+    contentReader.close();
   }
 
   function readWith<Result>(read: (pdfium: Pdfium, page: Pointer) => Result, pageIndex: number) {
@@ -79,11 +83,13 @@ export function openDocument(pdfium: Pdfium, source: ByteSource): HostDocument {
   try {
     const pages = measure(PAGES_MEASURED_ON_OPENING);
     return {
+      ...contentReader,
       pages,
       isSigned: forDrawing.lend(0, ({ isSigned }) => isSigned()),
       measurePages: () => measure(Infinity),
       draw,
       readText: (pageIndex) => readWith(readText, pageIndex),
+      readPictureBoxes: (pageIndex) => readWith(readPictureBoxes, pageIndex),
       readPlainTexts(firstPageIndex) {
         const deadline = performance.now() + TEXT_BATCH_MS;
         const texts = [plainTextOf(firstPageIndex)];

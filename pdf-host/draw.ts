@@ -1,9 +1,9 @@
 import type { PageRequest } from '@/domain/openPdf';
-import type { PixelSize } from '@/domain/geometry';
+import type { PageSize, PixelSize } from '@/domain/geometry';
 import { renderSizeOf } from '@/domain/ports/pdfReader';
 
 import type { LoadedPage } from './file';
-import type { Pdfium } from './pdfium';
+import type { Pdfium, Pointer } from './pdfium';
 
 export interface PagePixels extends PixelSize {
   rgba: Uint8ClampedArray<ArrayBuffer>;
@@ -26,16 +26,18 @@ function toRgba(bgrx: Uint32Array) {
   return new Uint8ClampedArray(rgba.buffer);
 }
 
+export const sizeOfLoadedPage = (pdfium: Pdfium, page: Pointer): PageSize => ({
+  widthPt: pdfium.FPDF_GetPageWidthF(page),
+  heightPt: pdfium.FPDF_GetPageHeightF(page),
+});
+
 /** Draws part of a page on white, with its annotations and filled fields. */
 export function drawPage(
   pdfium: Pdfium,
   { page, form }: LoadedPage,
   request: PageRequest,
 ): PagePixels {
-  const pageSize = {
-    widthPt: pdfium.FPDF_GetPageWidthF(page),
-    heightPt: pdfium.FPDF_GetPageHeightF(page),
-  };
+  const pageSize = sizeOfLoadedPage(pdfium, page);
   const region = request.region ?? { leftPt: 0, topPt: 0, ...pageSize };
   const { widthPx, heightPx } = renderSizeOf(region, request.widthPx);
   const acrossPx = (lengthPt: number) => Math.round((lengthPt * widthPx) / region.widthPt);

@@ -3,7 +3,7 @@ import type { PageSize } from '@/domain/geometry';
 
 import { planSubstitutions } from './fonts/plan';
 import type { Pdfium, Pointer } from './pdfium';
-import { absorbAnnotations } from './text/annotations';
+import { absorbAnnotations, showsText } from './text/annotations';
 
 /** PDFium asks for the parts of a file that it needs, and cannot wait for them. */
 export interface ByteSource {
@@ -30,7 +30,7 @@ const REASON_BY_PDFIUM_ERROR: Record<number, string> = {
 // A loaded page keeps its decoded pictures, which makes zooming quick. Two share the screen.
 const LOADED_PAGES = 2;
 // PDFium frees a font with the last page that uses it, and reading one again costs more than a page.
-const FLAT_PAGES = 4;
+export const FLAT_PAGES = 4;
 const FILE_ACCESS_BYTES = 12;
 
 /** One opening of a file in PDFium. It owns every handle, and `close` frees them all. */
@@ -133,11 +133,16 @@ export function loadFile(pdfium: Pdfium, source: ByteSource) {
       return lacksFonts ? planSubstitutions(pdfium, document, page) : null;
     },
 
-    /** A page whose content has taken in its fields and comments. It lasts until the next call. */
-    loadFlatPage(pageIndex: number): Pointer {
+    /** A page whose content has taken in its fields and comments. It outlasts `FLAT_PAGES` more. */
+    loadFlatPage(
+      pageIndex: number,
+      isWanted = showsText,
+      readFirst?: (document: Pointer, page: Pointer) => void,
+    ): Pointer {
       flatPages.splice(FLAT_PAGES).forEach((page) => pdfium.FPDF_ClosePage(page));
       flatPages.unshift(openPage(pageIndex));
-      if (absorbAnnotations(pdfium, flatPages[0], form, () => openPage(pageIndex))) {
+      readFirst?.(document, flatPages[0]);
+      if (absorbAnnotations(pdfium, flatPages[0], form, () => openPage(pageIndex), isWanted)) {
         spoiledPages.add(pageIndex);
       }
       return flatPages[0];

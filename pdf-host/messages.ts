@@ -1,9 +1,15 @@
 // What the app and the host say to each other. Each message travels as one JSON string.
-import type { PageRequest } from '@/domain/openPdf';
+import type { PageRegion, PageRequest } from '@/domain/openPdf';
 import type { ErrorCode } from '@/domain/errors';
+import type { PageBox, PageContent, PagePart, PagePicture } from '@/domain/pageContent';
 import type { PageText } from '@/domain/pageText';
 
 import type { PageStretch } from './stretches';
+
+interface OfPage {
+  documentId: number;
+  pageIndex: number;
+}
 
 interface Calls {
   open: {
@@ -11,9 +17,13 @@ interface Calls {
     result: { stretches: PageStretch[]; isSigned: boolean };
   };
   measure: { params: { documentId: number }; result: PageStretch[] };
-  text: { params: { documentId: number; pageIndex: number }; result: PageText };
+  text: { params: OfPage; result: PageText };
   plainTexts: { params: { documentId: number; firstPageIndex: number }; result: string[] };
   render: { params: { documentId: number; request: PageRequest }; result: string };
+  pictureBoxes: { params: OfPage; result: PageRegion[] };
+  content: { params: OfPage; result: PageContent };
+  part: { params: OfPage & { part: PagePart }; result: string | null };
+  remains: { params: OfPage & { words: PageBox[] }; result: PagePicture[] };
   close: { params: { documentId: number }; result: null };
 }
 

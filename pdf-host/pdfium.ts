@@ -12,7 +12,8 @@ export type BarePdfium = WrappedPdfiumModule & {
     HEAPU32: Uint32Array;
     HEAPF32: Float32Array;
     HEAPF64: Float64Array;
-    wasmExports: Pick<WrappedPdfiumModule, 'FPDFText_GetUnicode'>;
+    /** Many times quicker than the package's wrappers. They take no strings, and give 0 for false. */
+    wasmExports: Pick<WrappedPdfiumModule, Extract<keyof WrappedPdfiumModule, `FPDF${string}`>>;
   };
 };
 

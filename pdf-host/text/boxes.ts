@@ -14,7 +14,7 @@ const USUAL_ASCENT = 0.9;
 const USUAL_DESCENT = 0.25;
 
 /** Takes a point from the file's coordinates to the page as it is shown: cropped and rotated. */
-function createShower(pdfium: Pdfium, page: Pointer): (x: number, y: number) => TextPoint {
+export function createShower(pdfium: Pdfium, page: Pointer): (x: number, y: number) => TextPoint {
   pdfium.FPDF_GetPageBoundingBox(page, pdfium.scratch);
   const [left, top, right, bottom] = pdfium.pdfium.HEAPF32.subarray(pdfium.scratch / 4);
   return [
@@ -30,13 +30,14 @@ export type Measurer = ReturnType<typeof createMeasurer>;
 /** Measures characters, by PDFium's numbers for them. */
 export function createMeasurer(pdfium: Pdfium, page: Pointer, textPage: Pointer) {
   const { scratch, pdfium: runtime } = pdfium;
+  const calls = runtime.wasmExports;
   const show = createShower(pdfium, page);
   const pageAngleDeg = pdfium.FPDFPage_GetRotation(page) * 90;
   const float = (index: number) => runtime.HEAPF32[scratch / 4 + index];
   const double = (index: number) => runtime.HEAPF64[scratch / 8 + index];
 
   function originOf(index: number, angleDeg: number) {
-    pdfium.FPDFText_GetCharOrigin(textPage, index, scratch, scratch + 8);
+    calls.FPDFText_GetCharOrigin(textPage, index, scratch, scratch + 8);
     return turnPoint(show(double(0), double(1)), -angleDeg);
   }
 
@@ -46,13 +47,13 @@ export function createMeasurer(pdfium: Pdfium, page: Pointer, textPage: Pointer)
   }
 
   function measure(index: number): Box {
-    const fontSize = pdfium.FPDFText_GetFontSize(textPage, index);
-    pdfium.FPDFText_GetMatrix(textPage, index, scratch);
+    const fontSize = calls.FPDFText_GetFontSize(textPage, index);
+    calls.FPDFText_GetMatrix(textPage, index, scratch);
     const emPt = Math.abs(fontSize) * Math.hypot(float(2), float(3));
     const slopeDeg = (Math.atan2(float(1) * fontSize, float(0) * fontSize) * 180) / Math.PI;
     const angleDeg = (Math.round((pageAngleDeg - slopeDeg + 360) * 10) % 3600) / 10;
 
-    pdfium.FPDFText_GetLooseCharBox(textPage, index, scratch);
+    calls.FPDFText_GetLooseCharBox(textPage, index, scratch);
     const boundsWidthPt = Math.abs(float(2) - float(0));
     const boundsHeightPt = Math.abs(float(1) - float(3));
     const middle = turnPoint(show((float(0) + float(2)) / 2, (float(1) + float(3)) / 2), -angleDeg);
@@ -86,6 +87,7 @@ export function createMeasurer(pdfium: Pdfium, page: Pointer, textPage: Pointer)
 
   return {
     boxOf,
+    originOf,
     /** True for a space that is not in the file, and that PDFium has put for a gap. */
     isGuessed: (index: number) => pdfium.FPDFText_IsGenerated(textPage, index) === 1,
     /** As the letters of one ligature do. */

@@ -14,7 +14,7 @@ const LATIN_LIGATURE_STARTS = ['f', 'T'].map((letter) => letter.charCodeAt(0));
 const isBlank = (code: number) =>
   code === 32 || (code >= 9 && code <= 13) || code === 0xa0 || (code >= 0x2000 && code <= 0x200a);
 const isIndic = (code: number) => code >= 0x900 && code <= 0xdff;
-const isUnknown = (code: number) =>
+export const isUnknown = (code: number) =>
   (code < 32 && code !== LINE_END_HYPHEN) || code === 0xfffe || code === 0xffff;
 
 /** In heights of the line. Infinity for boxes that are not on one line. */

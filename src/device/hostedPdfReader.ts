@@ -62,6 +62,10 @@ export function createHostedPdfReader(
         renderPage: (request) => ask('render', { documentId, request }),
         readText: (pageIndex) => ask('text', { documentId, pageIndex }),
         readPlainTexts: (firstPageIndex) => ask('plainTexts', { documentId, firstPageIndex }),
+        readPictureBoxes: (pageIndex) => ask('pictureBoxes', { documentId, pageIndex }),
+        readContent: (pageIndex) => ask('content', { documentId, pageIndex }),
+        drawPart: (pageIndex, part) => ask('part', { documentId, pageIndex, part }),
+        drawRemains: (pageIndex, words) => ask('remains', { documentId, pageIndex, words }),
         async close() {
           if (isClosed) return;
           isClosed = true;

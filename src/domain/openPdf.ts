@@ -1,4 +1,5 @@
 import type { PageSize } from './geometry';
+import type { PageBox, PageContent, PagePart, PagePicture } from './pageContent';
 import type { PageText } from './pageText';
 
 /** Part of a PDF page as it is shown, in points from its top left. */
@@ -26,5 +27,13 @@ export interface OpenPdf {
   readText(pageIndex: number): Promise<PageText>;
   /** The `text` alone of this page, and of as many after it as can be read in a moment. */
   readPlainTexts(firstPageIndex: number): Promise<string[]>;
+  /** Where a page's pictures show. It decodes none of them. */
+  readPictureBoxes(pageIndex: number): Promise<PageRegion[]>;
+  /** All that a page is made of, with its filled fields and marks. */
+  readContent(pageIndex: number): Promise<PageContent>;
+  /** A `data:` address of a JPEG or a PNG. Null where those objects draw nothing. */
+  drawPart(pageIndex: number, part: PagePart): Promise<string | null>;
+  /** What a scanned page shows besides these words, cut out on white. */
+  drawRemains(pageIndex: number, words: PageBox[]): Promise<PagePicture[]>;
   close(): Promise<void>;
 }

@@ -13,6 +13,7 @@ import {
 } from '@/domain/ports/pdfReader';
 import { encodePixels } from '@/engine/graphics/encode';
 
+import { finishImage, finishPictures } from '../../../pdf-host/content/images';
 import { openDocument, type HostDocument } from '../../../pdf-host/document';
 import { JPEG_QUALITY, type PagePixels } from '../../../pdf-host/draw';
 import { startPdfium, type Pdfium } from '../../../pdf-host/pdfium';
@@ -76,6 +77,14 @@ export function createNodePdfReader(files: Files): PdfReader {
         renderPage: async (request) => toDataUri(whileOpen().draw(request)),
         readText: async (pageIndex) => whileOpen().readText(pageIndex),
         readPlainTexts: async (firstPageIndex) => whileOpen().readPlainTexts(firstPageIndex),
+        readPictureBoxes: async (pageIndex) => whileOpen().readPictureBoxes(pageIndex),
+        readContent: async (pageIndex) => whileOpen().readContent(pageIndex),
+        async drawPart(pageIndex, part) {
+          const image = whileOpen().drawPart(pageIndex, part);
+          return image === null ? null : finishImage(image, toDataUri);
+        },
+        drawRemains: async (pageIndex, words) =>
+          finishPictures(whileOpen().drawRemains(pageIndex, words), toDataUri),
         async close() {
           document?.close();
           document = undefined;

@@ -1,0 +1,108 @@
+import type { ContentLine, ContentWord, PageContent } from '@/domain/pageContent';
+import { turnPoint } from '@/domain/pageText';
+import { touches } from '@/utils/pageBoxes';
+
+import type { Pdfium } from '../pdfium';
+import { type Box, createMeasurer } from '../text/boxes';
+import { LINE_END_HYPHEN, type Line, SPACE, withTextPage } from '../text/characters';
+import { findLines, isUnknown } from '../text/lines';
+import type { ListedPage } from './drawObjects';
+import { boxAround } from './objects';
+import { rounded } from './shapes';
+import { createStyleList } from './textStyles';
+
+const FULL_STOP = 46;
+const LEADER_DOTS = 4;
+// In ems. Letters further apart than this are not in one word, whatever the file says.
+const WIDEST_JOIN = 0.7;
+const SAME_BASELINE = 0.12;
+
+const isAccent = (code: number) => code >= 0x300 && code <= 0x36f;
+
+/** The places in a line at which a row of leading dots begins or ends. */
+function leaderEdgesIn(line: Line, codes: number[]) {
+  const edges = new Set<number>();
+  for (let start = 0, end = 0; start < line.length; start = ++end) {
+    while (codes[line[end]] === FULL_STOP) end++;
+    if (end - start >= LEADER_DOTS) edges.add(start).add(end);
+  }
+  return edges;
+}
+
+/**
+ * A page's words with their styles and places, in the lines that the viewer also reads. `unspelt`
+ * are the objects whose signs stand for no character, such as a formula's tall brackets.
+ */
+export function readWords(
+  pdfium: Pdfium,
+  { page, objects }: ListedPage,
+): Pick<PageContent, 'styles' | 'lines'> & { unspelt: Set<number> } {
+  const numbers = new Map(objects.map(({ handle }, number) => [handle, number]));
+  const { styles, indexOf } = createStyleList(pdfium);
+  const styleIndexes: number[] = [];
+
+  function continues(word: ContentWord, box: Box, baselinePt: number, styleIndex: number) {
+    const { sizePt } = styles[styleIndex];
+    return (
+      word[4] === styleIndex &&
+      Math.abs(word[3] - baselinePt) <= sizePt * SAME_BASELINE &&
+      Math.max(box.leftPt - word[2], word[1] - box.rightPt) <= sizePt * WIDEST_JOIN
+    );
+  }
+
+  function isInsideClip([, leftPt, rightPt, baselinePt, style, number]: ContentWord, deg: number) {
+    const yPt = baselinePt - styles[style].sizePt / 3;
+    const ends = [leftPt, rightPt].map((xPt) => turnPoint({ xPt, yPt }, deg));
+    return touches(objects[number].clip, boxAround(ends));
+  }
+
+  const lines: ContentLine[] = [];
+  const unspelt = new Set<number>();
+  withTextPage(pdfium, page, ({ textPage, codes }) => {
+    const objectAt = (index: number) =>
+      numbers.get(pdfium.pdfium.wasmExports.FPDFText_GetTextObject(textPage, index));
+    const measurer = createMeasurer(pdfium, page, textPage);
+    for (const characters of findLines(codes, measurer)) {
+      const leaderEdges = leaderEdgesIn(characters, codes);
+      let line: ContentLine | undefined;
+      let word: ContentWord | undefined;
+      characters.forEach((index, at) => {
+        if (index === SPACE && word) word[0] += ' ';
+        if (index === SPACE || leaderEdges.has(at)) word = undefined;
+        if (index === SPACE) return;
+        const number = objectAt(index);
+        if (number === undefined) return;
+        const code = codes[index];
+        const letter = code === LINE_END_HYPHEN ? '-' : String.fromCodePoint(code);
+        if (word && isAccent(code)) return void (word[0] += letter);
+
+        const box = measurer.boxOf(index);
+        const { angleDeg } = box;
+        const baselinePt = measurer.originOf(index, angleDeg).yPt;
+        const style = (styleIndexes[number] ??= indexOf(objects[number], box.bottomPt - box.topPt));
+        if (line?.angleDeg !== angleDeg) {
+          lines.push((line = { angleDeg, words: [] }));
+          word = undefined;
+        }
+        if (!word || !continues(word, box, baselinePt, style)) {
+          line.words.push((word = ['', Infinity, -Infinity, rounded(baselinePt), style, number]));
+        }
+        word[0] += letter;
+        word[1] = Math.min(word[1], rounded(box.leftPt));
+        word[2] = Math.max(word[2], rounded(box.rightPt));
+        if (number !== word[5])
+          [word[5], word[6]] = [Math.min(word[5], number), Math.max(word[6] ?? word[5], number)];
+      });
+    }
+    codes.forEach((code, index) => {
+      const number =
+        isUnknown(code) && !/\s/.test(String.fromCharCode(code)) ? objectAt(index) : undefined;
+      if (number !== undefined && styleIndexes[number] === undefined) unspelt.add(number);
+    });
+  });
+  for (const line of lines) {
+    line.words = line.words.filter((word) => isInsideClip(word, line.angleDeg));
+    for (const word of line.words) word[0] = word[0].normalize('NFC');
+  }
+  return { styles, unspelt, lines: lines.filter(({ words }) => words.length > 0) };
+}
