@@ -4,7 +4,7 @@ import { join, resolve } from 'node:path';
 
 import { build } from 'esbuild';
 
-import { FALLBACK_FACES, fileOfFace } from '../src/domain/ports/fonts';
+import { FACES, fileOfFace } from '../src/domain/ports/fonts';
 import { packagedFileOf } from './fonts/packagedFaces';
 
 // The first WebView whose Content-Security-Policy can allow WebAssembly without allowing `eval`.
@@ -17,9 +17,7 @@ export async function buildPdfHost(outDir: string): Promise<void> {
   await Promise.all([
     copyFile(join(__dirname, 'index.html'), join(outDir, 'index.html')),
     copyFile(locate('@embedpdf/pdfium/pdfium.wasm'), join(outDir, 'pdfium.wasm')),
-    ...FALLBACK_FACES.map((face) =>
-      copyFile(locate(packagedFileOf(face)), join(outDir, fileOfFace(face))),
-    ),
+    ...FACES.map((face) => copyFile(locate(packagedFileOf(face)), join(outDir, fileOfFace(face)))),
     build({
       absWorkingDir: __dirname,
       entryPoints: ['page.ts', 'worker.ts'],

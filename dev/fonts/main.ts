@@ -1,7 +1,7 @@
-// Writes the table of the characters that each fallback face has. Run it after updating a font.
+// Writes the table of the characters that each face has. Run it after updating a font.
 import { writeFileSync } from 'node:fs';
 
-import { FALLBACK_FACES, type Face } from '@/domain/ports/fonts';
+import { FACES, type Face } from '@/domain/ports/fonts';
 
 import { codePointsOf } from './codePoints';
 
@@ -16,5 +16,5 @@ function stretchesOf(face: Face) {
   return bounds.map((bound, index) => (bound - (bounds[index - 1] ?? 0)).toString(36)).join(' ');
 }
 
-const table = Object.fromEntries(FALLBACK_FACES.map((face) => [face, stretchesOf(face)]));
+const table = Object.fromEntries(FACES.map((face) => [face, stretchesOf(face)]));
 writeFileSync(TABLE, `${JSON.stringify(table, null, 2)}\n`);

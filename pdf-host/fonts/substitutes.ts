@@ -1,4 +1,4 @@
-import { FALLBACK_FACES, type Face } from '@/domain/ports/fonts';
+import { FACES, type Face } from '@/domain/ports/fonts';
 
 import type { BarePdfium, Pointer } from '../pdfium';
 
@@ -50,7 +50,7 @@ export function installSubstitutes(pdfium: BarePdfium, bytesOf: FaceSource) {
     // Refused a symbol font, PDFium asks again for an ordinary one.
     if (charset === SYMBOL_CHARSET) return NOT_OFFERED;
     const face = takePlanned(runtime.UTF8ToString(name)) ?? FACE_BY_CHARSET[charset];
-    return face && bytesOf(face) ? FALLBACK_FACES.indexOf(face) + 1 : NOT_OFFERED;
+    return face && bytesOf(face) ? FACES.indexOf(face) + 1 : NOT_OFFERED;
   }
 
   function handOver(bytes: Uint8Array | undefined, target: Pointer, room: number) {
@@ -59,10 +59,10 @@ export function installSubstitutes(pdfium: BarePdfium, bytesOf: FaceSource) {
   }
 
   const getFontData = (_: Pointer, font: number, table: number, target: Pointer, room: number) =>
-    table === WHOLE_FONT ? handOver(bytesOf(FALLBACK_FACES[font - 1]), target, room) : 0;
+    table === WHOLE_FONT ? handOver(bytesOf(FACES[font - 1]), target, room) : 0;
   // PDFium keeps one copy of a font for each name.
   const getFaceName = (_: Pointer, font: number, target: Pointer, room: number) =>
-    handOver(new TextEncoder().encode(`${FALLBACK_FACES[font - 1]}\0`), target, room);
+    handOver(new TextEncoder().encode(`${FACES[font - 1]}\0`), target, room);
 
   // In the order of FPDF_SYSFONTINFO.
   const fields = Object.values({

@@ -9,4 +9,4 @@ const { resolve } = createRequire(import.meta.url);
 
 export const readFace = (face: Face) => new Uint8Array(readFileSync(resolve(packagedFileOf(face))));
 
-export const packagedFonts: Fonts = { load: async (face) => readFace(face) };
+export const packagedFonts: Fonts = { read: readFace };

@@ -21,7 +21,11 @@ export interface GreyPixels extends PixelSize {
   grey: Uint8Array;
 }
 
-function withData<Result>({ skia }: Graphics, bytes: Uint8Array, read: (data: SkData) => Result) {
+export function withData<Result>(
+  { skia }: Graphics,
+  bytes: Uint8Array,
+  read: (data: SkData) => Result,
+) {
   // Native Skia copies a view's whole buffer, whatever its offset and length.
   const exact = bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
   const data = skia.Data.fromBytes(exact);
@@ -67,12 +71,16 @@ export function readScaled(graphics: Graphics, image: SkImage, size: PixelSize):
   });
 }
 
-/** An opaque image of these pixels, for the caller to dispose of. */
-export function makeImage(graphics: Graphics, pixels: Pixels | GreyPixels): SkImage {
+/** An image of these pixels, for the caller to dispose of. */
+export function makeImage(
+  graphics: Graphics,
+  pixels: Pixels | GreyPixels,
+  alphaType: AlphaType = ALPHA_OPAQUE,
+): SkImage {
   const { widthPx: width, heightPx: height } = pixels;
   const [bytes, colorType] =
     'rgba' in pixels ? [pixels.rgba, COLOR_RGBA_8888] : [pixels.grey, COLOR_GRAY_8];
-  const info = { width, height, colorType, alphaType: ALPHA_OPAQUE };
+  const info = { width, height, colorType, alphaType };
   const image = withData(graphics, bytes, (data) =>
     graphics.skia.Image.MakeImage(info, data, bytes.length / height),
   );

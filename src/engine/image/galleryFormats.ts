@@ -1,6 +1,5 @@
 // Formats that a gallery hands over but the library does not keep.
-import type { FileReader } from '../fileReader';
-import { findTag, hasTag, viewOf } from './bytes';
+import { type ByteReader, findTag, hasTag, viewOf } from './bytes';
 import { cutShortPicture, damagedPicture, type PictureFormat } from './pictureFormat';
 
 const HEIF_BRANDS = ['heic', 'heix', 'hevc', 'heim', 'heis', 'mif1', 'msf1', 'avif', 'avis'];
@@ -9,7 +8,7 @@ const HEIF_ALPHA_TAGS = ['auxiliary:alpha', 'hevc:2015:auxid:1'];
 const HEIF_META_BYTES = 1 << 20;
 
 /** Some cameras put the description after the picture's data, and a trailer after both. */
-async function readHeifMeta(file: FileReader): Promise<Uint8Array> {
+async function readHeifMeta(file: ByteReader): Promise<Uint8Array> {
   let meta: Uint8Array | undefined;
   let hasData = false;
   for (let offset = 0; offset < file.sizeBytes && !(meta && hasData);) {
@@ -71,7 +70,7 @@ const GIF_FRAME = 0x2c;
 const paletteBytes = (flags: number) => (flags & 0x80 ? 6 << (flags & 7) : 0);
 
 /** A GIF declares no length, so its blocks are walked to the end of the first frame. */
-async function checkGifEnd(file: FileReader): Promise<void> {
+async function checkGifEnd(file: ByteReader): Promise<void> {
   async function byteAt(offset: number) {
     const [byte] = await file.read(offset, 1);
     if (byte === undefined) throw cutShortPicture();

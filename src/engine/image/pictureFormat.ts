@@ -1,7 +1,7 @@
 import { AppError, toAppError } from '@/domain/errors';
 import type { PixelSize } from '@/domain/geometry';
 
-import type { FileReader } from '../fileReader';
+import type { ByteReader } from './bytes';
 
 /** What a picture says of itself. The size is as stored, before any turn that it asks for. */
 export interface PictureHeader extends PixelSize {
@@ -11,7 +11,7 @@ export interface PictureHeader extends PixelSize {
 export interface PictureFormat {
   /** Judges by the file's first bytes. */
   matches(head: Uint8Array): boolean;
-  readHeader(file: FileReader): Promise<PictureHeader>;
+  readHeader(file: ByteReader): Promise<PictureHeader>;
 }
 
 const DAMAGED = 'The picture is damaged.';

@@ -1,7 +1,7 @@
 import { AppError } from '@/domain/errors';
 import { LIMITS } from '@/domain/limits';
 
-import type { FileReader } from '../fileReader';
+import type { ByteReader } from './bytes';
 import { GALLERY_FORMATS } from './galleryFormats';
 import { JPEG } from './jpeg';
 import {
@@ -18,7 +18,7 @@ const MEGAPIXEL = 1_000_000;
 
 /** Types a picture by its content, and refuses one that is too large before anything decodes it. */
 export async function readPictureHeader(
-  file: FileReader,
+  file: ByteReader,
 ): Promise<PictureHeader & { format: PictureFormat }> {
   if (file.sizeBytes === 0) throw new AppError('cannotOpen', 'The file is empty.');
   const head = await file.read(0, SIGNATURE_BYTES);

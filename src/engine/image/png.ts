@@ -1,7 +1,6 @@
 import { crc32 } from '@/utils/crc32';
 
-import type { FileReader } from '../fileReader';
-import { hasTag, viewOf } from './bytes';
+import { type ByteReader, hasTag, viewOf } from './bytes';
 import { cutShortPicture, damagedPicture, type PictureFormat } from './pictureFormat';
 
 export const SIGNATURE = '\x89PNG\r\n\x1a\n';
@@ -9,7 +8,7 @@ export const SIGNATURE = '\x89PNG\r\n\x1a\n';
 const FIELD_BYTES = 4;
 
 /** The span that each picture chunk's checksum covers. Rejects a file with no IEND. */
-async function findPictureChunks(file: FileReader) {
+async function findPictureChunks(file: ByteReader) {
   const chunks: { start: number; end: number }[] = [];
   for (let offset = SIGNATURE.length; ;) {
     const head = await file.read(offset, 2 * FIELD_BYTES);
@@ -21,13 +20,13 @@ async function findPictureChunks(file: FileReader) {
   }
 }
 
-export async function checkPngEnd(file: FileReader): Promise<void> {
+export async function checkPngEnd(file: ByteReader): Promise<void> {
   const lastType = await file.read(file.sizeBytes - 2 * FIELD_BYTES, FIELD_BYTES);
   if (!hasTag(lastType, 0, 'IEND')) await findPictureChunks(file);
 }
 
 /** Decoders leave the rows after a fault blank and report nothing, so the checksums are read. */
-export async function checkPngData(file: FileReader): Promise<void> {
+export async function checkPngData(file: ByteReader): Promise<void> {
   for (const { start, end } of await findPictureChunks(file)) {
     let crc = 0;
     for (let offset = start; offset < end;) {

@@ -18,13 +18,13 @@ import { takePhotoIn } from './takePhotoIn';
 export type PicturePorts = Pick<EnginePorts, 'files' | 'graphics' | 'photoCodec'>;
 
 // Skia decodes at full size, here 67 MB a copy.
-const LARGEST_DECODED_PIXELS = 4096 * 4096;
+export const LARGEST_DECODED_PIXELS = 4096 * 4096;
 const LARGEST_RECODED_PIXELS = 16_000_000;
 // Lets a small drawing stay exact even where it grows.
 const SPARE_BYTES = 10_000;
 
 /** The limit is on area, as one on length would leave a long screenshot too narrow to read. */
-const longestSideFor = ({ widthPx, heightPx }: PixelSize) =>
+export const longestSideFor = ({ widthPx, heightPx }: PixelSize) =>
   Math.floor(
     Math.max(widthPx, heightPx) *
       Math.min(1, Math.sqrt(LARGEST_RECODED_PIXELS / (widthPx * heightPx))),

@@ -3,7 +3,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { FALLBACK_FACES, fileOfFace } from '@/domain/ports/fonts';
+import { FACES, fileOfFace } from '@/domain/ports/fonts';
 import { SHARE_COPIES } from '@/services/storage/layout';
 
 import { ROOT } from '../expo';
@@ -170,7 +170,7 @@ export function pdfHost({ appFolder }: Release): string[] {
 export function fonts({ appFolder }: Release): string[] {
   const adapter = readFileSync(path.join(ROOT, 'src/device/fonts.ts'), 'utf8');
   const folder = /asset:\/\/\/([^$]+)/.exec(adapter)?.[1] ?? '';
-  return FALLBACK_FACES.filter(
+  return FACES.filter(
     (face) => !existsSync(path.join(appFolder, 'src/main/assets', folder, fileOfFace(face))),
   ).map((face) => `The assets lack ${face}.`);
 }

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { openFace } from '@/engine/fonts/faces';
 import { setText } from '@/engine/marks/text/setText';
+import { glyphsOf } from '@/engine/typeset/glyphs';
 import { createTask } from '@/utils/task';
 
 import { packagedFonts } from '../../../dev/standins/node/fonts';
@@ -16,9 +18,12 @@ async function writeAndRead(text: string, widthPt?: number) {
 }
 
 const piecesOf = async (text: string, widthPt = 500) =>
-  (await setText(packagedFonts, { text, fontSizePt: 10, widthPt }, createTask())).pieces;
-const glyphsOf = async (text: string) =>
-  (await piecesOf(text)).flatMap(({ glyphs }) => glyphs.map(({ glyph }) => glyph.name));
+  (await setText(packagedFonts, { text, fontSizePt: 10, widthPt }, createTask())).texts;
+const glyphNamesOf = async (text: string) =>
+  (await piecesOf(text)).flatMap((piece) => {
+    const face = openFace(packagedFonts, piece.lettering.face);
+    return glyphsOf(face, piece).map(({ id }) => face.font.getGlyph(id).name);
+  });
 
 test.each([...SCRIPTS, 'שלום (בדיקה) 2027!'])(
   '“%s” is read back as typed, from a small file',
@@ -52,7 +57,7 @@ test('a box that is shrunk to its text, or scaled with it, breaks it in the same
     const set = await setText(packagedFonts, { text, widthPt, fontSizePt }, createTask());
     return {
       ...set,
-      lines: set.pieces.map((one) => [one.text, Math.round(one.glyphs[0].yPt / fontSizePt)]),
+      lines: set.texts.map((one) => [one.text, Math.round(one.yPt / fontSizePt)]),
     };
   };
 
@@ -76,12 +81,12 @@ test('right-to-left words run from the right, around numbers and Latin words tha
     '12',
     'שלום',
   ]);
-  expect(await glyphsOf('(א)')).toEqual(['parenleft', 'uni05D0', 'parenright']);
+  expect(await glyphNamesOf('(א)')).toEqual(['parenleft', 'uni05D0', 'parenright']);
 });
 
 test('Arabic letters join, and a Devanagari vowel goes before its consonant', async () => {
-  expect(await glyphsOf('سلم')).toEqual(['uni0645.fina', 'uni0644.medi', 'uni0633.init']);
-  expect((await glyphsOf('कि')).join()).toMatch(/^uni093F.*,uni0915$/);
+  expect(await glyphNamesOf('سلم')).toEqual(['uni0645.fina', 'uni0644.medi', 'uni0633.init']);
+  expect((await glyphNamesOf('कि')).join()).toMatch(/^uni093F.*,uni0915$/);
 });
 
 test('a character that no font has is named, and is drawn as nothing', async () => {

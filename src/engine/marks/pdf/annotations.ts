@@ -4,9 +4,10 @@ import { boundsOf, cornersOf, smoothStroke } from '@/domain/markGeometry';
 import type { HighlightMark, InkMark } from '@/domain/marks';
 import type { Task } from '@/domain/task';
 
+import { rgbOf } from '../../drawing/colors';
 import { itemsAt, setAt } from '../../pdf/objects';
 import { addStream } from './addStream';
-import { createPathPen, operator, rgbOf } from './operators';
+import { createPathPen, operator, rounded } from './operators';
 import { type PageSpace, spaceOf } from './pageSpace';
 
 type Drawn = HighlightMark | InkMark;
@@ -43,7 +44,7 @@ async function createAnnotation(page: PDFPage, space: PageSpace, mark: Drawn, ta
       Type: 'Annot',
       ...entries,
       Rect,
-      C: rgbOf(mark.color),
+      C: rgbOf(mark.color).map(rounded),
       F: FLAG_PRINT,
       NM: PDFHexString.fromText(mark.id),
       P: page.ref,

@@ -6,10 +6,6 @@ export const rounded = (value: number) => Math.round(value * 1000) / 1000;
 export const operator = (name: string, ...operands: number[]) =>
   `${operands.map(rounded).join(' ')} ${name}`;
 
-/** The red, green and blue of `#RRGGBB`, each from 0 to 1. */
-export const rgbOf = (color: string) =>
-  [1, 3, 5].map((at) => rounded(parseInt(color.slice(at, at + 2), 16) / 255));
-
 /** Adds a path's operators to a list. PDF has cubic curves only. */
 export function createPathPen(operators: string[]): Pen {
   let [penX, penY] = [0, 0];

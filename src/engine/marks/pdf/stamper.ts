@@ -1,39 +1,44 @@
 import type { PDFDocument, PDFObject, PDFPage, PDFRef } from '@cantoo/pdf-lib';
-import type { Font } from 'fontkit/core';
 
 import type { BoxedMark, PictureMark, TextMark } from '@/domain/marks';
 import type { EnginePorts } from '@/domain/ports';
 import type { StoredPath } from '@/domain/ports/files';
 import type { Task } from '@/domain/task';
 
+import { rgbOf } from '../../drawing/colors';
+import { createSubsetFonts } from '../../drawing/pdf/subsetFonts';
+import { createTextWriter } from '../../drawing/pdf/textWriter';
 import { embedPicture } from '../../pdf/embedPicture';
 import { createPictureWriter } from '../../pdf/pictureWriter';
 import { readStencilPng } from '../stencilPng';
 import { setText } from '../text/setText';
 import { addStream } from './addStream';
-import { drawText } from './drawText';
 import { operator } from './operators';
 import { overlay } from './overlay';
 import { spaceOf } from './pageSpace';
 import { showThrough } from './showThrough';
-import { createSubsetFont, type SubsetFont } from './subsetFont';
 
 type Resources = Record<'Font' | 'XObject', Record<string, PDFObject>>;
 
 /** Draws text and pictures into pages. Each font and each picture is embedded once. */
 export function createStamper(ports: EnginePorts, pdf: PDFDocument, task: Task) {
   const { context } = pdf;
-  const subsets = new Map<Font, SubsetFont>();
+  const subsets = createSubsetFonts(ports.fonts, () => context.nextRef());
   const pictures = new Map<StoredPath, PDFObject>();
 
   async function textOperators(mark: TextMark, resources: Resources) {
-    const { pieces } = await setText(ports.fonts, { ...mark, widthPt: mark.box.widthPt }, task);
-    return drawText(mark, pieces, (font) => {
-      const subset = subsets.get(font) ?? createSubsetFont(context, font);
-      subsets.set(font, subset);
-      resources.Font[subset.name] = subset.ref;
-      return subset;
+    const { leftPt, topPt, widthPt } = mark.box;
+    const { texts } = await setText(ports.fonts, { ...mark, widthPt }, task);
+    const writer = createTextWriter((face) => {
+      const font = subsets.fontOf(face);
+      resources.Font[font.name] = font.ref;
+      return font;
     });
+    return [
+      operator('cm', 1, 0, 0, 1, leftPt, topPt),
+      operator('rg', ...rgbOf(mark.color)),
+      texts.map((text) => writer.write(text)).join('') + writer.close(),
+    ].join('\n');
   }
 
   async function embed(kind: PictureMark['kind'], path: StoredPath): Promise<PDFObject> {
@@ -75,9 +80,9 @@ export function createStamper(ports: EnginePorts, pdf: PDFDocument, task: Task) 
     },
 
     async embedFonts(): Promise<void> {
-      for (const subset of subsets.values()) {
+      for (const { ref, embed } of subsets.all) {
         await task.giveWay();
-        await subset.embed(task);
+        context.assign(ref, await embed(context, (object) => context.register(object), task));
       }
     },
   };

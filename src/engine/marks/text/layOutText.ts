@@ -1,27 +1,37 @@
+import type { DrawnText } from '@/domain/drawing';
 import type { TextLayout, TextRequest } from '@/domain/marks';
 import type { EnginePorts } from '@/domain/ports';
+import type { Fonts } from '@/domain/ports/fonts';
 import { createTask } from '@/utils/task';
 
+import { mapSteps } from '../../drawing/paths';
 import { uncoveredCharacters } from '../../fonts/coverage';
-import { createRecall } from './recall';
-import { outlineOf, setText } from './setText';
+import { openFace } from '../../fonts/faces';
+import { createRecall } from '../../fonts/recall';
+import { glyphsOf, outlineOf } from '../../typeset/glyphs';
+import { setText } from './setText';
 
-const recallOutline = createRecall<string>();
+// The lines of a few pages, so that a keystroke costs one line and not all of them.
+const recallOutline = createRecall<string>(200);
+
+function svgOf(fonts: Fonts, drawn: DrawnText): string {
+  const face = openFace(fonts, drawn.lettering.face);
+  return mapSteps(
+    outlineOf(face, drawn, glyphsOf(face, drawn)),
+    (verb, points) => verb + points.map((value) => Math.round(value * 100) / 100).join(' '),
+  ).join('');
+}
 
 export async function layOutText(
   { fonts }: Pick<EnginePorts, 'fonts'>,
   request: TextRequest,
 ): Promise<TextLayout> {
-  const { fontSizePt } = request;
   const task = createTask();
-  const { pieces, widthPt, heightPt } = await setText(fonts, request, task);
+  const { texts, widthPt, heightPt } = await setText(fonts, request, task);
   let outline = '';
-  for (const { glyphs, font, text, isRightToLeft } of pieces) {
+  for (const drawn of texts) {
     await task.checkpoint();
-    const place = [glyphs[0]?.xPt, glyphs[0]?.yPt];
-    outline += recallOutline([font.postscriptName, fontSizePt, isRightToLeft, place, text], () =>
-      glyphs.map((glyph) => outlineOf(glyph, font, fontSizePt).toSVG()).join(''),
-    );
+    outline += recallOutline(JSON.stringify(drawn), () => svgOf(fonts, drawn));
   }
   return { widthPt, heightPt, outline, uncovered: uncoveredCharacters(request.text) };
 }

@@ -18,7 +18,7 @@ const MARKS: Mark[] = [
   { ...common, id: 'i', kind: 'image', box, picturePath: 'data/photo' },
 ];
 
-const fontsOf = (inputs: Inputs) => ({ load: async (face: string) => inputs[face] });
+const fontsOf = (inputs: Inputs) => ({ read: (face: string) => inputs[face] });
 
 const marking = (name: 'plain' | 'signed') => async (inputs: Inputs) => {
   const files = memoryFiles(inputs);

@@ -1,0 +1,60 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import type { Drawn } from '@/domain/drawing';
+import type { Graphics } from '@/domain/ports/graphics';
+import type { Task } from '@/domain/task';
+import { createTask } from '@/utils/task';
+
+import type { DrawingPorts } from '../pdf/drawings';
+import { createImageCache } from './imageCache';
+import { paintItems } from './skiaOutput';
+
+const createStudio = () => ({
+  cache: createImageCache(),
+  lastTurn: Promise.resolve() as Promise<unknown>,
+  /** One slice for all, so that a long queue of short paintings still lets the screen run. */
+  slices: createTask(),
+});
+
+const studios = new WeakMap<Graphics, ReturnType<typeof createStudio>>();
+
+/** One at a time, so that only one picture is ever decoded at full size. */
+function inTurn<Result>(
+  graphics: Graphics,
+  work: (studio: ReturnType<typeof createStudio>) => Promise<Result>,
+): Promise<Result> {
+  const studio = studios.get(graphics) ?? createStudio();
+  studios.set(graphics, studio);
+  const turn = studio.lastTurn.then(studio.slices.checkpoint).then(() => work(studio));
+  studio.lastTurn = turn.then(
+    () => undefined,
+    () => undefined,
+  );
+  return turn;
+}
+
+/**
+ * Decodes the items' pictures for this resolution, and then lends the function that draws the
+ * items on a canvas, in points. A cancelled `task` gives up its turn.
+ */
+export function withPainter<Result>(
+  ports: DrawingPorts,
+  items: readonly Drawn[],
+  pxPerPt: number,
+  work: (paint: (canvas: SkCanvas) => void) => Result,
+  task?: Task,
+): Promise<Result> {
+  return inTurn(ports.graphics, async ({ cache, slices }) => {
+    try {
+      await task?.checkpoint();
+      const imageOf = await cache.load(ports, items, pxPerPt, task ?? slices);
+      return work((canvas) => paintItems(ports, canvas, items, imageOf));
+    } finally {
+      cache.trim();
+    }
+  });
+}
+
+/** Frees every decoded picture, for when nothing is on show any more. */
+export const forgetPictures = (graphics: Graphics) =>
+  inTurn(graphics, async ({ cache }) => cache.trim(0));
