@@ -1,0 +1,144 @@
+import { BODY_LEVEL, type ParagraphFormat } from '../../../office/word/format/paragraph';
+import type { Paragraph } from '../../../office/word/model';
+import { attribute } from '../../../office/xml/tree';
+import type { Inline, Span, TabStop } from '../../../typeset/types';
+import type { Mark, SetBlock, SetParagraph } from '../content';
+import { alignOfEquation } from '../equation/setEquations';
+import { type Passage, setInlines, TRACKED_CHANGES_NOTE } from './setInlines';
+import { spansOf } from './spans';
+import { onGround, type Story } from './story';
+
+const TAB_SIDES = { start: 'left', center: 'center', end: 'right', decimal: 'decimal' } as const;
+const LABEL_ENDINGS = new Map(Object.entries({ space: ' ', nothing: '' }));
+// A longer one is body text in a heading's style.
+const LONGEST_HEADING = 200;
+
+const shows = (inline: Inline<Mark>) => !('text' in inline) || inline.text !== '';
+
+const isBlank = ({ inlines, floats }: Passage) => floats.length === 0 && !inlines.some(shows);
+
+function tabStopsOf({ format, inlines }: Paragraph, story: Story): TabStop[] {
+  const { widthPt } = story.section.columns[0];
+  const ownStops = inlines
+    .filter(({ source }) => source.tag === 'ptab')
+    .map(({ source }): TabStop => {
+      const leader = attribute(source, 'leader') === 'dot' ? '.' : undefined;
+      return attribute(source, 'alignment') === 'center'
+        ? { atPt: widthPt / 2, align: 'center', leader }
+        : { atPt: widthPt, align: 'right', leader };
+    });
+  if (ownStops.length > 0) return ownStops;
+  const stops = format.tabs.flatMap(({ positionPt, align, leader }): TabStop[] =>
+    align === 'bar' || align === 'clear'
+      ? []
+      : [{ atPt: positionPt, align: TAB_SIDES[align], leader: leader || undefined }],
+  );
+  if (format.firstLinePt < 0) stops.push({ atPt: format.startIndentPt, align: 'left' });
+  return stops;
+}
+
+/** A list item's number or bullet, and how far before the first line's indent it begins. */
+function labelOf({ format, markFormat, markChange: change }: Paragraph, story: Story) {
+  const label = story.labelOf(format);
+  if (!label) return { spans: [] as Span<Mark>[], leadPt: 0, text: '' };
+  const { level, isBullet } = label;
+  const plain = {
+    underline: null,
+    highlight: null,
+    shading: null,
+    ...(isBullet && { isBold: false, isItalic: false }),
+  };
+  const run = { ...markFormat, ...plain, ...level.run, isRightToLeft: false };
+  const text = isBullet ? level.pattern : label.text;
+  const spans = spansOf(run.isHidden ? '' : text, { format: run, change }, story);
+  const { typesetter } = story.drawing;
+  const share = { start: 0, center: 0.5, end: 1 }[level.align];
+  const leadPt =
+    share &&
+    share * spans.reduce((total, span) => total + typesetter.widthOf(span.text, span.style), 0);
+  const ending = spansOf(
+    LABEL_ENDINGS.get(level.suffix) ?? '\t',
+    { format: { ...run, ...plain } },
+    story,
+  );
+  return { spans: [...spans, ...ending], leadPt, text: isBullet ? '' : text };
+}
+
+function headingOf({ format, inlines }: Paragraph, label: string): SetParagraph['heading'] {
+  if (format.outlineLevel >= BODY_LEVEL) return undefined;
+  const kept = inlines.filter((one) => !one.format.isHidden && one.change?.kind !== 'deleted');
+  const words = kept.map((one) =>
+    one.kind === 'text' ? one.text : one.kind === 'bookmark' ? '' : ' ',
+  );
+  const title = `${label} ${words.join('')}`.replace(/\s+/g, ' ').trim();
+  return title && title.length <= LONGEST_HEADING
+    ? { title, level: Math.max(0, format.outlineLevel) }
+    : undefined;
+}
+
+function formatIn({ format, inlines }: Paragraph, { place }: Story): ParagraphFormat {
+  const align = alignOfEquation(inlines) ?? format.align;
+  if (place === 'body') return { ...format, align };
+  return {
+    ...format,
+    align,
+    startsPage: false,
+    avoidsWidows: format.avoidsWidows && place !== 'cell',
+  };
+}
+
+/** Several blocks where it holds page breaks, and none where nothing of it shows. */
+export async function setParagraph(paragraph: Paragraph, outer: Story): Promise<SetBlock[]> {
+  const story = onGround(outer, paragraph.format.shading);
+  const { markFormat } = paragraph;
+  const { settings } = story.context;
+  const { typesetter } = story.drawing;
+  const format = formatIn(paragraph, story);
+  const label = labelOf(paragraph, story);
+  const passages = await setInlines(paragraph, story);
+  if (paragraph.markChange) typesetter.notes.add(TRACKED_CHANGES_NOTE);
+  const options = {
+    emptyStyle: story.styles.of(
+      markFormat,
+      markFormat.isRightToLeft ? 'complexFont' : 'font',
+      story.autoColor,
+    ),
+    isRightToLeft: format.isRightToLeft,
+    tabStops: tabStopsOf(paragraph, story),
+    defaultTabPt: settings.defaultTabPt,
+  };
+
+  const hasBareMark =
+    !markFormat.isHidden &&
+    !paragraph.sectionEnd &&
+    (passages.length === 1 || settings.movesMarkAfterBreak);
+  const blocks: SetBlock[] = [];
+  let isFirst = true;
+  for (const passage of passages) {
+    const isEmpty = isBlank(passage);
+    if (!isEmpty || (hasBareMark && !passage.endsWith)) {
+      blocks.push({
+        kind: 'paragraph',
+        styleId: paragraph.styleId,
+        format: { ...format, firstLinePt: isFirst ? format.firstLinePt - label.leadPt : 0 },
+        text: typesetter.paragraph(
+          isFirst ? [...label.spans, ...passage.inlines] : passage.inlines,
+          options,
+        ),
+        isEmpty,
+        floats: passage.floats,
+        gridPitchPt: format.snapsToGrid ? story.gridPitchPt : 0,
+        joinsPrevious: false,
+        joinsNext: false,
+        stretchesBrokenLines: settings.stretchesBrokenLines,
+        heading: isFirst && story.place === 'body' ? headingOf(paragraph, label.text) : undefined,
+      });
+      isFirst = false;
+    } else {
+      // Its bookmarks must still lead somewhere.
+      passages[passages.indexOf(passage) + 1]?.inlines.unshift(...passage.inlines);
+    }
+    if (passage.endsWith) blocks.push(passage.endsWith);
+  }
+  return blocks;
+}

@@ -1,0 +1,70 @@
+import type { Box, Drawn, Point } from '@/domain/drawing';
+
+import { boxOnto, rotation, scaling } from '../../../drawing/matrix';
+import { boundsOf, rectPath, transformPath } from '../../../drawing/paths';
+import { boxOfShape } from '../../../office/word/vml/placement';
+import { isVmlShape, vmlNumber } from '../../../office/word/vml/style';
+import { children, type XmlElement } from '../../../office/xml/tree';
+import type { Story } from '../set/story';
+import { outlineOf, ownSpaceOf } from './outline';
+import { drawImageData, drawStroke, fillOf } from './paint';
+import { learnShapeTypes, readShape, type VmlShape } from './shape';
+import { drawTextBox, drawTextPath } from './text';
+
+/** -1 on an axis that is flipped. */
+type Flips = Point;
+
+const middleOf = ({ leftPt, topPt, widthPt, heightPt }: Box): Point => [
+  leftPt + widthPt / 2,
+  topPt + heightPt / 2,
+];
+
+/** Children are placed, and not scaled, so that their lines and text keep their size. */
+async function drawGroup(group: VmlShape, box: Box, story: Story, flips: Flips): Promise<Drawn[]> {
+  learnShapeTypes(group.source, story);
+  const steps = [boxOnto(ownSpaceOf(group), box), scaling(flips[0], flips[1], middleOf(box))];
+  const items: Drawn[] = [];
+  for (const member of children(group.source).filter(isVmlShape)) {
+    const place = boundsOf(steps.reduce(transformPath, rectPath(boxOfShape(member, vmlNumber))));
+    items.push(...(await drawVml(member, place, story, flips)));
+  }
+  return items;
+}
+
+async function drawShape(
+  shape: VmlShape,
+  given: Box,
+  story: Story,
+  flips: Flips,
+): Promise<Drawn[]> {
+  if (shape.ofPart('textpath', 'string')) return drawTextPath(shape, given, story);
+  const { box, items: text } = await drawTextBox(shape, given, story);
+  const image = shape.part('imagedata');
+  const picture = image ? drawImageData(image, box, story.drawing) : [];
+  const isPlain = picture.length === 0;
+  const path = outlineOf(shape, box);
+  const fill = path.verbs === 'ML' ? undefined : fillOf(shape, box, story.drawing, isPlain);
+  const ground: Drawn[] = fill ? [{ kind: 'path', path, fill, isEvenOdd: true }] : [];
+  const items = [...ground, ...picture, ...drawStroke(shape, path, story.drawing, isPlain)];
+  return [{ kind: 'group', matrix: scaling(flips[0], flips[1], middleOf(box)), items }, ...text];
+}
+
+/** Draws a shape or a group of Word's older drawing markup into a box. */
+export async function drawVml(
+  source: XmlElement,
+  box: Box,
+  story: Story,
+  outer: Flips = [1, 1],
+): Promise<Drawn[]> {
+  const shape = readShape(source, story);
+  const { flip = '', visibility } = shape.style;
+  if (visibility === 'hidden') return [];
+  const flips: Flips = [
+    flip.includes('x') ? -outer[0] : outer[0],
+    flip.includes('y') ? -outer[1] : outer[1],
+  ];
+  const items = await (source.tag === 'group' ? drawGroup : drawShape)(shape, box, story, flips);
+  // VML turns a shape first and flips it afterwards, so one flip reverses the turn.
+  const degrees = (vmlNumber(shape.style.rotation) ?? 0) * flips[0] * flips[1];
+  return degrees ? [{ kind: 'group', matrix: rotation(degrees, middleOf(box)), items }] : items;
+}

@@ -1,0 +1,61 @@
+import { hasCode } from '@/domain/errors';
+import type { Task } from '@/domain/task';
+
+import type { Parts } from '../package/parts';
+import { cutXml } from '../xml/cut';
+import { unescapeXml } from '../xml/escape';
+import { parseXml } from '../xml/syntax';
+import type { XmlElement } from '../xml/tree';
+
+/** A child of a part's root that is parsed when first asked for. */
+export interface LazyChild {
+  tag: string;
+  /** Read from its start tag, without parsing the rest. */
+  attribute(name: string): string | undefined;
+  /** Undefined where it is damaged. */
+  element(): XmlElement | undefined;
+}
+
+const START_TAG = /<(?:[\w.-]+:)?(\w+)([^>]*)>/;
+const ATTRIBUTE = /(\w+)\s*=\s*(?:"([^"]*)"|'([^']*)')/g;
+
+/** For `catch`: a damaged part other than the body costs its content, and not the file. */
+export function skipDamaged(error: unknown): undefined {
+  if (!hasCode(error, 'cannotOpen')) throw error;
+}
+
+function toLazyChild(piece: string): LazyChild {
+  const [, tag = '', written = ''] = START_TAG.exec(piece) ?? [];
+  const attributes = new Map<string, string>();
+  for (const [, name, double, single] of written.matchAll(ATTRIBUTE)) {
+    attributes.set(name, unescapeXml(double ?? single));
+  }
+  let parsed: XmlElement | undefined;
+  return {
+    tag,
+    attribute: (name) => attributes.get(name),
+    element() {
+      try {
+        return (parsed ??= parseXml(piece));
+      } catch (error) {
+        return skipDamaged(error);
+      }
+    },
+  };
+}
+
+/** A file may define thousands of styles and lists, and use five. */
+export async function readLazyChildren(
+  parts: Parts,
+  part: string | undefined,
+  rootTag: string,
+  task: Task,
+): Promise<LazyChild[]> {
+  if (part === undefined) return [];
+  const cutting = parts.readText(part, task).then((xml) => cutXml(xml, rootTag, task));
+  return (await cutting.catch(skipDamaged))?.pieces.map(toLazyChild) ?? [];
+}
+
+/** Those of one tag, by an attribute. */
+export const indexChildren = (all: LazyChild[], tag: string, name: string) =>
+  new Map(all.filter((one) => one.tag === tag).map((one) => [one.attribute(name) ?? '', one]));
