@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { BarButton } from '@/components/ui/BarButton';
+import { EMPHASES, type Emphasis } from '@/domain/word';
+import type { Editing } from '@/hooks/office/editing';
+import { useWriting, useWritten } from '@/hooks/office/word/writing';
+import { useBackButton } from '@/hooks/useBackButton';
+import { TYPE } from '@/theme/type';
+
+import { EditorBar } from '../EditorBar';
+import { OptionsRow } from './OptionsRow';
+import { ParagraphMenu } from './ParagraphMenu';
+
+const LABELS = { bold: 'Bold', italic: 'Italic', underline: 'Underline' };
+
+function EmphasisButton({ name, disabled }: { name: keyof Emphasis; disabled: boolean }) {
+  const { toggleEmphasis } = useWriting();
+  const isOn = useWritten(({ caret }) => caret.emphasis()[name] ?? false);
+  return (
+    <BarButton
+      icon={(color) => (
+        <Text aria-hidden allowFontScaling={false} style={[styles.letter, styles[name], { color }]}>
+          {LABELS[name][0]}
+        </Text>
+      )}
+      label={LABELS[name]}
+      role="switch"
+      aria-checked={isOn}
+      isActive={isOn}
+      disabled={disabled}
+      onPress={() => toggleEmphasis(name)}
+    />
+  );
+}
+
+export function FormatBar({ editing }: { editing: Editing<'docx'> }) {
+  const { caret, toggleBullets } = useWriting();
+  const key = useWritten((_, state) => state.caret?.key);
+  const paragraph = useWritten(({ file }) => (key === undefined ? undefined : file.paragraph(key)));
+  const [showsStyles, setShowsStyles] = useState(false);
+  const [showsMenu, setShowsMenu] = useState(false);
+  const disabled = !paragraph || paragraph.isLocked;
+  const isBullet = paragraph?.list?.isBullet ?? false;
+  useBackButton(() => setShowsStyles(false), showsStyles && !disabled);
+
+  return (
+    <>
+      {!disabled && (
+        <OptionsRow
+          paragraph={paragraph}
+          showsStyles={showsStyles}
+          onStyled={() => setShowsStyles(false)}
+        />
+      )}
+      <EditorBar editing={editing}>
+        {EMPHASES.map((name) => (
+          <EmphasisButton key={name} name={name} disabled={disabled} />
+        ))}
+        <BarButton
+          icon="text-outline"
+          label="Style"
+          aria-expanded={showsStyles}
+          isActive={showsStyles && !disabled}
+          disabled={disabled}
+          onPress={() => {
+            setShowsStyles(!showsStyles);
+            caret.restore();
+          }}
+        />
+        <BarButton
+          icon="list-outline"
+          label="Bullets"
+          role="switch"
+          aria-checked={isBullet}
+          isActive={isBullet}
+          disabled={disabled}
+          onPress={toggleBullets}
+        />
+        <BarButton
+          icon="ellipsis-horizontal"
+          label="More"
+          aria-label="Add or delete a paragraph"
+          disabled={disabled}
+          onPress={() => setShowsMenu(true)}
+        />
+      </EditorBar>
+      {showsMenu && key !== undefined && (
+        <ParagraphMenu paragraphKey={key} onClose={() => setShowsMenu(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  letter: { minWidth: 20, fontSize: 19, lineHeight: 24, textAlign: 'center' },
+  bold: { fontFamily: TYPE.title.fontFamily },
+  italic: { fontFamily: 'serif', fontStyle: 'italic', fontSize: 20 },
+  underline: { fontFamily: TYPE.label.fontFamily, fontSize: 18, textDecorationLine: 'underline' },
+});

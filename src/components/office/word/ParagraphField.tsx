@@ -1,0 +1,134 @@
+import { use, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, Text, TextInput, type TextStyle, View } from 'react-native';
+
+import type { ShownParagraph, ShownSpan } from '@/domain/word';
+import { textOfSpans } from '@/hooks/office/word/shownText';
+import { FieldsContext } from '@/hooks/office/word/useCaretInView';
+import { useWriting, useWritten } from '@/hooks/office/word/writing';
+import { LIGHT } from '@/theme/colors';
+import { ON_DOCUMENT } from '@/theme/documentInks';
+import { ON_PAPER } from '@/theme/inks';
+
+import type { useTypeStyles } from './useTypeStyles';
+
+interface ParagraphFieldProps {
+  paragraphKey: number;
+  paragraph: ShownParagraph;
+  spans: ShownSpan[];
+  type: ReturnType<typeof useTypeStyles>;
+  /** Inside the field, so that a tap between two paragraphs reaches one of them. */
+  padding: TextStyle;
+}
+
+// Gives an empty last line its height.
+const LINE_KEEPER = '\u200b';
+
+function nameOf({ headingLevel, list, isInTable }: ShownParagraph) {
+  if (headingLevel > 0) return `Heading ${headingLevel}`;
+  return list ? 'List item' : isInTable ? 'Table cell' : 'Paragraph';
+}
+
+export function ParagraphField({
+  paragraphKey: key,
+  paragraph,
+  spans,
+  type,
+  padding,
+}: ParagraphFieldProps) {
+  const writing = useWriting();
+  const fields = use(FieldsContext);
+  const inputRef = useRef<TextInput>(null);
+  // Android reports no selection when a field is focused at the place that it last had.
+  const lastSelection = useRef({ start: 0, end: 0 });
+  const placement = useWritten((_, state) =>
+    state.placement?.key === key ? state.placement : undefined,
+  );
+  const isAtRest = useWritten((_, { caret }) => type.isMixed && caret?.key !== key);
+  const isAlone = useWritten(({ file }) => file.paragraphCount() === 1);
+
+  useLayoutEffect(() => {
+    const input = inputRef.current!;
+    fields.set(key, input);
+    return () => void (fields.get(key) === input && fields.delete(key));
+  }, [fields, key]);
+
+  useLayoutEffect(() => {
+    if (!placement) return;
+    lastSelection.current = placement;
+    if (placement.takesFocus) inputRef.current?.focus();
+    // Left in place, it would pull the caret back after each letter.
+    writing.store.setState({ placement: null });
+  }, [placement, writing]);
+
+  const text = textOfSpans(spans);
+  const { align, isRightToLeft } = paragraph;
+  const textAlign =
+    align === 'center' ? align : (align === 'end') === isRightToLeft ? 'left' : 'right';
+  const shared = [styles.text, type.base, padding, { textAlign } as const];
+  const isCovered = !type.isPlain || isAtRest;
+
+  return (
+    <View style={styles.stack}>
+      <TextInput
+        ref={inputRef}
+        aria-label={nameOf(paragraph)}
+        multiline
+        value={text}
+        selection={placement}
+        readOnly={paragraph.isLocked}
+        placeholder={isAlone && !paragraph.isLocked ? 'Start typing' : undefined}
+        placeholderTextColor={LIGHT.faintText}
+        autoCapitalize={paragraph.markLook.isCaps ? 'characters' : 'sentences'}
+        // An autofill service would be shown what is typed, and may keep it off the phone.
+        importantForAutofill="no"
+        autoComplete="off"
+        textBreakStrategy="simple"
+        cursorColor={LIGHT.primary}
+        selectionHandleColor={LIGHT.primary}
+        selectionColor={ON_PAPER.selection}
+        onFocus={() => writing.onFocus(key, lastSelection.current)}
+        onBlur={writing.onBlur}
+        onChangeText={(reported) => writing.onChange(key, reported)}
+        onSelectionChange={({ nativeEvent: { selection } }) => {
+          lastSelection.current = selection;
+          writing.onSelect(key, selection);
+        }}
+        onKeyPress={(event) => writing.onKey(key, event.nativeEvent.key) && event.preventDefault()}
+        style={[shared, styles.input, { color: isCovered ? ON_DOCUMENT.unseen : type.color }]}
+      />
+      <View aria-hidden style={[styles.cover, !isCovered && styles.unseen]}>
+        <Text
+          textBreakStrategy="simple"
+          style={[shared, isAtRest && { lineHeight: type.tallestLine }]}
+        >
+          {isCovered
+            ? spans.map((span, at) => (
+                <Text key={at} style={isAtRest ? type.trueStyleOf(span) : type.styleOf(span)}>
+                  {span.text}
+                </Text>
+              ))
+            : text}
+          {(text === '' || text.endsWith('\n')) && LINE_KEEPER}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { flex: 1 },
+  text: { paddingHorizontal: 0, includeFontPadding: false, textAlignVertical: 'top' },
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    overflow: 'hidden',
+    backgroundColor: LIGHT.clear,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    // A browser takes the caret's colour from the style, and not from `cursorColor`.
+    ...{ caretColor: LIGHT.primary },
+  },
+  cover: { pointerEvents: 'none' },
+  unseen: { opacity: 0 },
+});
