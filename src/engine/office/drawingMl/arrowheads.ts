@@ -6,7 +6,7 @@ import { oval, polygon, polyline } from './geometry/presets/kit';
 import type { MaybeElement } from './units';
 
 /** In widths of the line. */
-const SIZES: Record<string, number | undefined> = { sm: 2, med: 3, lg: 5 };
+const SIZES = new Map(Object.entries({ sm: 2, med: 3, lg: 5 }));
 // Office gives a thinner line the head of one this wide.
 const THINNEST_LINE_PT = 2;
 
@@ -38,7 +38,7 @@ export function strokeWithEnds(path: Path, stroke: Stroke, ends: MaybeElement[])
 
     const [cos, sin] = [(x - points[from]) / distance, (y - points[from + 1]) / distance];
     const [length, width] = ['len', 'w'].map(
-      (name) => unitPt * (SIZES[attribute(end, name) ?? ''] ?? 3),
+      (name) => unitPt * (SIZES.get(attribute(end, name) ?? '') ?? 3),
     );
     const coveredPt = Math.min(distance * 0.99, length * head.covered);
     points[tip] -= cos * coveredPt;

@@ -25,8 +25,11 @@ export const colorMapOf = (mapping: MaybeElement, base = STANDARD_COLOR_MAP): Co
   mapping ? { ...base, ...mapping.attributes } : base;
 
 /** By role or slot: `tx1`, `accent2`, `hlink`. */
-export const schemeColor = (name: string, palette: Palette): Color | undefined =>
-  name === 'phClr' ? palette.styleColor : palette.theme.colors[palette.colorMap[name] ?? name];
+export function schemeColor(name: string, { theme, colorMap, styleColor }: Palette) {
+  const color = name === 'phClr' ? styleColor : theme.colors[colorMap[name] ?? name];
+  // A file can name "constructor".
+  return typeof color === 'string' ? color : undefined;
+}
 
 const hexColor = (hex = '') => (/^[\da-f]{6}$/i.test(hex) ? `#${hex.toLowerCase()}` : undefined);
 

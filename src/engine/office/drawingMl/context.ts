@@ -14,6 +14,8 @@ import type { MaybeElement } from './units';
 export interface TextBlock {
   items: readonly Drawn[];
   heightPt: number;
+  /** It does not turn with its shape. */
+  isLevel?: boolean;
 }
 
 export interface TextBoxRoom {

@@ -1,7 +1,9 @@
 import type { Drawn } from '@/domain/drawing';
 
+import { drawChartShapes } from './chartShapes';
 import { type DrawingContext, relationshipOf } from './context';
 import { drawEmbeddedObject } from './embeddedObject';
+import { orElse } from './orElse';
 import type { DrawMembers, Placed } from './placed';
 import { drawSmartArt } from './smartArt';
 import { drawTable } from './table/drawTable';
@@ -34,10 +36,13 @@ export async function drawGraphic(
     case 'oleObj':
       return drawEmbeddedObject(content, placed.frame, context, drawMembers);
     case 'chart': {
-      const part = relationshipOf(content, 'id', context);
+      const name = relationshipOf(content, 'id', context)?.target ?? '';
       const { drawChart } = await import('../chart/drawChart');
-      const host = { cellsOf: context.host.cellsOf };
-      return part && drawChart(part.target, placed.frame, { ...context, host });
+      const within = { ...context, host: { cellsOf: context.host.cellsOf } };
+      return [
+        ...(await drawChart(name, placed.frame, within)),
+        ...(await orElse([], () => drawChartShapes(name, placed.frame, within, drawMembers))),
+      ];
     }
     default:
       return undefined;

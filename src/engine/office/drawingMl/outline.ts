@@ -23,7 +23,7 @@ const DASHES = new Map(
     sysDashDotDot: [3, 1, 1, 1, 1, 1],
   }),
 );
-const CAPS: Record<string, Stroke['cap']> = { rnd: 'round', sq: 'square', flat: 'butt' };
+const CAPS = new Map(Object.entries<Stroke['cap']>({ rnd: 'round', sq: 'square', flat: 'butt' }));
 const JOINS = ['round', 'bevel', 'miter'] as const;
 
 function dashesOf(line: MaybeElement): number[] | undefined {
@@ -56,7 +56,7 @@ export function strokeOf(
   const color = fill ? flatColorOf(fill, palette) : usual.color;
   if (!color) return undefined;
   const widthPt = inherited(lines, pointsAttribute, 'w') ?? usual.widthPt ?? USUAL_WIDTH_PT;
-  const cap = CAPS[inherited(lines, attribute, 'cap') ?? ''] ?? usual.cap ?? 'butt';
+  const cap = CAPS.get(inherited(lines, attribute, 'cap') ?? '') ?? usual.cap ?? 'butt';
   const join = inherited(lines, joinOf) ?? usual.join ?? 'round';
   const stroke: Stroke = { color, widthPt: Math.max(0, widthPt), cap, join };
 

@@ -25,6 +25,16 @@ export interface Deck extends OfficePackage {
 const [SHORTEST_SIDE_PT, LONGEST_SIDE_PT] = [72, 4032];
 const HIDDEN = /<(?:[\w.-]+:)?sld\s(?:[^>]*\s)?show\s*=\s*["'](?:0|false)["']/;
 
+export function slideSizeOf(presentation: XmlElement): PageSize {
+  const sideOf = (name: string, usualPt: number) =>
+    clamp(
+      pointsAttribute(child(presentation, 'sldSz'), name) || usualPt,
+      SHORTEST_SIDE_PT,
+      LONGEST_SIDE_PT,
+    );
+  return { widthPt: sideOf('cx', 720), heightPt: sideOf('cy', 540) };
+}
+
 /** Parses no slide. */
 export async function readDeck({ parts, mainPart }: OfficePackage, task: Task): Promise<Deck> {
   const presentation = await parts.readXml(mainPart, task);
@@ -35,14 +45,7 @@ export async function readDeck({ parts, mainPart }: OfficePackage, task: Task): 
     const partName = relationships.get(relationshipId)?.target ?? '';
     return { id: attribute(entry, 'id') ?? '', relationshipId, partName };
   });
-  const sideOf = (name: string, usualPt: number) =>
-    clamp(
-      pointsAttribute(child(presentation, 'sldSz'), name) || usualPt,
-      SHORTEST_SIDE_PT,
-      LONGEST_SIDE_PT,
-    );
-  const size = { widthPt: sideOf('cx', 720), heightPt: sideOf('cy', 540) };
-  return { parts, mainPart, presentation, size, slides };
+  return { parts, mainPart, presentation, size: slideSizeOf(presentation), slides };
 }
 
 /** Judges a slide's XML without parsing it. */

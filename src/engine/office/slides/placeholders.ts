@@ -1,5 +1,8 @@
+import type { PageSize } from '@/domain/geometry';
+
 import { resolvedChildren } from '../drawingMl/alternateContent';
 import type { Inheritance } from '../drawingMl/context';
+import { transformOf } from '../drawingMl/frame';
 import { perElement } from '../drawingMl/inherit';
 import { placeholderOf } from '../drawingMl/nonVisual';
 import { element } from '../xml/build';
@@ -12,6 +15,7 @@ import {
   textOf,
   type XmlElement,
 } from '../xml/tree';
+import { slideSizeOf } from './deck';
 import type { Design } from './layers';
 
 interface Role {
@@ -21,6 +25,13 @@ interface Role {
 }
 
 const FOOTERS = ['dt', 'ftr', 'sldNum', 'hdr'];
+/** Top and height, as shares of the slide, as in PowerPoint's blank design. */
+const USUAL_BANDS: Record<string, number[] | undefined> = {
+  title: [0.04, 0.17],
+  body: [0.23, 0.66],
+};
+const FOOTER_BAND = [0.92, 0.06];
+const SIDE_MARGIN = 0.05;
 const PROMPTS = new Map([
   ['title', 'Tap to add a title'],
   ['ctrTitle', 'Tap to add a title'],
@@ -65,6 +76,17 @@ function parentOf({ type, index }: Role, root: XmlElement): Role | undefined {
   return (type ? kin : all).find(isNumbered) ?? kin.find((role) => role.type === type) ?? kin[0];
 }
 
+/** Gives a placeholder a place when neither its layout nor its master does. */
+function standInFor({ type }: Role, { widthPt, heightPt }: PageSize): XmlElement {
+  const [top, height] = USUAL_BANDS[familyOf(type)] ?? FOOTER_BAND;
+  const offset = element('', 'off', { x: `${widthPt * SIDE_MARGIN}pt`, y: `${heightPt * top}pt` });
+  const extent = element('', 'ext', {
+    cx: `${widthPt * (1 - 2 * SIDE_MARGIN)}pt`,
+    cy: `${heightPt * height}pt`,
+  });
+  return element('', 'sp', {}, [element('', 'xfrm', {}, [offset, extent])]);
+}
+
 export function inheritanceOf(
   object: XmlElement,
   design: Design,
@@ -82,6 +104,8 @@ export function inheritanceOf(
   // A table takes its place from a placeholder, but not its bullets.
   if (object.tag === 'graphicFrame') return { shapes, listStyles: [other, usual] };
   if (!role) return { shapes, listStyles: [usual ?? other] };
+  if (![object, ...shapes].some(transformOf))
+    shapes.push(standInFor(role, slideSizeOf(presentation)));
   return { shapes, listStyles: [child(styles, `${familyOf(role.type)}Style`) ?? other, usual] };
 }
 

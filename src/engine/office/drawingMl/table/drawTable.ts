@@ -1,7 +1,7 @@
 import type { Box, Drawn } from '@/domain/drawing';
 
 import { rectPath } from '../../../drawing/paths';
-import { attribute, child, flagAttribute, type XmlElement } from '../../xml/tree';
+import { attribute, child, descend, flagAttribute, type XmlElement } from '../../xml/tree';
 import type { DrawingContext } from '../context';
 import { type FillSource, findFill } from '../fill';
 import { cornersOf, frameOf } from '../frame';
@@ -95,11 +95,17 @@ export async function drawTable(
     await context.task.checkpoint();
     const parts = partsOf(cell);
     const widthPt = Math.abs(xs[cell.right] - xs[cell.left]);
+    const nearLists = [descend(cell.element, 'txBody', 'lstStyle')];
     borders.add(cell, parts);
     cells.push({
       ...cell,
       parts,
-      text: cellText(cell.element, widthPt, { listStyles, styled: styleText(parts) }, context),
+      text: cellText(
+        cell.element,
+        widthPt,
+        { nearLists, styled: styleText(parts), farLists: listStyles },
+        context,
+      ),
     });
   }
 

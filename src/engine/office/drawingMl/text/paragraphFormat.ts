@@ -41,11 +41,13 @@ const LENGTHS = [
   ['indent', 'indentPt'],
   ['defTabSz', 'defaultTabPt'],
 ] as const;
-const TAB_ALIGNS: Record<string, TabStop['align'] | undefined> = {
-  ctr: 'center',
-  r: 'right',
-  dec: 'decimal',
-};
+const TAB_ALIGNS = new Map(
+  Object.entries<TabStop['align']>({
+    ctr: 'center',
+    r: 'right',
+    dec: 'decimal',
+  }),
+);
 
 function spacingOf(holder: XmlElement): Spacing {
   const hundredths = numberAttribute(child(holder, 'spcPts'), 'val');
@@ -55,7 +57,7 @@ function spacingOf(holder: XmlElement): Spacing {
 
 const tabStopOf = (tab: XmlElement): TabStop => ({
   atPt: pointsAttribute(tab, 'pos') ?? 0,
-  align: TAB_ALIGNS[attribute(tab, 'algn') ?? ''] ?? 'left',
+  align: TAB_ALIGNS.get(attribute(tab, 'algn') ?? '') ?? 'left',
 });
 
 const readParagraphFormat = perElement((properties: XmlElement) => {

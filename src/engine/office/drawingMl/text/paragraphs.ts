@@ -31,11 +31,12 @@ export interface TextParagraph {
   number?: string;
 }
 
-/** What a text body takes from outside itself. */
+/** What a body's paragraphs inherit, the strongest first. */
 export interface TextAncestry {
-  listStyles: Lineage;
-  /** From the shape's or the table's style. It overrides those lists, but not the body's own. */
-  styled?: RunFormat;
+  nearLists: Lineage;
+  /** From the shape's or the table's style. */
+  styled: RunFormat;
+  farLists: Lineage;
 }
 
 export const hasText = (body: MaybeElement) =>
@@ -65,9 +66,9 @@ function textOfRun(run: XmlElement, { host, typesetter }: DrawingContext): strin
 export function readParagraphs(body: XmlElement, ancestry: TextAncestry, context: DrawingContext) {
   const levels: ParagraphFormat[] = [];
   function formatOfLevel(level: number): ParagraphFormat {
-    const outer = withLevelFormat({}, ancestry.listStyles, level);
+    const outer = withLevelFormat({}, ancestry.farLists, level);
     const styled = { ...outer, run: { ...outer.run, ...ancestry.styled } };
-    return withLevelFormat(styled, [child(body, 'lstStyle')], level);
+    return withLevelFormat(styled, ancestry.nearLists, level);
   }
   const nextNumber = createNumbering();
 

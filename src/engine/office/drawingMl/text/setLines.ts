@@ -15,15 +15,17 @@ const DESCENT_SHARE = 0.2;
 // Wider than any line, for text that does not wrap.
 const OPEN_WIDTH_PT = 100_000;
 
-const ALIGNS: Record<string, Align | undefined> = {
-  l: 'left',
-  ctr: 'center',
-  r: 'right',
-  just: 'justify',
-  justLow: 'justify',
-  dist: 'distribute',
-  thaiDist: 'distribute',
-};
+const ALIGNS = new Map(
+  Object.entries<Align>({
+    l: 'left',
+    ctr: 'center',
+    r: 'right',
+    just: 'justify',
+    justLow: 'justify',
+    dist: 'distribute',
+    thaiDist: 'distribute',
+  }),
+);
 const SLACK_SHARES: Partial<Record<Align, number>> = { left: 0, center: 0.5, right: 1 };
 
 /** How far text is shrunk to fit its shape. */
@@ -78,7 +80,7 @@ export function setLines(
   const bulletPt = bullet ? Math.max(bullet.widthPt, Math.abs(indentPt)) : 0;
   const firstPt = Math.max(0, marginPt + (bullet ? Math.min(0, indentPt) : indentPt)) + bulletPt;
   const startSide = isRightToLeft ? 'right' : 'left';
-  const wanted = ALIGNS[format.align ?? ''] ?? startSide;
+  const wanted = ALIGNS.get(format.align ?? '') ?? startSide;
   const side = wanted in SLACK_SHARES ? wanted : startSide;
   const slackShare = SLACK_SHARES[side]!;
   const measurePt = measure.isWrapped ? measure.widthPt : OPEN_WIDTH_PT;
@@ -93,11 +95,11 @@ export function setLines(
     ({ end: start, isLast } = line);
 
     const singlePt = LINE_SHARE * (line.sizePt || line.ascentPt + line.descentPt);
-    const spaced = 'points' in lnSpc ? lnSpc.points : singlePt * lnSpc.lines * (1 - spacingCut);
+    const spaced = 'points' in lnSpc ? lnSpc.points : singlePt * (lnSpc.lines - spacingCut);
     const heightPt = spaced > 0 ? spaced : singlePt;
     lines.push({
-      beforePt: isFirst ? gapOf(format.spcBef, singlePt * (1 - spacingCut)) : 0,
-      afterPt: isLast ? gapOf(format.spcAft, singlePt * (1 - spacingCut)) : 0,
+      beforePt: isFirst ? gapOf(format.spcBef, singlePt) : 0,
+      afterPt: isLast ? gapOf(format.spcAft, singlePt) : 0,
       heightPt,
       widthPt: leftPt + line.widthPt + rightPt,
       draw(atPt, topPt, widthPt) {

@@ -12,11 +12,11 @@ import {
 } from '../../xml/tree';
 import { colorIn } from '../color';
 import type { DrawingContext } from '../context';
-import { boxAbout, centerOf, cornersOf, frameOf, matrixOf, ownBox } from '../frame';
+import { boxAbout, centerOf, cornersOf, frameOf, matrixOf, ownBox, transformOf } from '../frame';
 import type { Edges } from '../geometry/geometry';
 import { inherited, type Lineage } from '../inherit';
 import type { Placed } from '../placed';
-import { styleReference } from '../shapeBody';
+import { countAboveStyle, styleReference } from '../shapeBody';
 import {
   clamp,
   degreesAttribute,
@@ -24,6 +24,7 @@ import {
   pointsAttribute,
   shareAttribute,
 } from '../units';
+import { keptInside } from './overflow';
 import { hasText, readParagraphs } from './paragraphs';
 import {
   anchorShareOf,
@@ -35,6 +36,7 @@ import {
   USUAL_INSETS_PT,
 } from './textArea';
 import { layOutText, type TextRoom } from './textBlock';
+import { layOutWordArt } from './wordArt';
 
 const INSETS = ['lIns', 'tIns', 'rIns', 'bIns'];
 const MOST_COLUMNS = 16;
@@ -54,13 +56,22 @@ const settingsOf = (shape: XmlElement) =>
 const autofitOf = (settings: MaybeElement) =>
   settings?.children.find(({ tag }) => /autofit$/i.test(tag));
 
+/** A diagram's shape gives its text a place of its own. Office 2007 only repeats the shape's there. */
+function holderOf({ lineage: [shape], frame, place }: Placed, edges: Edges | null) {
+  const transform = child(shape, 'txXfrm');
+  if (!transform) return { holder: frame, edges, degrees: 0 };
+  const [own, whole] = [transform, transformOf(shape)].map(frameOf);
+  if (own.widthPt === whole.widthPt && own.heightPt === whole.heightPt) {
+    return { holder: frame, edges, degrees: own.degrees };
+  }
+  return { holder: { ...place(own), degrees: frame.degrees + own.degrees }, degrees: 0 };
+}
+
 /** Text follows a flipped shape to its place, but is never mirrored. */
-function areaOf({ lineage, frame, place }: Placed, edges: Edges | null, settings: Lineage) {
-  // A diagram's shape gives its text a place of its own.
-  const transform = child(lineage[0], 'txXfrm');
-  const own = transform && frameOf(transform);
-  const holder = own ? { ...place(own), degrees: frame.degrees + own.degrees } : frame;
-  const [left, top, right, bottom] = (!own && edges) || [0, 0, holder.widthPt, holder.heightPt];
+function areaOf(placed: Placed, textEdges: Edges | null, settings: Lineage) {
+  const { frame } = placed;
+  const { holder, edges, degrees } = holderOf(placed, textEdges);
+  const [left, top, right, bottom] = edges ?? [0, 0, holder.widthPt, holder.heightPt];
   const margins = [left, top, holder.widthPt - right, holder.heightPt - bottom];
   const inner = insetBox(
     ownBox(holder),
@@ -73,7 +84,8 @@ function areaOf({ lineage, frame, place }: Placed, edges: Edges | null, settings
 
   const { degrees: direction, upright } = directionOf(inherited(settings, attribute, 'vert'));
   const shapeDegrees = holder.degrees + (frame.isFlippedDown ? 180 : 0);
-  const turn = direction - (inherited(settings, flagAttribute, 'upright') ? shapeDegrees : 0);
+  const turn =
+    degrees + direction - (inherited(settings, flagAttribute, 'upright') ? shapeDegrees : 0);
   return {
     area: boxBeforeTurning(boxAbout(center, inner.widthPt, inner.heightPt), turn),
     degrees: shapeDegrees + turn + (inherited(settings, degreesAttribute, 'rot') ?? 0),
@@ -104,9 +116,18 @@ function layOutBody(body: XmlElement, placed: Placed, room: TextRoom, context: D
       color: colorIn(font, context),
     });
   }
-  const lists = placed.lineage.slice(1).map((shape) => child(textBodyOf(shape), 'lstStyle'));
-  const ancestry = { listStyles: [...lists, ...placed.listStyles], styled: referencedFont(font) };
-  return layOutText(readParagraphs(body, ancestry, context), room, context);
+  const lists = placed.lineage.map((shape) => child(textBodyOf(shape), 'lstStyle'));
+  const nearLists = lists.splice(0, countAboveStyle(placed));
+  const ancestry = {
+    nearLists,
+    styled: referencedFont(font),
+    farLists: [...lists, ...placed.listStyles],
+  };
+  const paragraphs = readParagraphs(body, ancestry, context);
+  const warp = attribute(descend(body, 'bodyPr', 'prstTxWarp'), 'prst') ?? 'textNoShape';
+  return warp !== 'textNoShape' && room.widthPt > 0 && room.heightPt > 0
+    ? layOutWordArt(paragraphs, warp, room, context)
+    : layOutText(paragraphs, room, context);
 }
 
 export async function drawShapeText(
@@ -137,8 +158,11 @@ export async function drawShapeText(
     sparePt < 0 && (inherited(settings, attribute, 'vertOverflow') ?? 'overflow') !== 'overflow';
   const hangsDown = isClipped || (isWords && sparePt < 0);
   const topPt = hangsDown ? 0 : sparePt * anchorShareOf(inherited(settings, attribute, 'anchor'));
-  const items = [placeInArea(block.items, area, degrees, topPt)];
-  if (autofit?.tag === 'spAutoFit' && sparePt < 0 && degrees === placed.frame.degrees) {
+  const grows = autofit?.tag === 'spAutoFit';
+  const isConfined = isWords && !grows && sparePt < 0;
+  const shown = isConfined ? keptInside(block.items, area, context.typesetter.notes) : block.items;
+  const items = [placeInArea(shown, area, block.isLevel ? 0 : degrees, topPt)];
+  if (grows && sparePt < 0 && degrees === placed.frame.degrees) {
     return { items, growth: [-topPt, topPt - sparePt] };
   }
   if (!isClipped) return { items };

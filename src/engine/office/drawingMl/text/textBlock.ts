@@ -48,7 +48,7 @@ export function layOutText(
   paragraphs: TextParagraph[],
   room: TextRoom,
   context: DrawingContext,
-): TextBlock {
+): TextBlock & { widestPt: number } {
   const { columns = 1, columnGapPt = 0, fit: stored } = room;
   const columnPt = (room.widthPt - columnGapPt * (columns - 1)) / columns;
   const measure = { ...room, widthPt: columnPt };
@@ -75,5 +75,5 @@ export function layOutText(
   const items = block.places.flatMap(({ line, column, topPt }) =>
     line.draw(column * (columnPt + columnGapPt) + (columnPt - widthPt) / 2, topPt, widthPt),
   );
-  return { items, heightPt: block.heightPt };
+  return { items, heightPt: block.heightPt, widestPt };
 }

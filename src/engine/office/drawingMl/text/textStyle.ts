@@ -21,7 +21,9 @@ export type FontSlot = 'latin' | 'ea' | 'cs' | 'sym';
 
 /** By the high half of `pitchFamily`. */
 const FONT_KINDS: (FontKind | undefined)[] = [undefined, 'serif', 'sans', 'mono'];
-const STRIKES: Record<string, TextStyle['strike']> = { sngStrike: 'single', dblStrike: 'double' };
+const STRIKES = new Map(
+  Object.entries<TextStyle['strike']>({ sngStrike: 'single', dblStrike: 'double' }),
+);
 const UNDERLINES: [start: string, Underline | undefined][] = [
   ['none', undefined],
   ['dbl', 'double'],
@@ -68,7 +70,7 @@ export function textStyleOf(
   if (kernedFromPt && sizePt >= kernedFromPt) style.isKerned = true;
   if (format.underline) style.underline = underlineOf(format.underline);
   if (format.uFill) style.underlineColor = flatColorOf(findFill(format.uFill), context);
-  if (format.strike) style.strike = STRIKES[format.strike];
+  if (format.strike) style.strike = STRIKES.get(format.strike);
   if (caps === 'all' || caps === 'small') style.caps = caps;
   if (format.spacingPt) style.letterSpacingPt = format.spacingPt;
   if (format.highlight) style.highlight = colorIn(format.highlight, context);
