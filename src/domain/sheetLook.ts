@@ -44,6 +44,7 @@ export interface SheetView {
   summarise(range: CellRange, task: Task): Promise<RangeSummary>;
   /** Some of the items reach beyond the box. */
   draw(box: Box, task: Task): Promise<Drawn[]>;
+  drawTyped(cell: CellAddress, typed: string): { box: Box; items: Drawn[] };
   /** For a chart sheet. */
   drawChart(size: PageSize, task: Task): Promise<Drawn[]>;
   drawHeadings(of: keyof LineCounts, box: Box, ink: { text: Color; rule: Color }): Drawn[];

@@ -15,7 +15,7 @@ const list = (tag: string, items: string[]) =>
 const FONTS = {
   plain: font(11, '1F2933'),
   bold: font(11, '1F2933', '<b/>'),
-  title: font(18, TEAL, '<b/>'),
+  title: font(16, TEAL, '<b/>'),
   note: font(10, '5F6B76', '<i/>'),
   head: font(11, 'FFFFFF', '<b/>'),
   group: font(11, TEAL, '<b/>'),

@@ -56,50 +56,47 @@ export function FormulaBar({ desk, facts, hasNumberPad }: FormulaBarProps) {
           {name}
         </Text>
       </Touchable>
-      <View style={[styles.field, { borderColor, backgroundColor: colors.field }]}>
-        <TextInput
-          ref={field}
-          aria-label="Value or formula"
-          placeholder="Value or formula"
-          placeholderTextColor={colors.faintText}
-          cursorColor={colors.primary}
-          value={typing?.text ?? facts?.typed ?? ''}
-          selection={caret}
-          multiline={hasBreaks}
-          inputMode={hasNumberPad ? 'decimal' : 'text'}
-          returnKeyType={hasBreaks ? 'default' : 'done'}
-          submitBehavior={hasBreaks ? 'newline' : 'submit'}
-          blurOnSubmit={false}
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoComplete="off"
-          importantForAutofill="no"
-          disableFullscreenUI
-          maxFontSizeMultiplier={LARGEST_SCALE}
-          onFocus={desk.typing.focus}
-          onChangeText={desk.typing.type}
-          onSelectionChange={({ nativeEvent }) => desk.typing.moveCaret(nativeEvent.selection)}
-          onSubmitEditing={desk.typing.enter}
-          style={[styles.input, { color: colors.text }]}
-        />
-        {isTyping && (
+      <TextInput
+        ref={field}
+        aria-label="Value or formula"
+        placeholder="Value or formula"
+        placeholderTextColor={colors.faintText}
+        cursorColor={colors.primary}
+        value={typing?.text ?? facts?.typed ?? ''}
+        selection={caret}
+        multiline={hasBreaks}
+        inputMode={hasNumberPad ? 'decimal' : 'text'}
+        returnKeyType={hasBreaks ? 'default' : 'done'}
+        submitBehavior={hasBreaks ? 'newline' : 'submit'}
+        blurOnSubmit={false}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="off"
+        importantForAutofill="no"
+        disableFullscreenUI
+        maxFontSizeMultiplier={LARGEST_SCALE}
+        onFocus={desk.typing.focus}
+        onChangeText={desk.typing.type}
+        onSelectionChange={({ nativeEvent }) => desk.typing.moveCaret(nativeEvent.selection)}
+        onSubmitEditing={desk.typing.enter}
+        style={[styles.input, { color: colors.text, backgroundColor: colors.field, borderColor }]}
+      />
+      {isTyping && (
+        <View style={styles.answers}>
           <IconButton
             icon="close"
             label="Cancel typing"
-            color="secondText"
+            fill="inset"
             onPress={desk.typing.cancel}
-            style={styles.cancel}
           />
-        )}
-      </View>
-      {isTyping && (
-        <IconButton
-          icon="checkmark"
-          label="Done"
-          color="onFill"
-          fill="primaryFill"
-          onPress={desk.typing.finish}
-        />
+          <IconButton
+            icon="checkmark"
+            label="Done"
+            color="onFill"
+            fill="primaryFill"
+            onPress={desk.typing.finish}
+          />
+        </View>
       )}
       {isAsking && (
         <GoToDialog
@@ -117,8 +114,6 @@ export function FormulaBar({ desk, facts, hasNumberPad }: FormulaBarProps) {
   );
 }
 
-const BORDER = 1.5;
-
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
@@ -134,19 +129,19 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.control,
   },
-  field: { flex: 1, flexDirection: 'row', borderWidth: BORDER, borderRadius: RADIUS.control },
   input: {
     ...TYPE.input,
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
     maxHeight: MOST_LINES * TYPE.input.lineHeight + 2 * SPACE.md,
-    marginVertical: -BORDER,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.control,
     paddingVertical: SPACE.sm,
     paddingHorizontal: SPACE.md,
     // The border shows the focus.
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  cancel: { marginVertical: -BORDER, marginLeft: -SPACE.md },
+  answers: { flexDirection: 'row', marginHorizontal: -2 },
 });

@@ -14,6 +14,7 @@ import { placeOf, rangeOf } from '@/hooks/office/sheet/sheetState';
 import { useGridHand } from '@/hooks/office/sheet/useGridHand';
 import { type Bookmark, useGridViewpoint } from '@/hooks/office/sheet/useGridViewpoint';
 import { useTiles } from '@/hooks/office/sheet/useTiles';
+import { useTypedTile } from '@/hooks/office/sheet/useTypedTile';
 import { choiceName, isOneCell, spokenCell } from '@/hooks/office/sheet/wording';
 import { useColors } from '@/theme/palette';
 import type { Size } from '@/utils/fit';
@@ -64,13 +65,20 @@ export const Grid = memo(function Grid({ desk, sheet, view, stage, bookmarks }: 
     (isWhole ? marks.chosen : areaOf(view, view.withMerges(rangeOfCell(choice.cell))));
   const viewpoint = useGridViewpoint({ view, layout, area, choice: choice.cell }, bookmarks, sheet);
   const tiles = useTiles(view, layout, viewpoint, desk.fail);
+  const typedTile = useTypedTile(desk, view);
   const hand = useGridHand(desk, layout, viewpoint, marks.handled);
 
   const paints = useMemo(() => createPaints(colors), [colors]);
   const { zoom, scrollX, scrollY } = viewpoint;
   const picture = useDerivedValue(() => {
     const from = { zoom: zoom.get(), scrollX: scrollX.get(), scrollY: scrollY.get() };
-    const scene = { layout, viewpoint: from, tiles: tiles.get(), marks, paints };
+    const scene = {
+      layout,
+      viewpoint: from,
+      tiles: tiles.get().concat(typedTile.get()),
+      marks,
+      paints,
+    };
     return createPicture((canvas) => paintGrid(canvas, scene));
   });
 

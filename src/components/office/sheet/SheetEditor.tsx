@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -74,7 +75,7 @@ export function SheetEditor({ editing }: { editing: Editing<'xlsx'> }) {
   const isTyping = useStore(desk.store, (state) => state.typing !== null);
   const isFormula = useStore(desk.store, (state) => state.typing?.text[0] === '=');
   const [hasNumberPad, setHasNumberPad] = useState(false);
-  useBackButton(desk.typing.leave, isTyping);
+  useBackButton(desk.typing.leave, useIsFocused() && isTyping);
   useSceneChange(isTyping);
 
   const { tabs } = editing.file;

@@ -1,44 +1,28 @@
 import type { Drawn } from '@/domain/drawing';
 import type { Task } from '@/domain/task';
-import { createTask } from '@/utils/task';
 
 import { compose, scaling, translation } from '../../drawing/matrix';
 import { orElse } from '../../office/drawingMl/orElse';
 import { pointsAttribute } from '../../office/drawingMl/units';
-import { readRelationships } from '../../office/package/relationships';
+import { readLegacyShapes } from '../../office/sheet/look/objects/controls';
 import type { SheetLook } from '../../office/sheet/look/sheetLook';
 import { heightOf } from '../../office/sheet/look/text/block';
 import { element } from '../../office/xml/build';
-import {
-  attribute,
-  child,
-  descendants,
-  flagAttribute,
-  foreignAttribute,
-  textOf,
-} from '../../office/xml/tree';
+import { attribute, child, flagAttribute, textOf } from '../../office/xml/tree';
 import type { InlineObject } from '../../typeset/types';
 import { type Fields, PICTURE_MARK, readHeaderCodes, type Section, SECTIONS } from './headerCodes';
 import type { PageSetup } from './pageSetup';
 
 /** By their place: `LH` is the left of the header, and `CFFIRST` the middle of the first page's footer. */
 async function readPictures({ sheet, book }: SheetLook, task: Task) {
-  const { parts } = book.workbook;
-  const id = foreignAttribute(child(sheet.xml, 'legacyDrawingHF'), 'id') ?? '';
-  const part = (await readRelationships(parts, sheet.part, task)).get(id)?.target;
   const pictures = new Map<string | undefined, InlineObject>();
-  if (part === undefined) return pictures;
-
-  const related = await readRelationships(parts, part, task);
-  for (const shape of descendants(await parts.readXml(part, task), 'shape')) {
-    const key = related.get(foreignAttribute(child(shape, 'imagedata'), 'relid') ?? '')?.target;
+  for (const { shape, picture } of await readLegacyShapes(sheet, 'legacyDrawingHF', book, task)) {
     const rules = (attribute(shape, 'style') ?? '')
       .split(';')
       .map((rule) => rule.trim().split(':'));
     const style = element('', 'style', Object.fromEntries(rules));
     const [widthPt, heightPt] = [pointsAttribute(style, 'width'), pointsAttribute(style, 'height')];
-    if (!key || !widthPt || !heightPt) continue;
-    const picture = { key, read: () => parts.readBytes(key, createTask()) };
+    if (!picture || !widthPt || !heightPt) continue;
     const items: Drawn[] = [
       { kind: 'picture', picture, box: { leftPt: 0, topPt: 0, widthPt, heightPt } },
     ];

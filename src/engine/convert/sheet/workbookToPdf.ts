@@ -11,6 +11,7 @@ import { writeDrawnPdf } from '../../drawing/pdf/writeDrawnPdf';
 import { readSheetLook } from '../../office/sheet/look/sheetLook';
 import { readWorkbookLook, type WorkbookLook } from '../../office/sheet/look/workbookLook';
 import { readWorkbook } from '../../office/sheet/readWorkbook';
+import { attribute, child } from '../../office/xml/tree';
 import { createTypesetter } from '../../typeset/typesetter';
 import { createBodyDrawer } from './drawBody';
 import { createHeaderDrawer } from './headers';
@@ -26,6 +27,12 @@ async function planSheet(book: WorkbookLook, index: number, fitsWidth: boolean, 
   const isChart = book.workbook.tabs[index].kind === 'chart';
   const view = await readSheetLook(book, index, task);
   const setup = readPageSetup(view.sheet.xml, isChart, fitsWidth);
+  if (
+    attribute(child(view.sheet.xml, 'pageSetup'), 'cellComments') === 'atEnd' &&
+    child(view.sheet.xml, 'legacyDrawing')
+  ) {
+    book.typesetter.notes.leftOut('the notes on cells');
+  }
   const drawBody = await createBodyDrawer(view, setup, task);
   const bodies: PageBody[] = isChart
     ? view.objects.all
@@ -46,7 +53,7 @@ async function planSheet(book: WorkbookLook, index: number, fitsWidth: boolean, 
 /** Every sheet is planned before any is drawn, as a footer may tell the number of pages. */
 export async function drawWorkbook(
   book: WorkbookLook,
-  { name: fileName, fitsWidth }: Pick<ConvertRequest, 'name' | 'fitsWidth'>,
+  { name: documentName, fitsWidth }: Pick<ConvertRequest, 'name' | 'fitsWidth'>,
   addPage: (page: DrawnPage) => Promise<void>,
   task: Task,
 ) {
@@ -64,6 +71,7 @@ export async function drawWorkbook(
   if (pageCount === 0) notes.add('This workbook has nothing to print, so the page is empty.');
 
   const [date, time] = ['d MMM yyyy', 'HH:mm'].map((pattern) => format(Date.now(), pattern));
+  const fileName = `${documentName}.xlsx`;
   let [page, done] = [1, 0];
   for (const { name, setup, bodies, drawHeaders } of sheets) {
     page = setup.firstPageNumber ?? page;

@@ -15,6 +15,8 @@ export interface Choice {
 
 export interface Typing extends Entry {
   place: CellPlace;
+  /** Where Enter leads. */
+  below: CellAddress;
   /** What the cell held when typing began. */
   original: string;
   /** Why the last entry was refused. */

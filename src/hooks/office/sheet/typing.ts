@@ -41,14 +41,15 @@ export function createTyping({ editing, store, clock, goTo }: Surroundings) {
     editing.holdTyping(typing && typing.text !== typing.original ? land : null);
   }
 
-  function begin(isSelected = false): Typing | null {
+  function begin(selects: (original: string) => boolean = () => false): Typing | null {
     const { typing, view, sheet, choice } = store.getState();
     if (typing || !view) return typing;
     const place = placeOf(view, sheet, choice.cell);
     const original = file.describeCell(place).typed;
     return {
-      ...entryOf(original, isSelected),
+      ...entryOf(original, selects(original)),
       place,
+      below: cellBeside(view, choice.cell, 1, 0),
       original,
       cause: null,
       pointer: null,
@@ -125,8 +126,11 @@ export function createTyping({ editing, store, clock, goTo }: Surroundings) {
     cancel,
     finish,
     point,
-    /** From the grid. */
-    start: () => change(({ caret }) => ({ caret: { ...caret }, isCaretSet: true })),
+    /** From the grid. A figure or a single word is selected, as it is more often replaced than mended. */
+    start() {
+      const typing = begin((original) => !/^=|\s/.test(original));
+      if (typing) set({ ...typing, caret: { ...typing.caret }, isCaretSet: true });
+    },
     /** From a tap on the field, which places the caret by itself. */
     focus() {
       if (!store.getState().typing) change(() => ({ isCaretSet: false }));
@@ -152,11 +156,10 @@ export function createTyping({ editing, store, clock, goTo }: Surroundings) {
       if (range && store.getState().typing?.text === typing.text) point(choiceOfRange(range));
     },
     enter() {
-      const isAtHome = store.getState().sheet === store.getState().typing?.place.sheet;
-      if (!finish() || !isAtHome) return;
-      const { view, sheet, choice } = store.getState();
-      if (view) goTo(sheet, choiceOf(cellBeside(view, choice.cell, 1, 0)));
-      set(begin(true));
+      const typing = begin();
+      if (!typing || !finish()) return;
+      goTo(typing.place.sheet, choiceOf(typing.below));
+      set(begin(() => true));
     },
     /** For Back, which must neither lose an entry nor be held up for good by a refused one. */
     async leave() {

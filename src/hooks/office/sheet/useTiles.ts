@@ -10,10 +10,8 @@ import type { LiveViewpoint } from '../../viewer/useViewpoint';
 import { useViewpointListener } from '../../viewer/useViewpointListener';
 import type { Viewpoint } from '../../viewer/viewpoint';
 import type { GridLayout } from './gridLayout';
+import { recordItems } from './recordItems';
 import { createTiler, planTiles, type Tile } from './tiles';
-
-// Photos are sharp at the usual zoom on a dense screen. All else is outlines, and sharp at any.
-const PICTURE_PX_PER_PT = 4.5;
 
 /** The recorded tiles in and around the view. React is not rendered again as they come and go. */
 export function useTiles(
@@ -32,14 +30,7 @@ export function useTiles(
     tiler.current = createTiler<SkPicture>({
       async record({ of, box }, task) {
         const items = of === 'cells' ? await view.draw(box, task) : view.drawHeadings(of, box, ink);
-        const { withPainter } = await import('@/engine/drawing/paint/painter');
-        return withPainter(ports, items, PICTURE_PX_PER_PT, (paint) => {
-          const recorder = ports.graphics.skia.PictureRecorder();
-          paint(recorder.beginRecording());
-          const picture = recorder.finishRecordingAsPicture();
-          recorder.dispose();
-          return picture;
-        });
+        return recordItems(ports, items, task);
       },
       show: (shown) => tiles.set(shown),
       onFailure,

@@ -16,6 +16,7 @@ import type { Cell, Workbook } from '../model';
 import { drawCells, drawCorner } from './draw/drawCells';
 import { cellsUnder, createFrame } from './draw/frame';
 import { drawHeadings } from './draw/headings';
+import { drawTyped } from './draw/typed';
 import { readPartsOf, readSheetLook, type SheetLook, windowOf } from './sheetLook';
 import { createRowFitter, type RowFitter, type Unfitted } from './text/fitRow';
 import { numbersBeside, summarise } from './totals';
@@ -96,6 +97,7 @@ async function viewOf(
     },
     drawChart: async (size, drawingTask) =>
       look.objects.all[0]?.draw({ leftPt: 0, topPt: 0, ...size }, drawingTask) ?? [],
+    drawTyped: (cell, typed) => drawTyped(look, cell, typed),
     drawHeadings: (of, box, ink) => drawHeadings(look, of, box, ink, book.typesetter),
   };
 }

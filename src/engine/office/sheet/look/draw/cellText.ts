@@ -1,10 +1,11 @@
 import type { Box, Drawn } from '@/domain/drawing';
 
 import { rectPath } from '../../../../drawing/paths';
+import { typefaceOf } from '../../../../fonts/families';
 import type { Cell } from '../../model';
 import type { SheetLook } from '../sheetLook';
 import type { CellLook } from '../styles/cellLook';
-import { type Block, setBlock, setLine } from '../text/block';
+import { type Block, scaled, setBlock, setLine } from '../text/block';
 import { type Content, contentOf, indentOf, PADDING_PT } from '../text/content';
 import { setFilled, setSqueezed } from '../text/figures';
 import { centredAcross, maySpill, spillOf } from '../text/spill';
@@ -18,6 +19,8 @@ const STALE_NOTE = `Some results read “${NOT_RECALCULATED}”, as Deckle canno
 const SHARE_BEFORE = { left: 0, justify: 0, distribute: 0.5, center: 0.5, right: 1 };
 // Of a line's height. So much of it is blank above and below the letters.
 const BLANK_SHARE = 0.15;
+// In a font that stands in for another, text that comes this near to fitting did fit for its author.
+const NEARLY_FITS = 0.85;
 
 function setInRoom(
   cell: Cell,
@@ -32,8 +35,9 @@ function setInRoom(
   const block = setBlock(content, unwrapped, room, book.typesetter);
   if (look.degrees !== 0 || look.isStacked) return block;
   if (block.widthPt > room.widthPt) {
-    const widthPt = room.widthPt + PADDING_PT;
-    return isNumber && !look.isShrunk ? setSqueezed(value, content, look, widthPt, book) : block;
+    return isNumber && !look.isShrunk
+      ? setSqueezed(value, content, look, room.widthPt, book)
+      : block;
   }
   const isFilled = (content.fill && !content.spans) || look.horizontal === 'fill';
   const hasSpare = block.widthPt < room.widthPt - PADDING_PT;
@@ -63,7 +67,7 @@ function cutTo(
   ) {
     if (/[\udc00-\udfff]/.test(text[length])) continue;
     const shorter = setLine({ ...content, text: text.slice(0, length) }, typesetter);
-    if (shorter.widthPt >= widthPt - PADDING_PT) return shorter;
+    if (shorter.widthPt >= widthPt - content.style.sizePt) return shorter;
   }
   return block;
 }
@@ -107,19 +111,24 @@ export function drawCellText(
   };
   let block = setInRoom(cell, content, look, room, book);
   const extraPt = block.widthPt - room.widthPt;
-  const leftPt = room.leftPt - extraPt * SHARE_BEFORE[align];
+  let leftPt = room.leftPt - extraPt * SHARE_BEFORE[align];
   const spills = extraPt > PADDING_PT && !dressed.isMerged && maySpill(cell, look);
   const spill = spills ? frame.boxOf(spillOf(view, range, align, extraPt - PADDING_PT)) : undefined;
 
   // Slanted text leans over its neighbours.
   const bounds = spill ?? (look.degrees % 90 === 0 ? box : grown(box, block.widthPt, 0));
+  const scale = room.widthPt / block.widthPt;
+  const isHemmedIn = extraPt > PADDING_PT && bounds.widthPt <= box.widthPt;
+  if (isHemmedIn && scale >= NEARLY_FITS && !typefaceOf(content.style).isTwin) {
+    [block, leftPt] = [scaled(block, scale), room.leftPt];
+  }
   const shownPt = bounds.leftPt + bounds.widthPt - leftPt;
   const isCut =
     block.widthPt > shownPt + 0.01 ||
     leftPt < bounds.leftPt - 0.01 ||
     block.heightPt - BLANK_SHARE * look.font.sizePt > box.heightPt;
   if (isCut && spills && align === 'left' && !content.spans && !content.isRightToLeft) {
-    block = cutTo(Math.max(0, shownPt), block, content, book);
+    block = cutTo(Math.max(0, shownPt - PADDING_PT), block, content, book);
   }
   const items = block.draw(leftPt, topOf(block, look, box));
   return { items: isCut ? [{ kind: 'group', clip: rectPath(bounds), items }] : items, spill };

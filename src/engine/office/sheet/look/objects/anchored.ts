@@ -1,17 +1,16 @@
 import type { Box, Drawn } from '@/domain/drawing';
+import type { Axis } from '@/domain/sheetLook';
 import type { Task } from '@/domain/task';
-import { createTask } from '@/utils/task';
 
 import { resolvedChildren } from '../../../drawingMl/alternateContent';
 import { clamp, EMU_PER_POINT, pointsAttribute } from '../../../drawingMl/units';
-import { findRelated, readRelationships } from '../../../package/relationships';
+import { findRelated } from '../../../package/relationships';
 import {
   attribute,
   child,
   descend,
   descendants,
   flagAttribute,
-  foreignAttribute,
   textOf,
   type XmlElement,
 } from '../../../xml/tree';
@@ -31,18 +30,18 @@ const PLACING_TAGS = ['from', 'to', 'pos', 'ext', 'clientData'];
 // Column widths differ this much between fonts and screens. A picture is not stretched for that.
 const MOST_DRIFT = 0.2;
 
+/** So far into a row or a column, and never beyond it. */
+export function placeAlong(axis: Axis, anyLine: number, offsetPt: number): number {
+  const line = clamp(anyLine || 0, 0, axis.count - 1);
+  return axis.startOf(line) + Math.min(offsetPt || 0, axis.sizeOf(line));
+}
+
 function cornerOf(marker: XmlElement | undefined, { columns, rows }: Lines) {
-  const [x, y] = (
-    [
-      [columns, 'col'],
-      [rows, 'row'],
-    ] as const
-  ).map(([axis, tag]) => {
-    const line = clamp(Number(textOf(child(marker, tag))) || 0, 0, axis.count - 1);
-    const offsetPt = Number(textOf(child(marker, `${tag}Off`))) / EMU_PER_POINT || 0;
-    return axis.startOf(line) + Math.min(offsetPt, axis.sizeOf(line));
-  });
-  return { leftPt: x, topPt: y };
+  const numberIn = (tag: string) => Number(textOf(child(marker, tag)));
+  return {
+    leftPt: placeAlong(columns, numberIn('col'), numberIn('colOff') / EMU_PER_POINT),
+    topPt: placeAlong(rows, numberIn('row'), numberIn('rowOff') / EMU_PER_POINT),
+  };
 }
 
 const sizeOf = (extent: XmlElement | undefined) => ({
@@ -94,23 +93,4 @@ export async function readAnchored(sheet: Worksheet, lines: Lines, book: Workboo
       },
     ];
   });
-}
-
-/** Embedded files and controls, by the picture that is stored of each. */
-export async function readEmbedded(sheet: Worksheet, lines: Lines, book: WorkbookLook, task: Task) {
-  const { parts } = book.workbook;
-  const related = await readRelationships(parts, sheet.part, task);
-  return ['objectPr', 'controlPr']
-    .flatMap((tag) => descendants(sheet.xml, tag))
-    .flatMap((object): Floating[] => {
-      const key = related.get(foreignAttribute(object, 'id') ?? '')?.target;
-      const isPrinted = flagAttribute(object, 'print') ?? true;
-      if (key === undefined) {
-        if (isPrinted) book.typesetter.notes.leftOut('buttons and check boxes');
-        return [];
-      }
-      const picture = { key, read: () => parts.readBytes(key, createTask()) };
-      const area = areaOfAnchor(child(object, 'anchor'), lines);
-      return [{ area, isPrinted, draw: async (box) => [{ kind: 'picture', picture, box }] }];
-    });
 }

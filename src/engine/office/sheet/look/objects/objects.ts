@@ -8,7 +8,8 @@ import type { Worksheet } from '../../model';
 import { cellsUnder, type Frame, type Lines } from '../draw/frame';
 import { createRangeIndex } from '../rangeIndex';
 import type { WorkbookLook } from '../workbookLook';
-import { type Floating, readAnchored, readEmbedded } from './anchored';
+import { type Floating, readAnchored } from './anchored';
+import { readControls } from './controls';
 import { readSparklines } from './sparklines';
 
 // One that ends on a cell's edge does not reach into the next cell, nor onto the next page.
@@ -19,7 +20,7 @@ export type Objects = Awaited<ReturnType<typeof readObjects>>;
 /** All that lies over a sheet's cells. Each is drawn once, when it first comes into view. */
 export async function readObjects(sheet: Worksheet, lines: Lines, book: WorkbookLook, task: Task) {
   let found: Floating[] = [];
-  for (const read of [readSparklines, readEmbedded, readAnchored]) {
+  for (const read of [readSparklines, readAnchored, readControls]) {
     const more = await orElse(null, () => read(sheet, lines, book, task));
     if (more) found = found.concat(more);
     else book.typesetter.notes.leftOut('damaged pictures and charts');

@@ -23,7 +23,12 @@ const rewritten = (content: Content, change: (text: string) => string): Content 
   spans: content.spans?.map((span) => ({ ...span, text: change(span.text) })),
 });
 
-function setLines(content: Content, roomPt: number, align: Align, typesetter: Typesetter): Block {
+export function setLines(
+  content: Content,
+  roomPt: number,
+  align: Align,
+  typesetter: Typesetter,
+): Block {
   const { text, style, isRightToLeft, spans = [{ text, style }] } = content;
   const paragraph = typesetter.paragraph(spans, { emptyStyle: style, isRightToLeft });
   const lines = paragraph.lines({ leftPt: 0, widthPt: roomPt });

@@ -1,3 +1,4 @@
+import { startsRightToLeft } from '../../../../typeset/bidi';
 import type { Align, Span, TextStyle } from '../../../../typeset/types';
 import type { Cell, Shown } from '../../model';
 import type { CellLook } from '../styles/cellLook';
@@ -15,8 +16,6 @@ export interface Content extends Span {
 
 export const PADDING_PT = 1.5;
 
-const STARTS_RIGHT_TO_LEFT =
-  /^[^A-Za-z\u00c0-\u058f\u0900-\u1fff\u3040-\ud7ff]*?[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const ALIGNS = new Map<string, Align>([
   ['left', 'left'],
   ['fill', 'left'],
@@ -36,7 +35,7 @@ export function contentOf(cell: Cell, look: CellLook, book: WorkbookLook): Conte
   const { palette } = book.styles;
   const { text, colour, fill } = book.workbook.show(cell.value, look.format);
   const isRightToLeft =
-    look.isRightToLeft ?? (typeof cell.value === 'string' && STARTS_RIGHT_TO_LEFT.test(text));
+    look.isRightToLeft ?? (typeof cell.value === 'string' && startsRightToLeft(text));
   const { font } = look;
   // A run's properties replace the cell's, but some programs leave out its font and size.
   const bare: TextStyle | undefined = cell.runs && { family: font.family, sizePt: font.sizePt };

@@ -2,7 +2,7 @@ import type { Typesetter } from '../../../../typeset/typesetter';
 import type { CellLook } from '../styles/cellLook';
 import type { WorkbookLook } from '../workbookLook';
 import { type Block, scaled, setLine } from './block';
-import type { Content } from './content';
+import { type Content, PADDING_PT } from './content';
 
 // Our fonts are not Excel's to the pixel, and nobody can widen a column of a PDF. So a number is
 // shrunk, for as long as it stays readable, before it gives way to Excel's ###.
@@ -60,7 +60,7 @@ export function setSqueezed(
       block = setLine({ ...content, text }, typesetter);
     }
   }
-  const scale = widthPt / block.widthPt;
+  const scale = (widthPt + PADDING_PT) / block.widthPt;
   if (scale >= 1) return block;
   if (scale >= SMALLEST_SCALE) return scaled(block, scale);
   typesetter.notes.add('Numbers that are far too wide for their columns show as ###, as in Excel.');
