@@ -19,6 +19,9 @@ export type CorpusKind = keyof typeof NAMES_BY_KIND;
 
 export const isOwnSamples = !process.env.DECKLE_CORPUS;
 
+/** Tests that are slow in LibreOffice take a part of the corpus, unless this asks for all of it. */
+export const isThorough = Boolean(process.env.DECKLE_THOROUGH);
+
 const root = resolve(
   process.env.DECKLE_CORPUS || fileURLToPath(new URL('samples/files', import.meta.url)),
 );

@@ -55,7 +55,10 @@ async function photograph(browser: Browser, theme: 'light' | 'dark', leg: keyof 
 }
 
 async function main() {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu-compositing'],
+  });
   try {
     for (const theme of ['light', 'dark'] as const) {
       for (const leg of Object.keys(LEGS) as (keyof typeof LEGS)[]) {

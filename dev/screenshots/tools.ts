@@ -1,11 +1,8 @@
 import type { Visitor } from './tour';
 
-const SAMPLES = 'dev/samples/files';
-
-export async function tools({ page, tap, shot, rest }: Visitor) {
-  async function pick(button: string, ...files: string[]) {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(button)]);
-    await chooser.setFiles(files.map((file) => `${SAMPLES}/${file}`));
+export async function tools({ page, tap, shot, rest, pick }: Visitor) {
+  async function add(button: string, ...files: string[]) {
+    await pick(button, ...files);
     await page.getByRole('textbox', { name: 'Name', exact: true }).waitFor();
     await rest();
   }
@@ -20,7 +17,7 @@ export async function tools({ page, tap, shot, rest }: Visitor) {
   await tap('Merge');
   await shot('merge-empty');
   await tap('Choose PDFs');
-  await pick('Import', 'pdf/lease.pdf', 'pdf/invoice.pdf');
+  await add('Import', 'pdf/lease.pdf', 'pdf/invoice.pdf');
   await shot('merge');
   await run('Merge', 'merge-done');
   await tap('Dismiss');
@@ -38,7 +35,7 @@ export async function tools({ page, tap, shot, rest }: Visitor) {
   await tap('Dismiss');
 
   await tap('Images to PDF');
-  await pick('Gallery', 'photos/leaflet.jpg', 'photos/notes.jpg');
+  await add('Gallery', 'photos/leaflet.jpg', 'photos/notes.jpg');
   await shot('images-to-pdf');
   await run('Create PDF', 'images-to-pdf-done');
   await tap('Dismiss');

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-import { compoundFile, lockedOfficeFile, officeParts, zipOf } from '../support/officeFiles';
+import { compoundFile, lockedOfficeFile } from '../support/officeFiles';
 import { control, shared, storedFiles, tap } from './app';
 import { expect, test } from './fixtures';
 
@@ -40,9 +40,9 @@ test('a PDF is listed with its pages, and opening a file of any type changes not
     'Notes.txt': sample('text/moving.txt'),
     'Harbour.png': sample('images/harbour.png'),
     'Lamp.jpg': sample('lighting/dim-lamp.jpg'),
-    'Letter.docx': zipOf(officeParts('docx')),
-    'Budget.xlsx': zipOf(officeParts('xlsx')),
-    'Talk.pptx': zipOf(officeParts('pptx')),
+    'Letter.docx': sample('docx/agreement.docx'),
+    'Budget.xlsx': sample('xlsx/budget.xlsx'),
+    'Talk.pptx': sample('pptx/talk.pptx'),
   };
   const bare = (fileName: string) => fileName.split('.')[0];
   await pick(

@@ -55,8 +55,9 @@ export async function touch(page: Page, ...points: Point[]) {
 
 const REST_MS = 150;
 
-export async function drag(page: Page, from: Point, to: Point) {
+export async function drag(page: Page, from: Point, to: Point, holdMs = 0) {
   const finger = await touch(page, from);
+  await page.waitForTimeout(holdMs);
   await finger.moveTo(to);
   // A finger that lifts while moving starts a fling, and Chromium spends the next tap stopping it.
   await page.waitForTimeout(REST_MS);

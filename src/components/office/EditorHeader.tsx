@@ -61,7 +61,7 @@ export function EditorHeader<Type extends OfficeType>({
       {overlay === 'copyName' && (
         <NameDialog
           title="Save as copy"
-          confirmLabel="Save"
+          confirmLabel="Save copy"
           initialName={mendName(`${document.name} copy`)}
           onConfirm={saveAsCopy}
           onClose={close}

@@ -24,8 +24,8 @@ const EDITORS: Editors = {
   xlsx: lazy(async () => ({ default: (await import('./sheet/SheetEditor')).SheetEditor })),
   pptx: lazy(async () => ({ default: (await import('./slides/SlideEditor')).SlideEditor })),
 };
-// Clear of the tool bar and the row above it.
-const TOAST_BOTTOM = 176;
+// Clear of the tool bar and a row of tabs.
+const TOAST_BOTTOM = 120;
 
 interface OfficeEditorProps<Type extends OfficeType> {
   document: Document;

@@ -51,7 +51,7 @@ export async function createEditing<Type extends OfficeType>(
   let landTyping: (() => Promise<void>) | null = null;
   let lastLanding: Promise<unknown> = Promise.resolve();
 
-  function land(way: 'edit' | 'undo' | 'redo', change: Promise<OfficeEdits[Type] | null>) {
+  function land(way: 'edit' | 'undo' | 'redo', change: Promise<OfficeEdits[Type] | undefined>) {
     countLanding(1);
     const landing = change
       .then((edit) => {
@@ -87,7 +87,7 @@ export async function createEditing<Type extends OfficeType>(
     edit: (edit, options) =>
       land(
         'edit',
-        session.edit(edit, options).then((hasChanged) => (hasChanged ? edit : null)),
+        session.edit(edit, options).then((hasChanged) => (hasChanged ? edit : undefined)),
       ),
     holdTyping,
     whenLanded,

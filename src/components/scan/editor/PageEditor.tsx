@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
+import { Stepper } from '@/components/ui/Stepper';
 import { ToastBar } from '@/components/ui/ToastBar';
 import { Toggle } from '@/components/ui/Toggle';
 import type { Scan } from '@/domain/scan';
@@ -14,7 +15,6 @@ import { SPACE } from '@/theme/metrics';
 
 import { FilterChoices } from './FilterChoices';
 import { PageStage } from './PageStage';
-import { PageStepper } from './PageStepper';
 import { PageStrip } from './PageStrip';
 import { PageTools } from './PageTools';
 
@@ -75,7 +75,7 @@ export function PageEditor({ scan, onExport }: PageEditorProps) {
             onMove={editor.move}
           />
           <View style={styles.line}>
-            <PageStepper index={index} count={pages.length} onSelect={editor.select} />
+            <Stepper noun="Page" index={index} count={pages.length} onSelect={editor.select} />
             <Toggle
               label="Apply to all"
               isOn={editor.isApplyAll}

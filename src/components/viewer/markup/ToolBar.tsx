@@ -27,7 +27,7 @@ export function useIsBarNarrow() {
 export function HistoryButtons({ markup, isBare }: { markup: Markup; isBare?: boolean }) {
   const canUndo = useStore(markup.store, (state) => state.canUndo);
   const canRedo = useStore(markup.store, (state) => state.canRedo);
-  const Control = isBare ? IconButton : BarButton;
+  const Control: typeof IconButton = isBare ? IconButton : BarButton;
   return (
     <>
       <Control icon="arrow-undo-outline" label="Undo" disabled={!canUndo} onPress={markup.undo} />

@@ -75,7 +75,7 @@ export function drawAxisChart(
 ): Drawn[] {
   const { pairs, axes } = readAxes(plots, plotArea, asDragged(plotArea, room, chart), context);
   const shown = axes.filter(({ isShown }) => isShown);
-  const titles = shown.flatMap((axis) => {
+  const titles = axes.flatMap((axis) => {
     const element = child(axis.element, 'title');
     if (!element) return [];
     const title = {

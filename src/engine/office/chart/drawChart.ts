@@ -17,18 +17,13 @@ import type { ChartContext } from './values';
 
 const MARGIN_PT = 7;
 
-function noteWhatIsLeftOut(
-  plots: Plot[],
-  plotArea: XmlElement,
-  { space, typesetter }: ChartContext,
-) {
+function noteWhatIsLeftOut(plots: Plot[], plotArea: XmlElement, { typesetter }: ChartContext) {
   const inSeries = (tag: string) =>
     plots.some(({ series }) => series.some(({ element }) => child(element, tag)));
   const found = {
     trendlines: inSeries('trendline'),
     'error bars': inSeries('errBars'),
     'charts’ data tables': child(plotArea, 'dTable'),
-    'shapes drawn on charts': child(space, 'userShapes'),
   };
   for (const [things, isThere] of Object.entries(found))
     if (isThere) typesetter.notes.leftOut(things);

@@ -2,6 +2,7 @@ import type { Box, Color, Drawn, DrawnPath, Path, Stroke } from '@/domain/drawin
 
 import { BLACK, colorOf } from '../../drawing/colors';
 import { boundsOf, rectPath } from '../../drawing/paths';
+import { resolvedChildren } from '../drawingMl/alternateContent';
 import { schemeColor } from '../drawingMl/color';
 import { withTransforms } from '../drawingMl/colorTransforms';
 import { fillIn } from '../drawingMl/fill';
@@ -9,7 +10,7 @@ import { inherited, type Lineage } from '../drawingMl/inherit';
 import { strokeOf } from '../drawingMl/outline';
 import { type MaybeElement, WHOLE } from '../drawingMl/units';
 import { element } from '../xml/build';
-import { child } from '../xml/tree';
+import { child, numberAttribute } from '../xml/tree';
 import type { Series } from './plots';
 import type { ChartContext } from './values';
 
@@ -17,6 +18,9 @@ import type { ChartContext } from './values';
 export const PLAIN_LINE: Stroke = { color: colorOf(134, 134, 134), widthPt: 0.75 };
 const SERIES_LINE_PT = 2.25;
 const ACCENT_COUNT = 6;
+const STYLES_PER_ROW = 8;
+// Shades of one accent run this far towards black and towards white.
+const SHADES_REACH = 0.7;
 /** Each further round of the accents is darker or lighter: a factor and an offset of lightness. */
 const ROUNDS = [
   [1, 0],
@@ -26,13 +30,28 @@ const ROUNDS = [
   [0.6, 0.4],
 ];
 
-export function automaticColor(series: Series, index: number | null, context: ChartContext): Color {
-  const number = series.plot.isVaried && index !== null ? index : series.number;
-  const accent = schemeColor(`accent${(number % ACCENT_COUNT) + 1}`, context) ?? BLACK;
-  const [factor, offset] = ROUNDS[Math.floor(number / ACCENT_COUNT) % ROUNDS.length];
-  if (factor === 1) return accent;
+function lightened(color: Color, factor: number, offset: number): Color {
   const step = (tag: string, share: number) => element('', tag, { val: share * WHOLE });
-  return withTransforms(accent, [step('lumMod', factor), step('lumOff', offset)]);
+  return factor === 1
+    ? color
+    : withTransforms(color, [step('lumMod', factor), step('lumOff', offset)]);
+}
+
+/** Of the chart styles, the first in each eight is grey, the second colourful, and the rest have one accent each. */
+export function automaticColor(series: Series, index: number | null, context: ChartContext): Color {
+  const { plot } = series;
+  const number = plot.isVaried && index !== null ? index : series.number;
+  const accent = (at: number) => schemeColor(`accent${(at % ACCENT_COUNT) + 1}`, context) ?? BLACK;
+  const style = resolvedChildren(context.space).find(({ tag }) => tag === 'style');
+  const column = ((numberAttribute(style, 'val') ?? 2) - 1) % STYLES_PER_ROW;
+  if (column === 1) {
+    const [factor, offset] = ROUNDS[Math.floor(number / ACCENT_COUNT) % ROUNDS.length];
+    return lightened(accent(number), factor, offset);
+  }
+  const count = Math.max(number + 1, plot.isVaried ? plot.pointCount : plot.series.length);
+  const tint = SHADES_REACH * ((2 * (number + 1)) / (count + 1) - 1);
+  const base = column > 1 ? accent(column - 2) : PLAIN_LINE.color;
+  return lightened(base, 1 - Math.abs(tint), Math.max(0, tint));
 }
 
 /** The line of the first of these owners that says anything about one. */

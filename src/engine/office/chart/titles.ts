@@ -35,8 +35,10 @@ export function placeTitle(title: Title, room: Box, chart: Box, context: ChartCo
       style: styleOf([element], context, usual),
     },
   ];
-  const degrees = turnOf(element) ?? (side === 'l' || side === 'r' ? -90 : 0);
-  const widthPt = LONGEST_SHARE * (Math.abs(degrees) > 45 ? chart.heightPt : chart.widthPt);
+  const isBeside = side === 'l' || side === 'r';
+  const degrees = turnOf(element) ?? (isBeside ? -90 : 0);
+  const levelPt = chart.widthPt * (isBeside ? 1 - LONGEST_SHARE : LONGEST_SHARE);
+  const widthPt = Math.abs(degrees) > 45 ? chart.heightPt * LONGEST_SHARE : levelPt;
   const caption = captionOf(spans, context, { widthPt, degrees });
   const docked = dock(room, side, caption);
   const { leftPt, topPt } = asDragged(element, docked.box, chart);
@@ -58,7 +60,8 @@ export function placeChartTitle(
   const element = child(owner, 'title');
   const [first, second] = plots.flatMap(({ series }) => series);
   const name = first && !second && child(first.element, 'tx') ? first.name : undefined;
-  if (!element && (!name || flagIn(owner, 'autoTitleDeleted'))) return { items: [], rest: room };
+  if (!element && (!name || flagIn(owner, 'autoTitleDeleted') !== false))
+    return { items: [], rest: room };
   const automaticText = name ?? 'Chart Title';
   return placeTitle(
     { element, side: 't', automaticText, usual: CHART_TITLE },

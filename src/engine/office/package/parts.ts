@@ -64,14 +64,14 @@ export function partsOf(archive: Archive): Parts {
     async function readXml(name: string, task: Task): Promise<XmlElement> {
       const key = keyOf(name);
       const change = changes.get(key);
-      const known = change ? changedTrees.get(change) : originalTrees.get(key);
-      if (known) return known;
-
-      const content = await contentOf(name, task);
+      const known = () => (change ? changedTrees.get(change) : originalTrees.get(key));
+      const content = known() ?? (await contentOf(name, task));
       if (typeof content !== 'string' && !(content instanceof Uint8Array)) return content;
+
       const xml = xmlOf(content);
       if (xml.length > LONG_XML_LENGTH) await task.giveWay();
-      const tree = parseXml(xml);
+      // Another reader may have got there meanwhile, and elements are compared by identity.
+      const tree = known() ?? parseXml(xml);
       if (change) changedTrees.set(change, tree);
       else originalTrees.set(key, tree);
       return tree;

@@ -1,30 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 
-interface PageStepperProps {
+interface StepperProps {
+  /** With a capital: "Page". */
+  noun: string;
   index: number;
   count: number;
   onSelect(index: number): void;
 }
 
-export function PageStepper({ index, count, onSelect }: PageStepperProps) {
+export function Stepper({ noun, index, count, onSelect }: StepperProps) {
   return (
     <View style={styles.stepper}>
       <IconButton
         icon="chevron-back"
-        label="Previous page"
+        label={`Previous ${noun.toLowerCase()}`}
         color="secondText"
         disabled={index === 0}
         onPress={() => onSelect(index - 1)}
       />
       <Text variant="label" color="secondText" aria-live="polite">
-        {`Page ${index + 1} of ${count}`}
+        {`${noun} ${index + 1} of ${count}`}
       </Text>
       <IconButton
         icon="chevron-forward"
-        label="Next page"
+        label={`Next ${noun.toLowerCase()}`}
         color="secondText"
         disabled={index === count - 1}
         onPress={() => onSelect(index + 1)}
