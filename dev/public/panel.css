@@ -91,6 +91,9 @@ body > .panel {
   }
 
   .documents {
+    /* Part of a row shows, which says that the list scrolls. */
+    max-height: max(215px, 100vh - 490px);
+    overflow-y: auto;
     margin-bottom: 8px;
     border: 1px solid var(--border);
     border-radius: 16px;

@@ -27,6 +27,24 @@ export const SAMPLE_DOCUMENTS: SampleDocument[] = [
     cover: 'covers/invoice.png',
   },
   {
+    file: 'docx/agreement.docx',
+    name: 'Agreement.docx',
+    summary: 'A Word document',
+    cover: 'covers/agreement.jpg',
+  },
+  {
+    file: 'xlsx/budget.xlsx',
+    name: 'Budget.xlsx',
+    summary: 'A workbook with formulas',
+    cover: 'covers/budget.jpg',
+  },
+  {
+    file: 'pptx/talk.pptx',
+    name: 'Talk.pptx',
+    summary: '5 slides with a chart',
+    cover: 'covers/talk.jpg',
+  },
+  {
     file: 'images/harbour.png',
     name: 'Harbour.png',
     summary: 'A picture',

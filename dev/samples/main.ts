@@ -7,6 +7,10 @@ import { chromium } from '@playwright/test';
 import { format } from 'prettier';
 
 import { findChromium } from '../chromium';
+import { openWorkbench } from '../runner/workbench';
+import { build as buildAgreement } from './office/agreement';
+import { build as buildBudget } from './office/budget';
+import { build as buildTalk } from './office/talk';
 import { decode, encodeJpeg, encodePng } from './pictures';
 import { createPress, type Press } from './press';
 import { DESK_SCENES, FLAT_SCENES } from './scenes';
@@ -79,6 +83,10 @@ const MAKERS: Record<string, (press: Press) => Promise<void>> = {
     }
   },
 
+  docx: async () => save('docx/agreement.docx', await buildAgreement()),
+  xlsx: async () => save('xlsx/budget.xlsx', await buildBudget()),
+  pptx: async () => save('pptx/talk.pptx', await buildTalk()),
+
   async images(press) {
     await save('images/harbour.png', await press.printPng(['harbour.svg'], PICTURE_DPI));
   },
@@ -88,6 +96,20 @@ const MAKERS: Record<string, (press: Press) => Promise<void>> = {
       await save(`covers/${name}.png`, await press.printPng(parts, COVER_DPI));
     }
     await save('covers/moving.png', await press.printPng(['../files/text/moving.txt'], COVER_DPI));
+    const { engine, files, takeIn, freshPath } = await openWorkbench('out');
+    for (const [name, type] of [
+      ['agreement', 'docx'],
+      ['budget', 'xlsx'],
+      ['talk', 'pptx'],
+    ] as const) {
+      const cover = freshPath();
+      await engine.makeThumbnail(
+        await takeIn(`${__dirname}/files/${type}/${name}.${type}`),
+        type,
+        cover,
+      );
+      await save(`covers/${name}.jpg`, await files.read(cover));
+    }
   },
 };
 

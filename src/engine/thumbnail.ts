@@ -2,9 +2,12 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import type { DocumentType } from '@/domain/document';
 import { toAppError } from '@/domain/errors';
+import { MEGABYTE } from '@/domain/limits';
+import { isOfficeType, type OfficeType } from '@/domain/office';
 import type { EnginePorts } from '@/domain/ports';
 import type { StoredPath } from '@/domain/ports/files';
 import { RENDER_PREFIX } from '@/domain/ports/pdfReader';
+import { createTask } from '@/utils/task';
 
 import { encodePixels } from './graphics/encode';
 import { decodeImage, readScaled } from './graphics/pixels';
@@ -12,6 +15,14 @@ import { decodeImage, readScaled } from './graphics/pixels';
 // The longer side. A card in Recents is about 140 dp wide, on screens of up to 3 px a dp.
 const SIDE_PX = 400;
 const JPEG_QUALITY = 0.85;
+// An Office file is loaded whole, and nobody has asked to open this one.
+const MOST_OFFICE_BYTES = 20 * MEGABYTE;
+
+const COVERS = {
+  docx: () => import('./convert/word/cover'),
+  xlsx: () => import('./convert/sheet/cover'),
+  pptx: () => import('./convert/slides/cover'),
+};
 
 async function writeFirstPage(ports: EnginePorts, path: StoredPath, target: StoredPath) {
   const pdf = await ports.pdfReader.open(path);
@@ -52,12 +63,27 @@ async function writeOnWhite(ports: EnginePorts, path: StoredPath, target: Stored
   }
 }
 
+async function writeCover(
+  ports: EnginePorts,
+  path: StoredPath,
+  type: OfficeType,
+  target: StoredPath,
+) {
+  if (((await ports.files.sizeOf(path)) ?? 0) > MOST_OFFICE_BYTES) return false;
+  const { drawCover } = await COVERS[type]();
+  const { drawnPageToJpeg } = await import('./drawing/paint/drawnPageToJpeg');
+  const page = await drawCover(ports, path, createTask());
+  await ports.files.write(target, await drawnPageToJpeg(ports, page, SIDE_PX));
+  return true;
+}
+
 export async function makeThumbnail(
   ports: EnginePorts,
   path: StoredPath,
   type: DocumentType,
   target: StoredPath,
 ): Promise<boolean> {
+  if (isOfficeType(type)) return writeCover(ports, path, type, target);
   if (type === 'pdf') await writeFirstPage(ports, path, target);
   else if (type === 'jpeg') await reduce(ports, path, 'jpeg', target);
   else if (type === 'png') await writeOnWhite(ports, path, target);

@@ -61,7 +61,7 @@ test.describe('in a wide window', () => {
 
     await page.unrouteAll();
     await page.getByRole('button', { name: 'Add all' }).dblclick();
-    await expect(status).toHaveText('All 4 are in the library.');
+    await expect(status).toHaveText('All 7 are in the library.');
     await expect(documents).toHaveCount(3);
   });
 

@@ -1,20 +1,13 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { onTestFinished } from 'vitest';
 
-import type { Corners } from '@/domain/geometry';
+import { runRunner } from '../../dev/bench/runRunner';
 
-export interface RunnerLine {
-  input: string;
-  outputs: string[];
-  ms: number;
-  corners: Corners;
-  error?: string;
-  cause?: string;
-}
+export type { RunnerLine } from '../../dev/bench/runRunner';
 
 /** A folder that lasts for one test. */
 export function temporaryFolder(): string {
@@ -23,19 +16,7 @@ export function temporaryFolder(): string {
   return folder;
 }
 
-/** Runs the engine runner as `npm run engine` does. */
-export function runEngine(...args: string[]) {
-  const { status, stdout, stderr } = spawnSync(
-    process.execPath,
-    ['--import', 'tsx', 'dev/runner/main.ts', ...args, '--out', temporaryFolder()],
-    { encoding: 'utf8' },
-  );
-  const lines = stdout
-    .split('\n')
-    .filter(Boolean)
-    .map((line): RunnerLine => JSON.parse(line));
-  return { status, lines, stderr };
-}
+export const runEngine = (...args: string[]) => runRunner(temporaryFolder(), ...args);
 
 /** What another program prints. Throws if it ends with a warning or an error. */
 export const askReader = (program: string, ...args: string[]) =>

@@ -8,10 +8,14 @@ import { useBusy } from '@/hooks/useBusy';
 import { useJobProgress } from '@/hooks/useJob';
 import { useServices } from '@/hooks/useServices';
 
-function describe({ status }: JobCard, progress: JobProgress | null): string {
+export function describeProgress({ status }: JobCard, progress: JobProgress | null): string {
   if (!progress) return status === 'queued' ? 'Waiting for its turn' : 'Starting';
-  const { done, total } = progress;
-  return done < total ? `Page ${Math.floor(done) + 1} of ${total}` : 'Saving and checking';
+  const { done, total, stage } = progress;
+  // Work that cannot count its pages beforehand reports its share of one.
+  if (total === 1 && done > 0 && done < 1) return `${Math.floor(done * 100)}% done`;
+  return done < total
+    ? `${stage ? `${stage}: page` : 'Page'} ${Math.floor(done) + 1} of ${total}`
+    : 'Saving and checking';
 }
 
 export function ProgressCard({ card }: { card: JobCard }) {
@@ -23,7 +27,7 @@ export function ProgressCard({ card }: { card: JobCard }) {
       <CardHead
         picture={<TintedIcon name="hourglass-outline" accent="blue" size={44} />}
         title={card.title}
-        detail={describe(card, progress)}
+        detail={describeProgress(card, progress)}
       />
       <ProgressBar
         label={card.title}

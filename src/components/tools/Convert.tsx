@@ -40,7 +40,8 @@ export function Convert() {
       {from && <Target from={from} />}
       {from === 'xlsx' && (
         <Toggle
-          label="Fit each sheet to the page’s width"
+          label="Fit to the page’s width"
+          hint="Shrinks a wide sheet so that no column is left for another page"
           isOn={fitsWidth}
           onChange={setFitsWidth}
         />
