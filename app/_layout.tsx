@@ -24,6 +24,10 @@ function Screens() {
     >
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="scan/capture" options={{ animation: 'fade_from_bottom', ...UPRIGHT }} />
+      <Stack.Screen
+        name="tools/ocr-camera"
+        options={{ animation: 'fade_from_bottom', ...UPRIGHT }}
+      />
       <Stack.Screen name="scan/[id]/crop" options={{ animation: 'fade', ...UPRIGHT }} />
     </Stack>
   );

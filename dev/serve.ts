@@ -1,14 +1,21 @@
 import { spawn } from 'node:child_process';
 import { cp, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { buildPdfHost } from '../pdf-host/build';
+import { gatherLanguages } from './standins/node/recogniser';
+import { LANGUAGES } from './standins/tesseract';
 
 const { resolve } = createRequire(import.meta.url);
 const DEV = dirname(fileURLToPath(import.meta.url));
 const GENERATED = join(DEV, 'public', 'generated');
+
+const TESSERACT_SCRIPTS = [
+  'tesseract.js/dist/worker.min.js',
+  'tesseract.js-core/tesseract-core-simd-lstm.wasm.js',
+];
 
 // Offline alone would still download React Native DevTools; headless stops that.
 const NO_OUTSIDE_REQUESTS = {
@@ -17,10 +24,16 @@ const NO_OUTSIDE_REQUESTS = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
+async function copyTesseract(folder: string) {
+  for (const script of TESSERACT_SCRIPTS) await cp(resolve(script), join(folder, basename(script)));
+  await gatherLanguages(Object.values(LANGUAGES).flat(), folder);
+}
+
 async function serve() {
   await rm(GENERATED, { recursive: true, force: true });
   await cp(resolve('canvaskit-wasm/bin/full/canvaskit.wasm'), join(GENERATED, 'canvaskit.wasm'));
   await cp(join(DEV, 'samples', 'files'), join(GENERATED, 'samples'), { recursive: true });
+  await copyTesseract(join(GENERATED, 'tesseract'));
   await buildPdfHost(join(GENERATED, 'pdf-host'));
 
   const command = [resolve('expo/bin/cli'), 'start', DEV, '--localhost', ...process.argv.slice(2)];

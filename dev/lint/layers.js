@@ -34,7 +34,7 @@ const NEEDS_REACT = /^(@expo|@?react|expo|zustand|@shopify\/)/;
 const SKIA = /^@shopify\/react-native-skia/;
 /** Packages that reach files, the camera or other apps. Each stands behind a port. */
 const BEHIND_A_PORT =
-  /^(expo-(camera|clipboard|document-picker|file-system|image-manipulator|image-picker|sharing|sqlite)|react-native-webview|@react-native-documents\/)/;
+  /^(expo-(camera|clipboard|document-picker|file-system|image-manipulator|image-picker|sharing|sqlite)|react-native-webview|@react-native-(documents|ml-kit)\/)/;
 
 function layerOf(file) {
   const [top, second, third] = path.relative(ROOT, file).split(path.sep);

@@ -10,6 +10,8 @@ export type Result = { outputs?: string[] } & Record<string, unknown>;
 export interface Command {
   /** Each option's name, with its values as the usage message shows them. */
   options: Record<string, string>;
+  /** The options that take no value. */
+  flags?: string[];
   /** Loads the engine code that the command needs, so that no result is charged for it. */
   preload?(): Promise<unknown>;
   resultFor: 'each file' | 'all files';
@@ -20,6 +22,7 @@ export interface Command {
   configure(
     options: Options,
     inputCount: number,
+    givenFlags: string[],
   ): (workbench: Workbench, inputs: string[]) => Promise<Result | null>;
 }
 

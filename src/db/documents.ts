@@ -1,6 +1,5 @@
 import { type Document, FILE_KINDS, type Timestamp } from '@/domain/document';
 import { AppError } from '@/domain/errors';
-import type { ListQuery } from '@/domain/listing';
 import { keyedName } from '@/domain/names';
 import type { SqlValue } from '@/domain/ports/database';
 import type { StoredPath } from '@/domain/ports/files';
@@ -8,7 +7,8 @@ import type { StoredPath } from '@/domain/ports/files';
 import { LIST, type Sql } from './database';
 import { LIVE_SUBTREE, liveFolderOrRoot } from './folders';
 import { findFreeNames } from './freeNames';
-import { documentClauses, RECYCLED_BEFORE } from './listClauses';
+import { documentClauses, type DocumentQuery, RECYCLED_BEFORE } from './listClauses';
+import { TEXT_TRIES } from './texts';
 import { requestThumbnail, THUMBNAIL_TRIES } from './thumbnails';
 
 export type DocumentFile = Pick<Document, 'path' | 'sizeBytes' | 'pageCount' | 'warning'>;
@@ -67,7 +67,7 @@ export async function selectDocumentsById(sql: Sql, ids: string[]): Promise<Docu
   return ids.flatMap((id) => byId.get(id) ?? []);
 }
 
-export const selectDocuments = (sql: Sql, query: ListQuery) =>
+export const selectDocuments = (sql: Sql, query: DocumentQuery) =>
   select(sql, ...documentClauses(query));
 
 /** These documents, and those at any depth in these folders, by name. */
@@ -112,6 +112,7 @@ export async function insertDocuments(tx: Sql, documents: NewDocument[], arrival
       modifiedAt: createdAt,
       ...keyedName(names[index]),
       thumbnailTriesLeft: warning === null ? THUMBNAIL_TRIES : 0,
+      textTriesLeft: TEXT_TRIES,
     }),
   );
   const columns = Object.keys(rows[0]);

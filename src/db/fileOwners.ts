@@ -27,6 +27,7 @@ export const FILE_OWNERS: FileOwner[] = [
   },
   { table: 'signatures', column: 'imagePath', describedBy: [] },
   { table: 'markPictures', column: 'path', describedBy: [] },
+  { table: 'texts', column: 'path', describedBy: [] },
   { table: 'freshFiles', column: 'replacedPath' },
 ];
 

@@ -8,7 +8,15 @@ import { LIST } from './database';
 type Clauses = [text: string, params: SqlValue[]];
 type Condition = [text: string, ...params: SqlValue[]];
 
+export interface DocumentQuery extends ListQuery {
+  /** For each word of the search, the form in which a text would hold it. */
+  textWords?: string[];
+}
+
 const NO_LIMIT = -1;
+// Unlike LIKE, `instr` gives % and _ no meaning.
+const IN_NAME = 'instr(searchKey, ?)';
+const IN_TEXT = 'EXISTS (SELECT 1 FROM texts WHERE documentId = documents.id AND instr(words, ?))';
 
 const ORDERS: Record<LibrarySort, { terms: string; index: string }> = {
   newest: { terms: 'modifiedAt DESC, sortKey', index: 'ByNewest' },
@@ -21,16 +29,25 @@ const ORDERS: Record<LibrarySort, { terms: string; index: string }> = {
 export const RECYCLED_BEFORE =
   'WHERE deletedWith IS NULL AND deletedAt < ? ORDER BY deletedAt DESC, sortKey LIMIT ?';
 
-function clausesOf(query: ListQuery, narrowing: Condition[], order: string): Clauses {
+function clausesOf(
+  query: ListQuery,
+  narrowing: Condition[],
+  order: string,
+  textWords: string[] = [],
+): Clauses {
   const words = searchWords(query.search ?? '');
   const conditions: Condition[] = [
     ['deletedAt IS NULL'],
     ...narrowing,
-    // Unlike LIKE, this gives % and _ no meaning.
-    ...words.map((word): Condition => ['instr(searchKey, ?)', word]),
+    ...words.map((word, index): Condition =>
+      textWords[index] ? [`(${IN_NAME} OR ${IN_TEXT})`, word, textWords[index]] : [IN_NAME, word],
+    ),
   ];
+  const isInName = words.map(() => `${IN_NAME} > 0`).join(' AND ');
   const [terms, ...termParams]: Condition =
-    words.length > 0 ? [`searchKey = ? DESC, ${order}`, words.join(' ')] : [order];
+    words.length > 0
+      ? [`searchKey = ? DESC, (${isInName}) DESC, ${order}`, words.join(' '), ...words]
+      : [order];
   return [
     `WHERE ${conditions.map(([text]) => text).join(' AND ')} ORDER BY ${terms} LIMIT ? OFFSET ?`,
     [
@@ -49,14 +66,14 @@ function indexFor({ isEverywhere, search, filter = 'all', sort = 'newest' }: Lis
   return `INDEXED BY ${subject}${isEverywhere ? 'InLibrary' : 'InFolder'}${ORDERS[sort].index}`;
 }
 
-export function documentClauses(query: ListQuery): Clauses {
+export function documentClauses(query: DocumentQuery): Clauses {
   const { folderId, isEverywhere, types, filter = 'all', sort = 'newest' } = query;
   const narrowing: Condition[] = [];
   if (!isEverywhere) narrowing.push(['folderId IS ?', folderId]);
   if (filter === 'favorites') narrowing.push(['isFavorite = 1']);
   else if (filter !== 'all') narrowing.push(['kind = ?', filter]);
   if (types) narrowing.push([`type IN ${LIST}`, JSON.stringify(types)]);
-  const [text, params] = clausesOf(query, narrowing, ORDERS[sort].terms);
+  const [text, params] = clausesOf(query, narrowing, ORDERS[sort].terms, query.textWords);
   return [`${indexFor(query)} ${text}`, params];
 }
 

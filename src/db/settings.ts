@@ -1,8 +1,10 @@
 import { LIBRARY_SORTS, LIBRARY_VIEWS } from '@/domain/listing';
+import { SCRIPTS } from '@/domain/ports/recogniser';
 import { SCAN_FORMATS } from '@/domain/scan';
 import {
   DEFAULT_SETTINGS,
   RETENTION_CHOICES,
+  SCAN_TEXT_CHOICES,
   type Settings,
   THEME_CHOICES,
 } from '@/domain/settings';
@@ -20,6 +22,8 @@ export async function selectSettings(sql: Sql): Promise<Settings> {
     defaultExport: choose('defaultExport', SCAN_FORMATS),
     librarySort: choose('librarySort', LIBRARY_SORTS),
     libraryView: choose('libraryView', LIBRARY_VIEWS),
+    ocrScript: choose('ocrScript', SCRIPTS),
+    scanText: choose('scanText', SCAN_TEXT_CHOICES),
   };
 }
 

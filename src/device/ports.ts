@@ -14,10 +14,12 @@ import { createDeviceGraphics } from './graphics';
 import { haptics } from './haptics';
 import { createWebViewPdfReader } from './pdfReader';
 import { createPhotoCodec } from './photoCodec';
+import { createMlKitRecogniser } from './recogniser';
 import { createSaveDialog } from './saveDialog';
 import { screenLock } from './screenLock';
 import { createShareSheet } from './shareSheet';
 import { systemTheme } from './systemTheme';
+import { textShare } from './textShare';
 
 export function createDevicePorts() {
   const files = createDeviceFiles();
@@ -29,6 +31,7 @@ export function createDevicePorts() {
     graphics: createDeviceGraphics(),
     photoCodec: createPhotoCodec(files),
     pdfReader,
+    recogniser: createMlKitRecogniser(files),
     clock: { now: Date.now },
     newId: randomUUID,
     shareSheet: createShareSheet(files),
@@ -38,6 +41,7 @@ export function createDevicePorts() {
     gallery,
     filePicker,
     clipboard,
+    textShare,
     haptics,
     systemTheme,
     backButton,

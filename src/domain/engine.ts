@@ -2,6 +2,7 @@ import type { ConvertEngine } from './convert';
 import type { DocumentType } from './document';
 import type { Corners, PageSize, PixelSize } from './geometry';
 import type { MarksEngine } from './marks';
+import type { OcrEngine } from './ocr';
 import type { OfficeEngine } from './office';
 import type { OpenPdf } from './openPdf';
 import type { StoredPath } from './ports/files';
@@ -41,7 +42,7 @@ export interface FileFacts {
 
 /** Documents in, documents out. Every failure is an `AppError`. */
 export interface Engine
-  extends ToolsEngine, MarksEngine, TextFileEngine, OfficeEngine, ConvertEngine {
+  extends ToolsEngine, MarksEngine, TextFileEngine, OcrEngine, OfficeEngine, ConvertEngine {
   /** Checks a shot or picked picture, and writes it upright and without metadata. */
   takePhotoIn(input: StoredPath, target: StoredPath): Promise<PixelSize>;
   /** Writes the small working copy that detection and previews read. */

@@ -1,7 +1,16 @@
 import type { Document, Folder, Timestamp } from './document';
 import type { AppError } from './errors';
 
-export type JobKind = 'export' | 'convert' | 'merge' | 'split' | 'compress' | 'imagesToPdf' | 'ocr';
+export type JobKind =
+  | 'export'
+  | 'convert'
+  | 'merge'
+  | 'split'
+  | 'compress'
+  | 'imagesToPdf'
+  | 'ocr'
+  | 'saveText'
+  | 'searchable';
 export type JobStatus = 'queued' | 'running' | 'done' | 'failed';
 
 export interface JobRequest<Params = unknown> {
@@ -37,4 +46,6 @@ export interface JobCard extends Job {
 export interface JobProgress {
   done: number;
   total: number;
+  /** Names a second pass over the same pages. */
+  stage?: string;
 }

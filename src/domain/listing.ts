@@ -27,6 +27,8 @@ export interface ListQuery {
   isEverywhere?: boolean;
   /** As typed. A name must hold each of its words. */
   search?: string;
+  /** A word may then be in the document's text instead. */
+  searchesText?: boolean;
   filter?: LibraryFilter;
   /** Empty for folders alone. */
   types?: readonly DocumentType[];

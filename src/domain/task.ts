@@ -7,5 +7,5 @@ export interface Task {
   checkpoint(): Promise<void>;
   /** Call before a library call that cannot be cut: always lets the screen run. */
   giveWay(): Promise<void>;
-  report(done: number, total: number): void;
+  report(done: number, total: number, stage?: string): void;
 }

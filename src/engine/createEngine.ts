@@ -2,10 +2,13 @@ import type { Engine } from '@/domain/engine';
 import type { EnginePorts } from '@/domain/ports';
 
 import { createBinder } from './bind';
+import { bindConvert } from './convert/bindConvert';
 import { reducePhoto } from './image/reducePhoto';
 import { takePhotoIn } from './image/takePhotoIn';
 import { inspect } from './inspect/inspect';
 import { bindMarks } from './marks/bindMarks';
+import { bindOcr } from './ocr/bindOcr';
+import { bindOffice } from './office/bindOffice';
 import { detectCorners } from './scan/detect/detectCorners';
 import { estimateScanPage } from './scan/estimateScanPage';
 import { prepareScanPage } from './scan/prepareScanPage';
@@ -36,5 +39,8 @@ export function createEngine(ports: EnginePorts): Engine {
     makeThumbnail: bind(makeThumbnail),
     ...bindTextFile(binder),
     ...bindMarks(binder),
+    ...bindOcr(binder),
+    ...bindOffice(binder),
+    ...bindConvert(binder),
   };
 }

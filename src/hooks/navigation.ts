@@ -8,8 +8,12 @@ export function goBack() {
   else router.replace('/');
 }
 
-export const openDocument = (id: string) =>
-  router.navigate({ pathname: '/document/[id]', params: { id } });
+/** With the Library's search, a PDF opens on the line that matched it. */
+export const openDocument = (id: string, search?: string) =>
+  router.navigate({ pathname: '/document/[id]', params: search ? { id, search } : { id } });
+
+export const openReading = (id: string) =>
+  router.navigate({ pathname: '/text/[id]', params: { id } });
 
 export const goHome = () => router.dismissTo('/');
 

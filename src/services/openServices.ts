@@ -14,6 +14,7 @@ import { createLibrary } from './library/library';
 import { createRecycler } from './library/recycler';
 import { createThumbnails } from './library/thumbnails';
 import { createMarking } from './marks/marking';
+import { createOcr } from './ocr/ocr';
 import { createOffice } from './office/office';
 import { createScans } from './scans/scans';
 import { createSettings } from './settings';
@@ -21,6 +22,7 @@ import { createSharing } from './sharing/sharing';
 import { mendLibrary, tidyInBackground } from './startUp';
 import { createLeftovers } from './storage/leftovers';
 import { createStorage } from './storage/storage';
+import { createTextIndex } from './texts/textIndex';
 import { createTools } from './tools/tools';
 import { createViewing } from './viewing';
 
@@ -34,17 +36,24 @@ async function openCore(ports: ServicePorts, engine: Engine): Promise<Core> {
   return { ...ports, db, engine, storage, leftovers, background, changes: createChanges() };
 }
 
+/** What is made of each document that arrives or changes: its thumbnail, and then its searchable text. */
+function createFollowUp(core: Core) {
+  const makers = [createThumbnails(core), createTextIndex(core)];
+  return { catchUp: () => makers.forEach((maker) => maker.catchUp()) };
+}
+
 /** Rejects with `libraryUnreadable` or `libraryTooNew`, and has then touched nothing. */
 export async function openServices(ports: ServicePorts, engine: Engine) {
   const core = await openCore(ports, engine);
-  const thumbnails = createThumbnails(core);
+  const followUp = createFollowUp(core);
   const ledger = createLedger(core);
-  const jobs = createJobs(core, ledger, thumbnails);
+  const jobs = createJobs(core, ledger, followUp);
   const eraser = createEraser(core, jobs);
-  const library = createLibrary(core, thumbnails);
+  const library = createLibrary(core, followUp);
   const { recycler, purgeExpired } = createRecycler(core, eraser);
-  const history = createHistory(core, thumbnails);
+  const history = createHistory(core, followUp);
   const tools = createTools(core, jobs);
+  const ocr = createOcr(core, jobs);
   const { scans, resumeScans } = createScans(core, jobs, eraser);
 
   // Job handlers are registered above this line, so that they hear of their interrupted jobs.
@@ -52,7 +61,7 @@ export async function openServices(ports: ServicePorts, engine: Engine) {
   await resumeScans();
   await purgeExpired();
   tidyInBackground(core);
-  thumbnails.catchUp();
+  followUp.catchUp();
 
   return {
     /** What this start had to put right, in the user's words. Almost always empty. */
@@ -62,6 +71,7 @@ export async function openServices(ports: ServicePorts, engine: Engine) {
     library,
     recycler,
     tools,
+    ocr,
     ...createImports(core, library),
     history,
     ...createMarking(core, history),

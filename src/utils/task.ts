@@ -6,7 +6,7 @@ const SLICE_MS = 35;
 
 interface TaskOptions {
   isCancelled?(): boolean;
-  onProgress?(done: number, total: number): void;
+  onProgress?: Task['report'];
   /** Resolves when the work may go on. Background work waits here while a finger is down. */
   waitForTurn?(): Promise<void>;
 }
@@ -34,6 +34,6 @@ export function createTask(options: TaskOptions = {}): Task {
       if (Math.abs(Date.now() - sliceStart) >= SLICE_MS) await giveWay();
       else stopIfCancelled();
     },
-    report: (done, total) => onProgress?.(done, total),
+    report: (...progress) => onProgress?.(...progress),
   };
 }

@@ -230,7 +230,7 @@ test('text is selected by its handles and copied, and found on a far page', asyn
   await goToPage(page, 51);
   await page.getByRole('searchbox', { name: 'Find in document' }).fill('zebra');
   await expect(page.getByText('No matches')).toBeVisible();
-  await expect(page.getByText('No text on this page. It may be a scan.')).toBeVisible();
+  await expect(page.getByText('No text found on this page')).toBeVisible();
 });
 
 test('text and pictures are moved, resized, edited and deleted', async ({ page }) => {

@@ -11,6 +11,7 @@ const HEADERS = {
   pdf: '%PDF',
   jpeg: '%JPEG',
   png: '%PNG',
+  txt: '%TXT',
   docx: '%DOCX',
   xlsx: '%XLSX',
   pptx: '%PPTX',
@@ -35,6 +36,8 @@ export const FAKE_CORNERS: Corners = [
 /** The text of a PDF that the stand-in reads, with one page for each text. */
 export const fakePdf = (...pages: string[]) => [HEADERS.pdf, ...pages].join(PAGE_BREAK);
 export const fakePdfPages = (pdf: string) => pdf.split(PAGE_BREAK).slice(1);
+/** A page that is a picture has no text of its own. */
+export const isFakePicture = (page: string) => page.startsWith(HEADERS.jpeg);
 
 type SlowMethod = Exclude<keyof Engine, 'estimateScanPage'>;
 
@@ -161,7 +164,7 @@ export function createFakeEngine(files: Files): FakeEngine {
     async openPdf(path) {
       await work('openPdf', path);
       const text = await read(path);
-      const texts = fakePdfPages(text);
+      const texts = fakePdfPages(text).map((page) => (isFakePicture(page) ? '' : page));
       const pages = texts.map(() => A4);
       return {
         pages,
@@ -170,6 +173,10 @@ export function createFakeEngine(files: Files): FakeEngine {
         readText: async (pageIndex) => ({ text: texts[pageIndex], runs: [] }),
         readPlainTexts: async (firstPageIndex) => texts.slice(firstPageIndex),
         renderPage: async ({ pageIndex }) => `data:,page ${pageIndex + 1}`,
+        readPictureBoxes: async () => [],
+        readContent: async () => ({ ...A4, styles: [], lines: [], shapes: [], links: [] }),
+        drawPart: async () => null,
+        drawRemains: async () => [],
         close: async () => {},
       };
     },

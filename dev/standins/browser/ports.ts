@@ -16,8 +16,9 @@ import { servedFonts } from './fonts';
 import { browserGallery } from './gallery';
 import { createWorkerPdfReader } from './pdfReader';
 import { createBrowserPhotoCodec } from './photoCodec';
+import { createServedRecogniser } from './recogniser';
 import { createDownloadSaveDialog } from './saveDialog';
-import { createDownloadShareSheet } from './shareSheet';
+import { createDownloadShareSheet, downloadTextShare } from './shareSheet';
 import { browserTheme } from './systemTheme';
 import { createWebcam } from './webcam';
 
@@ -30,6 +31,7 @@ export async function createBrowserPorts(camera: 'desk' | 'webcam'): Promise<Por
     graphics: createCpuGraphics(Skia),
     photoCodec: createBrowserPhotoCodec(files),
     pdfReader: createWorkerPdfReader(files),
+    recogniser: createServedRecogniser(files),
     clock: { now: () => Date.now() },
     newId: randomUUID,
     shareSheet: createDownloadShareSheet(files),
@@ -39,6 +41,7 @@ export async function createBrowserPorts(camera: 'desk' | 'webcam'): Promise<Por
     gallery: browserGallery,
     filePicker,
     clipboard,
+    textShare: downloadTextShare,
     haptics,
     systemTheme: browserTheme,
     backButton: createEscapeKey(),

@@ -1,14 +1,18 @@
 import type { Files } from '@/domain/ports/files';
-import type { ShareSheet } from '@/domain/ports/system';
+import type { ShareSheet, TextShare } from '@/domain/ports/system';
+
+function download(address: string, fileName: string) {
+  const link = document.createElement('a');
+  link.href = address;
+  link.download = fileName;
+  link.click();
+}
 
 /** Sharing is a download, under the name that the receiver on a phone would see. */
-export function createDownloadShareSheet(files: Files): ShareSheet {
-  return {
-    async share(path) {
-      const link = document.createElement('a');
-      link.href = files.uriOf(path);
-      link.download = path.slice(path.lastIndexOf('/') + 1);
-      link.click();
-    },
-  };
-}
+export const createDownloadShareSheet = (files: Files): ShareSheet => ({
+  share: async (path) => download(files.uriOf(path), path.slice(path.lastIndexOf('/') + 1)),
+});
+
+export const downloadTextShare: TextShare = {
+  share: async (text) => download(URL.createObjectURL(new Blob([text])), 'Shared text.txt'),
+};

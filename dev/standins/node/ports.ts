@@ -5,6 +5,7 @@ import { packagedFonts } from './fonts';
 import { loadNodeGraphics } from './graphics';
 import { createNodePdfReader } from './pdfReader';
 import { createNodePhotoCodec } from './photoCodec';
+import { createNodeRecogniser } from './recogniser';
 
 /** All that the engine needs under Node, with private storage in the folder `root`. */
 export async function createNodeEnginePorts(root: string): Promise<EnginePorts> {
@@ -16,5 +17,6 @@ export async function createNodeEnginePorts(root: string): Promise<EnginePorts> 
     graphics,
     photoCodec: createNodePhotoCodec(files, graphics),
     pdfReader: createNodePdfReader(files),
+    recogniser: createNodeRecogniser(files),
   };
 }

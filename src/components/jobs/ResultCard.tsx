@@ -1,24 +1,17 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { lengthOf, TYPE_LOOKS } from '@/components/library/documentLooks';
 import { ShareItemsSheet } from '@/components/library/ShareItemsSheet';
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { CardHead } from '@/components/ui/CardHead';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import type { Document } from '@/domain/document';
 import type { JobCard } from '@/domain/job';
 import { openDocument, openFolder } from '@/hooks/navigation';
 import { useBusy } from '@/hooks/useBusy';
 import { useServices } from '@/hooks/useServices';
 import { attempt } from '@/store/notices';
-import { RADIUS, SPACE } from '@/theme/metrics';
-import { useColors } from '@/theme/palette';
 import { countOf, formatSize, joinFacts } from '@/utils/wording';
 
+import { GreenCard } from './GreenCard';
 import { SizeChange } from './SizeChange';
 
 interface ResultCardProps {
@@ -34,7 +27,6 @@ function describe(documents: Document[]): string {
 }
 
 export function ResultCard({ card, onDismiss }: ResultCardProps) {
-  const colors = useColors();
   const { jobs, sharing } = useServices();
   const [isSharing, whileSharing] = useBusy();
   const [isListing, setIsListing] = useState(false);
@@ -51,58 +43,30 @@ export function ResultCard({ card, onDismiss }: ResultCardProps) {
   const share = () =>
     folder ? setIsListing(true) : whileSharing(() => sharing.shareDocument(first.id));
 
+  const figures = sizeBeforeBytes !== null && (
+    <SizeChange beforeBytes={sizeBeforeBytes} afterBytes={first.sizeBytes} />
+  );
   return (
-    <View role="group" aria-label={`${name} is ready`} aria-live="polite">
-      <LinearGradient
-        colors={[colors.successFill, colors.successFillEnd]}
-        start={[0, 0]}
-        end={[1, 1]}
-        style={styles.card}
+    <>
+      <GreenCard
+        name={name}
+        detail={describe(documents)}
+        figures={figures}
+        notes={notes}
+        onDismiss={onDismiss}
       >
-        <CardHead
-          isOnFill
-          title={name}
-          detail={describe(documents)}
-          onDismiss={onDismiss}
-          picture={
-            <View style={[styles.tick, { backgroundColor: colors.veil }]}>
-              <Icon name="checkmark" size={26} color="onFill" />
-            </View>
-          }
+        <Button
+          label="Share"
+          icon="share-social-outline"
+          look="veiled"
+          isBusy={isSharing}
+          onPress={share}
         />
-        {sizeBeforeBytes !== null && (
-          <SizeChange beforeBytes={sizeBeforeBytes} afterBytes={first.sizeBytes} />
-        )}
-        {notes.map((note) => (
-          <Text key={note} variant="meta" color="onFill">
-            {note}
-          </Text>
-        ))}
-        <ButtonRow>
-          <Button
-            label="Share"
-            icon="share-social-outline"
-            look="veiled"
-            isBusy={isSharing}
-            onPress={share}
-          />
-          <Button label="Open" look="onGreen" onPress={open} />
-        </ButtonRow>
-      </LinearGradient>
+        <Button label="Open" look="onGreen" onPress={open} />
+      </GreenCard>
       {isListing && folder && (
         <ShareItemsSheet items={[folder]} onClose={() => setIsListing(false)} />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: 14, padding: SPACE.lg, borderRadius: RADIUS.card },
-  tick: {
-    width: 44,
-    height: 44,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.round,
-  },
-});

@@ -31,7 +31,7 @@ export function EmptyListing({ listing, onImport, onShowAll }: EmptyListingProps
       <EmptyState
         icon="search"
         title="Nothing found"
-        hint={`No ${PLURALS[filter]} have ${quoted(search.trim())} in their name.`}
+        hint={`No ${PLURALS[filter]} have ${quoted(search.trim())} in their name or text. The words of a scan are found once OCR has read them.`}
       >
         {filter !== 'all' && <Button label="Search all files" look="tinted" onPress={onShowAll} />}
       </EmptyState>

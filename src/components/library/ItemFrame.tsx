@@ -10,6 +10,8 @@ export interface ItemProps {
   item: LibraryItem;
   /** Where it lives, for a list that spans folders. */
   place?: string;
+  /** The search that lists it, which may have matched its text. */
+  search?: string;
   /** Given while items are being chosen. A number is the item's place in the order of choosing. */
   chosen?: boolean | number;
   actions?: ReactNode;

@@ -11,6 +11,7 @@ import { type ItemEvent, ListedItem } from './ListedItem';
 
 interface ItemListProps extends Record<ItemEvent, (item: LibraryItem) => void> {
   listing: Listing;
+  search?: string;
   view: LibraryView;
   /** The item to start near. */
   startIndex: number;
@@ -35,7 +36,7 @@ function intoLines(items: LibraryItem[], columns: number): LibraryItem[][] {
   return lines;
 }
 
-export function ItemList({ listing, view, startIndex, chosenIds, ...on }: ItemListProps) {
+export function ItemList({ listing, search, view, startIndex, chosenIds, ...on }: ItemListProps) {
   const { items, placeOf } = listing;
   const { width } = useWindowDimensions();
   const columns = view === 'grid' ? Math.max(2, Math.floor(width / LEAST_TILE_WIDTH)) : 1;
@@ -56,6 +57,7 @@ export function ItemList({ listing, view, startIndex, chosenIds, ...on }: ItemLi
       item={item}
       view={view}
       place={placeOf ? placeName(placeOf(item)) : undefined}
+      search={search}
       chosen={chosenIds?.has(item.id)}
       send={send}
     />

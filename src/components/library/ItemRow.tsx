@@ -13,6 +13,7 @@ import { ChoiceMark } from './ChoiceMark';
 import { lengthOf } from './documentLooks';
 import { DocumentThumbnail } from './DocumentThumbnail';
 import { ItemFrame, type ItemProps } from './ItemFrame';
+import { MatchingLine } from './MatchingLine';
 import { Place } from './Place';
 import { StateBadge } from './StateBadge';
 import { TypeBadge } from './TypeBadge';
@@ -25,7 +26,7 @@ interface ItemRowProps extends ItemProps {
 const PICTURE_WIDTH = 48;
 
 export function ItemRow({ status, ...props }: ItemRowProps) {
-  const { item, place, chosen, actions } = props;
+  const { item, place, search, chosen, actions } = props;
   const { clock } = usePorts();
   const document = isDocument(item) ? item : null;
   const endsInButton = Boolean(actions) && chosen === undefined;
@@ -60,6 +61,7 @@ export function ItemRow({ status, ...props }: ItemRowProps) {
           {document && <StateBadge document={document} />}
           {place ? <Place name={place} /> : null}
         </View>
+        {document && search ? <MatchingLine document={document} search={search} /> : null}
       </View>
       {chosen !== undefined && (
         <View style={Boolean(actions && document) && styles.inPlaceOfTwoButtons}>

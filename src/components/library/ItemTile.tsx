@@ -14,6 +14,7 @@ import { ChoiceMark } from './ChoiceMark';
 import { lengthOf } from './documentLooks';
 import { DocumentThumbnail } from './DocumentThumbnail';
 import { ItemFrame, type ItemProps } from './ItemFrame';
+import { MatchingLine } from './MatchingLine';
 import { Place } from './Place';
 import { StateBadge } from './StateBadge';
 import { TypeBadge } from './TypeBadge';
@@ -21,7 +22,7 @@ import { TypeBadge } from './TypeBadge';
 const PICTURE_HEIGHT = 150;
 
 export function ItemTile({ hasDate, ...props }: ItemProps & { hasDate?: boolean }) {
-  const { item, place, chosen, actions } = props;
+  const { item, place, search, chosen, actions } = props;
   const { clock } = usePorts();
   const backing = [styles.backing, { backgroundColor: useColors().card }];
   const document = isDocument(item) ? item : null;
@@ -43,6 +44,7 @@ export function ItemTile({ hasDate, ...props }: ItemProps & { hasDate?: boolean 
         <Text variant="strong" numberOfLines={1} ellipsizeMode="middle">
           {item.name}
         </Text>
+        {document && search ? <MatchingLine document={document} search={search} /> : null}
         <View style={[styles.facts, Boolean(actions) && styles.besideActions]}>
           <Text variant="caption" color="secondText" numberOfLines={1}>
             {isDocument(item) ? lengthOf(item) : contentsOf(item)}

@@ -48,7 +48,7 @@ export function LibraryBrowser({ startFolderId, startsSearching = false }: Libra
   function press(item: LibraryItem) {
     Keyboard.dismiss();
     if (selection.ids) selection.toggle(item.id);
-    else if (isDocument(item)) openDocument(item.id);
+    else if (isDocument(item)) openDocument(item.id, search?.trim());
     else browsing.openFolder(item.id);
   }
 
@@ -94,6 +94,7 @@ export function LibraryBrowser({ startFolderId, startsSearching = false }: Libra
           <ItemList
             key={listing.key}
             listing={listing}
+            search={listing.query.search}
             view={view}
             startIndex={browsing.returnIndex}
             chosenIds={selection.ids}

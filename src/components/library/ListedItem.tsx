@@ -10,7 +10,7 @@ import { ItemTile } from './ItemTile';
 
 export type ItemEvent = 'onPress' | 'onLongPress' | 'onMenu';
 
-interface ListedItemProps extends Pick<ItemProps, 'item' | 'place' | 'chosen'> {
+interface ListedItemProps extends Pick<ItemProps, 'item' | 'place' | 'search' | 'chosen'> {
   view: LibraryView;
   send(event: ItemEvent, item: LibraryItem): void;
 }

@@ -53,7 +53,7 @@ export function SearchHeader({ search, onChange, onEnd }: SearchHeaderProps) {
       <IconButton icon="arrow-back" label="Close search" fill="panel" onPress={onEnd} />
       <View style={styles.middle}>
         <SearchField
-          label="Search by name"
+          label="Search names and text"
           initialText={search}
           autoFocus={search === ''}
           maxLength={MAX_NAME_LENGTH}

@@ -56,7 +56,11 @@ export function TextFileBar({ part, onGoTo }: TextFileBarProps) {
   );
 }
 
-function Pager({ part: { partIndex, partCount }, onGoTo }: TextFileBarProps) {
+interface PagerProps extends Pick<TextFileBarProps, 'onGoTo'> {
+  part: Pick<ShownPart, 'partIndex' | 'partCount'>;
+}
+
+export function Pager({ part: { partIndex, partCount }, onGoTo }: PagerProps) {
   const [isAsking, setIsAsking] = useState(false);
   return (
     <>

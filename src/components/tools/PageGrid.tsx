@@ -15,15 +15,15 @@ interface PageGridProps {
   path: StoredPath;
   pageCount: number;
   ranges: PageRange[];
-  isOneFile: boolean;
+  tagOf(rangeIndex: number): string;
   onToggle(page: number): void;
 }
 
 const FIRST_SHOWN = 12;
 const MORE_SHOWN = 48;
 
-/** A PDF's pages, each tagged with the file that it will go into. */
-export function PageGrid({ path, pageCount, ranges, isOneFile, onToggle }: PageGridProps) {
+/** A PDF's pages, with a tag on each that is chosen. */
+export function PageGrid({ path, pageCount, ranges, tagOf, onToggle }: PageGridProps) {
   const colors = useColors();
   const [limit, setLimit] = useState(FIRST_SHOWN);
   const count = Math.min(limit, pageCount);
@@ -67,7 +67,7 @@ export function PageGrid({ path, pageCount, ranges, isOneFile, onToggle }: PageG
               numberOfLines={1}
               style={{ backgroundColor: colors.primaryFill }}
             >
-              {`File ${isOneFile ? 1 : rangeIndex + 1}`}
+              {tagOf(rangeIndex)}
             </Text>
           )}
         </View>

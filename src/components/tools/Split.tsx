@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ChoiceTiles } from '@/components/ui/ChoiceTiles';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
 import { usePageChoice } from '@/hooks/tools/usePageChoice';
 import { useToolForm } from '@/hooks/tools/useToolForm';
@@ -11,6 +10,7 @@ import { SPACE, TOUCH_TARGET } from '@/theme/metrics';
 import { countOf } from '@/utils/wording';
 
 import { PageGrid } from './PageGrid';
+import { RangeField } from './RangeField';
 import { TOOLS } from './toolList';
 import { ToolScreen } from './ToolScreen';
 
@@ -44,19 +44,7 @@ export function Split() {
             chosen={isEveryPage}
             onChoose={choice.setIsEveryPage}
           />
-          {!isEveryPage && (
-            <TextField
-              key={choice.rewrites}
-              label="Pages"
-              placeholder="For example 1-3, 5"
-              initialText={choice.text}
-              error={choice.problem}
-              // Some number pads have no comma or dash.
-              keyboardType="visible-password"
-              autoCorrect={false}
-              onChangeText={choice.setText}
-            />
-          )}
+          {!isEveryPage && <RangeField choice={choice} />}
           <View style={styles.outcome}>
             <Text color="secondText" aria-live="polite">
               {ranges.length > 0
@@ -72,7 +60,7 @@ export function Split() {
             path={source.path}
             pageCount={pageCount}
             ranges={ranges}
-            isOneFile={isOneFile}
+            tagOf={(rangeIndex) => `File ${isOneFile ? 1 : rangeIndex + 1}`}
             onToggle={choice.toggle}
           />
         </>

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { JobSheet } from '@/components/jobs/JobSheet';
 import { DocumentChooser } from '@/components/library/DocumentChooser';
@@ -11,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { moveActions } from '@/components/ui/moveActions';
+import { PinnedFoot } from '@/components/ui/PinnedFoot';
 import { ReorderList } from '@/components/ui/ReorderList';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
@@ -19,8 +19,6 @@ import { nameProblem } from '@/domain/names';
 import { goBack } from '@/hooks/navigation';
 import type { ToolForm } from '@/hooks/tools/useToolForm';
 import type { ToolOptions } from '@/services/tools/runTool';
-import { SPACE } from '@/theme/metrics';
-import { useColors } from '@/theme/palette';
 
 import { InputRow, useInputRowHeight } from './InputRow';
 import type { Tool } from './toolList';
@@ -46,7 +44,6 @@ export function ToolScreen({
   otherSource,
   children,
 }: ToolScreenProps) {
-  const colors = useColors();
   const rowHeight = useInputRowHeight();
   const [isChoosing, setIsChoosing] = useState(false);
   const choose = () => setIsChoosing(true);
@@ -110,14 +107,14 @@ export function ToolScreen({
             />
             <FolderField folderId={form.folderId} onChange={form.setFolderId} />
           </ReorderList>
-          <View style={[styles.foot, { borderColor: colors.border }]}>
+          <PinnedFoot>
             <Button
               label={actionLabel}
               isDisabled={options === null || problem !== null}
               isBusy={form.isStarting}
               onPress={() => options && form.start(options)}
             />
-          </View>
+          </PinnedFoot>
         </>
       )}
       {isChoosing && (
@@ -135,7 +132,3 @@ export function ToolScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  foot: { paddingVertical: SPACE.md, paddingHorizontal: SPACE.lg, borderTopWidth: 1 },
-});

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import type { IconName } from '@/components/ui/Icon';
 import type { Document, DocumentType } from '@/domain/document';
+import { READABLE_TYPES } from '@/domain/ocr';
 import type { Accent } from '@/theme/colors';
 
 export interface Tool {
@@ -17,6 +18,16 @@ export interface Tool {
 }
 
 export const TOOLS = {
+  ocr: {
+    label: 'OCR',
+    route: '/tools/ocr',
+    icon: 'text-outline',
+    accent: 'blue',
+    hint: 'Take the text out of a photo or a PDF, to copy, share or save.',
+    chooseLabel: 'Choose a file',
+    types: READABLE_TYPES,
+    takesSeveral: false,
+  },
   merge: {
     label: 'Merge',
     route: '/tools/merge',
@@ -69,6 +80,18 @@ export const TOOLS = {
   },
 } satisfies Record<string, Tool>;
 
+/** In a PDF's menu, and not on Home. */
+export const MAKE_SEARCHABLE: Tool = {
+  label: 'Make searchable',
+  route: '/tools/make-searchable',
+  icon: 'search-outline',
+  accent: 'blue',
+  hint: 'Makes a copy of a scanned PDF whose words any reader can search and select. It looks just the same.',
+  chooseLabel: 'Choose a PDF',
+  types: ['pdf'],
+  takesSeveral: false,
+};
+
 export const openTool = ({ route }: Tool, documents: Document[] = []) =>
   router.navigate({
     pathname: route,
@@ -81,6 +104,6 @@ const fits = ({ types, takesSeveral }: Tool, documents: Document[]) =>
 
 /** The tools that take these documents, for a menu. */
 export const toolsFor = (documents: Document[]) =>
-  Object.values<Tool>(TOOLS)
+  [...Object.values<Tool>(TOOLS), MAKE_SEARCHABLE]
     .filter((tool) => fits(tool, documents))
     .map((tool) => ({ label: tool.label, icon: tool.icon, open: () => openTool(tool, documents) }));

@@ -9,6 +9,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useLeaveQuestion } from '@/hooks/useLeaveQuestion';
 import { useMarkup } from '@/hooks/viewer/markup/useMarkup';
 import { createFinding } from '@/hooks/viewer/search/createFinding';
+import { useLibraryMatch } from '@/hooks/viewer/search/useLibraryMatch';
 import { useSending } from '@/hooks/viewer/useSending';
 import { useColors } from '@/theme/palette';
 
@@ -26,14 +27,15 @@ interface PdfViewerProps {
 
 export function PdfViewer({ document, pdf, readingPlace }: PdfViewerProps) {
   const colors = useColors();
-  const markup = useMarkup(document.id, pdf);
-  const finding = useMemo(() => createFinding(pdf), [pdf]);
+  const markup = useMarkup(document, pdf);
+  const finding = useMemo(() => createFinding(pdf, markup.texts.scans), [pdf, markup]);
   const sending = useSending(markup);
   const [stage, onLayout] = useLayoutSize();
   const isSearching = useStore(finding.store, (state) => state.isOpen);
   const hasSelection = useStore(markup.store, (state) => !!(state.selection ?? state.selectedId));
 
   useLeaveQuestion(document.name, markup);
+  useLibraryMatch(document, finding);
   useBackButton(() => markup.select(null), hasSelection);
 
   return (

@@ -10,6 +10,7 @@ import { HistoryButtons, useIsBarNarrow } from './markup/ToolBar';
 import { ToolHint } from './markup/ToolHint';
 import { ToolOptions } from './markup/ToolOptions';
 import { Tray, TRAY_HEIGHT } from './markup/Tray';
+import { ReadingNotice } from './ReadingNotice';
 
 /** The last page scrolls clear of the controls, as its foot is where one signs. */
 export const FOOTROOM = TRAY_HEIGHT + TOUCH_TARGET + SPACE.sm;
@@ -23,6 +24,7 @@ export function StageControls({ markup, children }: { markup: Markup; children: 
     <View style={styles.controls}>
       <View style={styles.messages}>
         <ToolHint markup={markup} />
+        <ReadingNotice texts={markup.texts} />
         <ToastBar bottom={0} />
       </View>
       <View style={styles.foot}>

@@ -5,6 +5,7 @@ import type { Fonts } from './fonts';
 import type { Graphics } from './graphics';
 import type { PdfReader } from './pdfReader';
 import type { Gallery, PhotoCodec } from './photos';
+import type { TextRecogniser } from './recogniser';
 import type {
   BackButton,
   Clipboard,
@@ -15,6 +16,7 @@ import type {
   ScreenLock,
   ShareSheet,
   SystemTheme,
+  TextShare,
 } from './system';
 
 export interface EnginePorts {
@@ -23,6 +25,7 @@ export interface EnginePorts {
   graphics: Graphics;
   photoCodec: PhotoCodec;
   pdfReader: PdfReader;
+  recogniser: TextRecogniser;
 }
 
 export interface ServicePorts {
@@ -40,6 +43,7 @@ export interface ScreenPorts {
   gallery: Gallery;
   filePicker: FilePicker;
   clipboard: Clipboard;
+  textShare: TextShare;
   haptics: Haptics;
   systemTheme: SystemTheme;
   backButton: BackButton;

@@ -11,6 +11,11 @@ export interface ShareSheet {
   share(path: StoredPath, mimeType: string): Promise<void>;
 }
 
+/** The system's share sheet, for text that is in no file. */
+export interface TextShare {
+  share(text: string): Promise<void>;
+}
+
 export interface ScreenLock {
   keepAwake(isKept: boolean): void;
 }

@@ -4,6 +4,7 @@ import type { EnginePorts } from '@/domain/ports';
 import type { Files, StoredPath } from '@/domain/ports/files';
 import type { Task } from '@/domain/task';
 
+import type { PdfWriter } from './file/writePdf';
 import { ccittXObject, jpegXObject } from './imageXObject';
 import { fresh } from './objects';
 import { toHundredths, writePicturePages } from './picturePages';
@@ -17,19 +18,23 @@ async function readPicture(files: Files, page: PreparedPage) {
   return page.encoding === 'jpeg' ? jpegXObject(fresh, bytes) : ccittXObject(fresh, bytes, page);
 }
 
+export async function placeScanPicture(files: Files, page: PreparedPage, writer: PdfWriter) {
+  const [widthPt, heightPt] = [page.widthPt, page.heightPt].map(toHundredths);
+  return {
+    widthPt,
+    heightPt,
+    drawing: `q ${widthPt} 0 0 ${heightPt} 0 0 cm /Scan Do Q`,
+    resources: { XObject: { Scan: writer.add(await readPicture(files, page)) } },
+  };
+}
+
 export function assembleScanPdf(
   { files }: Pick<EnginePorts, 'files'>,
   pages: PreparedPage[],
   target: StoredPath,
   task: Task,
 ): Promise<void> {
-  return writePicturePages(files, pages, target, task, async (page, writer) => {
-    const [widthPt, heightPt] = [page.widthPt, page.heightPt].map(toHundredths);
-    return {
-      widthPt,
-      heightPt,
-      drawing: `q ${widthPt} 0 0 ${heightPt} 0 0 cm /Scan Do Q`,
-      resources: { XObject: { Scan: writer.add(await readPicture(files, page)) } },
-    };
-  });
+  return writePicturePages(files, pages, target, task, (page, writer) =>
+    placeScanPicture(files, page, writer),
+  );
 }

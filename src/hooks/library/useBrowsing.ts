@@ -24,7 +24,7 @@ export function useBrowsing(startFolderId: string | null, startsSearching: boole
   // Null while the search field is closed.
   const [search, setSearch] = useState(startsSearching ? '' : null);
 
-  const query = { folderId, filter, sort, search: search ?? '' };
+  const query = { folderId, filter, sort, search: search ?? '', searchesText: true };
   const returnIndexOf = (key?: string) => exits.find((exit) => exit.key === key)?.index ?? 0;
   const { listing, readMore, readUpTo } = useListing(
     query,

@@ -63,7 +63,11 @@ export function useScanExport({ session }: Scan) {
     start: () =>
       whileQueueing(async () => {
         Keyboard.dismiss();
-        setJobId(await scans.startExport(session.id, { name, folderId, output: { format, size } }));
+        const { scanText, ocrScript } = useSettings.getState();
+        const script = format === 'pdf' && scanText === 'searchable' ? ocrScript : undefined;
+        setJobId(
+          await scans.startExport(session.id, { name, folderId, output: { format, size }, script }),
+        );
         keepName();
       }),
   };

@@ -16,8 +16,8 @@ function stretchAt(text: string, start: number, { characters, lines }: typeof BL
   return stretch.slice(0, end);
 }
 
-function blockAt(text: string, start: number): string {
-  const stretch = stretchAt(text, start, BLOCK);
+function blockAt(text: string, start: number, limits: typeof BLOCK): string {
+  const stretch = stretchAt(text, start, limits);
   const next = text.charAt(start + stretch.length);
   if (next === '') return stretch;
   const length =
@@ -28,11 +28,11 @@ function blockAt(text: string, start: number): string {
 }
 
 /** Cuts a text into the rows of a list: after a line where it can, else after a word. */
-export function textBlocks(text: string): string[] {
+export function textBlocks(text: string, limits = BLOCK): string[] {
   if (stretchAt(text, 0, WHOLE) === text) return [text];
   const blocks: string[] = [];
   for (let start = 0; start < text.length; start += blocks[blocks.length - 1].length) {
-    blocks.push(blockAt(text, start));
+    blocks.push(blockAt(text, start, limits));
   }
   return blocks;
 }

@@ -14,7 +14,7 @@ export interface ImportOutcome {
   rejected: { name: string; error: AppError }[];
 }
 
-export function createImports({ engine }: Pick<Core, 'engine'>, library: Library) {
+export function createImports({ engine, background }: Core, library: Library) {
   /** Never rejects. When its task is cancelled, the files that are already in stay. */
   async function importFiles(
     incoming: IncomingFile[],
@@ -38,7 +38,14 @@ export function createImports({ engine }: Pick<Core, 'engine'>, library: Library
   }
 
   return {
-    imports: { importFiles },
+    imports: {
+      importFiles(...request: Parameters<typeof importFiles>) {
+        const importing = importFiles(...request);
+        // So that the reading of earlier files' text gives way to it.
+        background.run(() => importing);
+        return importing;
+      },
+    },
     textFiles: {
       readPart: (path: StoredPath, partIndex: number) => engine.readTextPart(path, partIndex),
     },

@@ -27,6 +27,8 @@ export interface JobResult {
   /** What was left out or replaced, for the card. */
   notes?: string[];
   sizeBeforeBytes?: Job['sizeBeforeBytes'];
+  /** Rows that are the job's result, and land in the transaction that makes it done. */
+  alongside?(tx: Sql): Promise<void>;
 }
 
 /** A cancelled job leaves no row, so `cancelled` is never stored. */

@@ -26,8 +26,8 @@ export function createQueue(core: Core, ledger: Ledger, thumbnails: Thumbnails) 
   async function take(turn: Turn) {
     const task = createTask({
       isCancelled: () => turn.isCancelled,
-      onProgress(done, total) {
-        turn.progress = { done, total };
+      onProgress(done, total, stage) {
+        turn.progress = { done, total, stage };
         changes.emit('progress');
       },
     });

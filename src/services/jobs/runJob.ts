@@ -62,6 +62,7 @@ export async function runJob(core: Core, ledger: Ledger, job: Job, task: Task): 
       const inserted = await insertOutputs(tx, core, result, outputs);
       const { notes = [], sizeBeforeBytes = null } = result;
       await updateJobOutputs(tx, job.id, { ...inserted, notes, sizeBeforeBytes });
+      await result.alongside?.(tx);
       await ledger.record(tx, job, 'done');
     });
   });

@@ -9,11 +9,15 @@ import {
   type Trail,
 } from '@/domain/listing';
 import { searchWords } from '@/domain/names';
+import { listedForm } from '@/engine/pageText/wordList';
 
 export interface FolderListing extends Listing {
   /** To the folder asked for or, once that is deleted, to the nearest above it that is left. */
   trail: Trail;
 }
+
+// Every text holds it.
+const ONE_LETTER = /^[ -~]$/;
 
 async function findPlaces(sql: Sql, items: LibraryItem[]) {
   const trailTo = await selectTrails(sql, items.map(parentOf));
@@ -27,9 +31,16 @@ export async function browse(sql: Sql, asked: ListQuery): Promise<FolderListing>
     ({ deletedAt }) => deletedAt === null,
   );
   const folderId = trail.at(-1)?.id ?? null;
-  const isSearch = searchWords(search).length > 0;
+  const words = searchWords(search);
+  const isSearch = words.length > 0;
   const isEverywhere = asked.isEverywhere || isSearch || (filter !== 'all' && folderId === null);
-  const query = { ...asked, folderId, isEverywhere };
+  const searchesText = asked.searchesText && !ONE_LETTER.test(words.join(''));
+  const query = {
+    ...asked,
+    folderId,
+    isEverywhere,
+    textWords: searchesText ? words.map(listedForm) : [],
+  };
   // One row past the limit shows whether there are more.
   const roomAfter = (count: number) => (limit === undefined ? undefined : limit + 1 - count);
 

@@ -19,13 +19,20 @@ const faultyOutput = (cause?: unknown) =>
     cause,
   );
 
+/** Text that was recognised may begin as a web page or a PDF does, so it is not typed by its content. */
+async function reopen(engine: Core['engine'], { path, type }: ExpectedFile) {
+  if (type !== 'txt') return engine.inspect(path);
+  await engine.readTextPart(path, 0);
+  return { type, pageCount: null, warning: null };
+}
+
 /** Reopens a file that Deckle has just made. Nothing enters the library on its writer's word. */
 export async function checkOutput(
   { engine, files }: Core,
   expected: ExpectedFile,
 ): Promise<DocumentFile> {
   const { path } = expected;
-  const { type, pageCount, warning } = await engine.inspect(path).catch((error: unknown) => {
+  const { type, pageCount, warning } = await reopen(engine, expected).catch((error: unknown) => {
     throw hasCode(error, 'readerFailed') ? error : faultyOutput(error);
   });
   const sizeBytes = await files.sizeOf(path);

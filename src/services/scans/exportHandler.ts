@@ -1,12 +1,14 @@
 import type { Sql } from '@/db/database';
 import { deleteJob, selectJobsOn } from '@/db/jobs';
 import { moveSession, selectScan, updateSessionStatus } from '@/db/scanSessions';
-import type { PreparedPage } from '@/domain/engine';
 import { AppError, hasCode } from '@/domain/errors';
 import type { Job } from '@/domain/job';
+import type { SearchablePage } from '@/domain/ocr';
+import type { Script } from '@/domain/ports/recogniser';
 import type { ScanOutput, ScanPage } from '@/domain/scan';
 
 import type { JobContext, JobHandler, JobResult, JobStep } from '../jobs/handler';
+import { assemblePdf } from './assemblePdf';
 import { scanGoneError } from './errors';
 import { pageFileNames } from './pageFileNames';
 import type { ScanCore } from './scanCore';
@@ -15,6 +17,8 @@ import type { ScanCore } from './scanCore';
 export interface ExportParams {
   folderId: string | null;
   output: ScanOutput;
+  /** Makes a PDF searchable. */
+  script?: Script;
 }
 
 async function recordStep(tx: Sql, job: Job, step: JobStep): Promise<void> {
@@ -47,14 +51,14 @@ export function createExportHandler(
 ): JobHandler<ExportParams> {
   async function collect(pages: ScanPage[], output: ScanOutput, context: JobContext) {
     const { task, newScratchPath, newOutputPath } = context;
-    const prints: PreparedPage[] = [];
+    const prints: SearchablePage[] = [];
     const leftOut: ScanPage[] = [];
     for (const page of pages) {
       task.report(page.order, pages.length);
       await task.checkpoint();
       const target = output.format === 'pdf' ? newScratchPath() : newOutputPath(output.format);
       try {
-        prints.push(await darkroom.deliver(page.id, output, target, task));
+        prints.push({ recipe: page, print: await darkroom.deliver(page.id, output, target, task) });
       } catch (error) {
         // A done scan is erased, so a page that still has a photo is never left out.
         if (hasCode(error, 'missing') && (await files.sizeOf(page.sourcePath)) === null) {
@@ -82,14 +86,13 @@ export function createExportHandler(
     const result = { origin: 'scan', folderId: params.folderId, notes } as const;
     if (type === 'pdf') {
       const path = context.newOutputPath(type);
-      // Progress has counted the pages already.
-      await engine.assembleScanPdf(prints, path, { ...context.task, report() {} });
+      notes.push(...(await assemblePdf(engine, prints, params.script, path, context.task)));
       return { ...result, outputs: [{ name, type, path, pageCount: prints.length }] };
     }
     const names = pageFileNames(name, prints.length);
     return {
       ...result,
-      outputs: prints.map(({ path }, index) => ({ name: names[index], type, path })),
+      outputs: prints.map(({ print: { path } }, index) => ({ name: names[index], type, path })),
       newFolderName: prints.length > 1 ? name : undefined,
     };
   }

@@ -33,9 +33,9 @@ export function createScans(core: Core, jobs: Jobs, eraser: Eraser) {
   const { focus, setOutput, setTouching, picturesOf, estimateBytes } = darkroom;
   jobs.register('export', createExportHandler(scanCore, tidy));
 
-  async function queueExport(sessionId: string, { name, folderId, output }: ExportRequest) {
+  async function queueExport(sessionId: string, { name, folderId, output, script }: ExportRequest) {
     const title = acceptName(name);
-    const params = { folderId, output };
+    const params = { folderId, output, script };
     const scan = await selectScan(db, sessionId);
     if (!scan) throw scanGoneError();
     if (scan.pages.length === 0) throw new AppError('cannotSave', 'Add a page first.');

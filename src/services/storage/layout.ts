@@ -7,6 +7,7 @@ export const AREAS = {
   scanPhotos: 'data/scans',
   signatures: 'data/signatures',
   markPictures: 'data/marks',
+  texts: 'data/texts',
   // Not in the cache, which the system may empty in the middle of a job.
   scratch: 'data/scratch',
 } as const satisfies Record<string, StoredPath>;

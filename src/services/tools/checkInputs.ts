@@ -1,3 +1,6 @@
+import type { Sql } from '@/db/database';
+import { selectDocumentsById } from '@/db/documents';
+import type { Document } from '@/domain/document';
 import type { Engine } from '@/domain/engine';
 import { AppError, toAppError } from '@/domain/errors';
 import { LIMITS, MEGABYTE } from '@/domain/limits';
@@ -13,6 +16,15 @@ export interface CheckedPdfs {
   pageCounts: number[];
   /** What the user must agree to before the tool runs. */
   warnings: string[];
+}
+
+export async function requireDocuments(sql: Sql, ids: string[]): Promise<Document[]> {
+  const documents = await selectDocumentsById(sql, ids);
+  if (ids.length > 0 && documents.length === ids.length) return documents;
+  throw new AppError(
+    'missing',
+    'A file that this needs is no longer in your library. It may be in the Recycler.',
+  );
 }
 
 function requireFewPages(pageCount: number) {

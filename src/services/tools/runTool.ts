@@ -1,9 +1,13 @@
+import { selectSettings } from '@/db/settings';
 import { CONVERSIONS, type ConvertibleType } from '@/domain/convert';
+import type { Document } from '@/domain/document';
 import type { PageRange } from '@/domain/pageRanges';
+import type { Script } from '@/domain/ports/recogniser';
 import type { CompressLevel, PaperChoice, ToolInput } from '@/domain/tools';
 
 import type { Core } from '../core';
 import type { JobContext, JobOutput, JobResult } from '../jobs/handler';
+import { makeSearchable } from '../ocr/makeSearchable';
 import { planSplit } from './planSplit';
 
 export type ToolOptions =
@@ -11,6 +15,7 @@ export type ToolOptions =
   | { kind: 'split'; ranges: PageRange[]; isOneFile: boolean }
   | { kind: 'compress'; level: CompressLevel }
   | { kind: 'imagesToPdf'; paper: PaperChoice }
+  | { kind: 'searchable'; script: Script }
   | { kind: 'convert'; from: ConvertibleType; fitsWidth: boolean };
 
 export const outputTypeOf = (options: ToolOptions) =>
@@ -18,6 +23,8 @@ export const outputTypeOf = (options: ToolOptions) =>
 
 export interface ToolRun extends JobContext {
   name: string;
+  documents: Document[];
+  /** The same, with their marks and edits. */
   inputs: ToolInput[];
   /** Of all the inputs together. */
   pageCount: number;
@@ -30,10 +37,11 @@ function whyNoSmaller(level: CompressLevel): string {
 }
 
 export async function runTool(
-  { engine, files }: Core,
+  core: Core,
   options: ToolOptions,
-  { name, inputs, pageCount, task, newOutputPath }: ToolRun,
+  { name, documents, inputs, pageCount, task, newOutputPath }: ToolRun,
 ): Promise<Omit<JobResult, 'origin' | 'folderId'>> {
+  const { db, engine, files } = core;
   if (options.kind === 'split') {
     const parts = planSplit(name, options.ranges, options.isOneFile).map((part) => ({
       ...part,
@@ -54,7 +62,8 @@ export async function runTool(
   const outputs: JobOutput[] = [{ name, type, path, pageCount }];
   switch (options.kind) {
     case 'convert': {
-      const source = { ...inputs[0], type: options.from, fitsWidth: options.fitsWidth };
+      const { ocrScript: script } = await selectSettings(db);
+      const source = { ...inputs[0], type: options.from, fitsWidth: options.fitsWidth, script };
       const converted = await engine.convert(source, path, task);
       return {
         outputs: [{ ...outputs[0], pageCount: converted.pageCount }],
@@ -68,6 +77,11 @@ export async function runTool(
     }
     case 'imagesToPdf':
       return { outputs, ...(await engine.imagesToPdf(inputs, options.paper, path, task)) };
+    case 'searchable': {
+      const source = { document: documents[0], input: inputs[0], script: options.script };
+      const { isWritten, notes } = await makeSearchable(core, source, path, task);
+      return { outputs: isWritten ? outputs : [], notes };
+    }
     case 'compress': {
       const { isSmaller, notes } = await engine.compress(inputs[0], options.level, path, task);
       if (!isSmaller) return { outputs: [], notes: [whyNoSmaller(options.level)] };

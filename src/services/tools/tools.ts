@@ -1,4 +1,3 @@
-import { selectDocumentsById } from '@/db/documents';
 import type { Document } from '@/domain/document';
 import { AppError, toAppError } from '@/domain/errors';
 import { acceptDocumentName } from '@/domain/names';
@@ -8,7 +7,7 @@ import type { Core } from '../core';
 import type { JobHandler } from '../jobs/handler';
 import type { Jobs } from '../jobs/jobs';
 import { fileAsSeen } from '../marks/asSeen';
-import { checkPdfs, checkSizes } from './checkInputs';
+import { checkPdfs, checkSizes, requireDocuments } from './checkInputs';
 import { outputTypeOf, runTool, type ToolOptions } from './runTool';
 
 export interface ToolRequest {
@@ -23,20 +22,18 @@ interface ToolParams extends Pick<ToolRequest, 'options' | 'folderId'> {
   pageCount: number;
 }
 
-const KINDS: ToolOptions['kind'][] = ['merge', 'split', 'compress', 'imagesToPdf', 'convert'];
+const KINDS: ToolOptions['kind'][] = [
+  'merge',
+  'split',
+  'compress',
+  'imagesToPdf',
+  'convert',
+  'searchable',
+];
 
 export function createTools(core: Core, jobs: Jobs) {
-  async function requireDocuments(ids: string[]): Promise<Document[]> {
-    const documents = await selectDocumentsById(core.db, ids);
-    if (ids.length > 0 && documents.length === ids.length) return documents;
-    throw new AppError(
-      'missing',
-      'A file that this needs is no longer in your library. It may be in the Recycler.',
-    );
-  }
-
   async function check({ options, documentIds }: ToolRequest) {
-    const documents = await requireDocuments(documentIds);
+    const documents = await requireDocuments(core.db, documentIds);
     const damaged = documents.find(({ warning }) => warning !== null);
     if (damaged) throw new AppError('cannotOpen', `“${damaged.name}”: ${damaged.warning}`);
     const takesPdfs =
@@ -48,17 +45,27 @@ export function createTools(core: Core, jobs: Jobs) {
 
   const handler: JobHandler<ToolParams> = {
     estimateBytes: async ({ inputIds }) =>
-      (await requireDocuments(inputIds)).reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
+      (await requireDocuments(core.db, inputIds)).reduce(
+        (sum, { sizeBytes }) => sum + sizeBytes,
+        0,
+      ),
 
     async run({ title, inputIds, params: { options, folderId, pageCount } }, context) {
       // Only the tool's own pages count as progress.
       const quietTask = { ...context.task, report: () => {} };
       const inputs: ToolInput[] = [];
-      for (const document of await requireDocuments(inputIds)) {
+      const documents = await requireDocuments(core.db, inputIds);
+      for (const document of documents) {
         const path = await fileAsSeen(core, document, context.newScratchPath, quietTask);
         inputs.push({ path, name: document.name });
       }
-      const result = await runTool(core, options, { ...context, name: title, inputs, pageCount });
+      const result = await runTool(core, options, {
+        ...context,
+        name: title,
+        documents,
+        inputs,
+        pageCount,
+      });
       return { ...result, origin: options.kind === 'convert' ? 'convert' : 'tool', folderId };
     },
   };

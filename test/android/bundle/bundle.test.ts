@@ -16,7 +16,7 @@ import { shippedPackages } from './shippedPackages';
 import { callsAcrossThreads } from './worklets';
 
 const NOT_FOR_RELEASE =
-  /^\/(dev|test)\/|\/node_modules\/(canvaskit-wasm|react-native-web|sql\.js)\//;
+  /^\/(dev|test)\/|\/node_modules\/(canvaskit-wasm|react-native-web|sql\.js|tesseract\.js)\//;
 const HERMES_BYTECODE_MAGIC = 'c61fbc03c103191f';
 const REACT_NATIVE = '/node_modules/react-native/index.js';
 const ROUTER = '/node_modules/expo-router/build';

@@ -102,7 +102,7 @@ test('a long list loads as it scrolls, and Select all takes the rows not yet rea
 
   await tap(page, 'Home', 'tab');
   await tap(page, /^Search/);
-  await expect(control(page, 'Search by name', 'searchbox')).toBeFocused();
+  await expect(control(page, 'Search names and text', 'searchbox')).toBeFocused();
   await page.keyboard.type('n');
   await expect(control(page, /^Note 45 .* All files$/)).toBeVisible();
   await longPress(page, /^Note 45 /);

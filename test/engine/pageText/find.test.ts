@@ -55,3 +55,24 @@ it('tells of no match once it is cancelled', async () => {
 it("reads a document's text page by page", async () => {
   expect(await readAllText(await openNumbered(2), createTask())).toBe('Page 1\n\nPage 2');
 });
+
+it('unread scans wait until the other pages are searched, but for the page being read', async () => {
+  const own = ['rent', '', '', 'rent', 'footer'];
+  const reads: number[] = [];
+  const search = createPdfSearch(
+    {
+      pages: own.map(() => ({ widthPt: 1, heightPt: 1 })),
+      readPlainTexts: async (first) => own.slice(first),
+    },
+    {
+      mayBeOne: async (_, text) => text !== 'rent',
+      read: async (pageIndex) => `rent ${reads.push(pageIndex)}`,
+    },
+  );
+  const met: number[] = [];
+
+  await search('rent', 1, (pageIndex) => met.push(pageIndex), createTask());
+  await search('footer', 1, (pageIndex) => met.push(pageIndex), createTask());
+
+  expect({ met, reads }).toEqual({ met: [1, 3, 0, 2, 4], reads: [1, 2, 4] });
+});

@@ -6,6 +6,7 @@ import type { Services } from '@/services/openServices';
 import { expectRowsAndFilesToMatch } from '../../support/disk';
 import type { Running } from '../../support/library';
 import { readMarkedState } from '../../support/marks';
+import { expectOwnTextToBeStored } from '../../support/ocr';
 import { createTestPhone, type TestPhone } from '../../support/testPhone';
 import { changesTheDisk, type Fault } from './faults';
 
@@ -43,6 +44,8 @@ export async function readState({ phone, services }: Running) {
     lines.push(`scan of ${pages.map((page) => contentOf(page.sourcePath))}`);
   }
   lines.push(...(await readMarkedState({ phone, services })));
+  const readings = await phone.sql<{ text: string }>('SELECT text FROM readings');
+  lines.push(...readings.map(({ text }) => `read ${text}`));
   return lines.sort();
 }
 
@@ -75,6 +78,7 @@ export async function stateAfterRestart(phone: TestPhone) {
       phone.files.text(path),
     );
   }
+  await expectOwnTextToBeStored(phone);
   return readState(app);
 }
 

@@ -16,7 +16,7 @@ import { fitInside } from '@/utils/fit';
 interface ViewfinderFrameProps {
   /** The frame blinks each time that this grows by one. */
   shotCount: number;
-  hasHint: boolean;
+  hint?: string;
   children: ReactNode;
 }
 
@@ -28,7 +28,7 @@ const BRACKETS = [
   { bottom: INSET, left: INSET },
 ];
 
-export function ViewfinderFrame({ shotCount, hasHint, children }: ViewfinderFrameProps) {
+export function ViewfinderFrame({ shotCount, hint, children }: ViewfinderFrameProps) {
   const colors = useColors();
   const [room, onLayout] = useLayoutSize();
   const flash = useSharedValue(0);
@@ -59,7 +59,7 @@ export function ViewfinderFrame({ shotCount, hasHint, children }: ViewfinderFram
               ]}
             />
           ))}
-          {hasHint && <Pill text="Keep all four corners in view" style={styles.hint} />}
+          {hint ? <Pill text={hint} style={styles.hint} /> : null}
           <Animated.View
             style={[StyleSheet.absoluteFill, { backgroundColor: colors.paper }, flashing]}
           />

@@ -9,6 +9,8 @@ import { useSizeEstimate } from '@/hooks/scan/useScan';
 import type { ExportChoices } from '@/hooks/scan/useScanExport';
 import { countOf, formatSize } from '@/utils/wording';
 
+import { SearchableSwitch } from './SearchableSwitch';
+
 interface ExportFormProps {
   scan: Scan;
   choices: ExportChoices;
@@ -55,6 +57,7 @@ export function ExportForm({ scan, choices, onChange }: ExportFormProps) {
         onChoose={(size) => onChange({ size })}
       />
       <FolderField folderId={choices.folderId} onChange={(folderId) => onChange({ folderId })} />
+      {choices.format === 'pdf' && <SearchableSwitch />}
     </>
   );
 }

@@ -24,19 +24,16 @@ interface SearchBarProps {
 // Longer than the gap between two keys, so that the pages do not jump at each letter.
 const TYPING_PAUSE_MS = 300;
 
-function describe(state: FindingState, isScan: boolean): [headline: string, detail?: string] {
+function describe(state: FindingState, isBare: boolean): [headline: string, detail?: string] {
   const { current, stage } = state;
-  const scanNote = isScan ? 'No text on this page. It may be a scan.' : undefined;
+  const note = isBare ? 'No text found on this page' : undefined;
   if (!current) {
-    if (stage === 'idle') return ['', scanNote ?? 'Searches this page first, then the rest'];
-    return stage === 'done' ? ['No matches', scanNote] : ['Searching…'];
+    if (stage === 'idle') return ['', note ?? 'Searches this page first, then the rest'];
+    return stage === 'done' ? ['No matches', note] : ['Searching…'];
   }
   const { number, total } = countMatches(state);
   const onPage = `${current.ranges.length} on page ${current.pageIndex + 1}`;
-  return [
-    `${number} of ${total}${stage === 'done' ? '' : '+'}`,
-    isScan ? 'No text on this page' : onPage,
-  ];
+  return [`${number} of ${total}${stage === 'done' ? '' : '+'}`, note ?? onPage];
 }
 
 function HighlightMatch({ finding, markup }: SearchBarProps) {
@@ -62,8 +59,10 @@ function HighlightMatch({ finding, markup }: SearchBarProps) {
 export function SearchBar({ finding, markup }: SearchBarProps) {
   const state = useStore(finding.store);
   const pageIndex = useStore(markup.store, ({ currentPageIndex }) => currentPageIndex);
-  const isScan = usePageText(markup.readText, pageIndex)?.runs.length === 0;
-  const [headline, detail] = describe(state, isScan);
+  // A scanned page is recognised while the user is still typing.
+  const isBare =
+    usePageText(markup.texts.recogniseText, pageIndex, TYPING_PAUSE_MS)?.runs.length === 0;
+  const [headline, detail] = describe(state, isBare);
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
   useSceneChange();
   useBackButton(finding.close);
@@ -84,7 +83,12 @@ export function SearchBar({ finding, markup }: SearchBarProps) {
       <View style={[styles.line, styles.query]}>
         <IconButton icon="arrow-back" label="Close search" fill="panel" onPress={finding.close} />
         <View style={styles.grown}>
-          <SearchField label="Find in document" autoFocus onChangeText={type} />
+          <SearchField
+            label="Find in document"
+            initialText={state.firstQuery}
+            autoFocus={state.firstQuery === ''}
+            onChangeText={type}
+          />
         </View>
       </View>
       <View style={styles.line}>

@@ -72,6 +72,7 @@ export function createMarkup(options: DeskOptions) {
     pdf,
     store,
     refresh,
+    texts: desk.texts,
     readText,
     select,
     whenLanded: desk.whenLanded,

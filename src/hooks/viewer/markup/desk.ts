@@ -9,7 +9,7 @@ import type { MarkedState } from '@/services/marks/marking';
 import type { Services } from '@/services/openServices';
 import { showError } from '@/store/notices';
 
-import { keepPageTexts } from '../pageTexts';
+import type { PageTexts } from '../pageTexts';
 import type { Tool } from './pens';
 
 export interface Spot {
@@ -47,6 +47,7 @@ export interface MarkupState extends MarkedState {
 export interface DeskOptions {
   documentId: string;
   pdf: OpenPdf;
+  texts: PageTexts;
   services: Pick<Services, 'marks' | 'history' | 'signatures' | 'holdIncoming'>;
   ports: Pick<Ports, 'clipboard' | 'gallery' | 'haptics'>;
 }
@@ -116,7 +117,7 @@ export function createDesk(options: DeskOptions) {
     ...options,
     store,
     refresh,
-    readText: keepPageTexts(pdf),
+    readText: options.texts.readText,
     select: (selectedId: string | null) => store.setState({ selectedId, selection: null }),
     whenLanded: () => allLanded,
     /** A mark as it is stored now, which an edit made a moment earlier may have changed. */

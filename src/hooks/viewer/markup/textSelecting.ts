@@ -9,11 +9,19 @@ import { asTextPoint } from './highlighting';
 
 export type SelectionEnd = keyof TextRange;
 
-const NO_TEXT = 'This page has no text to select. It may be a scan.';
+const NO_TEXT = 'No text found on this page';
 
-export function createTextSelecting({ ports, store, readText }: Desk) {
+export function createTextSelecting({ ports, store, texts }: Desk) {
   /** What a drag grows from: the other handle's place, or the word that was long-pressed. */
   let anchor: TextRange | null = null;
+  let lastTurn = 0;
+
+  /** Null when the user has taken another tool, or asked again, while a scanned page was being read. */
+  async function textToSelect(pageIndex: number) {
+    const [turn, { tool }] = [++lastTurn, store.getState()];
+    const text = await texts.recogniseText(pageIndex);
+    return turn === lastTurn && tool === store.getState().tool ? text : null;
+  }
 
   function setRange(range: TextRange) {
     const { selection } = store.getState();
@@ -25,7 +33,8 @@ export function createTextSelecting({ ports, store, readText }: Desk) {
   return {
     async selectWord({ pageIndex, point, reachPt }: Touch) {
       anchor = null;
-      const text = await readText(pageIndex);
+      const text = await textToSelect(pageIndex);
+      if (!text) return;
       const range = (anchor = wordAt(text, asTextPoint(point), reachPt));
       store.setState({ selectedId: null, selection: range && { pageIndex, text, range } });
       if (range) ports.haptics.tick();
@@ -33,7 +42,8 @@ export function createTextSelecting({ ports, store, readText }: Desk) {
     },
 
     async selectPageText(pageIndex: number) {
-      const text = await readText(pageIndex);
+      const text = await textToSelect(pageIndex);
+      if (!text) return;
       if (text.runs.length === 0) return showToast({ text: NO_TEXT });
       store.setState({ selectedId: null, selection: { pageIndex, text, range: wholeRange(text) } });
     },

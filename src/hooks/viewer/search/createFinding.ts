@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { OpenPdf } from '@/domain/openPdf';
 import type { TextRange } from '@/domain/pageText';
-import { createPdfSearch } from '@/engine/pageText/pdfSearch';
+import { createPdfSearch, type ScannedPages } from '@/engine/pageText/pdfSearch';
 import { createTask } from '@/utils/task';
 
 export interface PageMatches {
@@ -12,6 +12,8 @@ export interface PageMatches {
 
 export interface FindingState {
   isOpen: boolean;
+  /** What the field starts with. */
+  firstQuery: string;
   stage: 'idle' | 'searching' | 'done';
   /** In the order of the pages. */
   found: PageMatches[];
@@ -33,20 +35,24 @@ export function countMatches({ found, current }: FindingState) {
 }
 
 /** A search that starts on the page being read, and shows its first match while it carries on. */
-export function createFinding(pdf: Pick<OpenPdf, 'pages' | 'readPlainTexts'>) {
+export function createFinding(
+  pdf: Pick<OpenPdf, 'pages' | 'readPlainTexts'>,
+  scans?: ScannedPages,
+) {
   const store = createStore<FindingState>(() => ({
     isOpen: false,
+    firstQuery: '',
     stage: 'idle',
     ...NOTHING_FOUND,
   }));
-  const searchPdf = createPdfSearch(pdf);
+  const searchPdf = createPdfSearch(pdf, scans);
   let lastSearch = 0;
   /** Null from a step until the pages have come to rest again. */
   let shownPages: number[] | null = null;
 
   return {
     store,
-    open: () => store.setState({ isOpen: true }),
+    open: (firstQuery = '') => store.setState({ isOpen: true, firstQuery }),
     close() {
       lastSearch++;
       store.setState({ isOpen: false, stage: 'idle', ...NOTHING_FOUND });
@@ -61,7 +67,10 @@ export function createFinding(pdf: Pick<OpenPdf, 'pages' | 'readPlainTexts'>) {
 
       const met: PageMatches[] = [];
       let shownAt = -Infinity;
+      let nextShowing: ReturnType<typeof setTimeout> | undefined;
       function show(stage: FindingState['stage']) {
+        clearTimeout(nextShowing);
+        nextShowing = undefined;
         if (isCancelled()) return;
         shownAt = Date.now();
         const found = [...met].sort((a, b) => a.pageIndex - b.pageIndex);
@@ -71,6 +80,8 @@ export function createFinding(pdf: Pick<OpenPdf, 'pages' | 'readPlainTexts'>) {
       function onMatches(pageIndex: number, ranges: TextRange[]) {
         met.push({ pageIndex, ranges });
         if (Date.now() - shownAt >= COUNT_EVERY_MS) show('searching');
+        // The next page may be a scan, which takes seconds.
+        else nextShowing ??= setTimeout(show, COUNT_EVERY_MS, 'searching');
       }
 
       try {

@@ -1,0 +1,1 @@
+export { MakeSearchable as default } from '@/components/ocr/MakeSearchable';

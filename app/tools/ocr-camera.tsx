@@ -1,0 +1,1 @@
+export { OcrCamera as default } from '@/components/ocr/OcrCamera';

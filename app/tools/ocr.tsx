@@ -1,0 +1,1 @@
+export { Ocr as default } from '@/components/ocr/Ocr';

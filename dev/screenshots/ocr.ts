@@ -1,0 +1,81 @@
+import type { Visitor } from './tour';
+
+async function readPhotos({ page, tap, shot, pick }: Visitor) {
+  await tap('OCR');
+  await shot('ocr-empty');
+  await pick('Gallery', 'images/harbour.png');
+  await tap('Read text');
+  await page.getByText('No text found').waitFor();
+  await shot('ocr-no-text');
+
+  await tap('Change options');
+  await tap('Change');
+  await tap('Camera');
+  await page.getByText('Fill the frame').waitFor();
+  await shot('ocr-camera');
+  await tap('Take photo');
+  await tap('Change');
+  await pick('Gallery', 'photos/receipt.jpg');
+  await page.getByRole('radio', { name: 'Latin' }).waitFor();
+  await shot('ocr-form');
+  await tap('Read text');
+  await page.getByText('Reading the text').waitFor();
+  await shot('ocr-reading');
+  await tap('Back');
+  await tap('Back');
+  await page.getByText('Its text has been read').waitFor();
+  await shot('ocr-on-home');
+
+  await tap('Open');
+  await page.getByLabel('Recognised text').dblclick({ position: { x: 110, y: 28 } });
+  await shot('ocr-result');
+  await tap('Export DOCX');
+  await page.getByRole('button', { name: 'Done' }).waitFor();
+  await shot('ocr-exported');
+  await tap('Done');
+  await tap('Dismiss');
+}
+
+async function readPdf({ page, tap, shot, pick }: Visitor) {
+  await tap('OCR');
+  await shot('ocr-earlier-results');
+  await tap('Choose a file');
+  await pick('Import', 'pdf/lease.pdf');
+  await tap('Page range', 'radio');
+  await page.getByRole('textbox', { name: 'Pages' }).fill('2-3');
+  await shot('ocr-page-range');
+  await tap('Read text');
+  await tap('Select all');
+  await shot('ocr-all-selected');
+  await tap('More');
+  await tap('Make searchable');
+  await shot('make-searchable');
+  await tap('Make searchable');
+  await page.getByText('Nothing to save').waitFor();
+  await shot('make-searchable-nothing-to-add');
+  await page.goto('/');
+}
+
+async function findScan({ page, tap, shot, pick }: Visitor) {
+  await tap('Scan', 'tab');
+  await pick('Gallery', 'photos/lease.jpg');
+  await tap('Export');
+  await shot('export-not-searchable');
+  await tap(/^Searchable text/, 'switch');
+  await page.getByText('cannot be read').scrollIntoViewIfNeeded();
+  await shot('export-searchable');
+  await tap('Export PDF');
+  await tap('Done');
+  await tap(/^Search/);
+  await page.getByRole('searchbox').fill('deposit');
+  await page.getByText(/^Page \d+: /).waitFor();
+  await shot('library-text-search');
+  await tap(/^Scan \d/);
+  await page.getByTestId('current-match').waitFor();
+  await shot('scan-opened-on-match');
+}
+
+export async function ocr(visitor: Visitor) {
+  visitor.page.setDefaultTimeout(90_000);
+  for (const stretch of [readPhotos, readPdf, findScan]) await stretch(visitor);
+}

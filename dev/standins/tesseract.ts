@@ -1,0 +1,65 @@
+import type { PSM, Worker, WorkerOptions } from 'tesseract.js';
+
+import type { Files } from '@/domain/ports/files';
+import type { Script, TextRecogniser } from '@/domain/ports/recogniser';
+
+import { runsDown, toLine, worthOf } from './tesseractLines';
+
+/** The names of the `@tesseract.js-data` packages. */
+export const LANGUAGES: Record<Script, string[]> = {
+  latin: ['eng'],
+  chinese: ['chi_sim', 'eng'],
+  devanagari: ['hin', 'eng'],
+  japanese: ['jpn', 'eng'],
+  korean: ['kor', 'eng'],
+};
+
+const loadTesseract = async () => (await import('tesseract.js')).default;
+
+export async function startTesseract(languages: string[], places: Partial<WorkerOptions>) {
+  const { createWorker, OEM } = await loadTesseract();
+  // A failed call rejects. Without a handler it would also throw where nothing can catch it.
+  const options = { ...places, cacheMethod: 'none', errorHandler: () => {} };
+  const worker = await createWorker(languages, OEM.LSTM_ONLY, options);
+  await worker.setParameters({
+    preserve_interword_spaces: '1',
+    user_defined_dpi: '300',
+  });
+  return worker;
+}
+
+async function readLines(worker: Worker, picture: Uint8Array, layout: keyof typeof PSM) {
+  const options = { rotateAuto: false, tessedit_pageseg_mode: (await loadTesseract()).PSM[layout] };
+  // With `debug`, its remarks come back with the result, and stay off the console.
+  const wanted = { text: false, blocks: true, debug: true };
+  const { data } = await worker.recognize(picture as Buffer, options, wanted);
+  return (data.blocks ?? []).flatMap(({ paragraphs }) => paragraphs).flatMap(({ lines }) => lines);
+}
+
+export function createTesseractRecogniser(
+  files: Files,
+  workerFor: (script: Script) => Promise<Worker>,
+): TextRecogniser {
+  return {
+    async recognise(path, script) {
+      const [picture, worker] = await Promise.all([files.read(path), workerFor(script)]);
+      const lines = await readLines(worker, picture, 'AUTO');
+      // Tesseract takes a column of figures in a till's typeface for lines that run down the page.
+      const falling = lines.filter(runsDown);
+      if (falling.length === 0 || worthOf(falling) > worthOf(lines) / 2)
+        return lines.flatMap(toLine);
+      const inRows = await readLines(worker, picture, 'SINGLE_COLUMN');
+      return (worthOf(inRows) > worthOf(lines) ? inRows : lines).flatMap(toLine);
+    },
+  };
+}
+
+/** Starts a worker for each script, and keeps it. */
+export function onFirstUse(start: (languages: string[]) => Promise<Worker>) {
+  const workers = new Map<Script, Promise<Worker>>();
+  return (script: Script) => {
+    const worker = workers.get(script) ?? start(LANGUAGES[script]);
+    workers.set(script, worker);
+    return worker;
+  };
+}

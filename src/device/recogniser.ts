@@ -1,0 +1,32 @@
+import TextRecognition, { TextRecognitionScript } from '@react-native-ml-kit/text-recognition';
+
+import type { Files } from '@/domain/ports/files';
+import type { Script, TextRecogniser } from '@/domain/ports/recogniser';
+
+import { linesOf } from './mlKitLines';
+
+const MODELS: Record<Script, TextRecognitionScript> = {
+  latin: TextRecognitionScript.LATIN,
+  chinese: TextRecognitionScript.CHINESE,
+  devanagari: TextRecognitionScript.DEVANAGARI,
+  japanese: TextRecognitionScript.JAPANESE,
+  korean: TextRecognitionScript.KOREAN,
+};
+
+/** The models are in the app. The wrapper would download an `http` address, and is given only `file` ones. */
+export function createMlKitRecogniser(files: Files): TextRecogniser {
+  // Each call decodes its picture at once, so a second waits here, where it is only a path.
+  let last: Promise<unknown> = Promise.resolve();
+  return {
+    recognise(picture, script) {
+      const result = last.then(() =>
+        TextRecognition.recognize(files.uriOf(picture), MODELS[script]),
+      );
+      last = result.then(
+        () => {},
+        () => {},
+      );
+      return result.then(linesOf);
+    },
+  };
+}

@@ -1,0 +1,116 @@
+import {
+  countLetters,
+  gapBetween,
+  joinPieces,
+  median,
+  type Piece,
+  type Row,
+  startsSmall,
+  widthOf,
+} from './pieces';
+import { intoRows } from './rows';
+import { lineText } from './spell';
+
+// These three are in heights of the line. A newspaper's column is wider, and a form's label narrower.
+const NARROWEST_COLUMN = 9;
+// Bullets and clause numbers are narrower.
+const NARROWEST_SIDE = 2.5;
+// Sets a running head or a page number apart from the columns.
+const MARGIN_GAP = 1.6;
+const MOST_MARGIN_ROWS = 2;
+const FEWEST_ROWS = 3;
+
+/** Rows that a gutter runs through, from `start` up to `end`. */
+interface Zone {
+  gutterPt: number;
+  start: number;
+  end: number;
+}
+
+function describeSide(pieces: Piece[]) {
+  const text = pieces.map(({ words }) => lineText(words)).join('');
+  const width = median(pieces.map((piece) => widthOf(piece) / piece.heightPt));
+  const carriedOn = pieces.filter(({ words }) => startsSmall(words));
+  return {
+    count: pieces.length,
+    isWords: width >= NARROWEST_SIDE && countLetters(text) > text.length / 2,
+    isWide: width >= NARROWEST_COLUMN,
+    runsOn: width >= NARROWEST_COLUMN && carriedOn.length > pieces.length / 2,
+  };
+}
+
+/** Two texts side by side, where a table or a receipt has cells that belong to their rows. */
+function areColumns(left: Piece[], right: Piece[]): boolean {
+  if (Math.min(left.length, right.length) < 2) return false;
+  const [a, b] = [describeSide(left), describeSide(right)];
+  if (!a.isWords || !b.isWords) return false;
+  // The edge of a facing page is narrow, but has about as many lines.
+  const [prose, other] = a.runsOn ? [a, b] : [b, a];
+  return (a.isWide && b.isWide) || (prose.runsOn && other.count > prose.count * 0.6);
+}
+
+function withoutMargins(lines: Piece[], { gutterPt, start, end }: Zone, heightPt: number): Zone {
+  const gapAbove = (at: number) =>
+    at > 0 && at < lines.length ? gapBetween(lines[at - 1], lines[at]) : Infinity;
+  function trim(edge: number, step: 1 | -1) {
+    for (let count = MOST_MARGIN_ROWS; count > 0; count--) {
+      if (gapAbove(edge + count * step) > heightPt * MARGIN_GAP) return edge + count * step;
+    }
+    // The short last line of a paragraph that spans the columns stays with it.
+    return gapAbove(edge) + heightPt / 2 < gapAbove(edge + step) ? edge + step : edge;
+  }
+  return { gutterPt, start: trim(start, 1), end: trim(end, -1) };
+}
+
+function zonesAt(rows: Row[], gutterPt: number): Zone[] {
+  const isCrossed = (row: Row) =>
+    row.some(({ leftPt, rightPt }) => leftPt <= gutterPt && gutterPt <= rightPt);
+  const zones: Zone[] = [];
+  for (let start = 0, end = 0; start < rows.length; start = ++end) {
+    while (end < rows.length && !isCrossed(rows[end])) end++;
+    if (end - start >= FEWEST_ROWS) zones.push({ gutterPt, start, end });
+  }
+  return zones;
+}
+
+/** The gutter that has the most lines of two columns beside it. */
+function findGutter(rows: Row[]): Zone | null {
+  const lines = rows.map(joinPieces);
+  const { leftPt, rightPt, heightPt } = joinPieces(lines);
+  const tried = new Set<string>();
+  let best: { zone: Zone | null; count: number } = { zone: null, count: 0 };
+
+  for (let gutterPt = leftPt; gutterPt < rightPt; gutterPt += Math.max(1, heightPt / 2)) {
+    for (const whole of zonesAt(rows, gutterPt)) {
+      const zone = withoutMargins(lines, whole, heightPt);
+      const [left, right]: Piece[][] = [[], []];
+      let placeSum = 0;
+      for (const row of rows.slice(zone.start, zone.end)) {
+        let place = 0;
+        while (place < row.length && row[place].leftPt < gutterPt) place++;
+        if (place > 0) left.push(row[place - 1]);
+        if (place < row.length) right.push(row[place]);
+        placeSum += place;
+      }
+      const [key, count] = [`${zone.start} ${zone.end} ${placeSum}`, left.length * right.length];
+      if (count > best.count && !tried.has(key) && areColumns(left, right)) best = { zone, count };
+      tried.add(key);
+    }
+  }
+  return best.zone;
+}
+
+/** A page's columns, and what spans them above and below, in reading order. */
+export function intoColumns(pieces: Piece[]): Row[][] {
+  if (pieces.length === 0) return [];
+  const rows = intoRows(pieces);
+  const zone = findGutter(rows);
+  if (!zone) return [rows];
+  const beside = rows.slice(zone.start, zone.end).flat();
+  return [
+    rows.slice(0, zone.start).flat(),
+    beside.filter(({ leftPt }) => leftPt < zone.gutterPt),
+    beside.filter(({ leftPt }) => leftPt >= zone.gutterPt),
+    rows.slice(zone.end).flat(),
+  ].flatMap(intoColumns);
+}
