@@ -27,7 +27,7 @@ export interface Picture {
   key: string;
   /** Called only when the picture is shown or written. If it rejects, a labelled box is drawn. */
   read(): Promise<Uint8Array>;
-  /** Four rows of five, as in SVG's feColorMatrix: for grey, duotone and washed-out pictures. */
+  /** Four rows of five, as in SVG's feColorMatrix, that leave alpha alone: for grey, duotone or washout. */
   colorMatrix?: readonly number[];
   /** Pixels of this colour become transparent. */
   clearColor?: Color;

@@ -6,6 +6,12 @@ function listOf(names: string[]): string {
   return names.slice(0, MOST_NAMED).join(', ') + (more > 0 ? ` and ${more} more` : '');
 }
 
+/** A font's private sign shows nowhere else, so its number names it. */
+const nameOf = (character: string) =>
+  /^[\ud800-\uf8ff]$/.test(character)
+    ? `U+${character.charCodeAt(0).toString(16).toUpperCase()}`
+    : character;
+
 export type Notes = ReturnType<typeof createNotes>;
 
 /** Gathers what a conversion replaced or left out, for its card. Saying a thing twice lists it once. */
@@ -19,7 +25,7 @@ export function createNotes() {
   return {
     replacedFont: (wanted: string, used: string, hasSameWidths = false) =>
       void (wanted !== used && (hasSameWidths ? twins : fonts).set(wanted, used)),
-    missingCharacter: (character: string) => void characters.add(character),
+    missingCharacter: (character: string) => void characters.add(nameOf(character)),
     /** A kind of thing, in the plural and in small letters: "videos", "comments". */
     leftOut: (things: string) => void omissions.add(things),
     /** A whole sentence. */

@@ -9,6 +9,7 @@ import type { Face, Fonts } from '@/domain/ports/fonts';
 
 import { UNDRAWN } from './coverage';
 import { readKerning } from './kerning';
+import { readMetrics } from './tables';
 
 // Only what the bundled faces need: the whole of fontkit brings Brotli with it.
 registerFormat(TTFFont);
@@ -27,6 +28,7 @@ export interface OpenFace {
   knownAdvances: Float32Array;
   advanceOf(codePoint: number): number;
   glyphOf(codePoint: number): number;
+  advanceOfGlyph(id: number): number;
   /** In ems, between two characters. */
   kerningOf(left: number, right: number): number;
 }
@@ -37,14 +39,16 @@ function open(name: Face, file: Uint8Array): OpenFace {
   const knownAdvances = new Float32Array(KERNED_CODES);
   const glyphs = new Map<number, { id: number; advance: number }>();
   const pairs = new Map<number, number>();
+  const metrics = readMetrics(file);
+  const advanceOfGlyph = (id: number) => metrics.advanceOf(id) / unitsPerEm;
   let kern: ReturnType<typeof readKerning> | undefined;
 
   function look(codePoint: number) {
     let glyph = glyphs.get(codePoint);
     if (!glyph) {
-      const { id, advanceWidth } = font.glyphForCodePoint(codePoint);
+      const { id } = font.glyphForCodePoint(codePoint);
       const isUndrawn = UNDRAWN.test(String.fromCodePoint(codePoint));
-      glyph = { id, advance: isUndrawn ? 0 : Math.fround(advanceWidth / unitsPerEm) };
+      glyph = { id, advance: isUndrawn ? 0 : Math.fround(advanceOfGlyph(id)) };
       glyphs.set(codePoint, glyph);
       if (codePoint < KERNED_CODES) knownAdvances[codePoint] = glyph.advance;
     }
@@ -56,6 +60,7 @@ function open(name: Face, file: Uint8Array): OpenFace {
     file,
     font,
     knownAdvances,
+    advanceOfGlyph,
     advanceOf: (codePoint) => look(codePoint).advance,
     glyphOf: (codePoint) => look(codePoint).id,
     kerningOf(left, right) {

@@ -1,6 +1,7 @@
 // Reads pair kerning straight from the GPOS table. fontkit gives it only by shaping, which first
 // unpacks every pair of the font and then costs a millisecond a word on the phone.
 import { hasTag, viewOf } from '../image/bytes';
+import { tableOf } from './tables';
 
 const [PAIR_LOOKUP, EXTENSION_LOOKUP] = [2, 9];
 const X_ADVANCE_FLAG = 4;
@@ -9,11 +10,13 @@ const countBits = (flags: number): number => (flags ? (flags & 1) + countBits(fl
 
 /** Gives the function that tells how far a pair of glyphs moves apart, in font units. */
 export function readKerning(file: Uint8Array): (left: number, right: number) => number {
-  const view = viewOf(file);
+  const gpos = tableOf(file, 'GPOS');
+  if (gpos.length === 0) return () => 0;
+  const view = viewOf(gpos);
   const word = (at: number) => view.getUint16(at);
   /** Where each record of a counted list lies. */
-  const records = (countAt: number, size: number, first = countAt + 2) =>
-    Array.from({ length: word(countAt) }, (_, index) => first + index * size);
+  const records = (countAt: number, size: number) =>
+    Array.from({ length: word(countAt) }, (_, index) => countAt + 2 + index * size);
 
   /** In a counted list that is sorted by its first field: the last record at or before the glyph. */
   function search(countAt: number, size: number, glyph: number): number {
@@ -70,12 +73,9 @@ export function readKerning(file: Uint8Array): (left: number, right: number) => 
       .map((at) => at + view.getUint32(at + 4));
   }
 
-  const entry = records(4, 16, 12).find((at) => hasTag(file, at, 'GPOS'));
-  if (!entry) return () => 0;
-  const gpos = view.getUint32(entry + 8);
-  const [featureList, lookupList] = [gpos + word(gpos + 6), gpos + word(gpos + 8)];
+  const [featureList, lookupList] = [word(6), word(8)];
   const indexes = records(featureList, 6)
-    .filter((at) => hasTag(file, at, 'kern'))
+    .filter((at) => hasTag(gpos, at, 'kern'))
     .flatMap((at) => records(featureList + word(at + 4) + 2, 2).map(word));
   const lookups = Array.from(new Set(indexes), (index) =>
     pairTablesOf(lookupList + word(lookupList + 2 + 2 * index)),

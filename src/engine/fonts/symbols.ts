@@ -25,7 +25,8 @@ export const isSymbolFamily = (family: string) => SYMBOL_FAMILY.test(family);
 function unicodeOf(family: string, sign: string) {
   const code = sign.charCodeAt(0) & 0xff;
   const bullet = family.toLowerCase() === 'wingdings' ? WINGDINGS_BULLETS[code] : undefined;
-  return bullet ?? codePoint(family, code)?.string ?? sign;
+  // Word shows a code that the font lacks as an empty box, and forms use that as a check box.
+  return bullet ?? codePoint(family, code)?.string ?? '□';
 }
 
 /** Text in Symbol, Wingdings or Webdings as the Unicode characters that it shows. */

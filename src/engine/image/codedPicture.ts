@@ -2,8 +2,8 @@ import type { PixelSize } from '@/domain/geometry';
 
 /** A picture's data in a coding that a PDF takes as it is. The size is as stored. */
 export interface CodedPicture extends PixelSize {
-  /** A JPEG file without metadata, or a PNG's filtered and deflated rows. */
-  coding: 'jpeg' | 'pngRows';
+  /** A JPEG file without metadata, a PNG's filtered and deflated rows, or deflated samples. */
+  coding: 'jpeg' | 'pngRows' | 'deflated';
   data: Uint8Array;
   components: number;
   bitsPerComponent: number;

@@ -1,4 +1,4 @@
-import { AppError, toAppError } from '@/domain/errors';
+import { AppError, hasCode, toAppError } from '@/domain/errors';
 import type { PixelSize } from '@/domain/geometry';
 
 import type { ByteReader } from './bytes';
@@ -23,4 +23,10 @@ export const cutShortPicture = () =>
 
 export function failAsDamaged(error: unknown): never {
   throw toAppError(error, 'cannotOpen', DAMAGED);
+}
+
+/** For `catch`: a picture's own fault costs only that picture. */
+export function nullIfUnreadable(error: unknown): null {
+  if (hasCode(error, 'cancelled') || hasCode(error, 'notEnoughSpace')) throw error;
+  return null;
 }

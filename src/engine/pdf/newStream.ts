@@ -1,4 +1,5 @@
-import { type PDFContext, type PDFRawStream, typedArrayFor } from '@cantoo/pdf-lib';
+import type { PDFContext, PDFRawStream } from '@cantoo/pdf-lib';
+import { latin1fromString } from '@exodus/bytes/single-byte.js';
 
 import type { Task } from '@/domain/task';
 
@@ -16,7 +17,8 @@ export async function newStream(
   entries: StreamEntries,
   task: Task,
 ): Promise<PDFRawStream> {
-  if (content.length < LEAST_DEFLATED_BYTES) return context.stream(content, entries);
-  const deflated = await deflate(typedArrayFor(content), task);
+  const bytes = typeof content === 'string' ? latin1fromString(content) : content;
+  if (bytes.length < LEAST_DEFLATED_BYTES) return context.stream(bytes, entries);
+  const deflated = await deflate(bytes, task);
   return context.stream(deflated, { ...entries, Filter: 'FlateDecode' });
 }

@@ -79,7 +79,10 @@ export function createPictureWriter(
         SMask: opacity && (await writeImage(opacity)),
         ...(picture.coding === 'jpeg'
           ? { Filter: 'DCTDecode' }
-          : { Filter: 'FlateDecode', DecodeParms: rows }),
+          : {
+              Filter: 'FlateDecode',
+              DecodeParms: picture.coding === 'pngRows' ? rows : undefined,
+            }),
       }),
     );
   }

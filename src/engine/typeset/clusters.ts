@@ -2,9 +2,9 @@ import type { OpenFace } from '../fonts/faces';
 import { createRecall } from '../fonts/recall';
 import { mirrorOf } from './bidi';
 
-/** Accents, Hebrew, Arabic, Indic scripts, Hangul letters and joiners. All else is a glyph a character. */
+/** Accents, Hebrew points, Arabic, Indic scripts, Hangul letters and joiners. */
 export const NEEDS_SHAPING =
-  /[\u0300-\u036f]|[\u0483-\u0489]|[\u0590-\u11ff]|[\u1dc0-\u1dff]|[\u20d0-\u20ff]|[\ufb1d-\ufdff]|[\ufe70-\ufefc]|\u200c|\u200d/;
+  /[\u0300-\u036f]|[\u0483-\u0489]|[\u0591-\u05c7]|[\u0600-\u11ff]|[\u1dc0-\u1dff]|[\u20d0-\u20ff]|[\ufb1d-\ufdff]|[\ufe70-\ufefc]|\u200c|\u200d/;
 
 /** In ems from its cluster's origin, with y running up. */
 export interface SetGlyph {
@@ -25,7 +25,7 @@ const recallWord = createRecall<Cluster[]>();
 
 /** In right-to-left text a bracket shows as its twin. PDFium turns it back when it is copied. */
 const mirrored = ({ font }: OpenFace, text: string) =>
-  text.replace(/./g, (character) => {
+  text.replace(/[^ \u0590-\u06ff]/g, (character) => {
     const mirror = mirrorOf(character);
     return mirror && font.hasGlyphForCodePoint(mirror.charCodeAt(0)) ? mirror : character;
   });
@@ -40,9 +40,8 @@ function countCarried(codePoints: number[], left: string[]): number {
 
 /** Deals a word's characters out to its glyphs in the order of typing, whatever shaping has joined or moved. */
 function shape(face: OpenFace, word: string, isRightToLeft: boolean): Cluster[] {
-  const shown = isRightToLeft ? mirrored(face, word) : word;
   const { unitsPerEm } = face.font;
-  const run = face.font.layout(shown, [], null, null, isRightToLeft ? 'rtl' : 'ltr');
+  const run = face.font.layout(word, [], null, null, isRightToLeft ? 'rtl' : 'ltr');
   let end = 0;
   const placed = run.positions.map(({ xAdvance, xOffset, yOffset }, index) => ({
     glyph: run.glyphs[index],
@@ -53,7 +52,7 @@ function shape(face: OpenFace, word: string, isRightToLeft: boolean): Cluster[] 
   }));
   if (isRightToLeft) placed.reverse();
 
-  const left = Array.from(shown);
+  const left = Array.from(word);
   const clusters: Cluster[] = [];
   let lastOrigin = 0;
   for (const { glyph, origin, advance, x, y } of placed) {
@@ -91,8 +90,8 @@ export function clustersOf(
   isKerned: boolean,
 ): Cluster[] {
   const clusters: Cluster[] = [];
-  for (const word of text.match(/ +|[^ ]+/g) ?? []) {
-    if (word[0] !== ' ' && (isRightToLeft || NEEDS_SHAPING.test(word))) {
+  for (const word of (isRightToLeft ? mirrored(face, text) : text).match(/ +|[^ ]+/g) ?? []) {
+    if (NEEDS_SHAPING.test(word)) {
       const key = `${face.name}|${isRightToLeft}|${word}`;
       recallWord(key, () => shape(face, word, isRightToLeft)).forEach((one) => clusters.push(one));
       continue;
@@ -101,7 +100,7 @@ export function clustersOf(
       const code = word.codePointAt(at)!;
       const characters = code > 0xffff ? word.slice(at, at + 2) : word[at];
       at += characters.length;
-      const kerning = isKerned ? face.kerningOf(code, word.charCodeAt(at)) : 0;
+      const kerning = isKerned && !isRightToLeft ? face.kerningOf(code, word.charCodeAt(at)) : 0;
       const advance = face.advanceOf(code) + kerning;
       clusters.push({ id: face.glyphOf(code), characters, advance, x: 0, y: 0 });
     }

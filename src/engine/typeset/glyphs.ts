@@ -40,7 +40,7 @@ export function glyphsOf(face: OpenFace, drawn: DrawnText): PlacedGlyph[] {
 
 const recallShape = createRecall<Path>();
 
-function shapeOf({ font }: OpenFace, id: number): Path {
+function trace({ font }: OpenFace, id: number): Path {
   const path = createPath();
   for (const { command, args } of font.getGlyph(id).path.commands) {
     if (command === 'moveTo') path.moveTo(args[0], args[1]);
@@ -51,16 +51,18 @@ function shapeOf({ font }: OpenFace, id: number): Path {
   return path.build();
 }
 
-/** The shapes of some of a text's glyphs, where they stand. */
-export function outlineOf(face: OpenFace, { lettering }: DrawnText, glyphs: PlacedGlyph[]): Path {
+/** In font units, with y running up. */
+export const shapeOf = (face: OpenFace, id: number) =>
+  recallShape(`${face.name}|${id}`, () => trace(face, id));
+
+/** The shapes of a text's glyphs, where they stand. */
+export function outlineOf(face: OpenFace, drawn: DrawnText): Path {
+  const { lettering } = drawn;
   const scale = lettering.sizePt / face.font.unitsPerEm;
   const lean = lettering.isSlanted ? SLANT * scale : 0;
   return joinPaths(
-    glyphs.map(({ id, xPt, yPt }) =>
-      transformPath(
-        recallShape(`${face.name}|${id}`, () => shapeOf(face, id)),
-        [scale * lettering.widthScale, 0, lean, -scale, xPt, yPt],
-      ),
+    glyphsOf(face, drawn).map(({ id, xPt, yPt }) =>
+      transformPath(shapeOf(face, id), [scale * lettering.widthScale, 0, lean, -scale, xPt, yPt]),
     ),
   );
 }

@@ -3,6 +3,7 @@ import { heightOf } from './lineHeight';
 import type { Look } from './looks';
 import { placeLine } from './placeLine';
 import type { MeasuredText } from './runs';
+import { firstPassing } from './search';
 import { stopsOf, takeLine } from './takeLine';
 import type { Line, Paragraph, ParagraphOptions, Room } from './types';
 
@@ -15,8 +16,9 @@ export function createParagraph<Tag>(
 ): Paragraph<Tag> {
   const { text, runs, tagged } = measured;
   const stops = stopsOf(measured);
+  const tagIndexAt = (offset: number) => firstPassing(tagged, ({ start }) => start >= offset);
   const taggedIn = (start: number, end: number, isLast: boolean) =>
-    tagged.filter((one) => one.start >= start && (one.start < end || isLast));
+    tagged.slice(tagIndexAt(start), isLast ? undefined : tagIndexAt(end));
 
   function lineAt(offset: number, room: Room): Line<Tag> {
     const start = Math.min(offset, text.length);

@@ -5,6 +5,7 @@ import { levelsOf } from './bidi';
 import { NEEDS_SHAPING } from './clusters';
 import type { Look, LookOf, Pen } from './looks';
 import { measurePlain, measureShaped } from './measure';
+import { firstPassing } from './search';
 import type { Inline, InlineObject } from './types';
 
 /** Anything but the letters and signs that every text face has, and that need no more than a width. */
@@ -152,13 +153,5 @@ export function measureText<Tag>(
 }
 
 /** The index of the run that holds an offset, or the number of runs at the text's end. */
-export function runIndexAt(runs: Run[], offset: number): number {
-  let low = 0;
-  let high = runs.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (runs[middle].end <= offset) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+export const runIndexAt = (runs: Run[], offset: number) =>
+  firstPassing(runs, ({ end }) => end > offset);

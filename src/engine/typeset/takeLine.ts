@@ -1,5 +1,6 @@
 import { firstWordWidth, hyphenWidthAt, isSpaceAt, lastBreak } from './breaks';
 import type { MeasuredText } from './runs';
+import { firstPassing } from './search';
 import { defaultStopAfter, givenStopAfter, widthBeforeStop } from './tabs';
 import type { Line, ParagraphOptions, Room } from './types';
 
@@ -72,7 +73,7 @@ export function takeLine(
   }
 
   let at = start;
-  for (let index = stops.findIndex((stop) => stop >= start); ; index++) {
+  for (let index = firstPassing(stops, (stop) => stop >= start); ; index++) {
     const stop = stops[index];
     const lastPenPt = originPt + limitPt + SLACK_PT;
     const fit = afterSpaces(text, furthestFit(pens, at, stop, lastPenPt));

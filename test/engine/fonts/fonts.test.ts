@@ -99,7 +99,7 @@ it.each<[FontWish, Face, boolean]>([
 });
 
 it('Symbol and Wingdings become Unicode, in both of the ways that files store them', () => {
-  expect(symbolsToUnicode('Symbol', 'a \uf0b7 \uf0b3')).toBe('α • ≥');
+  expect(symbolsToUnicode('Symbol', 'a \uf0b7 \uf0b3 \uf094')).toBe('α • ≥ □');
   expect(symbolsToUnicode('Wingdings', '§\uf0fcJ')).toBe('▪✓☺');
   expect(symbolsToUnicode('Arial', 'a§ \uf0b7')).toBe('a§ •');
 });

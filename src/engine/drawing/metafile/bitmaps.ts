@@ -77,7 +77,8 @@ export function copyBitmap(device: Device, copy: Copy) {
   });
 }
 
-export function patternBrushOf(device: Device, dib: Dib): Tool {
+/** A two-colour pattern may take the colours of the text and its background instead of its own. */
+export function patternBrushOf(device: Device, dib: Dib, hasOwnColors: boolean): Tool {
   const { headerBytes, widthPx, heightPx, depth, isBottomUp } = layoutOf(dib);
   if (depth !== 1 || widthPx !== PATTERN_SIDE || heightPx !== PATTERN_SIDE) {
     const box = { leftPt: 0, topPt: 0, widthPt: widthPx, heightPt: heightPx };
@@ -86,7 +87,7 @@ export function patternBrushOf(device: Device, dib: Dib): Tool {
   const [background, color] = [device.state.textColor, device.state.background].map(
     (own, index) => {
       const [blue, green, red] = dib.head.subarray(headerBytes + 4 * index);
-      return dib.head.length < headerBytes + 8 ? own : colorOf(red, green, blue);
+      return hasOwnColors ? colorOf(red, green, blue) : own;
     },
   );
   // Each row is padded to four bytes.

@@ -1,6 +1,7 @@
 import type { Matrix } from '@/domain/drawing';
 
 import { hasTag, viewOf } from '../../image/bytes';
+import { damagedPicture } from '../../image/pictureFormat';
 import { boxOnto, compose, IDENTITY, scaling } from '../matrix';
 import { joinPaths, rectPath, transformPath } from '../paths';
 import { patternBrushOf } from './bitmaps';
@@ -35,10 +36,11 @@ const create =
     device.tools[fields.long() & 0xffff] = read(fields, device);
   };
 
-const createPatternBrush = create((fields, device) => {
-  fields.skip(4);
-  return patternBrushOf(device, readDib(fields));
-});
+const createPatternBrush = (hasOwnColors: boolean) =>
+  create((fields, device) => {
+    fields.skip(4);
+    return patternBrushOf(device, readDib(fields), hasOwnColors);
+  });
 
 const scaleExtent =
   (name: 'windowExtent' | 'viewportExtent'): Player =>
@@ -109,8 +111,8 @@ const players: MetafileFormat['players'] = {
   39: create(({ long, color }) => brushOf(long(), color(), long())),
   40: SETTERS.deleteTool,
   82: create((fields) => readFont(fields, fields.long, decodeWide)),
-  93: createPatternBrush,
-  94: createPatternBrush,
+  93: createPatternBrush(false),
+  94: createPatternBrush(true),
   95: create(({ list, long, color }) => {
     const [style, width, brushStyle] = list(7, long).slice(4);
     if (brushStyle === NULL_BRUSH) return stockTool(STOCK_NULL_PEN);
@@ -120,9 +122,10 @@ const players: MetafileFormat['players'] = {
 
 function* records(file: Uint8Array) {
   const view = viewOf(file);
-  for (let at = 0; at + RECORD_HEAD_BYTES <= file.length;) {
+  for (let at = 0; ;) {
     const [type, size] = [view.getUint32(at, true), view.getUint32(at + 4, true)];
-    if (size < RECORD_HEAD_BYTES || type === END) return;
+    if (type === END) return;
+    if (size < RECORD_HEAD_BYTES) throw damagedPicture();
     yield { type, record: file.subarray(at, (at += size)) };
   }
 }

@@ -13,6 +13,7 @@ export type Player = (device: Device, fields: Fields) => void;
 export interface MetafileFormat {
   matches(file: Uint8Array): boolean;
   frameOf(file: Uint8Array): Frame;
+  /** Throws where the file is damaged or cut short. */
   records(file: Uint8Array): Iterable<{ type: number; record: Uint8Array }>;
   /** The length of a record's type and size. */
   headBytes: number;

@@ -1,6 +1,7 @@
 import type { Point } from '@/domain/drawing';
 
 import { hasTag, viewOf } from '../../image/bytes';
+import { damagedPicture } from '../../image/pictureFormat';
 import { IDENTITY } from '../matrix';
 import { createPath, ellipsePath, rectPath } from '../paths';
 import { COPY_SOURCE, copyBitmap, fillBox, patternBrushOf } from './bitmaps';
@@ -15,8 +16,8 @@ import { brushOf, readFont, stockTool, type Tool } from './tools';
 
 const PLACEABLE_KEY = '\xd7\xcd\xc6\x9a';
 const [PLACEABLE_BYTES, HEADER_BYTES, RECORD_HEAD_BYTES] = [22, 18, 6];
-const SET_WINDOW_EXTENT = 0x20c;
-const GREY_BRUSH = 2;
+const [END, SET_WINDOW_EXTENT] = [0, 0x20c];
+const [GREY_BRUSH, TWO_COLOR_BRUSH] = [2, 3];
 
 /** Most records store their numbers last first. */
 function point({ short }: Fields): Point {
@@ -117,7 +118,10 @@ const players: MetafileFormat['players'] = {
   0x0f7: create(() => ({})),
   0x6ff: create(() => ({})),
   0x1f9: create(() => stockTool(GREY_BRUSH)),
-  0x142: create(({ bytes }, device) => patternBrushOf(device, splitDib(bytes().subarray(4)))),
+  0x142: create(({ shortPoint, bytes }, device) => {
+    const [style] = shortPoint();
+    return patternBrushOf(device, splitDib(bytes()), style !== TWO_COLOR_BRUSH);
+  }),
   0x2fa: create(({ word, shortPoint, color }) => ({
     pen: { style: word(), width: shortPoint()[0], color: color() },
   })),
@@ -177,9 +181,10 @@ const headerOffsetOf = (file: Uint8Array) => (hasTag(file, 0, PLACEABLE_KEY) ? P
 
 function* records(file: Uint8Array) {
   const view = viewOf(file);
-  for (let at = headerOffsetOf(file) + HEADER_BYTES; at + RECORD_HEAD_BYTES <= file.length;) {
+  for (let at = headerOffsetOf(file) + HEADER_BYTES; at !== file.length;) {
     const [size, type] = [2 * view.getUint32(at, true), view.getUint16(at + 4, true)];
-    if (size < RECORD_HEAD_BYTES || type === 0) return;
+    if (type === END) return;
+    if (size < RECORD_HEAD_BYTES) throw damagedPicture();
     yield { type, record: file.subarray(at, (at += size)) };
   }
 }

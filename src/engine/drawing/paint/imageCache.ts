@@ -8,14 +8,13 @@ import { crc32 } from '@/utils/crc32';
 
 import { makeImage } from '../../graphics/pixels';
 import { ALPHA_STRAIGHT, FILTER_LINEAR, MIPMAP_NEAREST } from '../../graphics/skiaEnums';
+import { nullIfUnreadable } from '../../image/pictureFormat';
 import type { DrawingPorts } from '../pdf/drawings';
-import { nullIfUnreadable, openPicture } from '../pictures/openPicture';
+import { openPicture } from '../pictures/openPicture';
 import { effectsOf, picturesIn } from '../pictures/picturesIn';
 import { pixelsOf, withImage } from '../pictures/raster';
 import { snapshotOf } from './snapshot';
 
-// Three pictures at the largest size, or those of a whole deck at a thumbnail's.
-const MOST_KEPT_BYTES = 48 * 1024 * 1024;
 const [SHORTEST_SIDE_PX, LONGEST_SIDE_PX] = [256, 2048];
 // Some 20 ms on the phone.
 const CHECKSUM_SLICE_BYTES = 256 * 1024;
@@ -130,7 +129,7 @@ export function createImageCache() {
       await loadAll(items, pxPerPt);
       return paintableOf;
     },
-    trim(mostBytes = MOST_KEPT_BYTES) {
+    trim(mostBytes: number) {
       let keptBytes = 0;
       for (const [key, { sizeBytes }] of Array.from(entries).reverse()) {
         if ((keptBytes += sizeBytes) > mostBytes) drop(key);

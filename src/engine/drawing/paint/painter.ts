@@ -6,8 +6,12 @@ import type { Task } from '@/domain/task';
 import { createTask } from '@/utils/task';
 
 import type { DrawingPorts } from '../pdf/drawings';
-import { createImageCache } from './imageCache';
+import { createImageCache, type ImageCache } from './imageCache';
+import { arePicturesKept, whenPicturesAreLetGo } from './keepPictures';
 import { paintItems } from './skiaOutput';
+
+// Three pictures at the largest size, or those of a whole deck at a thumbnail's.
+const MOST_KEPT_BYTES = 48 * 1024 * 1024;
 
 const createStudio = () => ({
   cache: createImageCache(),
@@ -18,11 +22,16 @@ const createStudio = () => ({
 
 const studios = new WeakMap<Graphics, ReturnType<typeof createStudio>>();
 
+const tidy = (cache: ImageCache) => cache.trim(arePicturesKept() ? MOST_KEPT_BYTES : 0);
+
 /** One at a time, so that only one picture is ever decoded at full size. */
 function inTurn<Result>(
   graphics: Graphics,
   work: (studio: ReturnType<typeof createStudio>) => Promise<Result>,
 ): Promise<Result> {
+  if (!studios.has(graphics)) {
+    whenPicturesAreLetGo(() => void inTurn(graphics, async ({ cache }) => tidy(cache)));
+  }
   const studio = studios.get(graphics) ?? createStudio();
   studios.set(graphics, studio);
   const turn = studio.lastTurn.then(studio.slices.checkpoint).then(() => work(studio));
@@ -50,11 +59,7 @@ export function withPainter<Result>(
       const imageOf = await cache.load(ports, items, pxPerPt, task ?? slices);
       return work((canvas) => paintItems(ports, canvas, items, imageOf));
     } finally {
-      cache.trim();
+      tidy(cache);
     }
   });
 }
-
-/** Frees every decoded picture, for when nothing is on show any more. */
-export const forgetPictures = (graphics: Graphics) =>
-  inTurn(graphics, async ({ cache }) => cache.trim(0));

@@ -3,6 +3,7 @@ import type { SkCanvas, SkImage, SkShader } from '@shopify/react-native-skia';
 import type { Color, DrawnPage } from '@/domain/drawing';
 import type { Graphics } from '@/domain/ports/graphics';
 
+import { createRecall } from '../../fonts/recall';
 import { FILTER_LINEAR, MIPMAP_LINEAR, TILE_CLAMP, TILE_REPEAT } from '../../graphics/skiaEnums';
 import { alphaOf, rgbOf } from '../colors';
 import { patternPath } from '../patterns';
@@ -17,9 +18,13 @@ const DRAWING_TILE_PX = 256;
 
 type PaintTile = (canvas: SkCanvas, tile: { drawing: DrawnPage }) => void;
 
+const recallColor = createRecall<Float32Array>();
+
 /** Native Skia paints black if any part is above 1. */
 export const skiaColorOf = (color: Color, alpha = 1) =>
-  Float32Array.of(...rgbOf(color), Math.max(0, Math.min(1, alpha * alphaOf(color))));
+  recallColor(`${color} ${alpha}`, () =>
+    Float32Array.of(...rgbOf(color), Math.max(0, Math.min(1, alpha * alphaOf(color)))),
+  );
 
 function tilesOf({ skia }: Graphics, image: SkImage): SkShader {
   const toUnit = skia.Matrix([1 / image.width(), 0, 0, 0, 1 / image.height(), 0, 0, 0, 1]);

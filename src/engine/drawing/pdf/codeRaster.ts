@@ -4,10 +4,12 @@ import type { Task } from '@/domain/task';
 
 import { encodePixels } from '../../graphics/encode';
 import type { GreyPixels, Pixels } from '../../graphics/pixels';
-import { readerOf } from '../../image/bytes';
+import { joinBytes, readerOf } from '../../image/bytes';
 import { readCodedJpeg } from '../../image/codedJpeg';
 import type { CodedPicture } from '../../image/codedPicture';
 import { readPngParts } from '../../image/codedPng';
+import { deflatePixels, type PixelWords } from '../../image/deflatePixels';
+import { UPRIGHT } from '../../image/exif';
 import { JPEG } from '../../image/jpeg';
 import { planeOf } from '../../image/planes';
 import { checkPngData, PNG } from '../../image/png';
@@ -21,6 +23,7 @@ const JPEG_QUALITY = 92;
 const PHOTO_BYTES_PER_PIXEL = 0.6;
 // Icons and logos stay exact, however they pack.
 const SMALLEST_PHOTO_PIXELS = 100_000;
+const SPARE_BYTES = 10_000;
 
 /** The file's own data, where a PDF can hold it. */
 async function asStored(raster: Raster): Promise<CodedPicture | null> {
@@ -40,13 +43,45 @@ function isPhoto(raster: Raster): boolean {
   return format === JPEG || (format === PNG && file.length > count * PHOTO_BYTES_PER_PIXEL);
 }
 
-function isAllWhite({ grey }: GreyPixels): boolean {
-  const words = new Int32Array(grey.buffer, 0, grey.length >> 2);
-  for (let at = 0; at < words.length; at++) if (words[at] !== -1) return false;
-  return grey.subarray(4 * words.length).every((value) => value === 0xff);
+const wordsOf = ({ buffer, byteOffset, length }: Uint8Array) =>
+  new Int32Array(buffer, byteOffset, length >> 2);
+
+/** Grey pixels go four to a word. Readers pass over the few bytes that fill the last one. */
+function pixelWordsOf(pixels: Pixels | GreyPixels): PixelWords {
+  const { widthPx } = pixels;
+  if ('rgba' in pixels) return { words: wordsOf(pixels.rgba), unitBytes: 3, wordsPerRow: widthPx };
+  const words = wordsOf(joinBytes([pixels.grey, Uint8Array.of(0xff, 0xff, 0xff)]));
+  // Where a row is no whole number of words, four rows are.
+  return { words, unitBytes: 4, wordsPerRow: widthPx % 4 ? widthPx : widthPx / 4 };
 }
 
-async function code(graphics: Graphics, pixels: Pixels | GreyPixels, asJpeg: boolean, task: Task) {
+function isAllWhite(plane: GreyPixels): boolean {
+  const { words } = pixelWordsOf(plane);
+  for (let at = 0, count = words.length; at < count; at++) if (words[at] !== -1) return false;
+  return true;
+}
+
+async function asDeflated(
+  pixels: Pixels | GreyPixels,
+  mostBytes: number,
+  task: Task,
+): Promise<CodedPicture | null> {
+  const data = await deflatePixels(pixelWordsOf(pixels), mostBytes, task);
+  const { widthPx, heightPx } = pixels;
+  const layout = {
+    components: 'rgba' in pixels ? 3 : 1,
+    bitsPerComponent: 8,
+    orientation: UPRIGHT,
+  };
+  return data && { coding: 'deflated', data, widthPx, heightPx, ...layout };
+}
+
+async function bySkia(
+  graphics: Graphics,
+  pixels: Pixels | GreyPixels,
+  asJpeg: boolean,
+  task: Task,
+) {
   await task.checkpoint();
   const jpeg =
     asJpeg && (await readCodedJpeg(readerOf(encodePixels(graphics, pixels, 'jpeg', JPEG_QUALITY))));
@@ -66,9 +101,14 @@ export async function codeRaster(
   const pixels = await withImage(ports, raster, task, (image) =>
     pixelsOf(graphics, image, picture, task),
   );
-  const opacity = planeOf(pixels, ALPHA_CHANNEL);
-  return {
-    ...(await code(graphics, pixels, isPhoto(raster), task)),
-    opacity: isAllWhite(opacity) ? undefined : await code(graphics, opacity, false, task),
-  };
+  const count = pixels.widthPx * pixels.heightPx;
+  const mostBytes = Math.ceil(count * PHOTO_BYTES_PER_PIXEL) + SPARE_BYTES;
+  const colors =
+    (!isPhoto(raster) && (await asDeflated(pixels, mostBytes, task))) ||
+    (await bySkia(graphics, pixels, count >= SMALLEST_PHOTO_PIXELS, task));
+  const plane = planeOf(pixels, ALPHA_CHANNEL);
+  if (isAllWhite(plane)) return colors;
+  const opacity =
+    (await asDeflated(plane, mostBytes >> 2, task)) ?? (await bySkia(graphics, plane, false, task));
+  return { ...colors, opacity };
 }

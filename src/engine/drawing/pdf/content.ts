@@ -3,7 +3,9 @@ import type { PDFObject } from '@cantoo/pdf-lib';
 import type { Color, Drawn, DrawnAnchor, DrawnLink, Matrix, Stroke } from '@/domain/drawing';
 import type { Face, Fonts } from '@/domain/ports/fonts';
 
+import type { OpenFace } from '../../fonts/faces';
 import { createRecall } from '../../fonts/recall';
+import { fresh } from '../../pdf/objects';
 import { alphaOf } from '../colors';
 import { compose, scaleOf } from '../matrix';
 import { createPlayer, type Output } from '../play';
@@ -12,7 +14,7 @@ import { type AddOnce, colorOperands, floodOperators, imageOperators } from './f
 import { matrixOperands, operand, pathOperators } from './operands';
 import { createResources } from './resources';
 import type { NamedFont } from './subsetFonts';
-import { createTextWriter } from './textWriter';
+import { createTextWriter, glyphOperators } from './textWriter';
 
 // What is left of a right angle's cosine after rounding lies far below this.
 const LEAST_TURN = 1e-6;
@@ -33,15 +35,29 @@ export interface Mark {
 const recallColor = createRecall<string>();
 const operandsOf = (color: Color) => recallColor(color, () => colorOperands(color));
 
+/** An Arabic page has thousands of dots, in a few shapes. */
+function glyphForm(face: OpenFace, id: number) {
+  const { minX, minY, maxX, maxY } = face.font.bbox;
+  const form = { Type: 'XObject', Subtype: 'Form', BBox: [minX, minY, maxX, maxY], Resources: {} };
+  return fresh.stream(glyphOperators(face, id), form);
+}
+
 /** One content stream. It writes a colour or a line's style only when that changes. */
 export function createContent({ fonts, fontOf, addOnce, imageOf }: SharedObjects, base: Matrix) {
   const resources = createResources();
   const marks: Mark[] = [];
-  const texts = createTextWriter((face) => {
-    const font = fontOf(face);
-    resources.nameOf('Font', font.ref, font.name);
-    return font;
-  });
+  const texts = createTextWriter(
+    (face) => {
+      const font = fontOf(face);
+      resources.nameOf('Font', font.ref, font.name);
+      return font;
+    },
+    (face, id) =>
+      `${resources.nameOf(
+        'XObject',
+        addOnce(`${face.name} ${id}`, () => glyphForm(face, id)),
+      )} Do`,
+  );
   let operators = `${matrixOperands(base).join(' ')} cm\n`;
   let state = { matrix: base, parts: 100, fill: '', stroke: '', line: '', ca: 1, CA: 1 };
 

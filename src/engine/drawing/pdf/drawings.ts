@@ -4,20 +4,19 @@ import type { Drawn, DrawnPage, Matrix, Picture } from '@/domain/drawing';
 import type { EnginePorts } from '@/domain/ports';
 import type { Task } from '@/domain/task';
 
+import { nullIfUnreadable } from '../../image/pictureFormat';
 import type { PicturePorts } from '../../image/readCodedPicture';
 import type { PdfWriter } from '../../pdf/file/writePdf';
 import { newStream } from '../../pdf/newStream';
 import { fresh } from '../../pdf/objects';
 import { createPictureWriter } from '../../pdf/pictureWriter';
 import type { Notes } from '../notes';
-import { nullIfUnreadable, openPicture } from '../pictures/openPicture';
+import { openPicture } from '../pictures/openPicture';
 import { effectsOf, picturesIn } from '../pictures/picturesIn';
+import { slicesOf } from '../slices';
 import { codeRaster } from './codeRaster';
 import { createContent, type SharedObjects } from './content';
 import { createSubsetFonts } from './subsetFonts';
-
-// Some 10 ms on the phone.
-const ITEMS_PER_SLICE = 200;
 
 export type DrawingPorts = PicturePorts & Pick<EnginePorts, 'fonts'>;
 
@@ -68,8 +67,8 @@ export function createDrawings(ports: DrawingPorts, writer: PdfWriter, notes: No
       await writer.drain();
     }
     const content = createContent(shared, base);
-    for (let start = 0; start < items.length; start += ITEMS_PER_SLICE) {
-      content.add(items.slice(start, start + ITEMS_PER_SLICE));
+    for (const slice of slicesOf(items)) {
+      content.add(slice);
       await task.checkpoint();
     }
     return content.finish();

@@ -3,6 +3,7 @@ import { type PDFContext, type PDFDict, type PDFObject, PDFString } from '@canto
 import type { Task } from '@/domain/task';
 
 import type { OpenFace } from '../../fonts/faces';
+import { subsetOf } from '../../fonts/subset';
 import { newStream, type StreamEntries } from '../../pdf/newStream';
 import { toUnicodeOf } from '../../pdf/toUnicode';
 
@@ -70,9 +71,7 @@ export function createSubsetFont(face: OpenFace) {
   ): Promise<PDFDict> {
     const addStream = async (content: string | Uint8Array, entries: StreamEntries = {}) =>
       add(await newStream(context, content, entries, task));
-    const subset = font.createSubset();
-    const glyphIds = [0, ...cells.map(({ glyph }) => subset.includeGlyph(glyph))];
-    const program = subset.encode();
+    const { program, glyphs } = subsetOf(face.file, [0, ...cells.map(({ glyph }) => glyph)]);
     const BaseFont = `${tagOf(cells)}+${font.postscriptName}`;
     const { minX, minY, maxX, maxY } = font.bbox;
     const descriptor = context.obj({
@@ -97,7 +96,7 @@ export function createSubsetFont(face: OpenFace) {
         Supplement: 0,
       },
       FontDescriptor: add(descriptor),
-      CIDToGIDMap: await addStream(Uint8Array.from(glyphIds.flatMap((id) => [id >> 8, id & 0xff]))),
+      CIDToGIDMap: await addStream(Uint8Array.from(glyphs.flatMap((id) => [id >> 8, id & 0xff]))),
       W: [1, cells.map(({ width }) => width)],
     });
     return context.obj({

@@ -3,8 +3,9 @@ import { PDFHexString } from '@cantoo/pdf-lib';
 import type { DrawnText } from '@/domain/drawing';
 import type { Face } from '@/domain/ports/fonts';
 
+import type { OpenFace } from '../../fonts/faces';
 import { NEEDS_SHAPING } from '../../typeset/clusters';
-import { glyphsOf, outlineOf, SLANT } from '../../typeset/glyphs';
+import { glyphsOf, shapeOf, SLANT } from '../../typeset/glyphs';
 import { measurePlain } from '../../typeset/measure';
 import { operand, pathOperators } from './operands';
 import { GLYPH_UNITS, type SubsetFont } from './subsetFont';
@@ -52,8 +53,12 @@ function showPlain({ face, cellOf, plainCells }: SubsetFont, drawn: DrawnText): 
   return `${shown})]TJ\n`;
 }
 
+/** Fills a glyph's outline, in font units. */
+export const glyphOperators = (face: OpenFace, id: number) =>
+  `${pathOperators(shapeOf(face, id), 1)}f`;
+
 /** Turns texts into operators. Those that follow each other share a text object, until `close`. */
-export function createTextWriter(fontOf: (face: Face) => NamedFont) {
+export function createTextWriter(fontOf: (face: Face) => NamedFont, fillGlyph = glyphOperators) {
   let open: { font?: NamedFont; sizePt?: number; isStroked: boolean } | null = null;
   // Where the last upright text began, from which the next is reached in fewer bytes.
   let lastX = NaN;
@@ -93,7 +98,7 @@ export function createTextWriter(fontOf: (face: Face) => NamedFont) {
       else operators += `${operators && ']TJ\n'}${moveTo(drawn, xPt, yPt)}[`;
       const carried = Array.from(characters);
       if (drawn.isRightToLeft) carried.reverse();
-      const advance = (face.font.getGlyph(id).advanceWidth * GLYPH_UNITS) / face.font.unitsPerEm;
+      const advance = face.advanceOfGlyph(id) * GLYPH_UNITS;
       const whole = Math.max(0, advance + letterSpacingPt * unitsPerPt);
       const width = Math.round(whole / carried.length);
       const codes = carried.map(
@@ -106,9 +111,14 @@ export function createTextWriter(fontOf: (face: Face) => NamedFont) {
     if (operators) operators += ']TJ\n';
 
     const riders = glyphs.filter(({ characters }) => !characters);
-    const outline = pathOperators(outlineOf(face, drawn, riders));
-    const paint = open?.isStroked ? 'B\n' : 'f\n';
-    return outline ? operators + close() + outline + paint : operators;
+    if (riders.length > 0) operators += close();
+    const scale = sizePt / face.font.unitsPerEm;
+    const lean = drawn.lettering.isSlanted ? SLANT : 0;
+    const turn = [widthScale, 0, lean, -1].map((share) => operand(share * scale, 1e6)).join(' ');
+    for (const { id, xPt, yPt } of riders) {
+      operators += `q ${turn} ${operand(xPt)} ${operand(yPt)} cm ${fillGlyph(face, id)} Q\n`;
+    }
+    return operators;
   }
 
   function write(drawn: DrawnText, isStroked = false): string {

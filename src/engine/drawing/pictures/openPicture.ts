@@ -1,7 +1,6 @@
 import { gunzipSync } from 'fflate';
 
 import type { DrawnPage, Picture } from '@/domain/drawing';
-import { hasCode } from '@/domain/errors';
 import type { Fonts } from '@/domain/ports/fonts';
 import type { Task } from '@/domain/task';
 
@@ -39,10 +38,4 @@ export async function openPicture(
   }
   const { format, widthPx, heightPx } = await readPictureHeader(readerOf(file));
   return { file, format, widthPx, heightPx };
-}
-
-/** For `catch`: a picture's own fault costs only that picture. */
-export function nullIfUnreadable(error: unknown): null {
-  if (hasCode(error, 'cancelled') || hasCode(error, 'notEnoughSpace')) throw error;
-  return null;
 }

@@ -96,6 +96,22 @@ function recolor(graphics: Graphics, pixels: Pixels, colorMatrix: readonly numbe
   });
 }
 
+async function straightPixelsOf(graphics: Graphics, image: SkImage): Promise<Pixels> {
+  const [width, height] = [image.width(), image.height()];
+  const size = { widthPx: width, heightPx: height };
+  try {
+    const info = { width, height, colorType: COLOR_RGBA_8888, alphaType: ALPHA_STRAIGHT };
+    const rgba = image.readPixels(0, 0, info);
+    if (rgba instanceof Uint8Array) return { ...size, rgba };
+  } catch {
+    // On the phone that call asks for a GL context. A canvas is slower, and needs none.
+  }
+  return withOwnCanvas(graphics, size, async (canvas) => {
+    canvas.drawImage(image, 0, 0);
+    return readCanvas(canvas, size, ALPHA_STRAIGHT);
+  });
+}
+
 /** An image's pixels with a picture's effects, not premultiplied. */
 export async function pixelsOf(
   graphics: Graphics,
@@ -103,11 +119,7 @@ export async function pixelsOf(
   { clearColor, colorMatrix }: Picture,
   task: Task,
 ): Promise<Pixels> {
-  const [width, height] = [image.width(), image.height()];
-  const info = { width, height, colorType: COLOR_RGBA_8888, alphaType: ALPHA_STRAIGHT };
-  const rgba = image.readPixels(0, 0, info);
-  if (!(rgba instanceof Uint8Array)) throw new Error('Skia returned no pixels');
-  const pixels = { widthPx: width, heightPx: height, rgba };
+  const pixels = await straightPixelsOf(graphics, image);
   if (clearColor) await clear(pixels, clearColor, task);
   return colorMatrix ? recolor(graphics, pixels, colorMatrix) : pixels;
 }

@@ -8,7 +8,7 @@ import { mapSteps } from '../../drawing/paths';
 import { uncoveredCharacters } from '../../fonts/coverage';
 import { openFace } from '../../fonts/faces';
 import { createRecall } from '../../fonts/recall';
-import { glyphsOf, outlineOf } from '../../typeset/glyphs';
+import { outlineOf } from '../../typeset/glyphs';
 import { setText } from './setText';
 
 // The lines of a few pages, so that a keystroke costs one line and not all of them.
@@ -17,7 +17,7 @@ const recallOutline = createRecall<string>(200);
 function svgOf(fonts: Fonts, drawn: DrawnText): string {
   const face = openFace(fonts, drawn.lettering.face);
   return mapSteps(
-    outlineOf(face, drawn, glyphsOf(face, drawn)),
+    outlineOf(face, drawn),
     (verb, points) => verb + points.map((value) => Math.round(value * 100) / 100).join(' '),
   ).join('');
 }
