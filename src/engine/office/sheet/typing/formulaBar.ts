@@ -1,0 +1,90 @@
+import { format } from 'numfmt';
+
+import { rangeOfCell } from '@/domain/cellNames';
+import type { CellEdit, CellFacts, CellPlace } from '@/domain/sheet';
+
+import type { Book } from '../book/book';
+import { epochOf, LAST_DAY, SECONDS_PER_DAY } from '../book/dates';
+import { styleAt } from '../book/layout';
+import { cellAt } from '../book/rows';
+import { show } from '../book/show';
+import { formatOf, GENERAL } from '../book/styles';
+import { type Content, contentAt } from '../edit/contentAt';
+import { refusalOfCells, refuse } from '../edit/refusals';
+import { tableHeadedBy } from '../edit/tableCells';
+import { LONGEST_TEXT, numberToText } from '../formula/coercions';
+import { splitFormula } from '../formula/pieces';
+import { barSpelling } from './fileSpelling';
+import { factsOf, type FormatFacts } from './formatFacts';
+import { readFormula } from './typedFormula';
+import { IS_FORMULA, readValue } from './typedValue';
+
+// Excel takes no longer span of time as it is typed.
+const MOST_HOURS = 10_000;
+// Whether text can pass for a date does not depend on the year, so long as it has a 29 February.
+const A_LEAP_YEAR = 2000;
+
+const formatAt = (book: Book, { sheet, row, column }: CellPlace) =>
+  formatOf(book, styleAt(book.sheets[sheet], row, column));
+
+/** A table's headings are always text. */
+const factsAt = (book: Book, place: CellPlace) =>
+  factsOf(tableHeadedBy(book, place) ? '@' : formatAt(book, place));
+
+function numberInBar(value: number, { kind }: FormatFacts, is1904: boolean): string {
+  if (kind === 'percent') return `${numberToText(value * 100)}%`;
+  if ((kind !== 'date' && kind !== 'time') || value < 0) return numberToText(value);
+  const seconds = Math.round(value * SECONDS_PER_DAY) % SECONDS_PER_DAY;
+  const time = `:mm${seconds % 60 ? ':ss' : ''}`;
+  const isSpan = kind === 'time' ? value * 24 < MOST_HOURS : value < 1 && !is1904;
+  if (isSpan) return format(`[h]${time}`, value);
+  if (value + epochOf(is1904) > LAST_DAY) return numberToText(value);
+  return format(seconds ? `yyyy-mm-dd h${time}` : 'yyyy-mm-dd', value, { epoch1904: is1904 });
+}
+
+function staysText(text: string, cell: FormatFacts, is1904: boolean): boolean {
+  if (cell.kind !== 'text' && IS_FORMULA.test(text)) return false;
+  try {
+    return readValue(text, cell, { thisYear: A_LEAP_YEAR, is1904 }).value === text;
+  } catch {
+    return false;
+  }
+}
+
+function textInBar({ value, formula, array }: Content, cell: FormatFacts, is1904: boolean): string {
+  if (formula) {
+    const text = `=${barSpelling(splitFormula(formula))}`;
+    return array === 'fixed' ? `{${text}}` : text;
+  }
+  if (typeof value === 'number') return numberInBar(value, cell, is1904);
+  if (typeof value !== 'string') return show(value ?? null, GENERAL, is1904).text;
+  return value === '' || staysText(value, cell, is1904) ? value : `'${value}`;
+}
+
+export function describeCell(book: Book, place: CellPlace): CellFacts {
+  const { is1904 } = book.source;
+  const sheet = book.sheets[place.sheet];
+  const cell = cellAt(sheet, place.row, place.column);
+  return {
+    typed: textInBar(contentAt(book, place), factsAt(book, place), is1904),
+    shown: show(cell?.value ?? null, formatAt(book, place), is1904).text,
+    isStale: cell?.isStale ?? false,
+    staleReason: cell?.staleReason ?? null,
+    refusal: refusalOfCells(book, sheet, rangeOfCell(place), true) ?? null,
+  };
+}
+
+const withPlainBreaks = (text: string) => text.replace(/\r\n?/g, '\n');
+
+export function readTyped(book: Book, place: CellPlace, typed: string, thisYear: number): CellEdit {
+  const { is1904 } = book.source;
+  const edit = { kind: 'cell', sheet: place.sheet, row: place.row, column: place.column } as const;
+  const [old, cell, text] = [contentAt(book, place), factsAt(book, place), withPlainBreaks(typed)];
+  // The bar shows 15 digits and whole seconds, where the cell may hold more.
+  if (text === withPlainBreaks(textInBar(old, cell, is1904))) return { ...edit, ...old };
+  if (text.length > LONGEST_TEXT) refuse('A cell holds up to 32,767 characters.');
+  const isFormula =
+    IS_FORMULA.test(text) && (factsOf(formatAt(book, place)).kind !== 'text' || old.formula);
+  if (isFormula) return { ...edit, ...readFormula(book, place, text, cell, old) };
+  return { ...edit, ...readValue(text, cell, { thisYear, is1904 }) };
+}
