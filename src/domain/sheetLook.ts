@@ -48,7 +48,7 @@ export interface SheetView {
   /** For a chart sheet. */
   drawChart(size: PageSize, task: Task): Promise<Drawn[]>;
   drawHeadings(of: keyof LineCounts, box: Box, ink: { text: Color; rule: Color }): Drawn[];
-  /** Only a long sheet's first rows fit their text at once. This gives the view in which all do. */
+  /** A long sheet is shown before all its rows fit their text and its colour scales are known. This gives the finished view. */
   settle(task: Task): Promise<SheetView>;
 }
 

@@ -1,7 +1,7 @@
 const OFFICE = 'http://schemas.openxmlformats.org';
 const DRAWING = `xmlns:a="${OFFICE}/drawingml/2006/main"`;
 const CHART = `${OFFICE}/drawingml/2006/chart`;
-export const RELATIONSHIPS = `xmlns:r="${OFFICE}/officeDocument/2006/relationships"`;
+const RELATIONSHIPS = `xmlns:r="${OFFICE}/officeDocument/2006/relationships"`;
 
 export interface Series {
   name: string;

@@ -1,10 +1,10 @@
 import { columnName } from '@/domain/cellNames';
 import { escapeXml } from '@/engine/office/xml/escape';
 
-import { chartOf, RELATIONSHIPS } from './chart';
-import { AMBER, type LookName, MAIN, styleIndexOf, TEAL } from './styles';
+import { chartOf } from './chart';
+import { AMBER, type LookName, styleIndexOf, TEAL } from './styles';
 
-type Cell = [look: LookName, value: string | number, formula?: string];
+export type Cell = [look: LookName, value: string | number, formula?: string];
 type Figures = Record<string, number[]>;
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
@@ -65,7 +65,7 @@ function cellXml([look, value, formula]: Cell, name: string) {
   return `${start}${isText ? ' t="str"' : ''}>${written}<v>${value}</v></c>`;
 }
 
-function sheetData(rows: Cell[][]) {
+export function sheetData(rows: Cell[][]) {
   const written = rows.map((cells, row) => {
     const inner = cells.map((cell, column) => cellXml(cell, columnName(column) + (row + 1)));
     return `<row r="${row + 1}"${row === 0 ? ' ht="30" customHeight="1"' : ''}>${inner.join('')}</row>`;
@@ -90,7 +90,7 @@ const printed = (setup: string) =>
   '<headerFooter><oddFooter>&amp;L&amp;A&amp;RPage &amp;P of &amp;N</oddFooter></headerFooter>';
 
 export const BUDGET_SHEET =
-  `<worksheet ${MAIN}><dimension ref="A1:N19"/><sheetViews><sheetView tabSelected="1" workbookViewId="0">` +
+  `<dimension ref="A1:N19"/><sheetViews><sheetView tabSelected="1" workbookViewId="0">` +
   '<pane xSplit="1" ySplit="3" topLeftCell="B4" activePane="bottomRight" state="frozen"/>' +
   `</sheetView></sheetViews>${sizes([14, ...flat(8.5), 10])}` +
   sheetData([
@@ -106,7 +106,7 @@ export const BUDGET_SHEET =
     [],
     totalRow('Profit', profit, `@${INCOME_ROW}-@${COSTS_ROW}`),
   ]) +
-  `${warnWhere('B19:N19', 'lessThan', '0')}${printed('orientation="landscape"')}</worksheet>`;
+  `${warnWhere('B19:N19', 'lessThan', '0')}${printed('orientation="landscape"')}`;
 
 const yearRow = (name: string, values: number[], from: number, row: number): Cell[] => [
   ['item', name],
@@ -127,7 +127,7 @@ const limitRows = Object.entries(LIMITS).map(([name, limit], at): Cell[] => [
 ]);
 
 export const SUMMARY_SHEET =
-  `<worksheet ${MAIN} ${RELATIONSHIPS}><dimension ref="A1:D13"/>` +
+  `<dimension ref="A1:D13"/>` +
   `<sheetViews><sheetView workbookViewId="0"/></sheetViews>${sizes([22, 13, 13, 13])}` +
   sheetData([
     [['title', 'The year at a glance']],
@@ -145,7 +145,7 @@ export const SUMMARY_SHEET =
     ...limitRows,
   ]) +
   `${warnWhere('D10:D13', 'equal', '"Over"')}${printed('orientation="portrait"')}` +
-  '<drawing r:id="rId1"/></worksheet>';
+  '<drawing r:id="rId1"/>';
 
 export const CHART = chartOf('Income and costs by month', MONTHS, [
   { name: 'Total income', row: INCOME_ROW, values: income, color: TEAL },

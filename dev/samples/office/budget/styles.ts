@@ -1,4 +1,3 @@
-export const MAIN = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"';
 export const TEAL = '0F5E63';
 export const AMBER = 'E39B2D';
 
@@ -68,7 +67,6 @@ const cellFormat = ({ font, fill, border, format = 'general', align = '' }: Look
   `applyBorder="1" applyAlignment="1"><alignment vertical="center" ${align}/></xf>`;
 
 export const STYLES =
-  `<styleSheet ${MAIN}>` +
   list('fonts', Object.values(FONTS)) +
   list('fills', Object.values(FILLS)) +
   list('borders', Object.values(BORDERS)) +
@@ -78,5 +76,4 @@ export const STYLES =
   list('dxfs', [
     `<dxf><font>${color('color', 'B42318')}</font>` +
       `<fill><patternFill>${color('bgColor', 'FDE7E4')}</patternFill></fill></dxf>`,
-  ]) +
-  '</styleSheet>';
+  ]);

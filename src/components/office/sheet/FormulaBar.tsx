@@ -63,6 +63,7 @@ export function FormulaBar({ desk, facts, hasNumberPad }: FormulaBarProps) {
         placeholderTextColor={colors.faintText}
         cursorColor={colors.primary}
         value={typing?.text ?? facts?.typed ?? ''}
+        readOnly={!isTyping && (!facts || facts.refusal !== null)}
         selection={caret}
         multiline={hasBreaks}
         inputMode={hasNumberPad ? 'decimal' : 'text'}

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Spinner } from '@/components/ui/Spinner';
+import { keepPictures } from '@/engine/drawing/paint/keepPictures';
 import type { Editing } from '@/hooks/office/editing';
 import { createSheetDesk, type SheetDesk } from '@/hooks/office/sheet/sheetDesk';
 import { placeOf } from '@/hooks/office/sheet/sheetState';
@@ -68,6 +69,7 @@ export function SheetEditor({ editing }: { editing: Editing<'xlsx'> }) {
   const window = useWindowDimensions();
   const desk = useMemo(() => createSheetDesk(editing, clock), [editing, clock]);
   useEffect(() => desk.start(), [desk]);
+  useEffect(() => keepPictures(), []);
 
   const sheet = useStore(desk.store, (state) => state.sheet);
   const view = useStore(desk.store, (state) => (state.failure ? null : state.view));
@@ -110,7 +112,7 @@ export function SheetEditor({ editing }: { editing: Editing<'xlsx'> }) {
                 onSwitchPad={() => setHasNumberPad(!hasNumberPad)}
               />
             ) : (
-              <SheetTools editing={editing} desk={desk} hasCells={facts !== null} />
+              <SheetTools editing={editing} desk={desk} facts={facts} />
             )}
           </View>
         </View>

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { BarButton } from '@/components/ui/BarButton';
 import type { IconName } from '@/components/ui/Icon';
 import { MenuSheet } from '@/components/ui/MenuSheet';
-import type { LinesEdit } from '@/domain/sheet';
+import type { CellFacts, LinesEdit } from '@/domain/sheet';
 import { isWholeColumns, isWholeRows } from '@/domain/sheetLook';
 import type { Editing } from '@/hooks/office/editing';
 import type { SheetDesk } from '@/hooks/office/sheet/sheetDesk';
@@ -18,10 +18,11 @@ import { EditorBar } from '../EditorBar';
 interface SheetToolsProps {
   editing: Editing<'xlsx'>;
   desk: SheetDesk;
-  hasCells: boolean;
+  /** Of the chosen cell. Null while no cells are shown. */
+  facts: CellFacts | null;
 }
 
-export function SheetTools({ editing, desk, hasCells }: SheetToolsProps) {
+export function SheetTools({ editing, desk, facts }: SheetToolsProps) {
   const { view, choice } = useStore(desk.store);
   const [menu, setMenu] = useState<'Insert' | 'Delete' | null>(null);
   const range = view ? rangeOf(view, choice) : choice.range;
@@ -80,7 +81,8 @@ export function SheetTools({ editing, desk, hasCells }: SheetToolsProps) {
     ],
   };
   const isOffered = [!isWholeColumns(range), !isWholeRows(range)];
-  const hasLines = hasCells && isOffered.includes(true);
+  const hasLines = facts !== null && isOffered.includes(true);
+  const isWritable = facts?.refusal === null;
 
   return (
     <EditorBar editing={editing}>
@@ -99,13 +101,13 @@ export function SheetTools({ editing, desk, hasCells }: SheetToolsProps) {
       <BarButton
         icon="backspace-outline"
         label="Clear"
-        disabled={!hasCells}
+        disabled={!facts}
         onPress={() => attempt(desk.clear())}
       />
       <BarButton
         icon="calculator-outline"
         label="Sum"
-        disabled={!hasCells}
+        disabled={!isWritable}
         onPress={() => attempt(desk.sum())}
       />
       {menu && (

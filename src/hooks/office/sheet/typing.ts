@@ -45,7 +45,8 @@ export function createTyping({ editing, store, clock, goTo }: Surroundings) {
     const { typing, view, sheet, choice } = store.getState();
     if (typing || !view) return typing;
     const place = placeOf(view, sheet, choice.cell);
-    const original = file.describeCell(place).typed;
+    const { typed: original, refusal } = file.describeCell(place);
+    if (refusal) return null;
     return {
       ...entryOf(original, selects(original)),
       place,

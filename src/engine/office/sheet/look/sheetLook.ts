@@ -9,7 +9,7 @@ import type { Worksheet } from '../model';
 import type { Lines } from './draw/frame';
 import { type Objects, readObjects } from './objects/objects';
 import { createRangeIndex } from './rangeIndex';
-import { boundsOfRanges } from './rules/rule';
+import { boundsOfRanges, readRules, type Rule } from './rules/rule';
 import { createRules, type Rules } from './rules/rules';
 import { columnsOf, rowsOf } from './sizes';
 import { type StyledTable, styleTables } from './styles/tables';
@@ -27,6 +27,14 @@ export interface SheetLook extends Lines {
   mergesIn(range: CellRange): CellRange[];
   withMerges(range: CellRange): CellRange;
 }
+
+/** By these, the grid puts off what would have it read all of a long sheet before showing any. */
+export interface Shortcuts {
+  fitterOf: typeof createRowFitter;
+  takesRule(rule: Rule, sheet: Worksheet): boolean;
+}
+
+const NO_SHORTCUTS: Shortcuts = { fitterOf: createRowFitter, takesRule: () => true };
 
 export const windowOf = (sheet: Worksheet) => descend(sheet.xml, 'sheetViews', 'sheetView');
 
@@ -51,7 +59,7 @@ export async function readSheetLook(
   book: WorkbookLook,
   index: number,
   task: Task,
-  fitterOf = createRowFitter,
+  { fitterOf, takesRule }: Shortcuts = NO_SHORTCUTS,
 ): Promise<SheetLook> {
   const sheet = await book.workbook.readSheet(index, task);
   const columns = columnsOf(sheet, book);
@@ -81,7 +89,11 @@ export async function readSheetLook(
       await readPartsOf(sheet, 'pivotTable', book, task),
       book.styles,
     ),
-    rules: createRules(sheet, book),
+    rules: createRules(
+      readRules(sheet.xml).filter((rule) => takesRule(rule, sheet)),
+      sheet,
+      book,
+    ),
     objects: await readObjects(sheet, lines, book, task),
     mergesIn,
     withMerges,

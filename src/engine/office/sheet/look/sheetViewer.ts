@@ -12,13 +12,13 @@ import {
   numberAttribute,
   textOf,
 } from '../../xml/tree';
-import type { Cell, Workbook } from '../model';
+import type { Workbook } from '../model';
 import { drawCells, drawCorner } from './draw/drawCells';
 import { cellsUnder, createFrame } from './draw/frame';
 import { drawHeadings } from './draw/headings';
 import { drawTyped } from './draw/typed';
 import { readPartsOf, readSheetLook, type SheetLook, windowOf } from './sheetLook';
-import { createRowFitter, type RowFitter, type Unfitted } from './text/fitRow';
+import { createShortcuts } from './shortcuts';
 import { numbersBeside, summarise } from './totals';
 import { readWorkbookLook, type WorkbookLook } from './workbookLook';
 
@@ -26,8 +26,6 @@ const GRIDLINE = { color: '#d8dde3', widthPt: 0.5 };
 const NOTE_COLOR = '#7c3aed';
 // Half of the thickest border reaches this far into the next cell.
 const BORDER_REACH_PT = 1.2;
-// A first screen's worth. Fitting a row means parsing it.
-const ROWS_FITTED_AT_ONCE = 48;
 
 function usedLinesOf({ sheet, objects }: SheetLook): LineCounts {
   const rows = (sheet.listedRows[sheet.listedRows.length - 1] ?? -1) + 1;
@@ -48,11 +46,7 @@ function frozenLinesOf({ sheet }: SheetLook): LineCounts {
   return { rows: countOf('ySplit'), columns: countOf('xSplit') };
 }
 
-async function viewOf(
-  look: SheetLook,
-  settle: SheetView['settle'],
-  task: Task,
-): Promise<SheetView> {
+async function viewOf(look: SheetLook, task: Task): Promise<Omit<SheetView, 'settle'>> {
   const { rows, columns, isRightToLeft, withMerges, sheet, book } = look;
   const isGrid = book.workbook.tabs[sheet.index].kind === 'grid';
   const gridline =
@@ -73,7 +67,6 @@ async function viewOf(
     columns,
     isRightToLeft,
     withMerges,
-    settle,
     used: usedLinesOf(look),
     frozen: frozenLinesOf(look),
     noteAt: (cell) => notes.get(cellName(cell)),
@@ -102,40 +95,23 @@ async function viewOf(
   };
 }
 
-/** One for each open file. A row is measured again only once it has changed. */
+/** One for each open file. */
 export function createSheetViewer(ports: Pick<EnginePorts, 'fonts'>, workbook: Workbook) {
   const typesetter = createTypesetter(ports.fonts);
-  const heights = new WeakMap<readonly Cell[], number>();
+  const shortcutsFor = createShortcuts();
   let book: WorkbookLook | undefined;
 
-  async function view(index: number, task: Task, fitsAll = false): Promise<SheetView> {
-    if (!book || book.styles.xml !== workbook.styles)
+  async function view(index: number, isHasty: boolean, task: Task): Promise<SheetView> {
+    if (!book || book.styles.xml !== workbook.styles) {
       book = await readWorkbookLook(workbook, typesetter, task);
-    let [allowance, isSettled] = [fitsAll ? Infinity : ROWS_FITTED_AT_ONCE, true];
-
-    function fitterOf(unfitted: Unfitted): RowFitter {
-      const fit = createRowFitter(unfitted);
-      return (row, heightPt, isStored) => {
-        if (allowance === 0) {
-          isSettled = false;
-          return heightPt;
-        }
-        const cells = unfitted.sheet.cellsOf(row);
-        if (cells.length === 0) return heightPt;
-        if (!heights.has(cells)) {
-          heights.set(cells, fit(row, heightPt, isStored));
-          allowance--;
-        }
-        return heights.get(cells)!;
-      };
     }
-    const look = await readSheetLook(book, index, task, fitterOf);
-    const made: SheetView = await viewOf(
-      look,
-      async (later) => (isSettled ? made : view(index, later, true)),
-      task,
-    );
+    const shortcuts = shortcutsFor(isHasty);
+    const look = await readSheetLook(book, index, task, shortcuts);
+    const made: SheetView = {
+      ...(await viewOf(look, task)),
+      settle: async (later) => (shortcuts.wasTaken ? view(index, false, later) : made),
+    };
     return made;
   }
-  return (index: number, task: Task) => view(index, task);
+  return (index: number, task: Task) => view(index, true, task);
 }

@@ -13,7 +13,6 @@ import {
   formulaOfThreshold,
   formulasOf,
   type Outcome,
-  readRules,
   type Rule,
   type Surroundings,
 } from './rule';
@@ -81,11 +80,15 @@ async function effectOf(
   return (value, at) => (holds(value, at) ? outcome : undefined);
 }
 
+/** It cannot say anything of one cell before it has seen them all. */
+export const comparesCells = (rule: Rule) =>
+  isScale(rule) || /^top10|Average$|Values$/.test(rule.type);
+
 export type Rules = ReturnType<typeof createRules>;
 
 /** A sheet's conditional formats. A rule looks at its cells only once one of them is to be drawn. */
-export function createRules(sheet: Worksheet, book: WorkbookLook) {
-  const rulesIn = createRangeIndex(readRules(sheet.xml), (rule) => rule.bounds);
+export function createRules(rules: Rule[], sheet: Worksheet, book: WorkbookLook) {
+  const rulesIn = createRangeIndex(rules, (rule) => rule.bounds);
   const effects = new Map<Rule, Effect>();
 
   /** For cells of `range`, it gives the outcomes in the order in which they are laid on. */
@@ -101,6 +104,7 @@ export function createRules(sheet: Worksheet, book: WorkbookLook) {
         isLast: flagAttribute(rule.xml, 'stopIfTrue'),
       });
     }
+    if (near.length === 0) return () => NO_OUTCOMES;
     return (row: number, column: number, value: CellValue) => {
       let outcomes = NO_OUTCOMES;
       for (const { ranges, effect, isLast } of near) {

@@ -55,12 +55,9 @@ export function setLine(content: Content, typesetter: Typesetter): Block {
   return {
     widthPt: typesetter.widthOf(text, style),
     heightPt: heightOf(metrics),
-    draw: (xPt, topPt) =>
-      typesetter.label(text, style, {
-        xPt,
-        baselinePt: topPt + baselineOf(metrics),
-        align: 'left',
-      }),
+    draw(xPt, topPt) {
+      return typesetter.label(text, style, { xPt, baselinePt: topPt + baselineOf(metrics) });
+    },
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Typesetter } from '../../../../typeset/typesetter';
+import { GENERAL } from '../../book/styles';
 import type { CellLook } from '../styles/cellLook';
 import type { WorkbookLook } from '../workbookLook';
 import { type Block, scaled, setLine } from './block';
@@ -7,7 +8,6 @@ import { type Content, PADDING_PT } from './content';
 // Our fonts are not Excel's to the pixel, and nobody can widen a column of a PDF. So a number is
 // shrunk, for as long as it stays readable, before it gives way to Excel's ###.
 const SMALLEST_SCALE = 0.5;
-const MOST_GENERAL_DIGITS = 10;
 
 function repeatedIn(widthPt: number, content: Content, typesetter: Typesetter): Block {
   const count = Math.floor(widthPt / (typesetter.widthOf(content.text, content.style) || Infinity));
@@ -37,29 +37,29 @@ export function setFilled(content: Content, widthPt: number, typesetter: Typeset
   };
 }
 
+/** General shows as many decimals as there is room for, but never so few that only 0 is left. */
+function withFewerDecimals(value: number, content: Content, extraPt: number, book: WorkbookLook) {
+  const [, whole = '', decimals = ''] = /(\d+)\.(\d+)/.exec(content.text) ?? [];
+  const digits = (whole + decimals).replace(/^0+/, '').length;
+  const tooMany = Math.ceil(extraPt / book.typesetter.widthOf('0', content.style));
+  const kept = Math.max(2, digits - Math.min(decimals.length, tooMany));
+  if (kept >= digits) return content;
+  return { ...content, text: book.workbook.show(Number(value.toPrecision(kept)), GENERAL).text };
+}
+
 /** A number that is too long is never cut, as a part of it would read as another number. */
 export function setSqueezed(
   value: number,
   content: Content,
   look: CellLook,
   widthPt: number,
-  { workbook, typesetter }: WorkbookLook,
+  book: WorkbookLook,
 ): Block {
-  let block = setLine(content, typesetter);
-  if (look.format === 'General') {
-    const wholeDigits = content.text.includes('E')
-      ? 1
-      : Math.floor(Math.log10(Math.abs(value))) + 1;
-    const leastDigits = Math.max(2, wholeDigits);
-    for (
-      let digits = MOST_GENERAL_DIGITS;
-      digits >= leastDigits && block.widthPt > widthPt;
-      digits--
-    ) {
-      const { text } = workbook.show(Number(value.toPrecision(digits)), look.format);
-      block = setLine({ ...content, text }, typesetter);
-    }
-  }
+  const { typesetter } = book;
+  const extraPt = typesetter.widthOf(content.text, content.style) - widthPt;
+  const shown =
+    look.format === GENERAL ? withFewerDecimals(value, content, extraPt, book) : content;
+  const block = setLine(shown, typesetter);
   const scale = (widthPt + PADDING_PT) / block.widthPt;
   if (scale >= 1) return block;
   if (scale >= SMALLEST_SCALE) return scaled(block, scale);

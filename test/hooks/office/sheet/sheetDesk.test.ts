@@ -1,0 +1,143 @@
+import { expect, onTestFinished, test, vi } from 'vitest';
+
+import { cellName, parseRange } from '@/domain/cellNames';
+import type { EnginePorts } from '@/domain/ports';
+import { areaOf } from '@/domain/sheetLook';
+import { createEngine } from '@/engine/createEngine';
+import { createEditing } from '@/hooks/office/editing';
+import { rangesIn } from '@/hooks/office/sheet/formulaText';
+import { layOutGrid, revealing, sheetPointAt, USUAL_ZOOM } from '@/hooks/office/sheet/gridLayout';
+import { createSheetDesk } from '@/hooks/office/sheet/sheetDesk';
+
+import { build } from '../../../../dev/samples/office/budget';
+import { FONTS } from '../../../support/drawnSheets';
+import { createFakeEngine } from '../../../support/fakeEngine';
+import { createMemoryFiles } from '../../../support/memoryFiles';
+import { createPhoneWith } from '../../../support/testPhone';
+
+async function openBudget() {
+  const phone = createPhoneWith(createMemoryFiles(), (files) => {
+    const real = createEngine({ files, fonts: FONTS } as EnginePorts);
+    return { ...createFakeEngine(files), inspect: real.inspect, openOffice: real.openOffice };
+  });
+  const services = await phone.start();
+  const { id } = await services.library.addFile(
+    phone.files.incoming('Budget.xlsx', await build()),
+    null,
+  );
+  const editing = await createEditing(services.history, id, await services.office.open(id, 'xlsx'));
+  const desk = createSheetDesk(editing, { now: () => 0 });
+  onTestFinished(desk.start());
+  const state = desk.store.getState;
+  const shown = () => vi.waitUntil(() => state().view, { interval: 1, timeout: 20_000 });
+  await desk.load();
+  expect(state().failure).toBeNull();
+
+  async function middleOf(name: string) {
+    const { leftPt, topPt, widthPt, heightPt } = areaOf(await shown(), parseRange(name)!);
+    return [leftPt + widthPt / 2, topPt + heightPt / 2] as const;
+  }
+  return {
+    ...desk,
+    editing,
+    state,
+    shown,
+    middleOf,
+    tap: async (name: string) => desk.tapAt(...(await middleOf(name))),
+    chosen: () => cellName(state().choice.cell),
+    async cell(name: string, sheet = 0) {
+      await editing.whenLanded();
+      const { top: row, left: column } = parseRange(name)!;
+      return editing.file.describeCell({ sheet, row, column });
+    },
+  };
+}
+
+test('Enter moves down at once, so a column of figures can be typed faster than it is stored', async () => {
+  const { tap, typing, chosen, cell, state } = await openBudget();
+  await tap('B5');
+  for (const figure of ['1', '20', '300']) {
+    typing.type(figure);
+    typing.enter();
+  }
+  expect(chosen()).toBe('B8');
+  expect(state().typing).toMatchObject({ text: '=SUM(B5:B7)', caret: { start: 0, end: 11 } });
+  expect((await cell('B8')).shown).toBe('321');
+});
+
+test('a refused entry keeps its text and its cell, and says why', async () => {
+  const { tap, typing, chosen, state, showTab } = await openBudget();
+  await tap('B5');
+  typing.type('=1+*2');
+  typing.enter();
+  await tap('C9');
+  showTab(1);
+  expect([chosen(), state().sheet]).toEqual(['B5', 0]);
+  expect(state().typing).toMatchObject({ text: '=1+*2', cause: expect.stringContaining('*') });
+});
+
+test('an entry that could not be stored comes back into the bar', async () => {
+  const { tap, typing, chosen, state, editing } = await openBudget();
+  editing.session.edit = () => Promise.reject(new Error('The disk is full'));
+  await tap('B5');
+  typing.type('42');
+  typing.enter();
+  await vi.waitUntil(() => state().typing?.cause, { interval: 1 });
+  expect([chosen(), state().typing?.text]).toEqual(['B5', '42']);
+});
+
+test('taps put references into a formula, from other sheets too, and end it once it is whole', async () => {
+  const { tap, typing, state, showTab, stretchTo, middleOf, cell, chosen } = await openBudget();
+  await tap('B21');
+  await typing.pressFunction('MAX');
+  await tap('C5');
+  await tap('B5');
+  stretchTo(...(await middleOf('C7')));
+  expect(state().typing?.text).toBe('=MAX(B5:C7)');
+  typing.type('=MAX(B5:C7)+');
+  showTab(1);
+  await tap('C12');
+  expect(state().typing?.text).toBe('=MAX(B5:C7)+Summary!C12');
+  typing.enter();
+  expect([state().sheet, chosen(), (await cell('B21')).shown.replace(',', '')]).toEqual([
+    0,
+    'B22',
+    '15450',
+  ]);
+});
+
+test('Sum offers the numbers above, and Undo lands held typing and returns to its cell', async () => {
+  const { tap, sum, state, editing, chosen, cell, typing } = await openBudget();
+  await tap('C9');
+  await sum();
+  expect(state().typing?.text).toBe('=SUM(C5:C8)');
+  expect((await cell('C9')).typed).toBe('=SUM(C5:C8)');
+  await tap('F2');
+  typing.start();
+  await editing.undo();
+  expect([chosen(), (await cell('C9')).typed, state().typing]).toEqual(['C9', '', null]);
+});
+
+test('a formula’s references are found on their own sheet, and not in text or a function’s name', () => {
+  const formula = `=LOG10(a1)&"B2"+'Q 1'!C3:D4+Other!E5+$F$6`;
+  expect(rangesIn(formula, 'Sales', true)).toEqual(['A1', 'F6'].map(parseRange));
+  expect(rangesIn(formula, 'Q 1', false)).toEqual([parseRange('C3:D4')]);
+});
+
+test('a cell is revealed clear of the frozen panes, which give way when the keyboard leaves no room', async () => {
+  const view = await (await openBudget()).shown();
+  function cellsAt(height: number, ...points: [number, number][]) {
+    const layout = layOutGrid(view, view.used, { width: 390, height });
+    const from = revealing(
+      layout,
+      { zoom: USUAL_ZOOM, scrollX: 0, scrollY: 0 },
+      areaOf(view, parseRange('N40')!),
+    );
+    return points.map(([x, y]) => {
+      const { xPt, yPt } = sheetPointAt(layout, from, { x, y });
+      return cellName({ row: view.rows.lineAt(yPt), column: view.columns.lineAt(xPt) });
+    });
+  }
+  expect(cellsAt(600, [50, 35], [370, 580])).toEqual(['A1', 'N40']);
+  expect(cellsAt(120, [50, 35], [370, 100])).toEqual(['A38', 'N40']);
+});
