@@ -3,7 +3,13 @@ import type { WordEdit } from '@/domain/word';
 import { showError, showToast } from '@/store/notices';
 
 import type { Editing } from '../editing';
-import { joined, nextEdit, type Stroke } from './strokes';
+import { joined, located, nextEdit, type Stroke } from './strokes';
+
+export interface Landing {
+  /** What a stroke became. */
+  edit?: WordEdit;
+  wasRefused?: boolean;
+}
 
 type Job = Stroke | (() => Promise<void>);
 
@@ -11,7 +17,7 @@ type Job = Stroke | (() => Promise<void>);
 const HOLD_MS = 400;
 
 /** Hands typing and commands to the file in order. Each is made an edit only when its turn comes. */
-export function createEditQueue(editing: Editing<'docx'>, onLanded: (edit?: WordEdit) => void) {
+export function createEditQueue(editing: Editing<'docx'>, onLanded: (landing: Landing) => void) {
   let jobs: Job[] = [];
   let held: Stroke | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -20,7 +26,7 @@ export function createEditQueue(editing: Editing<'docx'>, onLanded: (edit?: Word
   const revisionNow = () => editing.store.getState().revision;
 
   async function landStroke(stroke: Stroke) {
-    const { edit, rest } = nextEdit(editing.file, stroke);
+    const { edit, rest } = nextEdit(editing.file, located(editing.file, stroke));
     const [{ phrase }, revision] = [stroke, revisionNow()];
     await editing.edit(edit, {
       joinsLast: lastStep.phrase === phrase && lastStep.revision === revision,
@@ -33,9 +39,9 @@ export function createEditQueue(editing: Editing<'docx'>, onLanded: (edit?: Word
   async function runJobs() {
     while (jobs.length > 0 && jobs[0] !== held) {
       const [job] = jobs;
-      let edit: WordEdit | undefined;
+      const landing: Landing = {};
       try {
-        if (typeof job !== 'function') edit = await landStroke(job);
+        if (typeof job !== 'function') landing.edit = await landStroke(job);
         else {
           jobs.shift();
           await job();
@@ -44,9 +50,10 @@ export function createEditQueue(editing: Editing<'docx'>, onLanded: (edit?: Word
         // Typing that could not be stored stays on the screen, and is tried again.
         if (!hasCode(error, 'cannotEdit')) throw error;
         jobs = jobs.filter((one) => !('key' in one && 'key' in job && one.key === job.key));
+        landing.wasRefused = true;
         showToast({ text: error.reason });
       }
-      onLanded(edit);
+      onLanded(landing);
     }
     if (jobs.length === 0) editing.holdTyping(null);
   }

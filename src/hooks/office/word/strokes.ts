@@ -13,6 +13,17 @@ export interface Stroke extends Typed {
   phrase: number;
 }
 
+/** A place that Enter has since left in an earlier paragraph is found there. */
+export function located<Place extends { key: number; fromEnd: number }>(
+  file: OpenWordDocument,
+  place: Place,
+  spansOf = (key: number) => file.paragraph(key).spans,
+): Place {
+  const fromEnd = place.fromEnd - textOfSpans(spansOf(place.key)).length - 1;
+  const key = fromEnd < 0 ? undefined : file.keyAt(file.indexOf(place.key) - 1);
+  return key === undefined ? place : located(file, { ...place, key, fromEnd }, spansOf);
+}
+
 /** Both as one, where the second starts at the first one's end. */
 export function joined(first: Stroke, second: Stroke): Stroke | null {
   const isAlike =

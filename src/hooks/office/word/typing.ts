@@ -1,11 +1,11 @@
-import type { ShownSpan, WordEdit } from '@/domain/word';
+import type { ShownSpan } from '@/domain/word';
 
 import type { Editing } from '../editing';
 import type { Caret, Selection } from './caret';
-import { createEditQueue } from './editQueue';
+import { createEditQueue, type Landing } from './editQueue';
 import { createFieldEvents, type Typed } from './fieldEvents';
 import { respelled, textOfSpans, widened, withChange } from './shownText';
-import type { Stroke } from './strokes';
+import { located, type Stroke } from './strokes';
 
 // A step of Undo ends at a pause, at a sentence's end, or when the caret is moved.
 const PAUSE_MS = 2000;
@@ -29,26 +29,31 @@ export function createTyping(editing: Editing<'docx'>, caret: Caret) {
     return withChange(spans, change, look, file.paragraph(key).markLook);
   }
 
-  function showLanded(edit?: WordEdit) {
-    const key = store.getState().caret?.key;
-    const before = key === undefined ? undefined : store.getState().typed.get(key);
+  function showLanded({ edit, wasRefused }: Landing) {
+    const { caret: old, typed: wasTyped } = store.getState();
     const typed = new Map<number, ShownSpan[]>();
-    const latest = (one: number) => typed.get(one) ?? file.paragraph(one).spans;
-    for (const stroke of queue.strokes())
+    const latest = (key: number) => typed.get(key) ?? file.paragraph(key).spans;
+    for (const waiting of queue.strokes()) {
+      const stroke = located(file, waiting, latest);
       typed.set(stroke.key, withStroke(latest(stroke.key), stroke));
+    }
+    const blocks = file.blocks();
+    if (wasRefused) store.setState({ emphasis: {} });
+    if (!old || !wasTyped.has(old.key)) return store.setState({ typed, blocks });
 
-    const text = textOfSpans(before ?? []);
-    const isReplaced = before && textOfSpans(latest(key!)).length !== text.length;
+    const text = textOfSpans(wasTyped.get(old.key)!);
+    const isReplaced = textOfSpans(latest(old.key)).length !== text.length;
     // A keyboard loses its place if the word that it is composing turns into capitals.
-    if (before && !isReplaced) typed.set(key!, respelled(latest(key!), text));
-    store.setState({ typed, blocks: file.blocks() });
-    if (isReplaced) {
+    if (!isReplaced && !wasRefused) typed.set(old.key, respelled(latest(old.key), text));
+    store.setState({ typed, blocks, caret: located(file, old, latest) });
+    if (isReplaced || wasRefused) {
       field.replace(text);
       caret.restore(hasFocus);
     }
     // A tracked join only marks the break, so the caret steps over it.
     const isMarked = edit?.kind === 'join' && file.restriction === 'tracked';
-    const previous = isMarked && file.keyAt(edit.paragraph) === key && caret.beside(key!, -1);
+    const previous =
+      isMarked && file.keyAt(edit.paragraph) === old.key && caret.beside(old.key, -1);
     if (previous) caret.put(previous);
   }
 
@@ -113,9 +118,8 @@ export function createTyping(editing: Editing<'docx'>, caret: Caret) {
     },
     onSelect(key: number, selection: Selection) {
       const now = store.getState().caret;
-      const isEcho =
-        now && selection.start === selection.end && field.isEcho(selection.end, now.fromEnd);
-      if (now?.key === key && !isEcho && caret.move(key, selection)) field.forget();
+      if (now?.key !== key || field.isEcho(selection, now.fromEnd)) return;
+      if (caret.move(key, selection)) field.forget();
     },
     onChange(key: number, reported: string) {
       const now = store.getState().caret;

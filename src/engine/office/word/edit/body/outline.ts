@@ -1,3 +1,4 @@
+import { AppError } from '@/domain/errors';
 import { LIMITS } from '@/domain/limits';
 import type { Task } from '@/domain/task';
 
@@ -56,7 +57,13 @@ export const elementOf = (content: Content) => (content.element ??= parseXml(con
 export async function cutBody(xml: string, task: Task): Promise<Branch> {
   async function cutBranch(source: string, tag: string, parent: Branch | null, depth: number) {
     const cut = await cutXml(source, tag, task);
-    if (!cut || depth > LIMITS.xmlDepth) throw damagedError();
+    if (!cut) throw damagedError();
+    if (depth > LIMITS.xmlDepth) {
+      throw new AppError(
+        'cannotOpen',
+        `Its tables are nested more than ${LIMITS.xmlDepth} levels deep.`,
+      );
+    }
     const items: Item[] = [];
     const branch: Branch = { key: newKey(), tag, parent, head: cut.head, tail: cut.tail, items };
     for (const piece of cut.pieces) {
