@@ -88,6 +88,8 @@ function callChoice(choose: Choice, nodes: Node[], scope: Scope, evaluate: Evalu
   };
   const result = pick(readOne, valueAt);
   if (!isForMany) return result;
+  // Outside an array formula, Excel and LibreOffice disagree about an IF over a range.
+  if (scope.mode === 'within' && nodes[0].type !== 'value') giveUp();
 
   const operands = nodes.map((_, at) => toOperand(valueAt(at), scope));
   return across(operands.filter(isMatrix), (row, column) => {

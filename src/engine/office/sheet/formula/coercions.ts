@@ -22,7 +22,7 @@ export const LONGEST_TEXT = 32_767;
 // Excel writes a number with an exponent once it would be longer than this without.
 const LONGEST_WITHOUT_EXPONENT = 20;
 const PLAIN_NUMBER = /^ *[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)? *$/i;
-const ONLY_FIGURES = /^[\s\d.,'/%+-]+$/;
+const ONLY_FIGURES = /^[\s\d.,:'/%+-]+$/;
 const EITHER_ORDER = /^\s*0?([1-9]|1[0-2])[/-]0?([1-9]|1[0-2])(?!\d)/;
 const DATE_FORMAT_IDS = [14, 15, 16, 17, 22];
 const DATE_WITHOUT_YEAR_ID = 16;
@@ -30,7 +30,7 @@ const DATE_WITHOUT_YEAR_ID = 16;
 /** As an English Excel reads it. */
 export function numberInText(text: string, is1904: boolean): number | undefined {
   if (PLAIN_NUMBER.test(text)) return Number.isFinite(+text) ? +text : undefined;
-  const parsed = /\d/.test(text) ? parseValue(text) : undefined;
+  const parsed = /\d/.test(text) ? parseValue(text.trim()) : undefined;
   if (typeof parsed?.value !== 'number') return undefined;
   return parsed.value - (DATE_FORMAT_IDS.includes(parsed.formatId ?? 0) ? epochOf(is1904) : 0);
 }

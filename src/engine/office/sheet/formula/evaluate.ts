@@ -66,6 +66,8 @@ function evaluateOperation(operator: string, args: Node[], scope: Scope, isLast 
   }
   const second = evaluate(args[1], scope);
   if (isReferenceOperator(operator)) {
+    // The library's tree does not tell `(A,B) C` from `A,B C`.
+    if (operator !== ',' && args[0].type === 'operation' && args[0].operator === ',') giveUp();
     if (isAreas(first) && isAreas(second)) return combine(operator, first, second);
     return [first, second].find(isError) ?? VALUE;
   }

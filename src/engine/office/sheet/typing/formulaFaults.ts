@@ -19,6 +19,8 @@ import type { Area } from '../formula/values';
 const { OPERATOR, FUNCTION, STRING, NUMBER, ERROR, UNKNOWN, REF_NAMED, REF_STRUCT } = tokenTypes;
 const LONGEST_QUOTED_TEXT = 255;
 const DEEPEST_BRACKETS = 64;
+// Our own limit: each sign makes the formula's tree one level deeper.
+const MOST_SIGNS = 500;
 const GIVES_REFERENCE =
   /^(ANCHORARRAY|CHOOSE|IFS?|INDEX|INDIRECT|OFFSET|SINGLE|SWITCH|XLOOKUP|TAKE|DROP)$/;
 
@@ -93,6 +95,12 @@ function faultOfCall(node: Node): string | undefined {
 /** What is wrong with a formula, in the user's words. */
 export function faultOfFormula(book: Book, all: readonly Piece[]): string | undefined {
   const pieces = all.filter((piece) => !isSpace(piece));
+  if (
+    pieces.filter(({ type, value }) => type === OPERATOR && /[^(),;{}]/.test(value)).length >
+    MOST_SIGNS
+  ) {
+    return `Deckle takes a formula of up to ${MOST_SIGNS} signs such as +. SUM adds a whole range.`;
+  }
   let depth = 0;
   for (const [at, piece] of pieces.entries()) {
     depth += piece.value === '(' ? 1 : piece.value === ')' ? -1 : 0;

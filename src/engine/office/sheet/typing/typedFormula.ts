@@ -11,6 +11,7 @@ import { fileSpelling } from './fileSpelling';
 import type { FormatFacts } from './formatFacts';
 import { faultOfFormula } from './formulaFaults';
 import { formatOfResult, worksOnRanges } from './formulaShape';
+import { refuseComma } from './typedNumber';
 import { plainSigns } from './typedValue';
 
 const LONGEST_FORMULA = 8192;
@@ -28,6 +29,8 @@ function tidy(typed: string): string {
   const bare = stretches.filter((_, at) => at % 2 === 0).join('"');
   // Where arguments are parted by semicolons, or there are none, a comma is the decimal mark.
   const hasDecimalCommas = bare.includes(';') || !/[\w.] *\(/.test(bare);
+  const unclear = !bare.includes(';') && /(?:^|[^\w$.])([1-9]\d{0,2},\d{3})(?!\d)/.exec(bare);
+  if (hasDecimalCommas && unclear) refuseComma(unclear[1]);
   const mended = stretches.map((stretch, at) =>
     at % 2 === 1
       ? stretch

@@ -1,6 +1,6 @@
 import { parseNumber } from 'numfmt';
 
-import { EXCEL_DIGITS } from '../formula/coercions';
+import { EXCEL_DIGITS, numberToText } from '../formula/coercions';
 import { ambiguous, CURRENCY_SIGNS, type Figure, type FormatFacts } from './formatFacts';
 
 const SIGN = `[${CURRENCY_SIGNS}]`;
@@ -26,6 +26,10 @@ function partsThousands(figure: string, unit: string, cell: FormatFacts): boolea
   if (mark === cell.groupMark) return true;
   if (mark === '.' || mark === cell.decimalMark) return false;
   if (unit === '$' || unit === '£' || (cell.kind === 'number' && cell.decimals < 3)) return true;
+  return refuseComma(figure);
+}
+
+export function refuseComma(figure: string): never {
   const [thousands, decimals] = [figure.replace(',', ''), figure.replace(',', '.')];
   return ambiguous(`${figure} can mean ${thousands} or ${decimals}. Type it in one of those ways.`);
 }
@@ -85,7 +89,7 @@ export function readNumber(text: string, cell: FormatFacts): Figure | undefined 
   const value = Number(`${/[(-]/.test(signs) ? '-' : ''}0${whole}.${decimals}0e${power}`) + 0;
   if (!Number.isFinite(value)) return undefined;
   if (isPercent && isBare && value !== 0 && Math.abs(value) < 0.01) {
-    const hundredfold = Number(`${value}e4`) || value * 1e4;
+    const hundredfold = numberToText(value * 1e4);
     ambiguous(`Here ${text} can mean ${text}% or ${hundredfold}%. Type it with the % sign.`);
   }
   const isScientific = exponent && isBare && cell.kind === 'general';

@@ -24,6 +24,7 @@ interface SortKey {
 function order(one: Scalar, other: Scalar, direction: number): number {
   if (one === null || other === null) return Number(one === null) - Number(other === null);
   if (!isError(one) && !isError(other)) return compare(one, other) * direction;
+  if (isError(one) && isError(other) && one.error !== other.error) giveUp();
   return (Number(isError(one)) - Number(isError(other))) * direction;
 }
 

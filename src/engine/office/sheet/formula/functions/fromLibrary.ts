@@ -9,6 +9,7 @@ const only = (isSure: boolean) => (isSure ? undefined : giveUp());
 const areWhole = (numbers: number[], most: number) =>
   numbers.every((number) => Number.isInteger(number) && number >= 0 && number <= most);
 const isFlag = (type = 0) => type === 0 || type === 1;
+const isUsualRate = (rate: number) => rate === 0 || (rate > -1 && Math.abs(rate) > 1e-6);
 const varies = (list: number[]) => list.some((number) => number !== list[0]);
 
 const ofList = (names: string, least: number, otherwise: Scalar, check?: Check<number[]>) =>
@@ -85,16 +86,20 @@ export const FROM_LIBRARY: Definitions = {
   ...take('nmm', 'FORECAST FORECAST.LINEAR', spreadOfBoth),
   ...take<number[][]>('mm', 'COVAR COVARIANCE.P COVARIANCE.S', ([list]) => only(list.length > 1)),
 
-  ...take('nnn|nn', 'PMT PV FV', ([rate, , , , type]) => only(rate > -1 && isFlag(type))),
+  ...take('nnn|nn', 'PMT PV FV', ([rate, , , , type]) => only(isUsualRate(rate) && isFlag(type))),
   ...take('nnn|nn', 'NPER', ([rate, , , , type]) => only(rate > 0 && isFlag(type))),
   ...take('nnnn|nn', 'IPMT PPMT', ([rate, period, periods, , , type]) =>
-    period < 1 || period >= periods + 1 ? NUM : only(rate >= 0 && rate < 0.5 && isFlag(type)),
+    period < 1 || period >= periods + 1
+      ? NUM
+      : only(isUsualRate(rate) && rate < 0.5 && isFlag(type)),
   ),
   ...take('NNNNNN', 'CUMIPMT CUMPRINC', ([rate, periods, , first, last]) =>
     only(rate < 0.5 && areWhole([periods, first, last], Math.min(periods, 2400))),
   ),
-  ...take<[number, number[]]>('nr(r)', 'NPV', ([rate, list]) =>
-    list.length === 0 ? 0 : only(rate > -1),
+  ...take<[number, number[]]>(
+    'nr(r)',
+    'NPV',
+    ([rate, list]) => only(rate > -1) ?? (list.length === 0 ? 0 : undefined),
   ),
   ...take('nnn', 'SLN', ([, , life]) => (life === 0 ? DIV0 : undefined)),
   ...take('nnnn', 'SYD', (numbers) =>

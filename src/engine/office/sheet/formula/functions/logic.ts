@@ -21,7 +21,7 @@ const judging = (judge: (trues: number, all: number) => boolean) =>
       if (toBoolean(value)) trues += times;
     };
     eachValue(list, scope, count, (value) =>
-      count(typeof value === 'string' ? (booleanInText(value) ?? value) : (value ?? false), 1),
+      count(typeof value === 'string' ? (booleanInText(value) ?? giveUp()) : (value ?? false), 1),
     );
     return all === 0 ? VALUE : judge(trues, all);
   });

@@ -86,7 +86,9 @@ function placeByModes(line: Matrix, wanted: Plain, match = 0, order = 1): number
   const isFromEnd = order === -1;
   const at = findExact(line, wanted, { usesWildcards: match === 2, isFromEnd });
   if (at >= 0 || Math.abs(match) !== 1) return at;
-  return wanted === null ? giveUp() : findNearest(line, wanted, match, isFromEnd);
+  const nearest = wanted === null ? giveUp() : findNearest(line, wanted, match, isFromEnd);
+  // Excel takes an empty cell to be above every value.
+  return nearest < 0 && match === 1 && line.values.includes(null) ? giveUp() : nearest;
 }
 
 export const LOOKUPS: Definitions = {

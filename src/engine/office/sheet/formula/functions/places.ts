@@ -41,7 +41,8 @@ export const PLACES: Definitions = {
     return { areas: [{ sheet: area.sheet, top, left, bottom, right }] };
   }),
   INDIRECT: defineMany('s|b', ([text, isA1 = true], { book, home }) => {
-    if (!isA1) giveUp();
+    // Excel also reads A01, and a reference with spaces around it.
+    if (!isA1 || /(^|[!:])\$?[a-z]{0,3}\$?0\d*(:|$)|^\s|\s$/i.test(text)) giveUp();
     const tree = treeOf({ text });
     if (tree.type !== 'range' && tree.type !== 'name' && tree.type !== 'table') {
       return /[:#!]/.test(text) && tree.type !== 'unreadable' ? giveUp() : REF;
@@ -52,7 +53,7 @@ export const PLACES: Definitions = {
   ADDRESS: define('nn|oos', (args) => {
     const [row, column] = [Math.floor(args[0]), Math.floor(args[1])];
     const [, , locks = 1, isA1 = 1, sheetName] = args;
-    if (!isA1 || sheetName === '' || !Number.isInteger(locks)) giveUp();
+    if (!isA1 || /^$|\[/.test(sheetName ?? '_') || !Number.isInteger(locks)) giveUp();
     if (row < 1 || row > SHEET_ROWS || column < 1 || column > SHEET_COLUMNS) return VALUE;
     if (locks < 1 || locks > 4) return VALUE;
     const name = `${locks % 2 ? '$' : ''}${columnName(column - 1)}${locks < 3 ? '$' : ''}${row}`;

@@ -33,11 +33,12 @@ export const RATES: Definitions = {
     return goBothWays ? rateOf(payments, guess) : NUM;
   }),
   RATE: define('nnn|nno', ([periods, payment, present, future = 0, isAtStart, guess = 0.1]) => {
-    if (!Number.isInteger(periods) || periods < 1 || periods > LONGEST_LOAN || guess <= -1)
-      giveUp();
+    if (!Number.isInteger(periods) || periods < 1 || periods > LONGEST_LOAN || guess <= 0) giveUp();
     const payments = new Array<number>(periods + 1).fill(payment);
     payments[0] = present + (isAtStart ? payment : 0);
     payments[periods] = future + (isAtStart ? 0 : payment);
-    return rateOf(payments, 0);
+    const rate = rateOf(payments, 0);
+    // Excel's own search fails far from where it starts.
+    return Math.abs(rate - guess) < 0.4 ? rate : giveUp();
   }),
 };

@@ -16,7 +16,7 @@ const toMultiple = (number: number, step: number, way: Way) =>
 
 const toPlaces = (way: Way) =>
   define('nn', ([number, places]) => {
-    const result = toMultiple(number, Number(`1e${-Math.trunc(places)}`), way);
+    const result = toMultiple(number, Number(`1e${Math.min(-Math.trunc(places), 308)}`), way);
     return places > 0 && (places > 300 || !Number.isFinite(result)) ? number : result;
   });
 

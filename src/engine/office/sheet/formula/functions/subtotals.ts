@@ -31,6 +31,7 @@ const IS_A_SUBTOTAL = /(SUBTOTAL|AGGREGATE)\(/i;
 
 interface Skips {
   hiddenRows: boolean;
+  filteredRows?: boolean;
   errors: boolean;
   subtotals: boolean;
 }
@@ -42,7 +43,7 @@ const isFiltered = (sheet: Sheet) => [sheet, ...sheet.tables].some(hasFilter);
 
 function remaining(matrix: Matrix, skips: Skips, scope: Scope, area?: Area): Matrix {
   const sheet = area && scope.book.sheets[area.sheet];
-  const skipsHidden = sheet && (skips.hiddenRows || isFiltered(sheet));
+  const skipsHidden = sheet && (skips.hiddenRows || (skips.filteredRows && isFiltered(sheet)));
   const isSkipped = (row: number, column: number) => {
     if (skipsHidden && isRowHidden(sheet, row)) return true;
     const cell = sheet && skips.subtotals ? cellAt(sheet, row, column) : undefined;
@@ -73,7 +74,12 @@ export const SUBTOTALS: Definitions = {
     const hiddenRows = code > 100;
     const number = Math.trunc(code) - (hiddenRows ? 100 : 0);
     if (number < 1 || number > LAST_OF_SUBTOTAL) return VALUE;
-    return total(number, list, { hiddenRows, errors: false, subtotals: true }, scope);
+    return total(
+      number,
+      list,
+      { hiddenRows, filteredRows: true, errors: false, subtotals: true },
+      scope,
+    );
   }),
   AGGREGATE: define('nna(r)', ([code, options, ...list], scope) => {
     const number = Math.trunc(code);

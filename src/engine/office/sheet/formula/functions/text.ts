@@ -11,6 +11,10 @@ import { eachValue, type List } from './lists';
 const QUOTED = /"[^"]*"|[\\_*].|\[[^\]]*\]|am\/pm|a\/p|general/gi;
 const FOREIGN_CODE = /[^\W\d_dmyhse]|[\u00c0-\u04ff]|[#0],[#0]{1,2}(?![#0,])/i;
 
+// The library lays out odd fractions, exponents and commas otherwise than Excel.
+const ODD_CODE = /^(?!#? ?\?+\/[?\d]+$).*[#0?][^dmy]*\/|^(?![#0]+(\.[#0]+)?e\+0+$).*e[+-]|,\./i;
+const REPEATED_SPAN = /\[([hms])+\](?:[^"]|"[^"]*")*?\1/i;
+
 function textsIn(list: List, scope: Scope, keepsEmpty: boolean): string[] {
   const texts: string[] = [];
   eachValue(list, scope, (value, times) => {
@@ -45,7 +49,13 @@ export const TEXT: Definitions = {
   }),
   TEXT: define('vs', ([value, code], { book }) => {
     const epoch1904 = book.source.is1904;
-    if (FOREIGN_CODE.test(code.replace(QUOTED, '')) || !isValidFormat(code)) {
+    const bare = code.replace(QUOTED, ' ');
+    if (
+      FOREIGN_CODE.test(bare) ||
+      ODD_CODE.test(bare) ||
+      REPEATED_SPAN.test(code) ||
+      !isValidFormat(code)
+    ) {
       giveUp(`Deckle does not know the format "${code}".`);
     }
     const shown = typeof value === 'string' ? (numberInText(value, epoch1904) ?? value) : value;
@@ -68,7 +78,7 @@ export const TEXT: Definitions = {
     const from = counted(start, 1) - 1;
     return text.slice(0, from) + other + text.slice(from + counted(count));
   }),
-  SUBSTITUTE: define('sss|n', ([text, old, other, which]) => {
+  SUBSTITUTE: define('sss|N', ([text, old, other, which]) => {
     const stretches = old ? text.split(old) : [text];
     if (which === undefined) return stretches.join(other);
     const after = stretches.splice(counted(which, 1));

@@ -1,7 +1,7 @@
 import { DIV0, isError, NA, NUM, VALUE } from '../../book/errors';
 import { numberInText, toNumber } from '../coercions';
 import { withoutDust } from '../operators';
-import { across, fail, type Scalar, type Scope, valueIn } from '../values';
+import { across, fail, giveUp, type Matrix, type Scalar, type Scope, valueIn } from '../values';
 import { define, type Definitions } from './define';
 import { eachNumber, eachValue, type List, numbersIn } from './lists';
 
@@ -63,7 +63,9 @@ const rank = (shareOfTies: number) =>
     return ties === 0 ? NA : before + 1 + (ties - 1) * shareOfTies;
   });
 
-const commonest = define('a(a)', (list, scope) => {
+const commonest = define('m(m)', (list, scope) => {
+  const isLoneOther = ({ values }: Matrix) => values.length === 1 && typeof values[0] !== 'number';
+  if (list.some(isLoneOther)) giveUp();
   const counts = new Map<number, number>();
   for (const number of numbersIn(list, scope)) counts.set(number, (counts.get(number) ?? 0) + 1);
   let [found, most]: [Scalar, number] = [NA, 1];
@@ -109,6 +111,7 @@ export const TOTALS: Definitions = {
   SUMPRODUCT: define('m(m)', (all, scope) => {
     const [{ height, width }] = all;
     if (all.some((one) => one.height !== height || one.width !== width)) return VALUE;
+    if (height * width === 1 && all.some(({ values }) => typeof values[0] === 'string')) giveUp();
     const productAt = (row: number, column: number) => {
       let product = 1;
       for (let at = 0; at < all.length; at++) {
