@@ -78,6 +78,16 @@ export function paintOf(pdfium: Pdfium, handle: Pointer, use: 'Fill' | 'Stroke')
   return { colour, alpha };
 }
 
+/** The colour that a paint shows on paper. */
+export function onWhite({ colour, alpha }: ReturnType<typeof paintOf>) {
+  if (alpha === 255) return colour;
+  const lighten = (digits: string) =>
+    Math.round(255 - ((255 - parseInt(digits, 16)) * alpha) / 255);
+  return colour
+    .replace(/../g, (digits) => lighten(digits).toString(16).padStart(2, '0'))
+    .toUpperCase();
+}
+
 function withOwnClip(pdfium: Pdfium, handle: Pointer, setting: Setting): Setting {
   const calls = pdfium.pdfium.wasmExports;
   const paths = calls.FPDFPageObj_GetClipPath(handle);

@@ -8,6 +8,10 @@ const SAMPLES_ALONG_SIDE = 8;
 const DARKEST_PAPER = 150;
 // Paper's grain lies within this of its middle tone.
 const GRAIN = 8;
+const FAINTEST_INK = 40;
+// In heights of a word.
+const REACH_ACROSS = 0.6;
+const REACH_DOWN = 0.25;
 
 const medianColour = (colours: ArrayLike<number>[]) =>
   [0, 1, 2].map(
@@ -47,10 +51,39 @@ export function whitenPaper(pixels: PagePixels, words: PageBox[]) {
   }
 }
 
+/** A word's box is seldom exact. Each edge that cuts ink moves out, if there is paper near. */
+function edgesAroundInk(pixels: PagePixels, word: PageBox, ground: number) {
+  const { widthPx, heightPx, rgba } = pixels;
+  const edges = edgesOf(pixels, word);
+  const lineHeightPx = edges.bottom - edges.top;
+
+  function isClear(isUpright: boolean, at: number) {
+    const [from, to] = isUpright ? [edges.top, edges.bottom] : [edges.left, edges.right];
+    for (let along = from; along <= to; along++) {
+      const pixel = isUpright ? along * widthPx + at : at * widthPx + along;
+      if (Math.abs(rgba[pixel * 4 + 1] - ground) > FAINTEST_INK) return false;
+    }
+    return true;
+  }
+
+  for (const side of ['top', 'bottom', 'left', 'right'] as const) {
+    const isUpright = side === 'left' || side === 'right';
+    const step = side === 'top' || side === 'left' ? -1 : 1;
+    const reachPx = lineHeightPx * (isUpright ? REACH_ACROSS : REACH_DOWN);
+    for (let at = edges[side]; Math.abs(at - edges[side]) <= reachPx; at += step) {
+      if (at < 0 || at >= (isUpright ? widthPx : heightPx)) break;
+      if (!isClear(isUpright, at)) continue;
+      edges[side] = at;
+      break;
+    }
+  }
+  return edges;
+}
+
 /** Paints over a word in the colour that surrounds it. */
 export function wipe(pixels: PagePixels, word: PageBox) {
-  const { left, right, top, bottom } = edgesOf(pixels, word);
   const [red, green, blue] = groundAround(pixels, word);
+  const { left, right, top, bottom } = edgesAroundInk(pixels, word, green);
   const packed = new Uint32Array(pixels.rgba.buffer);
   for (let y = top; y <= bottom; y++) {
     const start = y * pixels.widthPx;

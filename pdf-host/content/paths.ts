@@ -3,7 +3,15 @@ import type { TextPoint } from '@/domain/pageText';
 import { encloses, grown, heightOf, overlapOf, widthOf } from '@/utils/pageBoxes';
 
 import type { Pdfium } from '../pdfium';
-import { boxAround, type Matrix, matrixOf, type PageObject, paintOf, pointOf } from './objects';
+import {
+  boxAround,
+  type Matrix,
+  matrixOf,
+  onWhite,
+  type PageObject,
+  paintOf,
+  pointOf,
+} from './objects';
 
 export type PathShape = Omit<Shape, 'objects'>;
 
@@ -88,7 +96,8 @@ export function shapesOfPath(pdfium: Pdfium, object: PageObject): PathShape[] {
   const isOneColour = paints.every(({ colour }) => colour === paints[0].colour);
   const isSeeThrough = Boolean(calls.FPDFPageObj_HasTransparency(handle)) || object.isInGroup;
   const art: PathShape = { ...object.box, kind: 'art' };
-  if (isOneColour) art.colour = paints[0].colour;
+  if (isOneColour) art.colour = onWhite(paints[0]);
+  if (isSeeThrough && !uses.includes('Stroke')) art.isSeeThrough = true;
   if (object.hasShapedClip || paints.some(({ alpha }) => alpha < OPAQUE)) return [art];
   const matrix = matrixOf(pdfium, handle, object.toPage);
   const outlines = readOutlines(pdfium, object, matrix);

@@ -1,7 +1,7 @@
 import type { TextStyle } from '@/domain/pageContent';
 
 import { type Pdfium, type Pointer, SCRATCH_BYTES } from '../pdfium';
-import { matrixOf, type PageObject, paintOf } from './objects';
+import { matrixOf, onWhite, type PageObject, paintOf } from './objects';
 
 type FontStyle = Omit<TextStyle, 'sizePt' | 'colour'>;
 
@@ -14,7 +14,8 @@ const STROKED = 1;
 const FILLED_AND_STROKED = 2;
 const UNPAINTED = [3, 7];
 
-const BOLD_NAME = /bold|black|heavy|demi|-medi(?!um)|[-.](bd|blk|b$)|^(cm|sf|ec)(ss)?bx|^cmb\d/i;
+const BOLD_NAME =
+  /bold|black|heavy|demi|-medi(?!um)|[-.](bd|blk|b$)|^(cm|sf|ec)((ss)?bx|sx|bi|rb)|^cmb\d/i;
 const ITALIC_NAME = /ital|obli|slant|kursiv|^(cm|sf|ec)(ti|mi|sl|bxti)\d/i;
 // Adobe's short form, as in "MinionPro-BoldIt".
 const SHORT_ITALIC_NAME = /-\w*It(MT)?$/;
@@ -25,7 +26,11 @@ const LEAST_SLANT = 0.14;
 function readFont(pdfium: Pdfium, font: Pointer): FontStyle {
   const length = pdfium.FPDFFont_GetBaseFontName(font, pdfium.scratch, SCRATCH_BYTES);
   const isNamed = length > 0 && length <= SCRATCH_BYTES;
-  const fullName = isNamed ? pdfium.pdfium.UTF8ToString(pdfium.scratch) : '';
+  const fullName = isNamed
+    ? new TextDecoder().decode(
+        pdfium.pdfium.HEAPU8.slice(pdfium.scratch, pdfium.scratch + length - 1),
+      )
+    : '';
   const fontName = fullName.replace(/^[A-Z]{6}\+/, '');
   const flags = Math.max(0, pdfium.FPDFFont_GetFlags(font));
   // PDFium guesses a weight from the width of stems, so it counts only where the name says nothing.
@@ -72,13 +77,4 @@ export function createStyleList(pdfium: Pdfium) {
   }
 
   return { styles, indexOf };
-}
-
-function onWhite({ colour, alpha }: ReturnType<typeof paintOf>) {
-  if (alpha === 255) return colour;
-  const lighten = (digits: string) =>
-    Math.round(255 - ((255 - parseInt(digits, 16)) * alpha) / 255);
-  return colour
-    .replace(/../g, (digits) => lighten(digits).toString(16).padStart(2, '0'))
-    .toUpperCase();
 }

@@ -9,6 +9,7 @@ import { findLines, isUnknown } from '../text/lines';
 import type { ListedPage } from './drawObjects';
 import { boxAround } from './objects';
 import { rounded } from './shapes';
+import { joinSpacedLetters } from './spacedOut';
 import { createStyleList } from './textStyles';
 
 const FULL_STOP = 46;
@@ -17,6 +18,10 @@ const LEADER_DOTS = 4;
 const WIDEST_JOIN = 0.7;
 const SAME_BASELINE = 0.12;
 
+// Icon fonts use the private area. Symbol and Wingdings have a part of it that is well known.
+const isPrivate = (code: number) => code >= 0xe000 && code <= 0xf8ff && code >> 8 !== 0xf0;
+const isNameless = (code: number) =>
+  (isUnknown(code) && (code < 9 || code > 13)) || isPrivate(code) || code === 0xfffd;
 const isAccent = (code: number) => code >= 0x300 && code <= 0x36f;
 
 /** The places in a line at which a row of leading dots begins or ends. */
@@ -31,7 +36,7 @@ function leaderEdgesIn(line: Line, codes: number[]) {
 
 /**
  * A page's words with their styles and places, in the lines that the viewer also reads. `unspelt`
- * are the objects whose signs stand for no character, such as a formula's tall brackets.
+ * are the objects whose signs stand for no character, such as icons and tall brackets.
  */
 export function readWords(
   pdfium: Pdfium,
@@ -61,8 +66,15 @@ export function readWords(
   withTextPage(pdfium, page, ({ textPage, codes }) => {
     const objectAt = (index: number) =>
       numbers.get(pdfium.pdfium.wasmExports.FPDFText_GetTextObject(textPage, index));
+    codes.forEach((code, index) => isNameless(code) && unspelt.add(objectAt(index) ?? -1));
+    if (unspelt.size > 0) {
+      codes.forEach(
+        (code, index) => code > 32 && !isNameless(code) && unspelt.delete(objectAt(index) ?? -1),
+      );
+    }
     const measurer = createMeasurer(pdfium, page, textPage);
-    for (const characters of findLines(codes, measurer)) {
+    for (const found of findLines(codes, measurer)) {
+      const characters = joinSpacedLetters(found, codes, measurer);
       const leaderEdges = leaderEdgesIn(characters, codes);
       let line: ContentLine | undefined;
       let word: ContentWord | undefined;
@@ -71,7 +83,7 @@ export function readWords(
         if (index === SPACE || leaderEdges.has(at)) word = undefined;
         if (index === SPACE) return;
         const number = objectAt(index);
-        if (number === undefined) return;
+        if (number === undefined || unspelt.has(number)) return;
         const code = codes[index];
         const letter = code === LINE_END_HYPHEN ? '-' : String.fromCodePoint(code);
         if (word && isAccent(code)) return void (word[0] += letter);
@@ -94,11 +106,6 @@ export function readWords(
           [word[5], word[6]] = [Math.min(word[5], number), Math.max(word[6] ?? word[5], number)];
       });
     }
-    codes.forEach((code, index) => {
-      const number =
-        isUnknown(code) && !/\s/.test(String.fromCharCode(code)) ? objectAt(index) : undefined;
-      if (number !== undefined && styleIndexes[number] === undefined) unspelt.add(number);
-    });
   });
   for (const line of lines) {
     line.words = line.words.filter((word) => isInsideClip(word, line.angleDeg));

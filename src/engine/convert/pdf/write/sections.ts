@@ -1,0 +1,126 @@
+// Each page starts a section, and so does each change in its number of columns.
+import {
+  Bookmark,
+  Column,
+  ColumnBreak,
+  type IColumnsAttributes,
+  type ISectionOptions,
+  PageOrientation,
+  Paragraph,
+  type ParagraphChild,
+  SectionType,
+  WpsShapeRun,
+} from 'docx';
+
+import { heightOf, widthOf } from '@/utils/pageBoxes';
+
+import { type Block, HAIRLINE_PT, type Table, type WordPage } from '../blocks';
+import { cutBefore } from '../measures';
+import { type Desk, type Draft, draftBlocks, finish, isTable } from './blocks';
+import { spacerOf } from './paragraphs';
+import { floatingAt, writePicture } from './pictures';
+import { extentTwips, pixels, twips } from './units';
+
+interface Stretch {
+  drafts: Draft[];
+  column?: IColumnsAttributes;
+}
+
+const isColumns = (block: Block): block is Table =>
+  block.kind === 'table' && Boolean(block.isColumns);
+
+function draftColumns({ cells, widthsPt, beforePt: gapPt }: Table, desk: Desk): Stretch {
+  const drafts = cells.flatMap(({ blocks }, index): Draft[] => {
+    const [first] = blocks;
+    // LibreOffice drops a gap at the end of a section, and moves every column by one at its start.
+    const beforePt = Math.max(0, gapPt + (first?.beforePt ?? 0) - HAIRLINE_PT);
+    if (first) first.beforePt = beforePt;
+    const own = draftBlocks(blocks, desk);
+    // In a paragraph of its own, a break leaves the same room in Word as in LibreOffice.
+    if (index > 0) return [{ ...spacerOf(), children: [new ColumnBreak()] }, ...own];
+    return beforePt > HAIRLINE_PT || isTable(own[0]) ? [spacerOf(), ...own] : own;
+  });
+  const children = cells.map(
+    ({ gutterPt = 0 }, index) =>
+      new Column({ width: extentTwips(widthsPt[index] - gutterPt), space: extentTwips(gutterPt) }),
+  );
+  return { drafts, column: { count: cells.length, equalWidth: false, children } };
+}
+
+function draftStretches(blocks: Block[], desk: Desk): Stretch[] {
+  if (blocks.length === 0) return [{ drafts: [] }];
+  return cutBefore(blocks, (block, before) => isColumns(block) || isColumns(before)).map((group) =>
+    isColumns(group[0]) ? draftColumns(group[0], desk) : { drafts: draftBlocks(group, desk) },
+  );
+}
+
+function floatsOf({ pictures, textBoxes }: WordPage, desk: Desk): ParagraphChild[] {
+  const images = pictures.flatMap((picture, order) =>
+    writePicture(picture.figure, picture, desk, (box) =>
+      floatingAt(box, order, picture.isBehindText),
+    ),
+  );
+  const texts = textBoxes.map(
+    (box, order) =>
+      new WpsShapeRun({
+        type: 'wps',
+        transformation: { width: pixels(widthOf(box)), height: pixels(heightOf(box)) },
+        floating: floatingAt(box, pictures.length + order, false),
+        bodyProperties: { margins: { top: 0, right: 0, bottom: 0, left: 0 } },
+        children: finish(draftBlocks(box.blocks, { ...desk, lists: undefined })).filter(
+          (one) => one instanceof Paragraph,
+        ),
+      }),
+  );
+  return [...images, ...texts];
+}
+
+function paperOf({ widthPt, heightPt, body, header, footer }: WordPage) {
+  const [shortSide, longSide] = [
+    twips(Math.min(widthPt, heightPt)),
+    twips(Math.max(widthPt, heightPt)),
+  ];
+  const orientation = widthPt > heightPt ? PageOrientation.LANDSCAPE : PageOrientation.PORTRAIT;
+  return {
+    size: { width: shortSide, height: longSide, orientation },
+    margin: {
+      top: extentTwips(body.topPt),
+      right: extentTwips(widthPt - body.rightPt),
+      bottom: extentTwips(heightPt - body.bottomPt),
+      left: extentTwips(body.leftPt),
+      header: extentTwips(header?.distancePt ?? 0),
+      footer: extentTwips(footer?.distancePt ?? 0),
+    },
+  };
+}
+
+export interface PageOpening extends Pick<ISectionOptions, 'headers' | 'footers'> {
+  /** Where it does not follow from the page before. */
+  firstNumber?: number;
+  bookmark?: string;
+}
+
+export function sectionsOf(page: WordPage, opening: PageOpening, desk: Desk): ISectionOptions[] {
+  const { headers, footers, firstNumber, bookmark } = opening;
+  const stretches = draftStretches(page.blocks, desk);
+  const anchored = floatsOf(page, desk);
+  if (bookmark) anchored.push(new Bookmark({ id: bookmark, children: [] }));
+  const { drafts } = stretches[0];
+  const first = drafts.length === 0 || isTable(drafts[0]) ? spacerOf() : drafts.shift()!;
+  if (!isTable(first))
+    drafts.unshift({ ...first, children: [...anchored, ...(first.children ?? [])] });
+
+  const paper = paperOf(page);
+  return stretches.map(({ drafts: own, column }, index) => {
+    const children = finish(own);
+    if (index > 0)
+      return { properties: { type: SectionType.CONTINUOUS, page: paper, column }, children };
+    const numbered = { ...paper, pageNumbers: { start: firstNumber } };
+    return {
+      properties: { type: SectionType.NEXT_PAGE, page: numbered, column },
+      headers,
+      footers,
+      children,
+    };
+  });
+}
