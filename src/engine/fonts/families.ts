@@ -7,7 +7,14 @@ import {
   SIGN_FACES,
 } from '@/domain/ports/fonts';
 
-import { LIKENESSES, LINE_EMS, type LineEms, NOTO_LINE_EMS, TWINS } from './knownFamilies';
+import {
+  arabicSizeOf,
+  LIKENESSES,
+  LINE_EMS,
+  type LineEms,
+  NOTO_LINE_EMS,
+  TWINS,
+} from './knownFamilies';
 import { createRecall } from './recall';
 
 export type FontKind = 'serif' | 'sans' | 'mono';
@@ -27,6 +34,7 @@ export interface Typeface {
   isItalic: boolean;
   /** For its own face only. */
   widthScale: number;
+  arabicSize: number;
   line: LineEms;
   /** Every character has the width that it has in the font that was asked for. */
   isTwin: boolean;
@@ -71,11 +79,24 @@ function choose(wish: FontWish): Typeface {
   const isItalic = !!wish.isItalic || SLANTED.test(whole);
   const standIn = (family: OfficeFamily, widthScale: number, line = LINE_EMS[family]) => {
     const faces = facesOf(family, isBold, isItalic);
-    return { faces, isBold, isItalic, widthScale, line, isTwin: false };
+    return {
+      faces,
+      isBold,
+      isItalic,
+      widthScale,
+      arabicSize: arabicSizeOf(name),
+      line,
+      isTwin: false,
+    };
   };
 
   if (name === 'notosans') {
-    return { ...standIn('Arimo', 1, NOTO_LINE_EMS), faces: FALLBACK_FACES, isTwin: true };
+    return {
+      ...standIn('Arimo', 1, NOTO_LINE_EMS),
+      faces: FALLBACK_FACES,
+      arabicSize: 1,
+      isTwin: true,
+    };
   }
   const twin = OFFICE_FAMILIES.find((family) => TWINS[family].test(name));
   if (twin) return { ...standIn(twin, 1), isTwin: true };

@@ -24,6 +24,10 @@ export const TWINS: Record<OfficeFamily, RegExp> = {
   Cousine: /^(courier(new)?|cousine|liberationmono|cumberland|nimbusmono.*)$/,
 };
 
+/** The share of the font size at which Noto's Arabic looks as large as that of a document's font. */
+export const arabicSizeOf = (name: string) =>
+  /^(traditionalarabic|sakkalmajalla|arabictypesetting)/.test(name) ? 0.7 : 0.85;
+
 type Likeness = readonly [
   name: RegExp,
   family: OfficeFamily,
@@ -76,6 +80,9 @@ export const LIKENESSES: readonly Likeness[] = [
   [/^(new)?century/, 'Tinos', 1.14, 1.21, [0.986, 0.216, 0]],
   [/^merriweather$/, 'Tinos', 1.22, 1.19, [0.984, 0.273, 0]],
   [/^rockwell$/, 'Caladea', 1.1, 1.1, [0.946, 0.228, 0]],
+  [/^traditionalarabic/, 'Tinos', 1, 1, [0.994, 0.5, 0]],
+  [/^simplifiedarabic/, 'Arimo', 1, 1, [1.18, 0.478, 0]],
+  [/^sakkalmajalla/, 'Carlito', 1, 1, [0.884, 0.513, 0]],
   [/^symbol$/, 'Tinos', 1, 1, [0.891, 0.211, 0]],
   [/^(wing|web)dings/, 'Arimo', 1, 1, [0.899, 0.211, 0]],
   [/simsun|mincho|mingliu|batang|song|kai|[宋明楷]|바탕/, 'Tinos', 1, 1, EAST_ASIAN_LINE_EMS],

@@ -25,3 +25,6 @@ export function readMetrics(file: Uint8Array) {
       view.getInt16(glyph < count ? 4 * glyph + 2 : 2 * (count + glyph)),
   };
 }
+
+/** In whole degrees. To give it, fontkit first unpacks the name of every glyph. */
+export const italicAngleOf = (file: Uint8Array) => viewOf(tableOf(file, 'post')).getInt16(4);

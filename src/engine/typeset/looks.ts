@@ -13,9 +13,7 @@ import type { LineMetrics, TextStyle } from './types';
 const SCRIPT_SIZE = 0.6;
 const SCRIPT_SHIFT = { super: 0.34, sub: -0.12 };
 const SMALL_CAPS_SIZE = 0.8;
-// Noto's Arabic is this much larger than that of Arial and Times, which documents are written in.
-const ARABIC_SIZE = 0.85;
-// Word's limits. A damaged file may state any size, or none.
+// PowerPoint goes up to 4,000 pt. A damaged file may state any size, or none.
 const [SMALLEST_PT, LARGEST_PT, USUAL_PT] = [0.1, 4000, 10];
 
 /** One face as one style uses it. */
@@ -39,7 +37,7 @@ export interface Look {
 }
 
 function createLook(fonts: Fonts, notes: Notes, style: TextStyle): Look {
-  const { faces, isBold, isItalic, widthScale, line, isTwin } = typefaceOf(style);
+  const { faces, isBold, isItalic, widthScale, arabicSize, line, isTwin } = typefaceOf(style);
   const sizePt = Math.min(LARGEST_PT, Math.max(SMALLEST_PT, style.sizePt || USUAL_PT));
   const shiftPt = style.baselineShiftPt ?? (style.script ? SCRIPT_SHIFT[style.script] * sizePt : 0);
   // Superscripts and subscripts stay within the line of their full-sized text.
@@ -60,7 +58,7 @@ function createLook(fonts: Fonts, notes: Notes, style: TextStyle): Look {
     const share =
       (style.script ? SCRIPT_SIZE : 1) *
       (isSmallCapital ? SMALL_CAPS_SIZE : 1) *
-      (isArabic && faces[0] !== 'Noto Sans' ? ARABIC_SIZE : 1);
+      (isArabic ? arabicSize : 1);
     if (!isSymbolic && style.family && (name === faces[0] || (!isTwin && isEastAsian))) {
       notes.replacedFont(style.family, own.family, isTwin);
     }

@@ -142,3 +142,22 @@ it('cancelling while a picture is read stops the file, and is not taken for a ba
   await expect(writing).rejects.toMatchObject({ code: 'cancelled' });
   expect(notes.list()).toEqual([]);
 });
+
+it('a fault in laying the document out is not reported as a failed save', async () => {
+  const { ports, typesetter } = await openDrawing();
+  const fault = new RangeError('No such column');
+  const request = { notes: typesetter.notes, produce: () => Promise.reject(fault) };
+
+  await expect(writeDrawnPdf(ports, request, 'data/out', createTask())).rejects.toBe(fault);
+});
+
+it('a group that is written in several slices keeps all its items, in order and in place', async () => {
+  const { typesetter, readBack } = await openDrawing();
+  const numbers = Array.from({ length: 1200 }, (_, index) => `${index}`);
+  const items = numbers.flatMap((text, index) =>
+    typesetter.label(text, { family: 'Arial', sizePt: 8 }, { xPt: -500, baselinePt: 10 * index }),
+  );
+  const page = pageOf([{ kind: 'group', matrix: [1, 0, 0, 1, 510, 20], items }], 100, 12_100);
+
+  expect(await readBack(page)).toBe(numbers.join(' '));
+});

@@ -4,6 +4,7 @@ import type { Task } from '@/domain/task';
 
 import type { OpenFace } from '../../fonts/faces';
 import { subsetOf } from '../../fonts/subset';
+import { italicAngleOf } from '../../fonts/tables';
 import { newStream, type StreamEntries } from '../../pdf/newStream';
 import { toUnicodeOf } from '../../pdf/toUnicode';
 
@@ -79,7 +80,7 @@ export function createSubsetFont(face: OpenFace) {
       FontName: BaseFont,
       Flags: FLAG_SYMBOLIC,
       FontBBox: [minX, minY, maxX, maxY].map(scaled),
-      ItalicAngle: font.italicAngle,
+      ItalicAngle: italicAngleOf(face.file),
       Ascent: scaled(font.ascent),
       Descent: scaled(font.descent),
       CapHeight: scaled(font.capHeight),

@@ -33,6 +33,8 @@ export async function writeDrawnPdf(
   task: Task,
 ): Promise<number> {
   const Kids: Slot[] = [];
+  // The Files port calls whatever stops a file a failed save, which a fault in the document is not.
+  let [writeFault, layoutFault]: unknown[] = [];
   await writePdf(ports.files, { target, version: '1.5' }, task, async (writer) => {
     const Pages = writer.reserve();
     const drawings = createDrawings(ports, writer, notes, task);
@@ -58,7 +60,12 @@ export async function writeDrawnPdf(
       await writer.drain();
     }
 
-    await produce(addPage);
+    try {
+      await produce((page) => addPage(page).catch((error) => Promise.reject((writeFault = error))));
+    } catch (error) {
+      if (error !== writeFault) layoutFault = error;
+      throw error;
+    }
     if (Kids.length === 0) await addPage({ widthPt: A4.shortPt, heightPt: A4.longPt, items: [] });
     await drawings.embedFonts();
     const Outlines = await navigation.finish();
@@ -68,6 +75,6 @@ export async function writeDrawnPdf(
       Root: writer.add(fresh.obj({ Type: 'Catalog', Pages, Outlines })),
       Info: writer.add(fresh.obj({ Producer: PRODUCER, Title })),
     };
-  });
+  }).catch((error) => Promise.reject(layoutFault ?? error));
   return Kids.length;
 }
