@@ -64,12 +64,12 @@ export function readFormula(tag: string, text: string, cellXml: string): Formula
   return { kind, text, tag, group, range: ref ? parseRange(ref) : undefined };
 }
 
-/** A cell as Excel and most others write it. Matching it is ten times as fast as the XML parser. */
+/** A cell as Excel and most others write it. Matching it is far quicker than parsing it. */
 const usualCell = (p: string) =>
   new RegExp(
     `<${p}c(?: r="([A-Z]+)\\d+")?(?: t="(\\w+)")?(?: s="(\\d+)")?(?: t="(\\w+)")?(?: cm="\\d+")?(?: ?/>|>` +
       `(?:(<${p}f(?: \\w+="[^"]*")* ?/?>)(?:([^<\\r]*)</${p}f>)?)?` +
-      `(?:<${p}v>([^<\\r]*)</${p}v>|<${p}v( ?)/>|` +
+      `(?:<${p}v(?: xml:space="preserve")?>([^<\\r]*)</${p}v>|<${p}v( ?)/>|` +
       `<${p}is><${p}t(?: xml:space="preserve")?>([^<\\r]*)</${p}t></${p}is>)?</${p}c>)`,
     'y',
   );

@@ -34,7 +34,7 @@ export function worksOnRanges(book: Book, root: Node, home: Area): boolean {
     return (
       isMany ||
       (name === 'INDEX' && args.slice(1).some(takesLine)) ||
-      (name === 'XLOOKUP' && isBlock(args[2]))
+      (name === 'XLOOKUP' && args.slice(2, 3).some(isBlock))
     );
   }
 

@@ -1,5 +1,5 @@
 import { CALC, isError, VALUE } from '../../book/errors';
-import { toBoolean, toNumber } from '../coercions';
+import { finite, toBoolean, toNumber } from '../coercions';
 import { compare } from '../compare';
 import { fail, giveUp, heldRows, makeMatrix, type Matrix, type Scalar, valueIn } from '../values';
 import { defineMany, type Definitions } from './define';
@@ -7,10 +7,11 @@ import { defineMany, type Definitions } from './define';
 const transposed = (matrix: Matrix) =>
   makeMatrix(matrix.width, matrix.height, (row, column) => valueIn(matrix, column, row));
 
-const turnedIf = (isTurned: unknown, matrix: Matrix) => (isTurned ? transposed(matrix) : matrix);
-const upTo = (length: number) => Array.from({ length }, (_, at) => at);
+export const turnedIf = (isTurned: unknown, matrix: Matrix) =>
+  isTurned ? transposed(matrix) : matrix;
+export const upTo = (length: number) => Array.from({ length }, (_, at) => at);
 
-const withRows = (matrix: Matrix, rows: number[]) =>
+export const withRows = (matrix: Matrix, rows: number[]) =>
   rows.length === 0
     ? fail(CALC)
     : makeMatrix(rows.length, matrix.width, (row, column) => valueIn(matrix, rows[row], column));
@@ -46,7 +47,9 @@ export const ARRAYS: Definitions = {
     const [height, width] = [Math.trunc(rows), Math.trunc(columns)];
     if (rows < 0 || columns < 0) return VALUE;
     if (height === 0 || width === 0) return CALC;
-    return makeMatrix(height, width, (row, column) => start + (row * width + column) * step);
+    return makeMatrix(height, width, (row, column) =>
+      finite(start + (row * width + column) * step),
+    );
   }),
   FILTER: defineMany('mm|a', ([source, wanted, ifNone = CALC]) => {
     const isDown = wanted.width === 1 && wanted.height === source.height;

@@ -8,6 +8,7 @@ import { LOGIC } from './logic';
 import { LOOKUPS } from './lookups';
 import { PLACES } from './places';
 import { RATES } from './rates';
+import { RESHAPING } from './reshaping';
 import { ROUNDING } from './rounding';
 import { SUBTOTALS } from './subtotals';
 import { TEXT } from './text';
@@ -23,6 +24,7 @@ export const CALCULATED = {
   ...LOOKUPS,
   ...PLACES,
   ...RATES,
+  ...RESHAPING,
   ...ROUNDING,
   ...SUBTOTALS,
   ...TEXT,
