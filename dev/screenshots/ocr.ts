@@ -61,6 +61,15 @@ async function findScan({ page, tap, shot, pick }: Visitor) {
   await pick('Gallery', 'photos/lease.jpg');
   await tap('Export');
   await shot('export-not-searchable');
+  await tap('Export PDF');
+  await tap('Open');
+  await tap('Search');
+  await page.getByRole('searchbox').fill('tenant');
+  await page.getByText('Reading scanned page').waitFor();
+  await shot('viewer-reading-scan');
+  await page.getByTestId('current-match').waitFor();
+  await shot('viewer-scan-matches');
+  for (const button of ['Close search', 'Back', 'Edit pages', 'Export']) await tap(button);
   await tap(/^Searchable text/, 'switch');
   await page.getByText('cannot be read').scrollIntoViewIfNeeded();
   await shot('export-searchable');
@@ -70,9 +79,9 @@ async function findScan({ page, tap, shot, pick }: Visitor) {
   await page.getByRole('searchbox').fill('deposit');
   await page.getByText(/^Page \d+: /).waitFor();
   await shot('library-text-search');
-  await tap(/^Scan \d/);
+  await tap(/^lease PDF/);
   await page.getByTestId('current-match').waitFor();
-  await shot('scan-opened-on-match');
+  await shot('opened-on-match');
 }
 
 export async function ocr(visitor: Visitor) {

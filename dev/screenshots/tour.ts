@@ -10,6 +10,7 @@ import { sheets } from './sheets';
 import { slides } from './slides';
 import { tools } from './tools';
 import { viewer } from './viewer';
+import { word } from './word';
 
 export interface Visitor {
   page: Page;
@@ -29,6 +30,7 @@ export const LEGS = {
   tools,
   ocr,
   viewer,
+  word,
   sheets,
   slides,
   convert,

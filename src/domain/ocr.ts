@@ -1,6 +1,7 @@
 import type { DocumentType, Timestamp } from './document';
 import type { PageRecipe, PreparedPage } from './engine';
 import type { OpenPdf, PageRegion } from './openPdf';
+import type { PageText } from './pageText';
 import type { StoredPath } from './ports/files';
 import type { Script } from './ports/recogniser';
 import type { Task } from './task';
@@ -36,6 +37,8 @@ export interface ReadTerms {
 }
 
 export interface PageQuestion {
+  /** The page's own text, where the caller has read it already. */
+  own?: PageText;
   /** The page turned out to be a scan that has not been read, so the answer will take a while. */
   onRecognising?(): void;
 }

@@ -164,7 +164,8 @@ describe('the sweep', () => {
     await startSettled(phone);
 
     const thumbnail = expect.stringContaining('data/thumbnails/');
-    expect([...phone.files.stored.keys()]).toEqual([lease.path, thumbnail, ...foreign]);
+    const text = expect.stringContaining('data/texts/');
+    expect([...phone.files.stored.keys()]).toEqual([lease.path, thumbnail, text, ...foreign]);
   });
 
   test('spares a file that is written but not yet committed', async () => {

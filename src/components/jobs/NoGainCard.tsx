@@ -18,7 +18,7 @@ const TITLES: Partial<Record<JobKind, string>> = {
 
 /** The job worked but gained nothing, which is neither a green result nor a failure. */
 export function NoGainCard({ card, onDismiss }: NoGainCardProps) {
-  const title = TITLES[card.kind] ?? 'Nothing to add';
+  const title = TITLES[card.kind] ?? 'No words to add';
   return (
     <Card role="group" aria-label={title}>
       <CardHead

@@ -35,17 +35,22 @@ export function ReadText({ text }: { text: string }) {
   useLayoutEffect(() => hideToast(), []);
 
   /** A selection shows only while its field has the focus. */
-  function onField(action: () => void) {
+  function selectAll() {
     field.current?.focus();
-    action();
+    choice.selectAll();
+  }
+
+  function send(way: () => void) {
+    if (choice.selection.start !== choice.selection.end) field.current?.focus();
+    way();
   }
 
   return (
     <View style={styles.whole}>
       <View style={styles.actions}>
-        <Action label="Copy" icon="copy-outline" onPress={() => onField(choice.copy)} />
-        <Action label="Share" icon="share-social-outline" onPress={() => onField(choice.share)} />
-        <Action label="Select all" icon="scan-outline" onPress={() => onField(choice.selectAll)} />
+        <Action label="Copy" icon="copy-outline" onPress={() => send(choice.copy)} />
+        <Action label="Share" icon="share-social-outline" onPress={() => send(choice.share)} />
+        <Action label="Select all" icon="scan-outline" onPress={selectAll} />
       </View>
       <View style={[styles.box, { backgroundColor: colors.panel, borderColor: colors.border }]}>
         {/* Only a field tells what is selected, and on Android a read-only one cannot be selected in. */}

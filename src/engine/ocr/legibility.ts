@@ -6,7 +6,7 @@ export interface Legibility {
 
 // Print that is read upside down is full of short words, such as "pue" for "and".
 const SHORTEST_TELLING_WORD = 4;
-const OUTER_PUNCTUATION = /^["'(“‘$£€]+|["')”’.,;:!?%]+$/g;
+const OUTER_PUNCTUATION = /^["'([“‘$£€#]+|["')\]”’.,;:!?%]+$/g;
 const LATIN_WORD = /^([A-ZÀ-ÞĀ-ž]?[a-zß-ž\u1ea0-\u1ef9'’-]+|[A-ZÀ-ÞĀ-ž'’-]+)$/;
 const UNSPEAKABLE = /q[^u]|[b-df-hj-np-tv-xz]{6}|^[b-df-hj-np-tv-xz]+$/i;
 const AMOUNT_OR_DATE = /^\d+([.,:/-]\d{2,4})+$/;
@@ -19,6 +19,8 @@ export function measureLegibility(lines: { words: { text: string }[] }[]): Legib
     const word = text.replace(OUTER_PUNCTUATION, '');
     const isOtherScript = OTHER_SCRIPTS.test(word);
     if (word.length < SHORTEST_TELLING_WORD && !isOtherScript) continue;
+    // Noughts and eights read either way up.
+    if (/^\d+$/.test(word)) continue;
     count += word.length;
     const isWord = LATIN_WORD.test(word) && !UNSPEAKABLE.test(word);
     if (isOtherScript || isWord || AMOUNT_OR_DATE.test(word)) soundCount += word.length;

@@ -44,12 +44,16 @@ function runOf(word: ReadWord, start: number): TextRun {
   return { start, angleDeg, topPt: yPt, bottomPt: yPt + heightPt, edgesPt };
 }
 
-/** What was read, in the form that the viewer selects and searches. */
-export function toPageText(paragraphs: ReadParagraph[]): PageText {
-  let text = '';
-  const runs: TextRun[] = [];
-  for (const words of paragraphs.flatMap(({ lines }) => lines)) {
-    if (text) text += '\n';
+/** For the viewer. The page's own text stays first, so that what was found in it keeps its offsets. */
+export function toPageText(
+  paragraphs: ReadParagraph[],
+  own: PageText = { text: '', runs: [] },
+): PageText {
+  let { text } = own;
+  const runs = [...own.runs];
+  for (const line of paragraphs.flatMap(({ lines }) => lines)) {
+    const words = line.filter(({ isOwn }) => !isOwn);
+    if (text && words.length > 0) text += '\n';
     words.forEach((word, index) => {
       runs.push(runOf(word, text.length));
       text += word.text + spaceAfter(word, words[index + 1]);

@@ -14,7 +14,14 @@ import { withScratchFile } from '../scratchFile';
 import { arrange } from './layout/arrange';
 import { plainText } from './layout/spell';
 import { type Cut, evenOut } from './picture/sheetPicture';
-import { type OcrPorts, recognisePage, type RecogniseTerms } from './recognise';
+import { drawSurroundings } from './picture/surroundings';
+import { type OcrPorts, recogniseIfLegible, recognisePage, type RecogniseTerms } from './recognise';
+
+// With more words around it, the "page" is half of a book or a panel of a screen, and all is read as one.
+const MOST_OUTSIDE_SHARE = 0.5;
+
+const countWords = (paragraphs: ReadParagraph[]) =>
+  paragraphs.flatMap(({ lines }) => lines.flat()).length;
 
 /** Reads a page from its photo, whatever filter it is exported with. */
 export async function readCutPage(
@@ -29,21 +36,34 @@ export async function readCutPage(
   return arrange(await recognisePage(ports, picture, terms, task));
 }
 
-async function readUpright(ports: OcrPorts, sourcePath: StoredPath, terms: ReadTerms, task: Task) {
-  const { graphics } = ports;
-  const { picture, isCropped } = await withPhoto(ports, sourcePath, task, async (photo) => {
+/** The page that a photo shows, and then what lies around it, if anything does. */
+const drawParts = (ports: OcrPorts, sourcePath: StoredPath, task: Task) =>
+  withPhoto(ports, sourcePath, task, async (photo) => {
+    const { graphics } = ports;
     const read = (size: PixelSize) => readScaled(graphics, photo, size);
     const found = await findPage({ widthPx: photo.width(), heightPx: photo.height(), read }, task);
     const { corners } = cropOf(found);
+    const isCropped = String(corners) !== String(WHOLE_PHOTO);
     return {
-      picture: await evenOut(graphics, photo, { corners, rotation: 0 }, task),
-      isCropped: String(corners) !== String(WHOLE_PHOTO),
+      page: await evenOut(graphics, photo, { corners, rotation: 0 }, task),
+      around: isCropped && (await drawSurroundings(graphics, photo, corners, task)),
     };
   });
-  const lines = await recognisePage(ports, picture, terms, task);
-  if (lines.length > 0 || !isCropped) return arrange(lines);
-  // What was taken for a page may be a picture beside the text.
-  return readCutPage(ports, { sourcePath, corners: WHOLE_PHOTO, rotation: 0 }, terms, task);
+
+async function readUpright(ports: OcrPorts, sourcePath: StoredPath, terms: ReadTerms, task: Task) {
+  const { page, around } = await drawParts(ports, sourcePath, task);
+  const inside = await recognisePage(ports, page, terms, task);
+  if (!around) return arrange(inside);
+  const outside = await recogniseIfLegible(ports, around, terms, task);
+  const inParts = [...arrange(inside), ...arrange(outside)];
+  if (outside.flat().length < inside.flat().length * MOST_OUTSIDE_SHARE) return inParts;
+  const asOne = await readCutPage(
+    ports,
+    { sourcePath, corners: WHOLE_PHOTO, rotation: 0 },
+    terms,
+    task,
+  );
+  return countWords(asOne) >= countWords(inParts) ? asOne : inParts;
 }
 
 export async function readPhoto(

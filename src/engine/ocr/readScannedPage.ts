@@ -1,7 +1,6 @@
 import type { PageSize } from '@/domain/geometry';
 import type { PageQuestion, ReadParagraph, ReadTerms } from '@/domain/ocr';
 import type { OpenPdf } from '@/domain/openPdf';
-import type { PageText } from '@/domain/pageText';
 import { PAGES_MEASURED_ON_OPENING } from '@/domain/ports/pdfReader';
 import type { Task } from '@/domain/task';
 
@@ -10,11 +9,6 @@ import { isScanned, withoutOwnText } from './ownTextOrPicture';
 import { ownLines } from './pageText';
 import { drawPdfPage } from './picture/pdfPicture';
 import { type OcrPorts, recognisePage, type RecogniseTerms } from './recognise';
-
-export interface PageTerms extends ReadTerms, PageQuestion, RecogniseTerms {
-  /** The page's own text, where the caller has read it already. */
-  own?: PageText;
-}
 
 const measured = new WeakMap<OpenPdf, Promise<PageSize[]>>();
 
@@ -34,7 +28,7 @@ export async function readScannedPage(
   ports: OcrPorts,
   pdf: OpenPdf,
   pageIndex: number,
-  terms: PageTerms,
+  terms: ReadTerms & PageQuestion & RecogniseTerms,
   task: Task,
 ): Promise<ReadParagraph[] | null> {
   const kept = await terms.keeper?.recall(pageIndex);

@@ -27,6 +27,8 @@ const LEAST_SOUND_SHARE = 0.75;
 // A turned page must read this much better, so that chance does not turn poor handwriting.
 const LEAST_GAIN = 1.5;
 
+const NOTHING = { lines: [] as ReadWord[][], soundCount: 0, share: 0 };
+
 const TURNS_TO_TRY: Record<Lie, Rotation[]> = {
   level: [180],
   sideways: [90, 270],
@@ -50,32 +52,55 @@ function failRecognition(error: unknown): never {
   throw toAppError(error, 'recognitionFailed', 'The text recogniser stopped. Try again.');
 }
 
-/** The lines of a page, in any order. One that reads badly is tried on its side and upside down. */
-export async function recognisePage(
+async function readTurned(
   { files, graphics, recogniser }: OcrPorts,
   picture: SheetPicture,
+  rotation: Rotation,
   { script, onHandedOver }: RecogniseTerms,
   task: Task,
+) {
+  if (Math.min(picture.widthPx, picture.heightPx) < LEAST_PICTURE_SIDE_PX) return NOTHING;
+  const found = await withScratchFile(files, async (path) => {
+    await files.write(
+      path,
+      rotation ? await drawTurned(graphics, picture, rotation, task) : picture.bytes,
+    );
+    const reading = recogniser.recognise(path, script).catch(failRecognition);
+    onHandedOver?.();
+    return unlessCancelled(reading, task);
+  });
+  const lines = found.map((line) => placeWords(line, turnBack(picture, rotation)));
+  return { lines: lines.filter((words) => words.length > 0), ...measureLegibility(found) };
+}
+
+/** The lines of a page, in any order. One that reads badly is tried on its side and upside down. */
+export async function recognisePage(
+  ports: OcrPorts,
+  picture: SheetPicture,
+  terms: RecogniseTerms,
+  task: Task,
 ): Promise<ReadWord[][]> {
-  if (Math.min(picture.widthPx, picture.heightPx) < LEAST_PICTURE_SIDE_PX) return [];
+  const asItLies = await readTurned(ports, picture, 0, terms, task);
+  if (reads(asItLies, PLENTY)) return asItLies.lines;
+  const lie = await findLie(ports.graphics, picture, task);
 
-  const read = (bytes: Uint8Array, rotation: Rotation) =>
-    withScratchFile(files, async (path) => {
-      await files.write(path, bytes);
-      const reading = recogniser.recognise(path, script).catch(failRecognition);
-      onHandedOver?.();
-      const lines = await unlessCancelled(reading, task);
-      return { lines, rotation, ...measureLegibility(lines) };
-    });
-
-  const asItLies = await read(picture.bytes, 0);
   let best = asItLies;
-  const lie = reads(asItLies, PLENTY) ? 'level' : await findLie(graphics, picture, task);
-  for (const rotation of lie === 'level' && reads(asItLies, SOME) ? [] : TURNS_TO_TRY[lie]) {
-    const turned = await read(await drawTurned(graphics, picture, rotation, task), rotation);
+  for (const rotation of TURNS_TO_TRY[lie]) {
+    if (rotation === 180 && reads(asItLies, SOME)) continue;
+    const turned = await readTurned(ports, picture, rotation, terms, task);
     if (worthOf(turned) > Math.max(worthOf(best), worthOf(asItLies) * LEAST_GAIN)) best = turned;
     if (reads(turned, PLENTY)) break;
   }
-  const toPage = turnBack(picture, best.rotation);
-  return best.lines.map((line) => placeWords(line, toPage)).filter((words) => words.length > 0);
+  return best.lines;
+}
+
+/** For a picture that most likely has no text, such as a desk: what does not read well is its grain. */
+export async function recogniseIfLegible(
+  ports: OcrPorts,
+  picture: SheetPicture,
+  terms: RecogniseTerms,
+  task: Task,
+): Promise<ReadWord[][]> {
+  const reading = await readTurned(ports, picture, 0, terms, task);
+  return reads(reading, SOME) ? reading.lines : [];
 }

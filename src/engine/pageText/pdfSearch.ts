@@ -9,9 +9,12 @@ export type PdfSearch = ReturnType<typeof createPdfSearch>;
 
 export interface ScannedPages {
   mayBeOne(pageIndex: number, ownText: string): Promise<boolean>;
-  /** All the text of such a page, which may take seconds to recognise. */
+  /** Such a page's own text, and after it what is recognised there, which may take seconds. */
   read(pageIndex: number): Promise<string>;
 }
+
+// So many questions are on their way to the reader at once.
+const PAGES_ASKED_TOGETHER = 16;
 
 /** Keeps each page's text once it is read, so that only the first search waits for the reader. */
 export function createPdfSearch(
@@ -19,29 +22,31 @@ export function createPdfSearch(
   scans?: ScannedPages,
 ) {
   const pageCount = pdf.pages.length;
-  /** Null for a page that may be a scan, until that is read. */
-  const texts = new Map<number, string | FoldedText | null>();
-
-  async function readBatch(firstPageIndex: number) {
-    const batch = await pdf.readPlainTexts(firstPageIndex);
-    const doubts = await Promise.all(
-      batch.map((text, at) => scans?.mayBeOne(firstPageIndex + at, text)),
-    );
-    batch.forEach((text, at) => {
-      if (!texts.has(firstPageIndex + at)) texts.set(firstPageIndex + at, doubts[at] ? null : text);
-    });
-  }
+  const texts = new Map<number, string | FoldedText>();
+  /** By page, whether it has a picture that is still to be read. */
+  const unread = new Map<number, boolean>();
 
   async function foldedTextOf(pageIndex: number) {
-    const text = texts.get(pageIndex) ?? (await scans?.read(pageIndex)) ?? '';
+    if (!texts.has(pageIndex)) {
+      const batch = await pdf.readPlainTexts(pageIndex);
+      batch.forEach((text, at) => texts.set(pageIndex + at, texts.get(pageIndex + at) ?? text));
+    }
+    const text = texts.get(pageIndex)!;
     const folded = typeof text === 'string' ? foldText(text) : text;
     texts.set(pageIndex, folded);
     return folded;
   }
 
+  async function unreadAmong(pageIndexes: number[], { mayBeOne }: ScannedPages) {
+    const ask = async (pageIndex: number) =>
+      unread.set(pageIndex, await mayBeOne(pageIndex, (await foldedTextOf(pageIndex)).folded));
+    await Promise.all(pageIndexes.filter((pageIndex) => !unread.has(pageIndex)).map(ask));
+    return pageIndexes.filter((pageIndex) => unread.get(pageIndex));
+  }
+
   /**
    * Goes from a page to the end and round to it again, and tells of each page that has matches.
-   * Unread scans, but for the first page, wait until the rest is searched.
+   * Then it reads the scanned pages in the same order, and may tell of one of them a second time.
    */
   return async function search(
     query: string,
@@ -51,24 +56,28 @@ export function createPdfSearch(
   ): Promise<void> {
     const find = createFinder(query);
     if (!find) return;
-    const queue = Array.from(
-      { length: pageCount },
-      (_, turn) => (fromPageIndex + turn) % pageCount,
-    );
-    let doneCount = 0;
-    for (let turn = 0; turn < queue.length; turn++) {
-      const pageIndex = queue[turn];
-      if (!texts.has(pageIndex)) await readBatch(pageIndex);
-      if (texts.get(pageIndex) === null && turn > 0 && turn < pageCount) {
-        queue.push(pageIndex);
-        continue;
-      }
-      await task.checkpoint();
+    const searchPage = async (pageIndex: number) => {
       const text = await foldedTextOf(pageIndex);
       await task.checkpoint();
       const ranges = find(text);
       if (ranges.length > 0) onMatches(pageIndex, ranges);
-      task.report(++doneCount, pageCount);
+    };
+
+    const inTurn = Array.from(
+      { length: pageCount },
+      (_, done) => (fromPageIndex + done) % pageCount,
+    );
+    for (const [done, pageIndex] of inTurn.entries()) {
+      await searchPage(pageIndex);
+      task.report(done + 1, pageCount);
+    }
+    while (scans && inTurn.length > 0) {
+      for (const pageIndex of await unreadAmong(inTurn.splice(0, PAGES_ASKED_TOGETHER), scans)) {
+        texts.set(pageIndex, await scans.read(pageIndex));
+        unread.set(pageIndex, false);
+        await searchPage(pageIndex);
+      }
+      await task.checkpoint();
     }
   };
 }

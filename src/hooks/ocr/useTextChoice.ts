@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { AppError, toAppError } from '@/domain/errors';
 import type { TextRange } from '@/domain/pageText';
 import { attempt, showToast } from '@/store/notices';
+import { shieldFromSecondTap } from '@/store/tapShield';
 
 import { textBlocks } from '../textFile/textBlocks';
 import { usePorts } from '../usePorts';
@@ -42,6 +43,7 @@ export function useTextChoice(text: string) {
   }
 
   async function share() {
+    shieldFromSecondTap();
     await textShare.share(chosenText()).catch((error: unknown) => {
       throw toAppError(error, 'cannotShare', 'Try again, or copy the text.');
     });

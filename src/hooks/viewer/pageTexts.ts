@@ -43,8 +43,11 @@ export function createPageTexts(
   const store = createStore<{ beingRead: number[] }>(() => ({ beingRead: [] }));
 
   const known = keepLatest(async (pageIndex) => {
-    const paragraphs = await scanned.recall(pageIndex);
-    return paragraphs ? toPageText(paragraphs) : pdf.readText(pageIndex);
+    const [own, paragraphs] = await Promise.all([
+      pdf.readText(pageIndex),
+      scanned.recall(pageIndex),
+    ]);
+    return paragraphs ? toPageText(paragraphs, own) : own;
   });
 
   const recognised = keepLatest(async (pageIndex) => {
@@ -54,10 +57,11 @@ export function createPageTexts(
       store.setState(({ beingRead }) => ({
         beingRead: beingRead.filter((other) => other !== pageIndex),
       }));
-    const paragraphs = await scanned.read(pageIndex, { onRecognising }).finally(onEnded);
-    if (!paragraphs) return known.textOf(pageIndex);
+    const own = await pdf.readText(pageIndex);
+    const paragraphs = await scanned.read(pageIndex, { own, onRecognising }).finally(onEnded);
+    if (!paragraphs) return own;
     known.forget(pageIndex);
-    return toPageText(paragraphs);
+    return toPageText(paragraphs, own);
   });
 
   return {

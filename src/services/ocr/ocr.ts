@@ -2,6 +2,7 @@ import { selectDocumentsById } from '@/db/documents';
 import { selectLatestReadings, selectReading } from '@/db/readings';
 import { selectSettings } from '@/db/settings';
 import type { Document } from '@/domain/document';
+import { toAppError } from '@/domain/errors';
 import type { JobKind } from '@/domain/job';
 import { mendName } from '@/domain/names';
 import type { PageQuestion, ReadTerms } from '@/domain/ocr';
@@ -49,7 +50,9 @@ export function createOcr(core: Core, jobs: Jobs) {
     async start(documentId: string, params: ReadParams): Promise<string> {
       const documents = await requireDocuments(db, [documentId]);
       const [{ name, type }] = documents;
-      await (type === 'pdf' ? checkPdfs : checkSizes)(core, documents);
+      await (type === 'pdf' ? checkPdfs : checkSizes)(core, documents).catch((error: unknown) => {
+        throw toAppError(error);
+      });
       const twin = await cardOf('ocr', documentId);
       const isUnderWay = twin?.status === 'queued' || twin?.status === 'running';
       if (isUnderWay && JSON.stringify(twin.params) === JSON.stringify(params)) return twin.id;

@@ -69,6 +69,31 @@ test('a form keeps each value with its label, and an address and a list keep the
   expect(read(printed(0, 0, ...list))).toBe(list.join('\n'));
 });
 
+test('short columns under a table are read as columns, and the table by rows', () => {
+  const lines = [
+    ...printed(0, 0, 'Pay', 'Tax', 'Dues', 'Loan', 'Net'),
+    ...printed(250, 0, '9.00', '1.00', '2.00', '3.00', '3.00'),
+    ...printed(
+      0,
+      100,
+      'You have taken half of',
+      'your days, and may take',
+      'the rest in the spring.',
+    ),
+    ...printed(
+      160,
+      100,
+      'Pay comes early in the',
+      'winter, so hand in your',
+      'sheets by the eleventh.',
+    ),
+  ];
+
+  expect(read(lines)).toContain(
+    'Net 3.00\n\nYou have taken half of your days, and may take the rest in the spring.\n\nPay comes',
+  );
+});
+
 test('an indent starts a paragraph where no gap does', () => {
   const lines = printed(
     0,

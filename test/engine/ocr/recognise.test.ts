@@ -14,6 +14,8 @@ import { writtenPdf } from '../../support/writtenPdfs';
 
 const LATIN = { script: 'latin' } as const;
 const PRINT = printed(10, 10, 'Perfectly legible sentence here');
+const LONG_TEXT = 'The tenant pays the rent on the first day of each month';
+const LONG = printed(10, 10, LONG_TEXT);
 
 async function openWith(answer: (picture: Uint8Array) => Promise<RecognisedLine[]>) {
   const real = await openRealEngine();
@@ -144,4 +146,23 @@ test('a DOCX has a paragraph for each line, and is well formed whatever was read
   ]);
   expect(await engine.inspect(txt)).toMatchObject({ type: 'txt', warning: null });
   expect((await engine.readTextPart(txt, 0)).text).toBe('Fish & <chips> now\n\nŁódź 租\n3.80\n');
+});
+
+test.each([
+  ['is added after it', [LONG, PRINT], `${LONG_TEXT}\n\nPerfectly legible sentence here`],
+  [
+    'is left out when it is only the desk’s grain',
+    [LONG, printed(0, 0, 'w~ee rR=e ii')],
+    LONG_TEXT,
+  ],
+  ['has all the photo read as one, when there is much', [PRINT, PRINT, LONG], LONG_TEXT],
+])('text around the page of a photo %s', async (_, answers, text) => {
+  const { engine, store } = await openWith(async () => answers.shift() ?? []);
+  const isOnPage = (x: number, y: number) => x > 40 && x < 200 && y > 45 && y < 275;
+  const path = await store(
+    makeJpeg(240, 320, (x, y) => (isOnPage(x, y) ? [240, 240, 235] : [70, 50, 30])),
+  );
+
+  expect(await engine.readPhoto(path, LATIN, createTask())).toBe(text);
+  expect(answers).toEqual([]);
 });

@@ -56,7 +56,7 @@ it("reads a document's text page by page", async () => {
   expect(await readAllText(await openNumbered(2), createTask())).toBe('Page 1\n\nPage 2');
 });
 
-it('unread scans wait until the other pages are searched, but for the page being read', async () => {
+it('searches every page’s own text before it recognises any scan, and recognises each once', async () => {
   const own = ['rent', '', '', 'rent', 'footer'];
   const reads: number[] = [];
   const search = createPdfSearch(
@@ -66,7 +66,7 @@ it('unread scans wait until the other pages are searched, but for the page being
     },
     {
       mayBeOne: async (_, text) => text !== 'rent',
-      read: async (pageIndex) => `rent ${reads.push(pageIndex)}`,
+      read: async (pageIndex) => `${own[pageIndex]} rent ${reads.push(pageIndex)}`,
     },
   );
   const met: number[] = [];
@@ -74,5 +74,5 @@ it('unread scans wait until the other pages are searched, but for the page being
   await search('rent', 1, (pageIndex) => met.push(pageIndex), createTask());
   await search('footer', 1, (pageIndex) => met.push(pageIndex), createTask());
 
-  expect({ met, reads }).toEqual({ met: [1, 3, 0, 2, 4], reads: [1, 2, 4] });
+  expect({ met, reads }).toEqual({ met: [3, 0, 1, 2, 4, 4], reads: [1, 2, 4] });
 });

@@ -150,7 +150,7 @@ test('with 10,000 documents, no query of start-up, listing or adding reads or so
     if (sql === 'SELECT * FROM documents LIMIT 1') continue;
     const plan = await phone.sql<{ detail: string }>(`EXPLAIN QUERY PLAN ${sql}`, params);
     expect(plan.map(({ detail }) => detail).join('\n'), sql).not.toMatch(
-      /SCAN (documents|o)\b(?! USING INDEX documentsAwaitingThumbnail)|FOR ORDER BY/,
+      /SCAN (documents|o)\b(?! USING INDEX documentsAwaiting(Thumbnail|Text))|FOR ORDER BY/,
     );
   }
 });

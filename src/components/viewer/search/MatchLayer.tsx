@@ -26,7 +26,7 @@ function Matches({
   unitsPerPt,
   ranges,
 }: MatchLayerProps & PageMatches) {
-  const text = usePageText(markup.readText, pageIndex);
+  const text = usePageText(markup.readText, pageIndex, { matches: ranges });
   const marks = useStore(markup.store, (state) => state.marks);
   const currentIndex = useStore(finding.store, ({ current }) =>
     current?.pageIndex === pageIndex ? current.index : -1,

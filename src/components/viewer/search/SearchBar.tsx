@@ -61,7 +61,8 @@ export function SearchBar({ finding, markup }: SearchBarProps) {
   const pageIndex = useStore(markup.store, ({ currentPageIndex }) => currentPageIndex);
   // A scanned page is recognised while the user is still typing.
   const isBare =
-    usePageText(markup.texts.recogniseText, pageIndex, TYPING_PAUSE_MS)?.runs.length === 0;
+    usePageText(markup.texts.recogniseText, pageIndex, { delayMs: TYPING_PAUSE_MS })?.runs
+      .length === 0;
   const [headline, detail] = describe(state, isBare);
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
   useSceneChange();

@@ -73,6 +73,17 @@ function zonesAt(rows: Row[], gutterPt: number): Zone[] {
   return zones;
 }
 
+/** A zone, and its parts between wide gaps: short columns may stand under a table that shares their gutter. */
+function withBlocks(lines: Piece[], zone: Zone, heightPt: number): Zone[] {
+  const blocks: Zone[] = [];
+  for (let { start } = zone, end = start + 1; end <= zone.end; end++) {
+    if (end < zone.end && gapBetween(lines[end - 1], lines[end]) <= heightPt * MARGIN_GAP) continue;
+    if (end - start >= FEWEST_ROWS) blocks.push({ ...zone, start, end });
+    start = end;
+  }
+  return [zone, ...blocks];
+}
+
 /** The gutter that has the most lines of two columns beside it. */
 function findGutter(rows: Row[]): Zone | null {
   const lines = rows.map(joinPieces);
@@ -81,7 +92,9 @@ function findGutter(rows: Row[]): Zone | null {
   let best: { zone: Zone | null; count: number } = { zone: null, count: 0 };
 
   for (let gutterPt = leftPt; gutterPt < rightPt; gutterPt += Math.max(1, heightPt / 2)) {
-    for (const whole of zonesAt(rows, gutterPt)) {
+    for (const whole of zonesAt(rows, gutterPt).flatMap((zone) =>
+      withBlocks(lines, zone, heightPt),
+    )) {
       const zone = withoutMargins(lines, whole, heightPt);
       const [left, right]: Piece[][] = [[], []];
       let placeSum = 0;

@@ -1,4 +1,4 @@
-import { fitWithin, WHOLE_PHOTO } from '@/domain/geometry';
+import { fitWithin } from '@/domain/geometry';
 import type { Graphics } from '@/domain/ports/graphics';
 import type { PixelPoint } from '@/domain/ports/recogniser';
 import type { Rotation } from '@/domain/scan';
@@ -6,8 +6,7 @@ import type { Task } from '@/domain/task';
 
 import { encodePixels } from '../../graphics/encode';
 import { type Pixels, readScaled } from '../../graphics/pixels';
-import { drawOriginal } from '../../scan/render/drawTones';
-import { layOutPage } from '../../scan/render/layout';
+import { wholeBands } from '../../scan/render/bands';
 import { JPEG_QUALITY, type SheetPicture, withImage } from './sheetPicture';
 
 export type Lie = 'level' | 'sideways' | 'unclear';
@@ -64,8 +63,24 @@ export const drawTurned = (
     const { widthPx, heightPx } = picture;
     const size =
       rotation === 180 ? { widthPx, heightPx } : { widthPx: heightPx, heightPx: widthPx };
-    const layout = layOutPage(WHOLE_PHOTO, picture, rotation);
-    const pixels = await drawOriginal({ graphics, photo, layout, task }, size);
+    const pixels = { ...size, grey: new Uint8Array(widthPx * heightPx) };
+    for (const band of wholeBands(size)) {
+      await task.checkpoint();
+      const bandSize = { widthPx: size.widthPx, heightPx: band.heightPx };
+      const { rgba } = graphics.withSurface(bandSize, (surface) => {
+        const canvas = surface.getCanvas();
+        canvas.translate(size.widthPx / 2, size.heightPx / 2 - band.topPx);
+        canvas.rotate(rotation, 0, 0);
+        canvas.drawImage(photo, -widthPx / 2, -heightPx / 2);
+        return readCanvas(canvas, bandSize);
+      });
+      // Setting bytes from words keeps each word's first byte. In red, red ink would vanish.
+      rgba.copyWithin(0, 1);
+      pixels.grey.set(
+        new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4),
+        band.topPx * size.widthPx,
+      );
+    }
     await task.giveWay();
     return encodePixels(graphics, pixels, 'jpeg', JPEG_QUALITY);
   });

@@ -1,5 +1,5 @@
 import type { PagePoint } from '@/domain/marks';
-import type { TextRange } from '@/domain/pageText';
+import type { PageText, TextRange } from '@/domain/pageText';
 import { caretNear, wordAt } from '@/engine/pageText/pointing';
 import { rangeEnds, rangeText, wholeRange } from '@/engine/pageText/ranges';
 import { showToast } from '@/store/notices';
@@ -33,9 +33,12 @@ export function createTextSelecting({ ports, store, texts }: Desk) {
   return {
     async selectWord({ pageIndex, point, reachPt }: Touch) {
       anchor = null;
-      const text = await textToSelect(pageIndex);
+      lastTurn++;
+      const wordIn = (page: PageText) => wordAt(page, asTextPoint(point), reachPt);
+      const known = await texts.readText(pageIndex);
+      const text = wordIn(known) ? known : await textToSelect(pageIndex);
       if (!text) return;
-      const range = (anchor = wordAt(text, asTextPoint(point), reachPt));
+      const range = (anchor = wordIn(text));
       store.setState({ selectedId: null, selection: range && { pageIndex, text, range } });
       if (range) ports.haptics.tick();
       else if (text.runs.length === 0) showToast({ text: NO_TEXT });

@@ -65,7 +65,7 @@ export function createFinding(
       store.setState({ stage: query.trim() ? 'searching' : 'idle', ...NOTHING_FOUND });
       if (!query.trim()) return;
 
-      const met: PageMatches[] = [];
+      const met = new Map<number, PageMatches>();
       let shownAt = -Infinity;
       let nextShowing: ReturnType<typeof setTimeout> | undefined;
       function show(stage: FindingState['stage']) {
@@ -73,12 +73,20 @@ export function createFinding(
         nextShowing = undefined;
         if (isCancelled()) return;
         shownAt = Date.now();
-        const found = [...met].sort((a, b) => a.pageIndex - b.pageIndex);
-        const first = met.length > 0 ? { ...met[0], index: 0 } : null;
-        store.setState(({ current }) => ({ stage, found, current: current ?? first }));
+        const found = [...met.values()].sort((a, b) => a.pageIndex - b.pageIndex);
+        const { current } = store.getState();
+        const page = current ? met.get(current.pageIndex) : met.values().next().value;
+        const isSame = !page || page.ranges === current?.ranges;
+        store.setState({
+          stage,
+          found,
+          current: isSame ? current : { ...page, index: current?.index ?? 0 },
+        });
       }
       function onMatches(pageIndex: number, ranges: TextRange[]) {
-        met.push({ pageIndex, ranges });
+        // A page is told of again once its picture is read, mostly with nothing new.
+        if (met.get(pageIndex)?.ranges.length === ranges.length) return;
+        met.set(pageIndex, { pageIndex, ranges });
         if (Date.now() - shownAt >= COUNT_EVERY_MS) show('searching');
         // The next page may be a scan, which takes seconds.
         else nextShowing ??= setTimeout(show, COUNT_EVERY_MS, 'searching');

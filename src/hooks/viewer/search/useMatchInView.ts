@@ -18,7 +18,7 @@ import type { Finding } from './createFinding';
 
 export function useCurrentMatch(finding: Finding, readText: ReadText) {
   const current = useStore(finding.store, (state) => state.current);
-  const text = usePageText(readText, current?.pageIndex);
+  const text = usePageText(readText, current?.pageIndex, { matches: current?.ranges });
   return useMemo(() => {
     if (!current || !text) return null;
     return { pageIndex: current.pageIndex, rects: rangeRects(text, current.ranges[current.index]) };
