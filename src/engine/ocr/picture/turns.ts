@@ -5,7 +5,7 @@ import type { Rotation } from '@/domain/scan';
 import type { Task } from '@/domain/task';
 
 import { encodePixels } from '../../graphics/encode';
-import { type Pixels, readScaled } from '../../graphics/pixels';
+import { type Pixels, readCanvas, readScaled } from '../../graphics/pixels';
 import { wholeBands } from '../../scan/render/bands';
 import { JPEG_QUALITY, type SheetPicture, withImage } from './sheetPicture';
 
