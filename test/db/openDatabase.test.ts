@@ -42,7 +42,10 @@ test('every column that names a file is an owner or a foreign key to one, and is
       WHERE k.seqno = 0 AND k.name = c.name) AS isIndexed
     FROM sqlite_schema t, pragma_table_info(t.name) c
     LEFT JOIN pragma_foreign_key_list(t.name) f ON f."from" = c.name
-    WHERE t.type = 'table' AND c.name LIKE '%path' AND owner != 'freshFiles.path' ORDER BY owner`);
+    WHERE t.type = 'table' AND c.name LIKE '%path'
+      -- These two only name a file that another row owns.
+      AND owner NOT IN ('freshFiles.path', 'savedDrafts.basePath')
+    ORDER BY owner`);
 
   const listed = FILE_OWNERS.map(({ table, column }) => `${table}.${column}`).sort();
   expect(columns).toEqual(listed.map((owner) => ({ owner, isIndexed: 1 })));

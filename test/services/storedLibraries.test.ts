@@ -6,6 +6,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { createEngine } from '@/engine/createEngine';
 
 import { createNodeEnginePorts } from '../../dev/standins/node/ports';
+import { marksOn } from '../support/marks';
 import { createPhoneWith } from '../support/testPhone';
 
 /** A fixture is a library as a release left it, so it is never made again or edited. */
@@ -67,4 +68,32 @@ test('a library of format 1 opens whole', async () => {
   expect((await jobs.getCard(killed.id))?.documents).toMatchObject([
     { name: 'Receipts', pageCount: 2 },
   ]);
+});
+
+test('a library of format 4 opens whole, with its draft, and gains thumbnails and searchable text', async () => {
+  const { phone, ...services } = await startOn('library-format-4');
+  const { notices, library, marks, history, signatures, office } = services;
+
+  expect(notices).toEqual([]);
+  const [lease, notes, letter] = await library.listDocuments({ folderId: null });
+  expect([lease, notes, letter]).toMatchObject([
+    { name: 'Lease', pageCount: 2, hasDraft: true },
+    { name: 'Notes', type: 'txt' },
+    { name: 'Lease (2)', type: 'docx', thumbnailPath: expect.any(String) },
+  ]);
+  expect(await (await office.open(letter.id, 'docx')).save()).toBe(false);
+  expect(
+    (await library.browse({ folderId: null, search: 'deposit', searchesText: true })).items,
+  ).toMatchObject([{ name: 'Lease' }]);
+  expect(await signatures.list()).toHaveLength(1);
+  expect(await marks.readingPlace(lease.id)).toBe(1.25);
+
+  await history.redo(lease.id);
+  expect(await marksOn(services, lease.id)).toEqual(['saved', 'signature', 'unkept', 'undone']);
+  await history.discard(lease.id);
+  expect(await marksOn(services, lease.id)).toEqual(['saved', 'signature']);
+  await services.sharing.shareDocument(lease.id);
+  expect(await phone.engine.inspect(phone.shared[0].path)).toMatchObject({ pageCount: 2 });
+  await history.clearDrafts([lease.id]);
+  expect(await marksOn(services, lease.id)).toEqual(['saved']);
 });

@@ -7,7 +7,15 @@ import { takeTypedInput } from '../typedInput';
 
 export const convert: Command = {
   options: { to: 'pdf|docx', fit: 'own|width' },
-  preload: () => Promise.all(Object.values(CONVERTERS).map((load) => load())),
+  preload: () =>
+    Promise.all([
+      ...Object.values(CONVERTERS).map((load) => load()),
+      import('@/engine/office/chart/drawChart'),
+      import('@/engine/office/sheet/calc/calculateOnOpening'),
+      import('@/engine/office/sheet/calc/rules'),
+      import('@/engine/office/sheet/look/objects/drawAnchored'),
+      import('@formulajs/formulajs'),
+    ]),
   resultFor: 'each file',
   configure(options) {
     const wanted = options.to && choose('to', options.to, ['pdf', 'docx']);

@@ -39,7 +39,12 @@ function checkOptions(options: Options): string[] {
 
 export const edit: Command = {
   options: OPTIONS,
-  preload: () => Promise.all(Object.values(OPENERS).map((load) => load())),
+  preload: () =>
+    Promise.all([
+      ...Object.values(OPENERS).map((load) => load()),
+      import('@/engine/office/sheet/calc/calculateOnOpening'),
+      import('@formulajs/formulajs'),
+    ]),
   resultFor: 'each file',
   configure(options) {
     const given = checkOptions(options);

@@ -24,8 +24,8 @@ const EDITORS: Editors = {
   xlsx: lazy(async () => ({ default: (await import('./sheet/SheetEditor')).SheetEditor })),
   pptx: lazy(async () => ({ default: (await import('./slides/SlideEditor')).SlideEditor })),
 };
-// Clear of the tool bar and a row of tabs.
-const TOAST_BOTTOM = 120;
+// Clear of the bars at each editor's foot.
+const TOAST_BOTTOMS = { docx: 76, xlsx: 180, pptx: 76 };
 
 interface OfficeEditorProps<Type extends OfficeType> {
   document: Document;
@@ -58,7 +58,7 @@ export function OfficeEditor<Type extends OfficeType>(props: OfficeEditorProps<T
         ) : (
           <Suspense fallback={opening}>{editing ? <Editor editing={editing} /> : opening}</Suspense>
         )}
-        <ToastBar bottom={TOAST_BOTTOM} />
+        <ToastBar bottom={TOAST_BOTTOMS[type]} />
       </View>
     </Screen>
   );
