@@ -47,7 +47,7 @@ export interface SheetView {
   drawTyped(cell: CellAddress, typed: string): { box: Box; items: Drawn[] };
   /** For a chart sheet. */
   drawChart(size: PageSize, task: Task): Promise<Drawn[]>;
-  drawHeadings(of: keyof LineCounts, box: Box, ink: { text: Color; rule: Color }): Drawn[];
+  drawHeadings(part: keyof LineCounts, box: Box, ink: { text: Color; rule: Color }): Drawn[];
   /** A long sheet is shown before all its rows fit their text and its colour scales are known. This gives the finished view. */
   settle(task: Task): Promise<SheetView>;
 }

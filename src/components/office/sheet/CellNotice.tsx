@@ -5,14 +5,16 @@ import { useStore } from 'zustand';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { CellFacts } from '@/domain/sheet';
-import type { RangeSummary, SheetView } from '@/domain/sheetLook';
+import { areaOf, type RangeSummary, type SheetView } from '@/domain/sheetLook';
 import type { SheetDesk } from '@/hooks/office/sheet/sheetDesk';
-import { type Choice, placeOf } from '@/hooks/office/sheet/sheetState';
+import { type Choice, placeOf, rangeOf } from '@/hooks/office/sheet/sheetState';
 import { isOneCell } from '@/hooks/office/sheet/wording';
 import type { ColorName } from '@/theme/colors';
 import { SPACE } from '@/theme/metrics';
 import { createTask } from '@/utils/task';
 import { joinFacts } from '@/utils/wording';
+
+const NARROW_LETTER_PT = 4;
 
 function Notice({ icon, color, text }: { icon: IconName; color: ColorName; text: string }) {
   return (
@@ -72,7 +74,11 @@ export function CellNotice({ desk, facts }: { desk: SheetDesk; facts: CellFacts 
   if (facts.refusal)
     return <Notice icon="lock-closed-outline" color="secondText" text={facts.refusal} />;
   const note = view.noteAt(placeOf(view, sheet, choice.cell));
-  return note ? <Notice icon="chatbox-outline" color="secondText" text={note} /> : null;
+  if (note) return <Notice icon="chatbox-outline" color="secondText" text={note} />;
+  // The bar shows the formula, so a result that its cell cuts off could be read nowhere else.
+  const result = facts.typed[0] === '=' ? facts.shown.trim() : '';
+  const isCut = result.length * NARROW_LETTER_PT > areaOf(view, rangeOf(view, choice)).widthPt;
+  return isCut ? <Notice icon="return-down-forward" color="secondText" text={result} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -27,7 +27,7 @@ const MOST_LINES = 3;
 
 export function FormulaBar({ desk, facts, hasNumberPad }: FormulaBarProps) {
   const colors = useColors();
-  const { view, choice, typing } = useStore(desk.store);
+  const { view, choice, typing, sent } = useStore(desk.store);
   const [isAsking, setIsAsking] = useState(false);
   const field = useRef<TextInput>(null);
   const name = !typing && view ? choiceName(view, choice) : cellName(typing?.place ?? choice.cell);
@@ -62,13 +62,16 @@ export function FormulaBar({ desk, facts, hasNumberPad }: FormulaBarProps) {
         placeholder="Value or formula"
         placeholderTextColor={colors.faintText}
         cursorColor={colors.primary}
-        value={typing?.text ?? facts?.typed ?? ''}
+        value={
+          typing?.text ?? (sent && cellName(sent.place) === name ? sent.text : facts?.typed) ?? ''
+        }
         readOnly={!isTyping && (!facts || facts.refusal !== null)}
         selection={caret}
         multiline={hasBreaks}
         inputMode={hasNumberPad ? 'decimal' : 'text'}
         returnKeyType={hasBreaks ? 'default' : 'done'}
         submitBehavior={hasBreaks ? 'newline' : 'submit'}
+        // The same, as a browser knows it.
         blurOnSubmit={false}
         autoCapitalize="none"
         autoCorrect={false}

@@ -10,7 +10,7 @@ import { areaOf, isWholeColumns, isWholeRows, type SheetView } from '@/domain/sh
 import { rangesIn } from '@/hooks/office/sheet/formulaText';
 import { layOutGrid } from '@/hooks/office/sheet/gridLayout';
 import type { SheetDesk } from '@/hooks/office/sheet/sheetDesk';
-import { placeOf, rangeOf } from '@/hooks/office/sheet/sheetState';
+import { factsOf, placeOf, rangeOf } from '@/hooks/office/sheet/sheetState';
 import { useGridHand } from '@/hooks/office/sheet/useGridHand';
 import { type Bookmark, useGridViewpoint } from '@/hooks/office/sheet/useGridViewpoint';
 import { useTiles } from '@/hooks/office/sheet/useTiles';
@@ -64,7 +64,7 @@ export const Grid = memo(function Grid({ desk, sheet, view, stage, bookmarks }: 
     marks.chosen &&
     (isWhole ? marks.chosen : areaOf(view, view.withMerges(rangeOfCell(choice.cell))));
   const viewpoint = useGridViewpoint({ view, layout, area, choice: choice.cell }, bookmarks, sheet);
-  const tiles = useTiles(view, layout, viewpoint, desk.fail);
+  const tiles = useTiles(desk, view, layout, viewpoint);
   const typedTile = useTypedTile(desk, view);
   const hand = useGridHand(desk, layout, viewpoint, marks.handled);
 
@@ -84,7 +84,7 @@ export const Grid = memo(function Grid({ desk, sheet, view, stage, bookmarks }: 
 
   const spoken = spokenCell(
     choiceName(view, choice),
-    desk.file.describeCell(placeOf(view, sheet, choice.cell)),
+    factsOf(desk.file, placeOf(view, sheet, choice.cell)),
   );
   useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
   const actions = [

@@ -10,7 +10,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { keepPictures } from '@/engine/drawing/paint/keepPictures';
 import type { Editing } from '@/hooks/office/editing';
 import { createSheetDesk, type SheetDesk } from '@/hooks/office/sheet/sheetDesk';
-import { placeOf } from '@/hooks/office/sheet/sheetState';
+import { factsOf, placeOf } from '@/hooks/office/sheet/sheetState';
 import type { Bookmark } from '@/hooks/office/sheet/useGridViewpoint';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -28,6 +28,8 @@ import { SheetTools } from './SheetTools';
 
 // On a lower screen, the keyboard leaves no room for the tabs.
 const TALL_SCREEN = 640;
+// A click on a cell must not take the focus from the formula bar. Android's views ignore the prop.
+const KEEPS_FOCUS = { onMouseDown: (event: MouseEvent) => event.preventDefault() };
 
 function SheetStage({ desk }: { desk: SheetDesk }) {
   const { sheet, view, failure } = useStore(desk.store);
@@ -57,7 +59,7 @@ function SheetStage({ desk }: { desk: SheetDesk }) {
   }
 
   return (
-    <View style={styles.fill} onLayout={onLayout}>
+    <View style={styles.fill} onLayout={onLayout} {...KEEPS_FOCUS}>
       {content()}
     </View>
   );
@@ -82,7 +84,7 @@ export function SheetEditor({ editing }: { editing: Editing<'xlsx'> }) {
 
   const { tabs } = editing.file;
   const isGrid = tabs[sheet].kind === 'grid';
-  const facts = view && isGrid ? editing.file.describeCell(placeOf(view, sheet, cell)) : null;
+  const facts = view && isGrid ? factsOf(editing.file, placeOf(view, sheet, cell)) : null;
   // On its side, a phone has width to spare and no height.
   const isWide = window.width > window.height;
   const pair = isWide && styles.pair;
@@ -94,7 +96,7 @@ export function SheetEditor({ editing }: { editing: Editing<'xlsx'> }) {
       <View style={[styles.foot, { borderColor: colors.border }]}>
         <CellNotice desk={desk} facts={facts} />
         <View style={pair}>
-          <View style={half}>
+          <View style={isWide && styles.bar}>
             {(isGrid || isTyping) && (
               <FormulaBar desk={desk} facts={facts} hasNumberPad={hasNumberPad} />
             )}
@@ -124,6 +126,7 @@ export function SheetEditor({ editing }: { editing: Editing<'xlsx'> }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   foot: { borderTopWidth: 1 },
+  bar: { flex: 1.6 },
   pair: { flexDirection: 'row' },
   // Its own rule lies on the foot's.
   tools: { width: '40%', marginTop: -1 },

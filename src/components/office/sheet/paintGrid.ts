@@ -92,9 +92,9 @@ export function paintGrid(canvas: SkCanvas, { layout, viewpoint, tiles, marks, p
     Math.min(to + OFF_STAGE, Math.max(from - OFF_STAGE, origin + pt * unitsPerPt));
 
   const paintTiles = (xs: Strip, ys: Strip) => {
-    const of = xs.isHeading ? 'rows' : ys.isHeading ? 'columns' : 'cells';
+    const part = xs.isHeading ? 'rows' : ys.isHeading ? 'columns' : 'cells';
     for (const tile of tiles) {
-      if (tile.of !== of) continue;
+      if (tile.part !== part) continue;
       const left = xs.origin + tile.box.leftPt * unitsPerPt;
       const top = ys.origin + tile.box.topPt * unitsPerPt;
       const right = left + tile.box.widthPt * unitsPerPt;

@@ -75,8 +75,8 @@ export async function createBodyDrawer(view: SheetLook, setup: PageSetup, task: 
       const clip = rectPath(grown({ ...box, leftPt: 0, topPt: 0 }, OVERHANG_PT));
       items.push({ kind: 'group', matrix, clip, items: drawn });
     }
-    const putHeadings = (of: 'rows' | 'columns', box: Box, xPt: number, yPt: number) =>
-      put(drawHeadings(view, of, box, HEADING_INK, view.book.typesetter), box, xPt, yPt);
+    const putHeadings = (part: 'rows' | 'columns', box: Box, xPt: number, yPt: number) =>
+      put(drawHeadings(view, part, box, HEADING_INK, view.book.typesetter), box, xPt, yPt);
 
     for (const rows of down.stretches) {
       for (const columns of across.stretches) {

@@ -45,6 +45,7 @@ export function createSheetDesk(editing: Editing<'xlsx'>, clock: Clock) {
     failure: null,
     choice: firstChoice,
     typing: null,
+    sent: null,
   }));
   const choicesLeft = new Map<number, Choice>();
   const typing = createTyping({ editing, store, clock, goTo });
@@ -61,6 +62,9 @@ export function createSheetDesk(editing: Editing<'xlsx'>, clock: Clock) {
     try {
       const view = await file.viewSheet(store.getState().sheet, task);
       show(view);
+      // A1 may be hidden.
+      if (store.getState().choice === firstChoice && own === loadCount)
+        store.setState({ choice: choiceOf(cellAt(view, 0, 0)) });
       await task.giveWay();
       const settled = await view.settle(task);
       if (settled !== view) show(settled);
@@ -115,6 +119,10 @@ export function createSheetDesk(editing: Editing<'xlsx'>, clock: Clock) {
         unsubscribe();
         loadCount++;
       };
+    },
+    onDrawn(view: SheetView) {
+      const { sent } = store.getState();
+      if (sent && sent.view !== view) store.setState({ sent: null });
     },
     showTab(sheet: number) {
       if (isPointing() || typing.finish()) goTo(sheet);

@@ -1,8 +1,8 @@
 import type { StoreApi } from 'zustand';
 
 import { rangeOfCell } from '@/domain/cellNames';
-import type { AppError } from '@/domain/errors';
-import type { CellAddress, CellPlace, CellRange } from '@/domain/sheet';
+import { type AppError, toAppError } from '@/domain/errors';
+import type { CellAddress, CellFacts, CellPlace, CellRange, OpenWorkbook } from '@/domain/sheet';
 import { type Axis, isWholeColumns, isWholeRows, type SheetView } from '@/domain/sheetLook';
 
 import type { Entry } from './formulaText';
@@ -34,6 +34,8 @@ export interface SheetState {
   failure: AppError | null;
   choice: Choice;
   typing: Typing | null;
+  /** An entry stays in sight until a later view is drawn, so that the old value does not flash up. */
+  sent: { place: CellPlace; text: string; view: SheetView | null } | null;
 }
 
 export type SheetStore = StoreApi<SheetState>;
@@ -63,6 +65,21 @@ export const rangeOf = (view: SheetView, { range }: Choice) =>
 export function placeOf(view: SheetView, sheet: number, cell: CellAddress): CellPlace {
   const { top, left } = view.withMerges(rangeOfCell(cell));
   return { sheet, row: top, column: left };
+}
+
+/** A row is parsed only now, and may turn out to be damaged. */
+export function factsOf(file: OpenWorkbook, place: CellPlace): CellFacts {
+  try {
+    return file.describeCell(place);
+  } catch (error) {
+    return {
+      typed: '',
+      shown: '',
+      isStale: false,
+      staleReason: null,
+      refusal: toAppError(error).reason,
+    };
+  }
 }
 
 /** The next cell in a direction, past merged and hidden ones. At the sheet's edge it is the same cell. */

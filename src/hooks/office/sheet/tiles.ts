@@ -9,7 +9,7 @@ import { type GridLayout, type Track, tracksOf } from './gridLayout';
 /** A square of cells, or a stretch of the rows' or the columns' headings. */
 export interface TilePlace {
   key: string;
-  of: 'cells' | keyof LineCounts;
+  part: 'cells' | keyof LineCounts;
   box: Box;
 }
 
@@ -45,14 +45,14 @@ export function planTiles(layout: GridLayout, viewpoint: Viewpoint): TilePlan {
   function placesWithin(marginPt: number) {
     const [lefts, tops] = [startsAlong(across, marginPt), startsAlong(down, marginPt)];
     const place = (
-      of: TilePlace['of'],
+      part: TilePlace['part'],
       leftPt: number,
       topPt: number,
       widthPt = TILE_PT,
       heightPt = TILE_PT,
     ) => ({
-      key: `${of} ${leftPt} ${topPt} ${widthPt}`,
-      of,
+      key: `${part} ${leftPt} ${topPt} ${widthPt}`,
+      part,
       box: { leftPt, topPt, widthPt, heightPt },
     });
     // The headings cost little, and tell where a fling has got to.

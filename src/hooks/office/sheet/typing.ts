@@ -20,6 +20,7 @@ import {
   type Choice,
   choiceOf,
   choiceOfRange,
+  factsOf,
   placeOf,
   type SheetStore,
   type Typing,
@@ -45,7 +46,7 @@ export function createTyping({ editing, store, clock, goTo }: Surroundings) {
     const { typing, view, sheet, choice } = store.getState();
     if (typing || !view) return typing;
     const place = placeOf(view, sheet, choice.cell);
-    const { typed: original, refusal } = file.describeCell(place);
+    const { typed: original, refusal } = factsOf(file, place);
     if (refusal) return null;
     return {
       ...entryOf(original, selects(original)),
@@ -98,7 +99,16 @@ export function createTyping({ editing, store, clock, goTo }: Surroundings) {
     }
     set(null);
     goTo(typing.place.sheet);
-    return edit ? editing.edit(edit).catch(fail) : Promise.resolve();
+    if (!edit) return Promise.resolve();
+    const sent = { place: typing.place, text: typing.text, view: store.getState().view };
+    const { revision } = editing.store.getState();
+    store.setState({ sent });
+    return editing
+      .edit(edit)
+      .catch(fail)
+      .finally(() => {
+        if (editing.store.getState().revision === revision) store.setState({ sent: null });
+      });
   }
 
   async function land() {

@@ -11,14 +11,15 @@ import { useViewpointListener } from '../../viewer/useViewpointListener';
 import type { Viewpoint } from '../../viewer/viewpoint';
 import type { GridLayout } from './gridLayout';
 import { recordItems } from './recordItems';
+import type { SheetDesk } from './sheetDesk';
 import { createTiler, planTiles, type Tile } from './tiles';
 
 /** The recorded tiles in and around the view. React is not rendered again as they come and go. */
 export function useTiles(
+  desk: SheetDesk,
   view: SheetView,
   layout: GridLayout,
   viewpoint: LiveViewpoint,
-  onFailure: (error: unknown) => void,
 ) {
   const ports = usePorts();
   const colors = useColors();
@@ -28,15 +29,19 @@ export function useTiles(
   useEffect(() => {
     const ink = { text: colors.secondText, rule: colors.border };
     tiler.current = createTiler<SkPicture>({
-      async record({ of, box }, task) {
-        const items = of === 'cells' ? await view.draw(box, task) : view.drawHeadings(of, box, ink);
+      async record({ part, box }, task) {
+        const items =
+          part === 'cells' ? await view.draw(box, task) : view.drawHeadings(part, box, ink);
         return recordItems(ports, items, task);
       },
-      show: (shown) => tiles.set(shown),
-      onFailure,
+      show(shown) {
+        tiles.set(shown);
+        desk.onDrawn(view);
+      },
+      onFailure: desk.fail,
     });
     return tiler.current.stop;
-  }, [view, colors, ports, tiles, onFailure]);
+  }, [view, colors, ports, tiles, desk]);
 
   const follow = useCallback(
     (from: Viewpoint) => void tiler.current?.follow(() => planTiles(layout, from)),

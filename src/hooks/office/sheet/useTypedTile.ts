@@ -11,8 +11,10 @@ import type { SheetState } from './sheetState';
 import { recordItems } from './recordItems';
 import type { Tile } from './tiles';
 
-const changedIn = ({ typing, sheet }: SheetState) =>
-  typing?.place.sheet === sheet && typing.text !== typing.original ? typing : null;
+function changedIn({ typing, sent, sheet }: SheetState) {
+  const entry = typing && typing.text !== typing.original ? typing : sent;
+  return entry?.place.sheet === sheet ? entry : null;
+}
 
 /** Shows in the cell what is being typed in the formula bar: a list of one tile, or none. */
 export function useTypedTile({ store, fail }: SheetDesk, view: SheetView) {
@@ -21,18 +23,20 @@ export function useTypedTile({ store, fail }: SheetDesk, view: SheetView) {
 
   useEffect(() => {
     let shownText: string | undefined | null = null;
-    async function follow(state: SheetState) {
-      const typing = changedIn(state);
+    async function follow() {
+      // One action can set the store several times, and only its last state counts.
+      await Promise.resolve();
+      const typing = changedIn(store.getState());
       if (typing?.text === shownText) return;
       shownText = typing?.text;
       if (!typing) return tiles.set([]);
       const { box, items } = view.drawTyped(typing.place, typing.text);
       const picture = await recordItems(ports, items, createTask());
       if (typing.text === changedIn(store.getState())?.text)
-        tiles.set([{ key: 'typed', of: 'cells', box, picture }]);
+        tiles.set([{ key: 'typed', part: 'cells', box, picture }]);
     }
-    const listen = (state: SheetState) => void follow(state).catch(fail);
-    listen(store.getState());
+    const listen = () => void follow().catch(fail);
+    listen();
     return store.subscribe(listen);
   }, [store, fail, view, ports, tiles]);
 

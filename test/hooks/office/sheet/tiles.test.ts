@@ -5,7 +5,7 @@ import { createTiler, type TilePlace } from '@/hooks/office/sheet/tiles';
 import { boxOf } from '../../../support/drawings';
 
 const places = (keys: string) =>
-  Array.from(keys, (key): TilePlace => ({ key, of: 'cells', box: boxOf(0, 0, 1, 1) }));
+  Array.from(keys, (key): TilePlace => ({ key, part: 'cells', box: boxOf(0, 0, 1, 1) }));
 const plan = (inView: string, near: string) => () => ({
   inView: places(inView),
   near: places(near),

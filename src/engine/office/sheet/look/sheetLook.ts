@@ -5,6 +5,7 @@ import type { Task } from '@/domain/task';
 import { orElse } from '../../drawingMl/orElse';
 import { readRelationships } from '../../package/relationships';
 import { descend, flagAttribute, type XmlElement } from '../../xml/tree';
+import { remember } from '../book/remember';
 import type { Worksheet } from '../model';
 import type { Lines } from './draw/frame';
 import { type Objects, readObjects } from './objects/objects';
@@ -35,6 +36,8 @@ export interface Shortcuts {
 }
 
 const NO_SHORTCUTS: Shortcuts = { fitterOf: createRowFitter, takesRule: () => true };
+
+const rulesOf = remember(readRules);
 
 export const windowOf = (sheet: Worksheet) => descend(sheet.xml, 'sheetViews', 'sheetView');
 
@@ -90,7 +93,7 @@ export async function readSheetLook(
       book.styles,
     ),
     rules: createRules(
-      readRules(sheet.xml).filter((rule) => takesRule(rule, sheet)),
+      rulesOf(sheet.xml).filter((rule) => takesRule(rule, sheet)),
       sheet,
       book,
     ),

@@ -91,7 +91,7 @@ async function viewOf(look: SheetLook, task: Task): Promise<Omit<SheetView, 'set
     drawChart: async (size, drawingTask) =>
       look.objects.all[0]?.draw({ leftPt: 0, topPt: 0, ...size }, drawingTask) ?? [],
     drawTyped: (cell, typed) => drawTyped(look, cell, typed),
-    drawHeadings: (of, box, ink) => drawHeadings(look, of, box, ink, book.typesetter),
+    drawHeadings: (part, box, ink) => drawHeadings(look, part, box, ink, book.typesetter),
   };
 }
 

@@ -17,7 +17,7 @@ const fonts = new Map<Color, TextStyle>();
 /** The letters of the columns that `window` spans, as high as it is; or its rows' numbers, as wide. */
 export function drawHeadings(
   lines: Lines,
-  of: keyof LineCounts,
+  part: keyof LineCounts,
   window: Box,
   ink: { text: Color; rule: Color },
   typesetter: Typesetter,
@@ -47,7 +47,7 @@ export function drawHeadings(
   }
 
   const labels =
-    of === 'columns'
+    part === 'columns'
       ? lines.columns.shownIn(left, right).flatMap(drawColumn)
       : lines.rows.shownIn(top, bottom).flatMap(drawRow);
   return [

@@ -1,6 +1,7 @@
 import type { Color, Fill, GradientStop, Stroke } from '@/domain/drawing';
 
 import type { TextStyle } from '../../../../typeset/types';
+import { remember } from '../../book/remember';
 
 export interface Edge extends Stroke {
   isDouble: boolean;
@@ -47,14 +48,8 @@ export interface Accent {
 
 /** The same pair always gives the same object, as the typesetter keeps its work by a font's identity. */
 function remembered(mix: (look: CellLook, accent: Accent) => CellLook) {
-  const known = new WeakMap<Accent, WeakMap<CellLook, CellLook>>();
-  return (look: CellLook, accent: Accent) => {
-    let mixes = known.get(accent);
-    if (!mixes) known.set(accent, (mixes = new WeakMap()));
-    let mixed = mixes.get(look);
-    if (!mixed) mixes.set(look, (mixed = mix(look, accent)));
-    return mixed;
-  };
+  const mixerOf = remember((accent: Accent) => remember((look: CellLook) => mix(look, accent)));
+  return (look: CellLook, accent: Accent) => mixerOf(accent)(look);
 }
 
 /** A rule comes before the cell's own look. */

@@ -74,7 +74,7 @@ export const scaled = (block: Block, scale: number): Block => ({
 });
 
 function turned(block: Block, degrees: number): Block {
-  const [cos, sin] = [Math.cos, Math.sin].map((of) => Math.abs(of(radiansOf(degrees))));
+  const [cos, sin] = [Math.cos, Math.sin].map((ratio) => Math.abs(ratio(radiansOf(degrees))));
   const widthPt = block.widthPt * cos + block.heightPt * sin;
   const heightPt = block.widthPt * sin + block.heightPt * cos;
   return {
