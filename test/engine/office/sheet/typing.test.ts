@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { packageFaults } from '../../../support/officePackages';
+import { packageFaults, partText } from '../../../support/officePackages';
 import { editorOf } from '../../../support/workbookEditing';
 import { oneSheet } from '../../../support/workbookFiles';
 import { BUSY_WORKBOOK } from './busyWorkbook';
@@ -127,4 +127,13 @@ test.each([
 ])('%s is refused with its cause', async (text, words) => {
   const editor = await editorOf(BUSY_WORKBOOK);
   await expect(editor.type('F2', text)).rejects.toMatchObject(refusal(words));
+});
+
+test('a column of the usual width grows for a date, and not for a short figure', async () => {
+  const editor = await cellIn('General');
+  await editor.type('A1', '12%');
+  await editor.type('B1', '2027-03-04');
+  expect(partText(await editor.save(), 'xl/sheet1.xml')).toContain(
+    '<cols><col min="2" max="2" width="11" bestFit="1" customWidth="1"/></cols><sheetData>',
+  );
 });

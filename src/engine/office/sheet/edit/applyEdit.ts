@@ -11,6 +11,7 @@ import { clearCells, setCell } from './changeCells';
 import { moveLines } from './moveLines';
 import { refuse } from './refusals';
 import { linesOf, shiftOf } from './shift';
+import { widenColumn } from './widenColumn';
 
 const isBelow = (end: number, ...numbers: number[]) =>
   numbers.every((number) => Number.isInteger(number) && number >= 0 && number < end);
@@ -41,6 +42,7 @@ export async function applyEdit(before: Book, edit: SheetEdit, task: Task) {
       : moveLines(book, edit, task));
   if (!causes) return null;
   const changed = await recalculate(book, causes, task);
+  if (edit.kind === 'cell') widenColumn(book, edit);
   await refreshCharts(
     book,
     (area) => isAtSeam(edit, area) || keysIn(area, changed).length > 0,

@@ -67,6 +67,6 @@ export function readFormula(
     old.formula && !old.array && worksOnRanges(book, treeOf({ text: old.formula }), home);
   if (isBraced) content.array = 'fixed';
   else if (!picksInLine && worksOnRanges(book, tree, home)) content.array = old.array ?? 'spill';
-  const format = cell.kind === 'general' && formatOfResult(book, tree, home);
+  const format = cell.kind === 'general' && !content.array && formatOfResult(book, tree, home);
   return format ? { ...content, format } : content;
 }
