@@ -62,7 +62,7 @@ export interface Worksheet {
   readonly index: number;
   readonly name: string;
   readonly part: string;
-  /** The sheet with an empty `sheetData`. It stays the same object until rows or columns move. */
+  /** The sheet with an empty `sheetData`. It stays the same object until lines move or a column grows. */
   readonly xml: XmlElement;
   /** The rows that the file lists, ascending. */
   readonly listedRows: readonly number[];
