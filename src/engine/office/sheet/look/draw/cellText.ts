@@ -8,6 +8,7 @@ import type { CellLook } from '../styles/cellLook';
 import { type Block, scaled, setBlock, setLine } from '../text/block';
 import { type Content, contentOf, indentOf, PADDING_PT } from '../text/content';
 import { setFilled, setSqueezed } from '../text/figures';
+import { PIXEL_PT } from '../text/fitRow';
 import { centredAcross, maySpill, spillOf } from '../text/spill';
 import type { WorkbookLook } from '../workbookLook';
 import type { Dressed } from './dress';
@@ -128,7 +129,7 @@ export function drawCellText(
     leftPt < bounds.leftPt - 0.01 ||
     block.heightPt - BLANK_SHARE * look.font.sizePt > box.heightPt;
   if (isCut && spills && align === 'left' && !content.spans && !content.isRightToLeft) {
-    block = cutTo(Math.max(0, shownPt - PADDING_PT), block, content, book);
+    block = cutTo(Math.max(0, shownPt - PIXEL_PT), block, content, book);
   }
   const items = block.draw(leftPt, topOf(block, look, box));
   return { items: isCut ? [{ kind: 'group', clip: rectPath(bounds), items }] : items, spill };

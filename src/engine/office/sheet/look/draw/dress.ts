@@ -44,7 +44,7 @@ export async function prepareDresser(
       if (outcome.accent) look = withAccentOver(look, outcome.accent);
       else marks = { ...marks, ...outcome };
     }
-    const merge = merges.find((one) => holdsCell(one, row, column));
+    const merge = merges.length > 0 ? merges.find((one) => holdsCell(one, row, column)) : undefined;
     return {
       range: merge ?? { top: row, left: column, bottom: row, right: column },
       isMerged: merge !== undefined,
