@@ -71,3 +71,11 @@ function at(this: ArrayLike<unknown>, index: number) {
 for (const { prototype } of [Array, String, Object.getPrototypeOf(Uint8Array)]) {
   Object.defineProperty(prototype, 'at', { value: at, writable: true, configurable: true });
 }
+
+// `docx` builds a pattern with Unicode properties as it loads. A phone has them, and 0.12 has not.
+globalThis.RegExp = new Proxy(RegExp, {
+  construct(Native, [pattern, flags]) {
+    if (typeof pattern !== 'string') return new Native(pattern, flags);
+    return new Native(pattern.replace(/\\p\{[LN]\}/g, '\\w'), flags);
+  },
+});

@@ -9,6 +9,7 @@ import type { Pdfium, Pointer } from '../pdfium';
 import { isDrawn } from '../text/annotations';
 import type { ListedPage } from './drawObjects';
 import { drawPart } from './drawPart';
+import { clipAwayHiddenLayers } from './layers';
 import { readLinks } from './links';
 import { IMAGE_OBJECT, listObjects } from './objects';
 import { drawRemains } from './remains';
@@ -37,12 +38,16 @@ export function createContentReader(pdfium: Pdfium, source: ByteSource) {
   let keptPages: KeptPage[] = [];
 
   function load(file: LoadedFile, pageIndex: number): KeptPage {
+    // Loading closes the oldest page, also when it fails.
+    const earlier = keptPages.slice(0, FLAT_PAGES);
+    keptPages = [];
     let links: PageLink[] = [];
     const page = file.loadFlatPage(pageIndex, isDrawn, (document, untouched) => {
       links = readLinks(pdfium, document, untouched);
     });
     const loaded = { file, pageIndex, page, links, objects: listObjects(pdfium, page) };
-    keptPages = [loaded, ...keptPages.slice(0, FLAT_PAGES)];
+    clipAwayHiddenLayers(pdfium, loaded);
+    keptPages = [loaded, ...earlier];
     return loaded;
   }
 

@@ -11,6 +11,7 @@ import { whitenPaper, wipe } from './paper';
 
 // 150 dpi on an A4 page.
 const PAGE_PIXELS = 2_200_000;
+const MOST_PX_PER_PT = 5;
 const CELL_PX = 8;
 // Of 255, in the darkest channel. Show-through and grain are lighter.
 const INK_LEVEL = 205;
@@ -78,7 +79,7 @@ export function drawRemains(
   words: PageBox[],
 ): PagePicture<HostImage>[] {
   const box = boxOfPage(sizeOfLoadedPage(pdfium, page.page));
-  const pxPerPt = Math.sqrt(PAGE_PIXELS / areaOf(box));
+  const pxPerPt = Math.min(MOST_PX_PER_PT, Math.sqrt(PAGE_PIXELS / areaOf(box)));
   const objects = page.objects.flatMap(({ type }, number): ObjectRange[] =>
     type === TEXT_OBJECT ? [] : [[number, number]],
   );

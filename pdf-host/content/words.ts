@@ -5,12 +5,13 @@ import { touches } from '@/utils/pageBoxes';
 import type { Pdfium } from '../pdfium';
 import { type Box, createMeasurer } from '../text/boxes';
 import { LINE_END_HYPHEN, type Line, SPACE, withTextPage } from '../text/characters';
-import { findLines, isUnknown } from '../text/lines';
+import { findLines } from '../text/lines';
 import type { ListedPage } from './drawObjects';
 import { boxAround } from './objects';
 import { rounded } from './shapes';
 import { joinSpacedLetters } from './spacedOut';
 import { createStyleList } from './textStyles';
+import { findUnspelt } from './unspelt';
 
 const FULL_STOP = 46;
 const LEADER_DOTS = 4;
@@ -18,10 +19,6 @@ const LEADER_DOTS = 4;
 const WIDEST_JOIN = 0.7;
 const SAME_BASELINE = 0.12;
 
-// Icon fonts use the private area. Symbol and Wingdings have a part of it that is well known.
-const isPrivate = (code: number) => code >= 0xe000 && code <= 0xf8ff && code >> 8 !== 0xf0;
-const isNameless = (code: number) =>
-  (isUnknown(code) && (code < 9 || code > 13)) || isPrivate(code) || code === 0xfffd;
 const isAccent = (code: number) => code >= 0x300 && code <= 0x36f;
 
 /** The places in a line at which a row of leading dots begins or ends. */
@@ -34,10 +31,7 @@ function leaderEdgesIn(line: Line, codes: number[]) {
   return edges;
 }
 
-/**
- * A page's words with their styles and places, in the lines that the viewer also reads. `unspelt`
- * are the objects whose signs stand for no character, such as icons and tall brackets.
- */
+/** A page's words, in the lines that the viewer also reads. `unspelt` objects must be drawn. */
 export function readWords(
   pdfium: Pdfium,
   { page, objects }: ListedPage,
@@ -66,12 +60,8 @@ export function readWords(
   withTextPage(pdfium, page, ({ textPage, codes }) => {
     const objectAt = (index: number) =>
       numbers.get(pdfium.pdfium.wasmExports.FPDFText_GetTextObject(textPage, index));
-    codes.forEach((code, index) => isNameless(code) && unspelt.add(objectAt(index) ?? -1));
-    if (unspelt.size > 0) {
-      codes.forEach(
-        (code, index) => code > 32 && !isNameless(code) && unspelt.delete(objectAt(index) ?? -1),
-      );
-    }
+    for (const handle of findUnspelt(pdfium, { textPage, codes }))
+      unspelt.add(numbers.get(handle)!);
     const measurer = createMeasurer(pdfium, page, textPage);
     for (const found of findLines(codes, measurer)) {
       const characters = joinSpacedLetters(found, codes, measurer);

@@ -118,3 +118,22 @@ export const allBlocksIn = (blocks: Block[]): Block[] =>
       ? [block, ...block.cells.flatMap((cell) => allBlocksIn(cell.blocks))]
       : block,
   );
+
+function totalOf(block: Block): number {
+  if (block.kind === 'picture') return block.bottomPt;
+  if (block.kind === 'table') return block.bottomPt + block.paddingPt + Math.max(...block.widthsPt);
+  return block.runs.reduce(
+    (sum, { look, fitTwips }) =>
+      sum + look.sizePt + look.scalePercent + look.spacingTwips + fitTwips,
+    block.linePt + block.endPt + block.firstLinePt,
+  );
+}
+
+/** A damaged page can give lengths that are no numbers, and `docx` refuses a whole file for one. */
+export function isMeasurable({ blocks, textBoxes, header, footer, body }: WordPage): boolean {
+  const all = [{ blocks }, ...textBoxes, header, footer].flatMap((one) => one?.blocks ?? []);
+  return (
+    Object.values(body).every(Number.isFinite) &&
+    allBlocksIn(all).every((one) => Number.isFinite(one.beforePt + one.startPt + totalOf(one)))
+  );
+}

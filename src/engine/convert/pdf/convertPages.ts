@@ -7,7 +7,7 @@ import type { Task } from '@/domain/task';
 import { createNotes } from '../../drawing/notes';
 import { createTypesetter } from '../../typeset/typesetter';
 import { createAlbum } from './album';
-import { allBlocksIn, type WordPage } from './blocks';
+import { allBlocksIn, isMeasurable, type WordPage } from './blocks';
 import { analysePage } from './page/analysePage';
 import { type EdgeWord, edgeWordsOf, type Neighbour, PAGES_COMPARED } from './page/furniture';
 import { createPageNotes } from './pageNotes';
@@ -68,6 +68,7 @@ export async function convertPages(ports: EnginePorts, pdf: OpenPdf, script: Scr
       pageBefore: pages[pageIndex - 1],
     };
     const page = await analysePage(sheet, context, task);
+    if (!isMeasurable(page)) throw new Error('The page has a length that is no number');
     if (sheet.scale < 1) pageNotes.add('shrunk', pageIndex);
     for (const figure of figuresOn(page)) {
       const part = { box: toShown(figure, sheet), objects: figure.objects };

@@ -10,7 +10,7 @@ const FUNCTION_NAME = /^(a?(rc)?(sin|cos|tan|cot)h?|log|exp|lim|max|min|sup|inf|
 const RELATION = /[=<>∑∫∏√≤≥≈≠≡∈⊂⊆→⇒⇔∼∝]/;
 // In ems.
 const WIDEST_GAP = 1.3;
-const TALLEST_GAP = 0.3;
+const TALLEST_GAP = 0.9;
 const TALLEST_LINE = 1.7;
 const TALLEST_BRACKET = 2.5;
 const LEAST_CHARACTERS = 4;
@@ -45,7 +45,7 @@ export function findFormulas(segments: Segment[], shapes: Shape[]) {
 
   const [findSegments, findShapes] = [createFinder(segments), createFinder(shapes)];
   const reaches = setApart(segments).map((segment) => ({
-    ...grown(segment, (segment.sizePt * WIDEST_GAP) / 2, segment.sizePt * TALLEST_GAP),
+    ...grown(segment, (segment.sizePt * WIDEST_GAP) / 2, (segment.sizePt * TALLEST_GAP) / 2),
     segment,
   }));
   for (const group of groupTouching(reaches, 0)) {

@@ -41,11 +41,13 @@ export function createPageReader({ ports, pdf, script, ruler, notes, pageNotes, 
   const lookOf = createLooks(ruler, notes);
   const quietTask: Task = { ...task, report() {} };
 
-  async function recognise(pageIndex: number): Promise<ReadWord[][]> {
+  async function recognise({ lines }: PageContent, pageIndex: number): Promise<ReadWord[][]> {
+    // Text in a font that names no characters is as good as none.
+    const own = lines.length === 0 ? { text: '', runs: [] } : undefined;
     try {
-      const read = await readScannedPage(ports, pdf, pageIndex, { script }, quietTask);
+      const read = await readScannedPage(ports, pdf, pageIndex, { script, own }, quietTask);
       return (read ?? [])
-        .flatMap(({ lines }) => lines.map((line) => line.filter(({ isOwn }) => !isOwn)))
+        .flatMap((paragraph) => paragraph.lines.map((line) => line.filter(({ isOwn }) => !isOwn)))
         .filter(({ length }) => length > 0);
     } catch (error) {
       if (!hasCode(error, 'recognitionFailed')) throw error;
@@ -67,7 +69,10 @@ export function createPageReader({ ports, pdf, script, ruler, notes, pageNotes, 
     const painted = level.flatMap(({ words }) => words.filter((word) => styles[word[4]].colour));
     const title = painted.filter((word) => styles[word[4]].sizePt >= SMALLEST_TITLE_PT);
     const isDesigned = sumOf(title, ([text]) => text.length) >= SHORTEST_TITLE;
-    const read = [...unpaintedLinesOf(content), ...(isDesigned ? [] : await recognise(pageIndex))];
+    const read = [
+      ...unpaintedLinesOf(content),
+      ...(isDesigned ? [] : await recognise(content, pageIndex)),
+    ];
     const least = Math.max(LEAST_SCANNED_LETTERS, 3 * sumOf(painted, ([text]) => text.length));
     return sumOf(read.flat(), ({ text }) => text.length) >= least ? read : [];
   }

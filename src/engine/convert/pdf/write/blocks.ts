@@ -1,4 +1,4 @@
-import { type IParagraphOptions, Paragraph, Table } from 'docx';
+import { type IParagraphOptions, Paragraph, Table, TextRun } from 'docx';
 
 import { type Block, HAIRLINE_PT, type InlinePicture } from '../blocks';
 import type { Lists } from './lists';
@@ -41,11 +41,34 @@ function addGap(drafts: Draft[], gapPt: number) {
   } else if (last || gapPt >= HAIRLINE_PT) drafts.push(spacerOf(gapPt));
 }
 
+const selfContained = new WeakSet<Paragraph | Table>();
+
+/** True for a paragraph or table of the body that needs nothing of its file. */
+export const isSelfContained = (written: Paragraph | Table) => selfContained.has(written);
+
+function paragraphOf(options: IParagraphOptions) {
+  const paragraph = new Paragraph(options);
+  const isText = (options.children ?? []).every((child) => child instanceof TextRun);
+  if (isText && !options.numbering) selfContained.add(paragraph);
+  return paragraph;
+}
+
+function tableOf(block: Extract<Block, { kind: 'table' }>, desk: Desk) {
+  let isText = true;
+  const table = writeTable(block, (own) => {
+    const children = finish(draftBlocks(own, desk));
+    isText &&= children.every(isSelfContained);
+    return children;
+  });
+  if (isText) selfContained.add(table);
+  return table;
+}
+
 /** Word wants a paragraph at the end of every cell and section. */
 export function finish(drafts: Draft[]): (Paragraph | Table)[] {
   const isOpen = drafts.length === 0 || isTable(drafts[drafts.length - 1]);
   return [...drafts, ...(isOpen ? [spacerOf()] : [])].map((draft) =>
-    isTable(draft) ? draft : new Paragraph(draft),
+    isTable(draft) ? draft : paragraphOf(draft),
   );
 }
 
@@ -56,7 +79,7 @@ export function draftBlocks(blocks: Block[], desk: Desk): Draft[] {
     else if (block.kind === 'picture') drafts.push(pictureOptionsOf(block, desk));
     else {
       addGap(drafts, block.beforePt);
-      drafts.push(writeTable(block, (own) => finish(draftBlocks(own, desk))));
+      drafts.push(tableOf(block, desk));
     }
   });
   return drafts;

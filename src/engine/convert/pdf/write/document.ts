@@ -2,6 +2,7 @@ import { Document, Footer, Header, type ISectionOptions } from 'docx';
 
 import type { Task } from '@/domain/task';
 
+import type { Tickets } from '../../docxTickets';
 import { allBlocksIn, type Band, type WordPage } from '../blocks';
 import { type Desk, draftBlocks, finish } from './blocks';
 import { createLists } from './lists';
@@ -26,7 +27,7 @@ const linkedPagesOf = (pages: WordPage[]) =>
 
 export async function buildDocument(
   pages: WordPage[],
-  images: Album['images'],
+  { images, tickets }: { images: Album['images']; tickets: Tickets },
   title: string,
   task: Task,
 ): Promise<Document> {
@@ -52,7 +53,7 @@ export async function buildDocument(
       firstNumber: page.number === nextNumber ? undefined : page.number,
       bookmark: linkedPages.has(index) ? bookmarkOfPage(index) : undefined,
     };
-    sections.push(...sectionsOf(page, opening, { ...desk, lists }));
+    sections.push(...sectionsOf(page, opening, { ...desk, lists }, tickets));
     nextNumber = (page.number ?? nextNumber) + 1;
   }
   await task.giveWay();

@@ -6,7 +6,7 @@ import { grown, heightOf, widthOf } from '@/utils/pageBoxes';
 import type { Figure } from '../items';
 import { emus, pixels } from './units';
 
-/** `data` is a ticket of the media store. */
+/** `data` is a ticket for its bytes. */
 export interface StoredImage {
   type: 'jpg' | 'png';
   data: Uint8Array;

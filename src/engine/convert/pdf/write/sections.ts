@@ -14,9 +14,10 @@ import {
 
 import { heightOf, widthOf } from '@/utils/pageBoxes';
 
+import type { Tickets } from '../../docxTickets';
 import { type Block, HAIRLINE_PT, type Table, type WordPage } from '../blocks';
 import { cutBefore } from '../measures';
-import { type Desk, type Draft, draftBlocks, finish, isTable } from './blocks';
+import { type Desk, type Draft, draftBlocks, finish, isSelfContained, isTable } from './blocks';
 import { spacerOf } from './paragraphs';
 import { floatingAt, writePicture } from './pictures';
 import { extentTwips, pixels, twips } from './units';
@@ -100,7 +101,12 @@ export interface PageOpening extends Pick<ISectionOptions, 'headers' | 'footers'
   bookmark?: string;
 }
 
-export function sectionsOf(page: WordPage, opening: PageOpening, desk: Desk): ISectionOptions[] {
+export function sectionsOf(
+  page: WordPage,
+  opening: PageOpening,
+  desk: Desk,
+  tickets: Tickets,
+): ISectionOptions[] {
   const { headers, footers, firstNumber, bookmark } = opening;
   const stretches = draftStretches(page.blocks, desk);
   const anchored = floatsOf(page, desk);
@@ -112,7 +118,10 @@ export function sectionsOf(page: WordPage, opening: PageOpening, desk: Desk): IS
 
   const paper = paperOf(page);
   return stretches.map(({ drafts: own, column }, index) => {
-    const children = finish(own);
+    // The last paragraph is to hold the section's properties.
+    const children = finish(own).map((child, at, { length }) =>
+      at < length - 1 && isSelfContained(child) ? tickets.forXml(child) : child,
+    );
     if (index > 0)
       return { properties: { type: SectionType.CONTINUOUS, page: paper, column }, children };
     const numbered = { ...paper, pageNumbers: { start: firstNumber } };
