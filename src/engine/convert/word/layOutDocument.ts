@@ -11,9 +11,10 @@ import type { PageFacts } from './content';
 import { createPageDrawer } from './pages/drawPages';
 import { createHeaders } from './pages/headers';
 import { paginate } from './pages/paginate';
+import { createStory } from './set/createStory';
 import { createPagedText } from './set/pageFields';
 import { setBody } from './set/setBody';
-import { createStory, onGround } from './set/story';
+import { onGround } from './set/story';
 
 /** `onShare` is told how much of the text has been set. Draw the pages in their order. */
 export async function layOutDocument(

@@ -14,6 +14,12 @@ import { SIDES, type Sides } from './format/paint';
 import { readVmlObject } from './vml/placement';
 import { contentOf } from './wrappers';
 
+export interface RelativeSize {
+  /** Such as `page`, `margin` or, for a horizontal rule, `line`. */
+  from: string;
+  share: number;
+}
+
 /** The size and place of a picture, chart, shape or text box. */
 export interface WordObject {
   markup: 'drawingMl' | 'vml';
@@ -21,8 +27,11 @@ export interface WordObject {
   source: XmlElement;
   widthPt: number;
   heightPt: number;
-  /** A horizontal rule takes this share of the line, in place of `widthPt`. */
-  lineShare?: number;
+  /** Where they are given, these count in place of the stored size. */
+  relativeWidth?: RelativeSize;
+  relativeHeight?: RelativeSize;
+  /** Set for a box that is as tall as its text: its room above and below that. */
+  textPaddingPt?: number;
   /** What its shadow or turned corners add to the room that it takes. */
   overhangPt: Sides<number>;
   /** Null where it sits in the line. */
@@ -34,6 +43,7 @@ export interface WordObject {
 
 // Larger than any page that Word allows.
 const LONGEST_PT = 5000;
+const USUAL_INSET_EMU = 45_720;
 
 const toPt = (emu: number | undefined) =>
   clamp((emu || 0) / EMU_PER_POINT, -LONGEST_PT, LONGEST_PT);
@@ -73,6 +83,18 @@ function readFloating(anchor: XmlElement): Floating {
   };
 }
 
+function readRelativeSize(size: XmlElement | undefined): RelativeSize | undefined {
+  const share = Number(textOf(size)) / WHOLE;
+  return share > 0 ? { from: attribute(size, 'relativeFrom') ?? 'page', share } : undefined;
+}
+
+function readTextPadding(source: XmlElement): number | undefined {
+  const body = descend(source, 'graphic', 'graphicData', 'wsp', 'bodyPr');
+  if (!child(body, 'spAutoFit') || (attribute(body, 'vert') ?? 'horz') !== 'horz') return undefined;
+  const insetPt = (name: string) => toPt(numberAttribute(body, name) ?? USUAL_INSET_EMU);
+  return insetPt('tIns') + insetPt('bIns');
+}
+
 function readDrawing(source: XmlElement): WordObject {
   const sizePt = (name: string) =>
     Math.max(0, toPt(numberAttribute(child(source, 'extent'), name)));
@@ -82,6 +104,9 @@ function readDrawing(source: XmlElement): WordObject {
     source,
     widthPt: sizePt('cx'),
     heightPt: sizePt('cy'),
+    relativeWidth: readRelativeSize(child(source, 'sizeRelH')),
+    relativeHeight: readRelativeSize(child(source, 'sizeRelV')),
+    textPaddingPt: readTextPadding(source),
     overhangPt: sidesOf((initial) => numberAttribute(overhang, initial)),
     floating: source.tag === 'anchor' ? readFloating(source) : null,
     staysInCell: flagAttribute(source, 'layoutInCell') ?? true,

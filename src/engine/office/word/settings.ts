@@ -8,6 +8,7 @@ export interface Settings {
   isModern: boolean;
   hasEvenPageHeaders: boolean;
   mirrorsMargins: boolean;
+  hasGutterAtTop: boolean;
   showsBackground: boolean;
   /** Otherwise only the larger of one paragraph's space after and the next's space before counts. */
   addsSpacing: boolean;
@@ -34,6 +35,7 @@ export function readSettings(settings: XmlElement | undefined): Settings {
     isModern: (numberAttribute(named('compatibilityMode'), 'val') ?? 0) >= WORD_2013,
     hasEvenPageHeaders: isOn(child(settings, 'evenAndOddHeaders')),
     mirrorsMargins: isOn(child(settings, 'mirrorMargins')),
+    hasGutterAtTop: isOn(child(settings, 'gutterAtTop')),
     showsBackground: isOn(child(settings, 'displayBackgroundShape')),
     addsSpacing: hasQuirk('doNotUseHTMLParagraphAutoSpacing'),
     tableStylesWin: !isOn(named('overrideTableStyleFontSizeAndJustification')),

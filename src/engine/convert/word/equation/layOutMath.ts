@@ -3,8 +3,7 @@ import { isOn, valueOf } from '../../../office/word/format/values';
 import type { TrackedChange } from '../../../office/word/model';
 import { changeIn, changeOf, contentOf } from '../../../office/word/wrappers';
 import { child, children, descendants, textOf, type XmlElement } from '../../../office/xml/tree';
-import { TRACKED_CHANGES_NOTE } from '../set/setInlines';
-import type { Story } from '../set/story';
+import { noteTrackedChanges, type Story } from '../set/story';
 import {
   arrange,
   centredOn,
@@ -56,7 +55,7 @@ function glyphs(
   const { typesetter } = story.drawing;
   const plain = { family: 'Cambria Math', sizePt, color, isItalic, isBold };
   const style = change ? story.styles.changed(plain, change) : plain;
-  if (change) typesetter.notes.add(TRACKED_CHANGES_NOTE);
+  if (change) noteTrackedChanges(story);
   const items = typesetter.label(text, style, { xPt: 0, baselinePt: 0 });
   return {
     widthPt: typesetter.widthOf(text, style),

@@ -1,9 +1,12 @@
+import type { Box } from '@/domain/drawing';
+
 import { BLACK } from '../../../drawing/colors';
-import type { Align, Line } from '../../../typeset/types';
-import type { SetParagraph } from '../content';
+import type { Border } from '../../../office/word/format/paint';
+import type { Align, Line, PlacedLine } from '../../../typeset/types';
+import type { Mark, SetParagraph } from '../content';
 import { allRound, boxBetween, drawBorders, filled, roomFor } from './borders';
 import { stretchOf, type TextLine } from './lines';
-import type { Canvas, Region } from './types';
+import { type Canvas, type Region, SLACK_PT } from './types';
 
 const BAR_PT = 0.5;
 // From the text's margin to the bar that marks a changed line.
@@ -54,6 +57,18 @@ function drawGround(
   ];
 }
 
+function drawRunBorders({ places }: PlacedLine<Mark>) {
+  const boxes: { border: Border; box: Box }[] = [];
+  for (const { tag, box } of places) {
+    if (tag.kind !== 'boxed') continue;
+    const last = boxes[boxes.length - 1]?.box;
+    if (last && Math.abs(last.leftPt + last.widthPt - box.leftPt) < SLACK_PT)
+      last.widthPt += box.widthPt;
+    else boxes.push({ border: tag.border, box: { ...box } });
+  }
+  return boxes.flatMap(({ border, box }) => drawBorders(allRound(border), box));
+}
+
 export function drawParagraph(
   paragraph: SetParagraph,
   lines: TextLine[],
@@ -78,8 +93,8 @@ export function drawParagraph(
     for (const part of line.parts) {
       const placed = text.place(part, { xPt: leftPt, baselinePt, align: alignOf(paragraph, part) });
       for (const item of placed.items) items.push(item);
-      for (const { tag, box } of placed.places) {
-        if (tag.kind === 'boxed') items.push(...drawBorders(allRound(tag.border), box));
+      items.push(...drawRunBorders(placed));
+      for (const tag of part.tags) {
         if (tag.kind === 'anchor')
           items.push({ kind: 'anchor', name: tag.name, xPt: leftPt, yPt: topPt });
         isChanged ||= tag.kind === 'change';

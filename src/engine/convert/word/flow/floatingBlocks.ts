@@ -4,8 +4,8 @@ import { columnEdgesOf, contentWidthsOf } from '../table/columns';
 import { flowTable } from '../table/flowTable';
 import { drawnBy } from './canvas';
 import { drawFloat, fallsOff, movesWithText, placeFloat } from './floats';
-import { flowWhole, openRegion } from './flow';
-import { type Cursor, type Region, SLACK_PT, type Slice } from './types';
+import { openRegion } from './region';
+import { type Cursor, type Flow, type Region, SLACK_PT, type Slice, START } from './types';
 
 function floated(
   owner: object,
@@ -25,11 +25,11 @@ function floated(
   };
 }
 
-export function floatFrame(owner: SetFrame, region: Region): Slice | null {
+export function floatFrame(owner: SetFrame, region: Region, flow: Flow): Slice | null {
   const { frame, blocks } = owner;
   const widthPt =
     frame.widthPt || Math.min(region.widthPt, contentWidthsOf(blocks).maxPt + SLACK_PT);
-  const content = flowWhole(blocks, widthPt);
+  const content = flow(blocks, START, openRegion(widthPt));
   const statedPt = frame.heightRule === 'auto' ? 0 : (frame.heightPt ?? 0);
   const heightPt =
     (frame.heightRule === 'exact' && statedPt) || Math.max(statedPt, content.bottomPt);
@@ -38,10 +38,21 @@ export function floatFrame(owner: SetFrame, region: Region): Slice | null {
 }
 
 /** One that is too long for its page keeps its place across, and breaks like any other table. */
-export function floatTable(table: SetTable, from: Cursor, region: Region): Slice | null {
+export function floatTable(
+  table: SetTable,
+  from: Cursor,
+  region: Region,
+  flow: Flow,
+): Slice | null {
   const edgesPt = columnEdgesOf(table, region.widthPt);
   const paperPt = region.sheet?.heightPt ?? region.bottomPt;
-  const content = flowTable(table, from, { ...openRegion(region.widthPt), bottomPt: paperPt }, 0)!;
+  const content = flowTable(
+    table,
+    from,
+    { ...openRegion(region.widthPt), bottomPt: paperPt },
+    flow,
+    0,
+  )!;
   const size = { widthPt: edgesPt[edgesPt.length - 1], heightPt: content.bottomPt };
   const slice = floated(table, content, table.format.floating!, size, region);
   const [{ box, float }] = slice.floats;
@@ -51,5 +62,5 @@ export function floatTable(table: SetTable, from: Cursor, region: Region): Slice
   const fits = !movesWithText(float) || wantedTopPt + box.heightPt <= region.bottomPt + SLACK_PT;
   if (fits && !hasBegun && !content.rest) return slice;
   const topPt = wantedTopPt < region.bottomPt ? Math.max(region.topPt, wantedTopPt) : region.topPt;
-  return flowTable(table, from, { ...region, topPt }, box.leftPt);
+  return flowTable(table, from, { ...region, topPt }, flow, box.leftPt);
 }

@@ -2,7 +2,7 @@ import type { Break, SetBlock } from '../content';
 import { flowTable } from '../table/flowTable';
 import { floatFrame, floatTable } from './floatingBlocks';
 import { flowParagraph } from './flowParagraph';
-import { type Cursor, type Flowed, type Region, type Slice, START } from './types';
+import type { Cursor, Flowed, Region, Slice } from './types';
 
 export interface FlowOptions {
   /** What the paragraph above the region asks for. */
@@ -43,8 +43,8 @@ function flowBlock(
     return flowParagraph(block, from, region, gapPt, afterPt);
   }
   const below = { ...region, topPt: region.topPt + afterPt };
-  if (block.kind === 'frame') return floatFrame(block, below);
-  return (block.format.floating ? floatTable : flowTable)(block, from, below);
+  if (block.kind === 'frame') return floatFrame(block, below, flow);
+  return (block.format.floating ? floatTable : flowTable)(block, from, below, flow);
 }
 
 function gather(
@@ -120,21 +120,3 @@ export function flow(
   }
   return gather(placed, region, null);
 }
-
-/** A region of its own, with no end. */
-export const openRegion = (widthPt: number): Region => ({
-  leftPt: 0,
-  widthPt,
-  topPt: 0,
-  bottomPt: Infinity,
-  sheet: undefined,
-  obstacles: [],
-  mustAdvance: true,
-  footnotesPt: undefined,
-  references: [],
-});
-
-export const flowWhole = (blocks: SetBlock[], widthPt: number) =>
-  flow(blocks, START, openRegion(widthPt));
-
-export const bottomWithSpace = ({ bottomPt, afterPt }: Flowed) => bottomPt + afterPt;

@@ -1,7 +1,7 @@
 import type { Box, Drawn } from '@/domain/drawing';
 
 import type { Sides } from '../../../office/word/format/paint';
-import type { Break, Float, Reference, SetCell } from '../content';
+import type { Break, Float, Reference, SetBlock, SetCell } from '../content';
 
 /** Rounding in a file's lengths must not push a line to the next page. */
 export const SLACK_PT = 0.05;
@@ -86,3 +86,6 @@ export interface Flowed extends Slice {
   /** The block that each float is anchored in. */
   anchors: Map<object, number>;
 }
+
+/** Handed to tables and frames, for the blocks inside them. */
+export type Flow = (blocks: SetBlock[], from: Cursor, region: Region) => Flowed;

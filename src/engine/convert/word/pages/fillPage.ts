@@ -157,9 +157,7 @@ export function fillPage(sections: SetSection[], start: Position, room: PageRoom
   const { rest } = all[all.length - 1];
   return {
     references,
-    lastSection:
-      last.section -
-      (bands.length > 1 && rest && last.columns.every(({ isEmpty }) => isEmpty) ? 1 : 0),
+    lastSection: last.section - (bands.length > 1 && rest === START ? 1 : 0),
     next: {
       section: last.section + (rest ? 0 : 1),
       cursor: rest ?? START,

@@ -1,7 +1,8 @@
 import { BLACK } from '../../../drawing/colors';
 import type { Reference, SetBlock } from '../content';
 import { boxBetween, filled } from '../flow/borders';
-import { bottomWithSpace, flow, openRegion } from '../flow/flow';
+import { flow } from '../flow/flow';
+import { bottomWithSpace, openRegion } from '../flow/region';
 import { type Cursor, type Draw, type FootnoteMeasure, type Region, START } from '../flow/types';
 
 /** A footnote, or what is left of one. */

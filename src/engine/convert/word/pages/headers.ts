@@ -5,9 +5,9 @@ import { orElse } from '../../../office/drawingMl/orElse';
 import type { Section } from '../../../office/word/format/section';
 import { createListCounter } from '../../../office/word/listCounter';
 import type { PageFacts } from '../content';
-import { bottomWithSpace, flow, openRegion } from '../flow/flow';
+import { flow } from '../flow/flow';
+import { bottomWithSpace, openRegion } from '../flow/region';
 import { type Flowed, type Sheet, START } from '../flow/types';
-import { setStory } from '../set/setBlocks';
 import { asideOf, type PagedText, type Story } from '../set/story';
 
 /** What decides a page's header and footer. */
@@ -35,7 +35,7 @@ export function createHeaders(base: Story) {
         paged,
         labelOf: createListCounter(context.numbering),
       });
-      return setStory(await context.parts.readXml(drawing.partName, drawing.task), story);
+      return story.setWhole(await context.parts.readXml(drawing.partName, drawing.task), story);
     });
     if (!blocks) base.drawing.typesetter.notes.leftOut('headers or footers that could not be read');
     return { blocks: blocks ?? [], isPaged };

@@ -3,7 +3,7 @@ import { LIMITS } from '@/domain/limits';
 
 import type { Section } from '../../../office/word/format/section';
 import type { PageFacts, Reference, SetSection } from '../content';
-import { bottomWithSpace } from '../flow/flow';
+import { bottomWithSpace } from '../flow/region';
 import { type Draw, type PlacedFloat, type Sheet, START } from '../flow/types';
 import type { Story } from '../set/story';
 import { fillPage, type Position } from './fillPage';
@@ -19,13 +19,12 @@ export interface Page extends PageKind {
 const LEAST_BODY_SHARE = 0.2;
 
 function sheetOf(
-  { widthPt, heightPt, marginsPt, gutterPt }: Section,
+  { widthPt, heightPt, marginsPt }: Section,
   isEven: boolean,
   isMirrored: boolean,
 ): Sheet {
-  const [insidePt, outsidePt] = [marginsPt.left + gutterPt, marginsPt.right];
-  const [left, right] = isEven && isMirrored ? [outsidePt, insidePt] : [insidePt, outsidePt];
-  return { widthPt, heightPt, marginsPt: { ...marginsPt, left, right }, isEven };
+  const mirrored = { ...marginsPt, left: marginsPt.right, right: marginsPt.left };
+  return { widthPt, heightPt, marginsPt: isEven && isMirrored ? mirrored : marginsPt, isEven };
 }
 
 /** A section that must start on an odd or even page skips a number if need be. */

@@ -8,7 +8,6 @@ import { createListCounter } from '../../../office/word/listCounter';
 import type { NoteKind } from '../../../office/word/model';
 import { formatCount } from '../../../office/word/numberFormats';
 import type { SetBlock } from '../content';
-import { setStory } from './setBlocks';
 import { asideOf, type PagedText, type Story } from './story';
 
 export interface NoteBook {
@@ -62,7 +61,7 @@ export function createNoteBook(base: Story): NoteBook {
       });
       const source = byId.get(id)?.element();
       const story = asideOf(base, { drawing, section, labelOf, noteLabel: text });
-      const blocks = source ? await setStory(source, story) : [];
+      const blocks = source ? await story.setWhole(source, story) : [];
       if (kind === 'endnote') endnotes.push(...blocks);
       else if (tag && blocks.length > 0) tag.footnote = blocks;
       return { text, tag };

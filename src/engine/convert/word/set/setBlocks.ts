@@ -33,6 +33,5 @@ export async function setBlocks(holder: XmlElement, story: Story, blocks: SetBlo
   return blocks;
 }
 
-/** The whole of a cell, a header, a note or a text box. */
-export const setStory = async (holder: XmlElement, story: Story) =>
+export const setWhole = async (holder: XmlElement, story: Story) =>
   settleNeighbours(await setBlocks(holder, story, []), story);

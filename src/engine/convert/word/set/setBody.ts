@@ -46,7 +46,7 @@ async function readSections(pieces: string[], { context, drawing }: Story): Prom
   for (const piece of pieces.filter((one) => one.includes('sectPr'))) {
     for (const source of elementsOf(await parseInSlices(piece, drawing.task))) {
       if (source.tag !== 'sectPr') continue;
-      const own = readSection(source, context.themeLookup);
+      const own = readSection(source, context.themeLookup, context.settings.hasGutterAtTop);
       const { headers, footers } = sections[sections.length - 1] ?? own;
       sections.push({
         ...own,

@@ -1,17 +1,12 @@
-import type { Drawn } from '@/domain/drawing';
-
-import { joinPaths, linePath, rectPath } from '../../../drawing/paths';
 import type { Field, Inline, Paragraph } from '../../../office/word/model';
-import { readObjects } from '../../../office/word/objects';
 import { attribute } from '../../../office/xml/tree';
-import type { InlineObject, Inline as SetInline } from '../../../typeset/types';
+import type { Inline as SetInline } from '../../../typeset/types';
 import type { Break, Float, Mark } from '../content';
 import { setEquations } from '../equation/setEquations';
-import { learnShapeTypes } from '../vml/shape';
-import { drawWordObject } from './drawWordObject';
 import { isPageField, textOfPageField } from './pageFields';
+import { checkBox, setObjects } from './setObjects';
 import { spansOf } from './spans';
-import type { Story } from './story';
+import { noteTrackedChanges, type Story } from './story';
 
 /** A paragraph's content up to a page or column break. */
 export interface Passage {
@@ -19,9 +14,6 @@ export interface Passage {
   floats: Float[];
   endsWith?: Break;
 }
-
-export const TRACKED_CHANGES_NOTE =
-  'This document has tracked changes. Insertions are underlined and deletions are struck through.';
 
 const CHANGE: Mark = { kind: 'change' };
 const LOOSE_SPACE = /^[ \t\r\n]+|[ \t\r\n]+$/g;
@@ -33,23 +25,6 @@ function shownText({ text, source }: Inline & { kind: 'text' }): string {
   return trimmed.includes('\n') || trimmed.includes('\r')
     ? trimmed.replace(/\r\n?|\n/g, ' ')
     : trimmed;
-}
-
-function checkBox(sizePt: number, color: string, isChecked: boolean): InlineObject<Mark> {
-  const [nearPt, farPt] = [sizePt * 0.1, sizePt * 1.05];
-  const square = rectPath({
-    leftPt: nearPt,
-    topPt: nearPt,
-    widthPt: farPt - nearPt,
-    heightPt: farPt - nearPt,
-  });
-  const cross = isChecked
-    ? [linePath(nearPt, nearPt, farPt, farPt), linePath(farPt, nearPt, nearPt, farPt)]
-    : [];
-  const items: Drawn[] = [
-    { kind: 'path', path: joinPaths([square, ...cross]), stroke: { color, widthPt: 0.6 } },
-  ];
-  return { widthPt: farPt + nearPt, heightPt: farPt + nearPt / 2, descentPt: sizePt * 0.2, items };
 }
 
 export async function setInlines(paragraph: Paragraph, story: Story): Promise<Passage[]> {
@@ -65,7 +40,11 @@ export async function setInlines(paragraph: Paragraph, story: Story): Promise<Pa
       format: { border },
     } = inline;
     if (!field || !isPageField(field)) {
-      add(shownText(inline), inline, border?.widthPt ? { kind: 'boxed', border } : undefined);
+      const text = shownText(inline);
+      // Word by word, so that each line finds its share of the box.
+      if (border?.widthPt)
+        text.match(/\S+\s*|\s+/g)?.forEach((word) => add(word, inline, { kind: 'boxed', border }));
+      else add(text, inline);
     } else if (field !== lastField) {
       const { text, tag } = story.paged((page) =>
         page ? textOfPageField(field, page) : inline.text,
@@ -76,33 +55,11 @@ export async function setInlines(paragraph: Paragraph, story: Story): Promise<Pa
   }
 
   async function addObjects(inline: Inline) {
-    const { startIndentPt, endIndentPt } = paragraph.format;
-    const linePt = story.section.columns[0].widthPt - startIndentPt - endIndentPt;
-    learnShapeTypes(inline.source, story);
-    for (const stated of readObjects(inline.source)) {
-      const object = stated.lineShare ? { ...stated, widthPt: stated.lineShare * linePt } : stated;
-      const { floating, staysInCell, widthPt, heightPt, overhangPt } = object;
-      const { top, left, bottom, right } = overhangPt;
-      const corner = floating ? { leftPt: 0, topPt: 0 } : { leftPt: left, topPt: top };
-      const items = await drawWordObject(
-        object,
-        { ...corner, widthPt, heightPt },
-        story,
-        inline.change,
-      );
-      if (floating) {
-        const float = { floating, staysInCell, widthPt, heightPt, overhangPt, items: () => items };
-        passage.floats.push(float);
-        add('', inline, { kind: 'float', float });
-      } else {
-        const descentPt = -inline.format.raisePt;
-        passage.inlines.push({
-          widthPt: left + widthPt + right,
-          heightPt: top + heightPt + bottom,
-          descentPt,
-          items,
-        });
-      }
+    for (const object of await setObjects(inline, paragraph.format, story)) {
+      if ('floating' in object) {
+        passage.floats.push(object);
+        add('', inline, { kind: 'float', float: object });
+      } else passage.inlines.push(object);
     }
   }
 
@@ -110,7 +67,7 @@ export async function setInlines(paragraph: Paragraph, story: Story): Promise<Pa
     if (inline.format.isHidden) continue;
     if (inline.change) {
       add('', inline, CHANGE);
-      story.drawing.typesetter.notes.add(TRACKED_CHANGES_NOTE);
+      noteTrackedChanges(story);
     }
     switch (inline.kind) {
       case 'text':

@@ -4,9 +4,9 @@ import { attribute } from '../../../office/xml/tree';
 import type { Inline, Span, TabStop } from '../../../typeset/types';
 import type { Mark, SetBlock, SetParagraph } from '../content';
 import { alignOfEquation } from '../equation/setEquations';
-import { type Passage, setInlines, TRACKED_CHANGES_NOTE } from './setInlines';
+import { type Passage, setInlines } from './setInlines';
 import { spansOf } from './spans';
-import { onGround, type Story } from './story';
+import { noteTrackedChanges, onGround, type Story } from './story';
 
 const TAB_SIDES = { start: 'left', center: 'center', end: 'right', decimal: 'decimal' } as const;
 const LABEL_ENDINGS = new Map(Object.entries({ space: ' ', nothing: '' }));
@@ -96,7 +96,7 @@ export async function setParagraph(paragraph: Paragraph, outer: Story): Promise<
   const format = formatIn(paragraph, story);
   const label = labelOf(paragraph, story);
   const passages = await setInlines(paragraph, story);
-  if (paragraph.markChange) typesetter.notes.add(TRACKED_CHANGES_NOTE);
+  if (paragraph.markChange) noteTrackedChanges(story);
   const options = {
     emptyStyle: story.styles.of(
       markFormat,

@@ -3,12 +3,10 @@ import type { Cell } from '../../../office/word/model';
 import { readTable } from '../../../office/word/table';
 import { child, type XmlElement } from '../../../office/xml/tree';
 import type { SetBlock, SetCell, SetRow } from '../content';
-import { setStory } from './setBlocks';
-import { TRACKED_CHANGES_NOTE } from './setInlines';
-import { onGround, type Story } from './story';
+import { noteTrackedChanges, onGround, type Story } from './story';
 
 async function setContent({ source, format, text }: Cell, story: Story) {
-  const blocks = await setStory(source, onGround({ ...story, cell: text }, format.shading));
+  const blocks = await story.setWhole(source, onGround({ ...story, cell: text }, format.shading));
   const [before, last]: (SetBlock | undefined)[] = blocks.slice(-2);
   // A cell must end in a paragraph. After a nested table, an empty one takes no room.
   return before?.kind === 'table' && last?.kind === 'paragraph' && last.isEmpty
@@ -52,7 +50,7 @@ export async function setTable(source: XmlElement, outer: Story): Promise<SetBlo
         },
       );
     }
-    if (row.change) drawing.typesetter.notes.add(TRACKED_CHANGES_NOTE);
+    if (row.change) noteTrackedChanges(story);
     rows.push({ format: row.format, cells, ...keepsOf(row.cells[0], outer) });
   }
   const hangsInMargin = !isModern && outer.place !== 'cell';

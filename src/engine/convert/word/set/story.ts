@@ -1,18 +1,15 @@
-import type { Task } from '@/domain/task';
-
 import { BLACK, rgbOf, WHITE } from '../../../drawing/colors';
 import { GREY_WEIGHTS } from '../../../office/drawingMl/colorTransforms';
-import { createDrawingContext, type DrawingContext } from '../../../office/drawingMl/context';
+import type { DrawingContext } from '../../../office/drawingMl/context';
 import type { WordContext } from '../../../office/word/context';
 import type { OpenField } from '../../../office/word/fields';
-import { readSection, type Section } from '../../../office/word/format/section';
-import { createListCounter } from '../../../office/word/listCounter';
+import type { Section } from '../../../office/word/format/section';
+import type { createListCounter } from '../../../office/word/listCounter';
 import type { TextProperties } from '../../../office/word/styles';
 import type { XmlElement } from '../../../office/xml/tree';
-import type { Typesetter } from '../../../typeset/typesetter';
-import type { PageFacts, Reference } from '../content';
+import type { PageFacts, Reference, SetBlock } from '../content';
 import type { NoteBook } from './noteBook';
-import { createTextStyles, type TextStyles } from './textStyles';
+import type { TextStyles } from './textStyles';
 
 /** Text that depends on its page. `word` is asked without one until the page is known. */
 export type PagedText = (word: (page?: PageFacts) => string) => { text: string; tag?: Reference };
@@ -37,6 +34,8 @@ export interface Story {
   noteBook?: NoteBook;
   /** Inside a note: its number. */
   noteLabel?: string;
+  /** Sets the whole of a cell, a header, a note or a text box. */
+  setWhole(holder: XmlElement, story: Story): Promise<SetBlock[]>;
 }
 
 // Word turns automatic text white on a ground darker than this.
@@ -61,22 +60,7 @@ export const asideOf = (story: Story, changes: Partial<Story> = {}): Story => ({
   ...changes,
 });
 
-export async function createStory(
-  context: WordContext,
-  typesetter: Typesetter,
-  task: Task,
-): Promise<Story> {
-  return {
-    context,
-    drawing: await createDrawingContext(context, typesetter, task),
-    styles: await createTextStyles(context, task),
-    shapeTypes: new Map(),
-    section: readSection(undefined, context.themeLookup),
-    place: 'aside',
-    gridPitchPt: 0,
-    fields: [],
-    labelOf: createListCounter(context.numbering),
-    paged: (word) => ({ text: word() }),
-    autoColor: BLACK,
-  };
-}
+export const noteTrackedChanges = ({ drawing }: Story) =>
+  drawing.typesetter.notes.add(
+    'This document has tracked changes. Insertions are underlined and deletions are struck through.',
+  );

@@ -1,7 +1,7 @@
 import type { SetCell } from '../content';
-import { bottomWithSpace, flow, openRegion } from '../flow/flow';
 import { wrapsText } from '../flow/obstacles';
-import type { Cursor, Flowed, FootnoteMeasure } from '../flow/types';
+import { bottomWithSpace, openRegion } from '../flow/region';
+import type { Cursor, Flow, Flowed, FootnoteMeasure } from '../flow/types';
 
 export interface CellRoom {
   from: Cursor;
@@ -19,7 +19,7 @@ export interface CellContent extends Flowed {
 const attempts = new WeakMap<SetCell, { room: CellRoom; content: CellContent }[]>();
 
 /** As much of a cell's text as fits, from its own top left. */
-export function fillCell(cell: SetCell, room: CellRoom): CellContent {
+export function fillCell(cell: SetCell, flow: Flow, room: CellRoom): CellContent {
   const { from, widthPt, heightPt, mustAdvance, footnotesPt } = room;
   const earlier =
     attempts.get(cell)?.filter((one) => one.room.from === from && one.room.widthPt === widthPt) ??

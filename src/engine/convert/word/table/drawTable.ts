@@ -5,16 +5,16 @@ import { rectPath } from '../../../drawing/paths';
 import type { SetCell, SetTable } from '../content';
 import { boxBetween, drawBorder, drawBorders, filled } from '../flow/borders';
 import { drawnBy } from '../flow/canvas';
-import { bottomWithSpace, flowWhole } from '../flow/flow';
-import { type Canvas, SLACK_PT } from '../flow/types';
+import { bottomWithSpace, openRegion } from '../flow/region';
+import { type Canvas, type Flow, SLACK_PT, START } from '../flow/types';
 import type { CellContent } from './cellContent';
 import { firstRowOf, insetOf, type PlacedRow } from './placeRows';
 import { borderBetween, type Rule, rulesBetween, thicknessOf } from './rules';
 
 const SHARE_ABOVE = { top: 0, center: 0.5, bottom: 1 };
 
-function drawTurned({ blocks, format }: SetCell, box: Box): Drawn {
-  const content = flowWhole(blocks, box.heightPt + SLACK_PT);
+function drawTurned({ blocks, format }: SetCell, box: Box, flow: Flow): Drawn {
+  const content = flow(blocks, START, openRegion(box.heightPt + SLACK_PT));
   const sparePt = Math.max(0, box.widthPt - bottomWithSpace(content));
   const corner =
     format.turnDegrees === 90
@@ -80,6 +80,7 @@ export function drawTable(
   edgesPt: number[],
   canvas: Canvas,
   yPt: number,
+  flow: Flow,
 ) {
   const { items } = canvas;
   const { cellSpacingPt: gapPt, isRightToLeft } = table.format;
@@ -113,7 +114,7 @@ export function drawTable(
   for (const { cell, outer } of cells)
     if (cell.format.shading) items.push(filled(outer, cell.format.shading));
   for (const { cell, content, outer, inner } of cells) {
-    if (cell.format.turnDegrees) items.push(drawTurned(cell, inner));
+    if (cell.format.turnDegrees) items.push(drawTurned(cell, inner, flow));
     else if (content) drawContent(cell, content, inner, outer, canvas);
     if (gapPt > 0) items.push(...drawBorders(cell.format.borders, outer));
     items.push(...drawDiagonals(cell, outer));

@@ -1,6 +1,6 @@
 import type { SetTable } from '../content';
 import { clearOf, freeStretches, type Stretch } from '../flow/obstacles';
-import type { Cursor, Region, Slice } from '../flow/types';
+import type { Cursor, Flow, Region, Slice } from '../flow/types';
 import { columnEdgesOf } from './columns';
 import { drawTable } from './drawTable';
 import { createRowStack, type PlacedRow } from './placeRows';
@@ -58,6 +58,7 @@ export function flowTable(
   table: SetTable,
   from: Cursor,
   region: Region,
+  flow: Flow,
   givenLeftPt?: number,
 ): Slice | null {
   const { rows } = table;
@@ -68,7 +69,7 @@ export function flowTable(
     widthPt,
     region,
   );
-  const { placed, add, close } = createRowStack(table, edgesPt, from, { ...region, topPt });
+  const { placed, add, close } = createRowStack(table, edgesPt, from, { ...region, topPt }, flow);
 
   const headerCount = Math.max(
     0,
@@ -110,6 +111,7 @@ export function flowTable(
         lines.map((edgePt) => xPt + leftPt + edgePt),
         canvas,
         yPt,
+        flow,
       ),
   };
 }

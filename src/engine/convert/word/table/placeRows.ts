@@ -1,5 +1,5 @@
 import type { Reference, SetCell, SetRow, SetTable } from '../content';
-import { type Cursor, type Region, SLACK_PT, START } from '../flow/types';
+import { type Cursor, type Flow, type Region, SLACK_PT, START } from '../flow/types';
 import { type CellContent, fillCell } from './cellContent';
 import { contentWidthsOf } from './columns';
 import { type Rule, rulesBetween, thicknessOf } from './rules';
@@ -41,7 +41,13 @@ export function firstRowOf(cell: SetCell, placed: PlacedRow[], at: number): Plac
 }
 
 /** Stacks a table's rows in a region, one at a time. */
-export function createRowStack(table: SetTable, edgesPt: number[], from: Cursor, region: Region) {
+export function createRowStack(
+  table: SetTable,
+  edgesPt: number[],
+  from: Cursor,
+  region: Region,
+  flow: Flow,
+) {
   const placed: PlacedRow[] = [];
   const { cellSpacingPt } = table.format;
   let { references } = region;
@@ -59,7 +65,7 @@ export function createRowStack(table: SetTable, edgesPt: number[], from: Cursor,
     const measure = leavesRoomForNotes ? region.footnotesPt : undefined;
     const abovePt = measure?.(references, true) ?? 0;
     const above = references;
-    return fillCell(cell, {
+    return fillCell(cell, flow, {
       from: start,
       widthPt: outerPt - insetOf(cell, 'left', table) - insetOf(cell, 'right', table),
       heightPt: bottomPt - textTopPt - abovePt,

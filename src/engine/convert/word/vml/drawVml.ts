@@ -1,6 +1,6 @@
 import type { Box, Drawn, Point } from '@/domain/drawing';
 
-import { boxOnto, rotation, scaling } from '../../../drawing/matrix';
+import { boxOnto, compose, rotation, scaling } from '../../../drawing/matrix';
 import { boundsOf, rectPath, transformPath } from '../../../drawing/paths';
 import { boxOfShape } from '../../../office/word/vml/placement';
 import { isVmlShape, vmlNumber } from '../../../office/word/vml/style';
@@ -19,6 +19,10 @@ const middleOf = ({ leftPt, topPt, widthPt, heightPt }: Box): Point => [
   topPt + heightPt / 2,
 ];
 
+/** VML turns a shape first and flips it afterwards, so one flip reverses the turn. */
+const turnOf = ({ style }: VmlShape, box: Box, flips: Flips) =>
+  rotation((vmlNumber(style.rotation) ?? 0) * flips[0] * flips[1], middleOf(box));
+
 /** Children are placed, and not scaled, so that their lines and text keep their size. */
 async function drawGroup(group: VmlShape, box: Box, story: Story, flips: Flips): Promise<Drawn[]> {
   learnShapeTypes(group.source, story);
@@ -28,17 +32,16 @@ async function drawGroup(group: VmlShape, box: Box, story: Story, flips: Flips):
     const place = boundsOf(steps.reduce(transformPath, rectPath(boxOfShape(member, vmlNumber))));
     items.push(...(await drawVml(member, place, story, flips)));
   }
-  return items;
+  return [{ kind: 'group', matrix: turnOf(group, box, flips), items }];
 }
 
-async function drawShape(
-  shape: VmlShape,
-  given: Box,
-  story: Story,
-  flips: Flips,
-): Promise<Drawn[]> {
-  if (shape.ofPart('textpath', 'string')) return drawTextPath(shape, given, story);
-  const { box, items: text } = await drawTextBox(shape, given, story);
+async function drawShape(shape: VmlShape, box: Box, story: Story, flips: Flips): Promise<Drawn[]> {
+  if (shape.ofPart('textpath', 'string')) {
+    return [
+      { kind: 'group', matrix: turnOf(shape, box, flips), items: drawTextPath(shape, box, story) },
+    ];
+  }
+  const text = await drawTextBox(shape, box, story);
   const image = shape.part('imagedata');
   const picture = image ? drawImageData(image, box, story.drawing) : [];
   const isPlain = picture.length === 0;
@@ -46,7 +49,9 @@ async function drawShape(
   const fill = path.verbs === 'ML' ? undefined : fillOf(shape, box, story.drawing, isPlain);
   const ground: Drawn[] = fill ? [{ kind: 'path', path, fill, isEvenOdd: true }] : [];
   const items = [...ground, ...picture, ...drawStroke(shape, path, story.drawing, isPlain)];
-  return [{ kind: 'group', matrix: scaling(flips[0], flips[1], middleOf(box)), items }, ...text];
+  const matrix = compose(scaling(flips[0], flips[1], middleOf(box)), turnOf(shape, box, flips));
+  // Its text stays upright.
+  return [{ kind: 'group', matrix, items }, ...text];
 }
 
 /** Draws a shape or a group of Word's older drawing markup into a box. */
@@ -63,8 +68,5 @@ export async function drawVml(
     flip.includes('x') ? -outer[0] : outer[0],
     flip.includes('y') ? -outer[1] : outer[1],
   ];
-  const items = await (source.tag === 'group' ? drawGroup : drawShape)(shape, box, story, flips);
-  // VML turns a shape first and flips it afterwards, so one flip reverses the turn.
-  const degrees = (vmlNumber(shape.style.rotation) ?? 0) * flips[0] * flips[1];
-  return degrees ? [{ kind: 'group', matrix: rotation(degrees, middleOf(box)), items }] : items;
+  return (source.tag === 'group' ? drawGroup : drawShape)(shape, box, story, flips);
 }

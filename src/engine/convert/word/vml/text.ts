@@ -1,14 +1,16 @@
 import type { Box, Drawn } from '@/domain/drawing';
 
 import { boxOnto, compose, rotation, translation } from '../../../drawing/matrix';
-import { styleOf, vmlLengthPt } from '../../../office/word/vml/style';
-import { attribute, child } from '../../../office/xml/tree';
-import { layOutTextBox } from '../set/drawWordObject';
+import { keptInside } from '../../../office/drawingMl/text/overflow';
+import { insetsOf } from '../../../office/word/vml/placement';
+import { styleOf } from '../../../office/word/vml/style';
+import { child } from '../../../office/xml/tree';
 import type { Story } from '../set/story';
 import { fillColorOf, strokeOf } from './paint';
 import type { VmlShape } from './shape';
 
-const USUAL_INSETS_PT = [7.2, 3.6, 7.2, 3.6];
+// On each side, between an oval's box and the largest box inside it.
+const OVAL_RIM_SHARE = (1 - Math.SQRT1_2) / 2;
 // In ems: from the top of a capital to the foot of a descender, and the baseline's place in that.
 const INK = { height: 0.95, baseline: 0.78 };
 
@@ -34,41 +36,33 @@ export function drawTextPath(shape: VmlShape, box: Box, { drawing }: Story): Dra
   return [{ kind: 'group', matrix: boxOnto({ ...box, leftPt: 0, topPt: 0, widthPt }, box), items }];
 }
 
-/** Gives the box too, which grows or shrinks where the shape fits its text. */
-export async function drawTextBox(
-  shape: VmlShape,
-  given: Box,
-  story: Story,
-): Promise<{ box: Box; items: Drawn[] }> {
+export async function drawTextBox(shape: VmlShape, box: Box, { drawing }: Story): Promise<Drawn[]> {
   const holder = child(shape.source, 'textbox');
   const content = child(holder, 'txbxContent');
-  if (!content) return { box: given, items: [] };
   const css = styleOf(holder);
-  const insets = attribute(holder, 'inset')?.split(',') ?? [];
-  const [left, top, right, bottom] = USUAL_INSETS_PT.map(
-    (usualPt, at) => vmlLengthPt(insets[at]) ?? usualPt,
-  );
   const isTurned = css['layout-flow']?.startsWith('vertical');
-  const [alongPt, acrossPt] = isTurned
-    ? [given.heightPt, given.widthPt]
-    : [given.widthPt, given.heightPt];
+  const [alongPt, acrossPt] = isTurned ? [box.heightPt, box.widthPt] : [box.widthPt, box.heightPt];
+  const rimShare = shape.source.tag === 'oval' ? OVAL_RIM_SHARE : 0;
+  const [left, top, right, bottom] = insetsOf(holder).map(
+    (insetPt, at) => insetPt + rimShare * (at % 2 ? acrossPt : alongPt),
+  );
   const room = {
     widthPt: alongPt - left - right,
     isWrapped: shape.style['mso-wrap-style'] !== 'none',
   };
-  const { items, heightPt } = await layOutTextBox(content, room, story);
+  const text = content && (await drawing.host.layOutTextBox?.(content, room));
+  if (!text) return [];
 
-  const fitsText = css['mso-fit-shape-to-text'] === 't' && !isTurned;
   const anchor = shape.style['v-text-anchor'] ?? '';
   const share = anchor.startsWith('middle') ? 0.5 : anchor.startsWith('bottom') ? 1 : 0;
-  const sparePt = fitsText ? 0 : Math.max(0, acrossPt - top - bottom - heightPt);
+  const sparePt = Math.max(0, acrossPt - top - bottom - text.heightPt);
   const matrix = compose(
     translation(left - alongPt / 2, top + sparePt * share - acrossPt / 2),
     rotation(!isTurned ? 0 : css['mso-layout-flow-alt'] === 'bottom-to-top' ? 270 : 90),
-    translation(given.leftPt + given.widthPt / 2, given.topPt + given.heightPt / 2),
+    translation(box.leftPt + box.widthPt / 2, box.topPt + box.heightPt / 2),
   );
-  return {
-    box: fitsText ? { ...given, heightPt: top + heightPt + bottom } : given,
-    items: [{ kind: 'group', matrix, items }],
-  };
+  const inside = { widthPt: room.widthPt, heightPt: acrossPt - top };
+  return [
+    { kind: 'group', matrix, items: keptInside(text.items, inside, drawing.typesetter.notes) },
+  ];
 }

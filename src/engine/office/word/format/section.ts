@@ -32,11 +32,11 @@ export interface Section {
   start: string;
   widthPt: number;
   heightPt: number;
+  /** With the gutter. */
   marginsPt: Sides<number>;
   /** The body then stays put however tall the header or footer is. */
   isTopFixed: boolean;
   isBottomFixed: boolean;
-  gutterPt: number;
   headerDistancePt: number;
   footerDistancePt: number;
   headers: MarginParts;
@@ -96,7 +96,11 @@ function fitMargins(onePt: number, otherPt: number, pagePt: number) {
   return [onePt * scale, otherPt * scale];
 }
 
-export function readSection(properties: XmlElement | undefined, theme: ThemeLookup): Section {
+export function readSection(
+  properties: XmlElement | undefined,
+  theme: ThemeLookup,
+  hasGutterAtTop = false,
+): Section {
   const [size, margins, columns, numbers, borders, grid, lines] = [
     'pgSz',
     'pgMar',
@@ -109,11 +113,17 @@ export function readSection(properties: XmlElement | undefined, theme: ThemeLook
   const widthPt = Math.max(LEAST_TEXT_PT, lengthPt(size, 'w') || LETTER_PT.width);
   const heightPt = Math.max(LEAST_TEXT_PT, lengthPt(size, 'h') || LETTER_PT.height);
   const signedPt = (side: string) => lengthPt(margins, side) ?? 72;
-  const marginPt = (side: string) => Math.abs(signedPt(side));
-  const gutterPt = clamp(lengthPt(margins, 'gutter') ?? 0, 0, widthPt - LEAST_TEXT_PT);
-  const [left, right] = fitMargins(marginPt('left'), marginPt('right'), widthPt - gutterPt);
+  const gutterSide = hasGutterAtTop
+    ? 'top'
+    : isOn(child(properties, 'rtlGutter'))
+      ? 'right'
+      : 'left';
+  const gutterPt = Math.abs(lengthPt(margins, 'gutter') ?? 0);
+  const marginPt = (side: string) =>
+    Math.abs(signedPt(side)) + (side === gutterSide ? gutterPt : 0);
+  const [left, right] = fitMargins(marginPt('left'), marginPt('right'), widthPt);
   const [top, bottom] = fitMargins(marginPt('top'), marginPt('bottom'), heightPt);
-  const allColumns = readColumns(columns, widthPt - left - right - gutterPt);
+  const allColumns = readColumns(columns, widthPt - left - right);
   const partsOf = (tag: string): MarginParts =>
     Object.fromEntries(
       children(properties, tag).map((one) => [
@@ -129,7 +139,6 @@ export function readSection(properties: XmlElement | undefined, theme: ThemeLook
     marginsPt: { top, left, bottom, right },
     isTopFixed: signedPt('top') < 0,
     isBottomFixed: signedPt('bottom') < 0,
-    gutterPt,
     headerDistancePt: lengthPt(margins, 'header') ?? 36,
     footerDistancePt: lengthPt(margins, 'footer') ?? 36,
     headers: partsOf('headerReference'),

@@ -8,6 +8,7 @@ import { isVmlShape, styleOf, vmlFlag, vmlLengthPt, vmlPair, type VmlStyle } fro
 
 const NO_OVERHANG = { top: 0, left: 0, bottom: 0, right: 0 };
 const SIDE_DISTANCE_PT = 9;
+const USUAL_INSETS_PT = [7.2, 3.6, 7.2, 3.6];
 
 const ORIGINS = new Map(
   Object.entries({
@@ -79,11 +80,19 @@ function readFloating(shape: XmlElement, style: VmlStyle, box: Box): Floating {
   };
 }
 
+/** Of a `v:textbox`: left, top, right and bottom. */
+export function insetsOf(textBox: XmlElement | undefined): number[] {
+  const insets = attribute(textBox, 'inset')?.split(',') ?? [];
+  return USUAL_INSETS_PT.map((usualPt, at) => vmlLengthPt(insets[at]) ?? usualPt);
+}
+
 /** Undefined for what is no shape, or is hidden. */
 export function readVmlObject(source: XmlElement): WordObject | undefined {
   const style = styleOf(source);
   if (!isVmlShape(source) || style.visibility === 'hidden') return undefined;
   const box = boxOfShape(source);
+  const textBox = child(source, 'textbox');
+  const [, topPt, , bottomPt] = insetsOf(textBox);
   const isRule = vmlFlag(foreignAttribute(source, 'hr'));
   const thousandths = Number(foreignAttribute(source, 'hrpct') ?? 1000);
   return {
@@ -91,7 +100,11 @@ export function readVmlObject(source: XmlElement): WordObject | undefined {
     source,
     widthPt: box.widthPt,
     heightPt: box.heightPt,
-    lineShare: isRule ? thousandths / 1000 : undefined,
+    relativeWidth:
+      isRule && thousandths > 0 ? { from: 'line', share: thousandths / 1000 } : undefined,
+    textPaddingPt: vmlFlag(styleOf(textBox)['mso-fit-shape-to-text'])
+      ? topPt + bottomPt
+      : undefined,
     overhangPt: NO_OVERHANG,
     floating: style.position === 'absolute' ? readFloating(source, style, box) : null,
     staysInCell: vmlFlag(foreignAttribute(source, 'allowincell')) ?? true,
