@@ -9,7 +9,7 @@ const FAMILIES = ['Carlito', 'Caladea', 'Arimo', 'Tinos', 'Cousine'];
 const withEditorFonts: ConfigPlugin = (config) => {
   const fonts = FAMILIES.map((family) => {
     const fontFamily = `${family}_400Regular`;
-    const path = `node_modules/@expo-google-fonts/${family.toLowerCase()}/400Regular/${fontFamily}.ttf`;
+    const path = `@expo-google-fonts/${family.toLowerCase()}/400Regular/${fontFamily}.ttf`;
     return { fontFamily, fontDefinitions: [{ path, weight: 400 }] };
   });
   return withPlugins(config, [['expo-font', { android: { fonts } }]]);
