@@ -1,4 +1,4 @@
-import type { PSM, Worker, WorkerOptions } from 'tesseract.js';
+import type { Line, PSM, Worker, WorkerOptions } from 'tesseract.js';
 
 import type { Files } from '@/domain/ports/files';
 import type { Script, TextRecogniser } from '@/domain/ports/recogniser';
@@ -13,6 +13,10 @@ export const LANGUAGES: Record<Script, string[]> = {
   japanese: ['jpn', 'eng'],
   korean: ['kor', 'eng'],
 };
+
+// In characters that Tesseract is sure of.
+const RECEIPT = { least: 80, most: 800 };
+const LEAST_GAIN = 1.05;
 
 const loadTesseract = async () => (await import('tesseract.js')).default;
 
@@ -36,6 +40,13 @@ async function readLines(worker: Worker, picture: Uint8Array, layout: keyof type
   return (data.blocks ?? []).flatMap(({ paragraphs }) => paragraphs).flatMap(({ lines }) => lines);
 }
 
+/** Tesseract takes a till's column of prices for a picture, or for lines that run down the page. */
+function mayLackFigures(lines: Line[]): boolean {
+  const [worth, falling] = [worthOf(lines), lines.filter(runsDown)];
+  if (worthOf(falling) > worth / 2) return false;
+  return falling.length > 0 || (worth >= RECEIPT.least && worth <= RECEIPT.most);
+}
+
 export function createTesseractRecogniser(
   files: Files,
   workerFor: (script: Script) => Promise<Worker>,
@@ -44,12 +55,9 @@ export function createTesseractRecogniser(
     async recognise(path, script) {
       const [picture, worker] = await Promise.all([files.read(path), workerFor(script)]);
       const lines = await readLines(worker, picture, 'AUTO');
-      // Tesseract takes a column of figures in a till's typeface for lines that run down the page.
-      const falling = lines.filter(runsDown);
-      if (falling.length === 0 || worthOf(falling) > worthOf(lines) / 2)
-        return lines.flatMap(toLine);
+      if (!mayLackFigures(lines)) return lines.flatMap(toLine);
       const inRows = await readLines(worker, picture, 'SINGLE_COLUMN');
-      return (worthOf(inRows) > worthOf(lines) ? inRows : lines).flatMap(toLine);
+      return (worthOf(inRows) > worthOf(lines) * LEAST_GAIN ? inRows : lines).flatMap(toLine);
     },
   };
 }

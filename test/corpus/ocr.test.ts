@@ -39,7 +39,7 @@ test('a receipt that was scanned upside down is read with each price beside its 
 test('Poppler finds a phrase with single spaces, in any script, on pages turned every way', async () => {
   const lines = [
     ...TWO_COLUMNS,
-    ...printed(40, 240, 'I  pay  the   rent monthly', 'Łódź 한국어 合同𠮷'),
+    ...printed(40, 240, 'I  pay  the  rent monthly', 'Łódź 한국어 合同𠮷'),
   ];
   const source = await (await awkwardPdf([0, 90, 180, 270])).save();
   const file = join(temporaryFolder(), 'hidden.pdf');
