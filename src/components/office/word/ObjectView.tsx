@@ -25,7 +25,7 @@ const [TALLEST, TALLEST_ORNAMENT] = [480, 40];
 function Drawing({ object, room }: ObjectViewProps) {
   const { label, text, isOrnament } = object;
   // Each change to its paragraph gives a new object that draws the same.
-  const [{ widthPt, heightPt, draw }] = useState(object.drawing!);
+  const [{ draw, ...expected }] = useState(object.drawing!);
   const [page, setPage] = useState<DrawnPage | 'failed'>();
   useEffect(() => {
     let isLeft = false;
@@ -37,6 +37,7 @@ function Drawing({ object, room }: ObjectViewProps) {
   }, [draw]);
 
   if (page === 'failed' || page?.items.length === 0) return <Aside label={label} text={text} />;
+  const { widthPt, heightPt } = page ?? expected;
   const width = drawnWidthOf(widthPt, heightPt, room, isOrnament ? TALLEST_ORNAMENT : TALLEST);
   if (page) return <DrawingView page={page} width={width} isTransparent />;
   const height = (width * Math.max(1, heightPt)) / Math.max(1, widthPt);

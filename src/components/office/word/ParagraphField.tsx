@@ -1,5 +1,5 @@
 import { use, useLayoutEffect, useRef } from 'react';
-import { StyleSheet, Text, TextInput, type TextStyle, View } from 'react-native';
+import { type StyleProp, StyleSheet, Text, TextInput, type TextStyle, View } from 'react-native';
 
 import type { ShownParagraph, ShownSpan } from '@/domain/word';
 import { textOfSpans } from '@/hooks/office/word/shownText';
@@ -67,6 +67,20 @@ export function ParagraphField({
   const shared = [styles.text, type.base, padding, { textAlign } as const];
   const isCovered = !type.isPlain || isAtRest;
 
+  /** Without `styleOf` it is unseen, and only gives the field its height. */
+  const showText = (styleOf?: typeof type.styleOf, style?: StyleProp<TextStyle>) => (
+    <Text textBreakStrategy="simple" style={[shared, !styleOf && styles.unseen, style]}>
+      {styleOf
+        ? spans.map((span, at) => (
+            <Text key={at} style={styleOf(span)}>
+              {span.text}
+            </Text>
+          ))
+        : text}
+      {(text === '' || text.endsWith('\n')) && LINE_KEEPER}
+    </Text>
+  );
+
   return (
     <View style={styles.stack}>
       <TextInput
@@ -96,20 +110,9 @@ export function ParagraphField({
         onKeyPress={(event) => writing.onKey(key, event.nativeEvent.key) && event.preventDefault()}
         style={[shared, styles.input, { color: isCovered ? ON_DOCUMENT.unseen : type.color }]}
       />
-      <View aria-hidden style={[styles.cover, !isCovered && styles.unseen]}>
-        <Text
-          textBreakStrategy="simple"
-          style={[shared, isAtRest && { lineHeight: type.tallestLine }]}
-        >
-          {isCovered
-            ? spans.map((span, at) => (
-                <Text key={at} style={isAtRest ? type.trueStyleOf(span) : type.styleOf(span)}>
-                  {span.text}
-                </Text>
-              ))
-            : text}
-          {(text === '' || text.endsWith('\n')) && LINE_KEEPER}
-        </Text>
+      <View aria-hidden style={styles.cover}>
+        {showText(type.isPlain || isAtRest ? undefined : type.styleOf)}
+        {isAtRest && showText(type.trueStyleOf, [styles.over, { lineHeight: type.tallestLine }])}
       </View>
     </View>
   );
@@ -117,10 +120,14 @@ export function ParagraphField({
 
 const styles = StyleSheet.create({
   stack: { flex: 1 },
-  text: { paddingHorizontal: 0, includeFontPadding: false, textAlignVertical: 'top' },
+  text: {
+    width: '100%',
+    paddingHorizontal: 0,
+    includeFontPadding: false,
+    textAlignVertical: 'top',
+  },
   input: {
     position: 'absolute',
-    width: '100%',
     height: '100%',
     overflow: 'hidden',
     backgroundColor: LIGHT.clear,
@@ -129,6 +136,7 @@ const styles = StyleSheet.create({
     // A browser takes the caret's colour from the style, and not from `cursorColor`.
     ...{ caretColor: LIGHT.primary },
   },
-  cover: { pointerEvents: 'none' },
+  cover: { flexDirection: 'row', pointerEvents: 'none' },
+  over: { marginLeft: '-100%' },
   unseen: { opacity: 0 },
 });

@@ -10,6 +10,8 @@ import { ObjectView } from './ObjectView';
 import { ParagraphField } from './ParagraphField';
 import { useTypeStyles } from './useTypeStyles';
 
+// The least that still reads as a level, once the screen has shrunk it.
+const LEVEL_STEP_PT = 32;
 const JUSTIFY = { start: 'flex-start', center: 'center', end: 'flex-end' } as const;
 
 export const ParagraphView = memo(function ParagraphView(props: {
@@ -24,7 +26,11 @@ export const ParagraphView = memo(function ParagraphView(props: {
   const { list, shading, rules, objects, notes, isRightToLeft, isAbsent } = paragraph;
 
   const flexDirection = isRightToLeft ? 'row-reverse' : 'row';
-  const indent = indentOf(paragraph.indentPt, paragraph.isInTable ? width / 3 : width);
+  const indentPt = Math.max(
+    paragraph.indentPt,
+    paragraph.indentPt && (list?.level ?? 0) * LEVEL_STEP_PT,
+  );
+  const indent = indentOf(indentPt, paragraph.isInTable ? width / 3 : width);
   const [before, after] = [paragraph.beforePt, paragraph.afterPt].map(spacingOf);
   const isBoxed = shading !== null || Object.keys(rules).length > 0;
   const padding = isBoxed ? styles.inBox : { paddingTop: before + 1, paddingBottom: after + 1 };

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import type { ShownCell, ShownTable, WordBlock } from '@/domain/word';
 import { useSharedScroll } from '@/hooks/office/word/useSharedScroll';
 import { useWriting, useWritten } from '@/hooks/office/word/writing';
@@ -102,10 +104,24 @@ export function TableView({ blockKey, width, showBlock }: TableViewProps) {
     ...table.rows.flat().map((cell) => cell.column + cell.columnSpan),
   );
   const hiddenWidth = widthOf(0, columnCount) - width;
-  return hiddenWidth > 0 ? <Sideways {...{ table, blockKey, hiddenWidth }}>{rows}</Sideways> : rows;
+  if (hiddenWidth <= 0) return rows;
+  return (
+    <>
+      {isFirst && (
+        <View style={styles.hint}>
+          <Icon name="swap-horizontal" size={14} color="faintText" />
+          <Text variant="caption" color="faintText">
+            Scrolls sideways
+          </Text>
+        </View>
+      )}
+      <Sideways {...{ table, blockKey, hiddenWidth }}>{rows}</Sideways>
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
+  hint: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end', gap: SPACE.xs },
   first: { paddingTop: SPACE.sm },
   last: { paddingBottom: SPACE.sm },
   cell: { minHeight: 40, paddingVertical: 6, paddingHorizontal: CELL_PADDING, overflow: 'hidden' },

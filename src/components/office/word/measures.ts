@@ -10,6 +10,8 @@ const [SMALLEST_TYPE, LARGEST_TYPE] = [12, 32];
 const TABLE_SHARE = 0.88;
 // A table that is this little too wide is squeezed, to spare the scrolling.
 const SQUEEZE = 1.08;
+// Once a table scrolls anyway, its empty cells may as well have room to type in.
+const ROOMY_COLUMN_PT = 64;
 
 export function fontSizeOf(sizePt: number, isInTable: boolean): number {
   const furtherPt = Math.max(0, sizePt - LARGEST_BODY_PT);
@@ -40,10 +42,11 @@ export function columnWidthsOf(columns: ShownTable['columns'], room: number, fon
   const sumOf = (all: number[]) => all.reduce((sum, one) => sum + one, 0);
   const least = columns.map(({ leastPt }) => leastPt * scale);
   const spare = room - sumOf(least);
-  if (spare < 0) {
-    const share = sumOf(least) <= room * SQUEEZE ? room / sumOf(least) : 1;
-    return least.map((width) => Math.floor(width * share));
+  if (sumOf(least) > room * SQUEEZE) {
+    const roomy = columns.map(({ widthPt }) => Math.min(widthPt, ROOMY_COLUMN_PT) * scale);
+    return least.map((width, at) => Math.floor(Math.max(width, roomy[at])));
   }
+  if (spare < 0) return least.map((width) => Math.floor((width * room) / sumOf(least)));
   const wanted = columns.map(({ widthPt }, at) => Math.max(0, widthPt * scale - least[at]));
   const share = Math.min(1, spare / (sumOf(wanted) || 1));
   return least.map((width, at) => Math.floor(width + wanted[at] * share));

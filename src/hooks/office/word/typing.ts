@@ -12,6 +12,8 @@ const PAUSE_MS = 2000;
 const SENTENCE_END = /([.!?] |[。！？])$/;
 // No keyboard enters a longer word at once, so this was pasted.
 const LONGEST_WORD = 24;
+// The Bold button must not go by a heading's weight in the moment after Enter.
+const BODY_TEXT = { bold: false, italic: false };
 
 /** Turns what the focused field reports into edits, and shows it before the file has it. */
 export function createTyping(editing: Editing<'docx'>, caret: Caret) {
@@ -25,8 +27,15 @@ export function createTyping(editing: Editing<'docx'>, caret: Caret) {
   function withStroke(spans: ShownSpan[], { key, fromEnd, removed, text, emphasis }: Stroke) {
     const end = Math.max(0, textOfSpans(spans).length - fromEnd);
     const change = { start: Math.max(0, end - removed), end, text };
-    const look = { ...emphasis, isInserted: file.restriction === 'tracked' };
-    return withChange(spans, change, look, file.paragraph(key).markLook);
+    const { headingLevel, markLook } = file.paragraph(key);
+    const leavesHeading = headingLevel > 0 && fromEnd === 0 && text === '\n';
+    const isInserted = file.restriction === 'tracked';
+    return withChange(
+      spans,
+      change,
+      { ...(leavesHeading && BODY_TEXT), ...emphasis, isInserted },
+      markLook,
+    );
   }
 
   function showLanded({ edit, wasRefused }: Landing) {
@@ -86,7 +95,7 @@ export function createTyping(editing: Editing<'docx'>, caret: Caret) {
   /** True if the key was taken, and the field should do nothing with it. */
   function onKey(key: number, name: string): boolean {
     const [now, state] = [caret.selection(), store.getState().caret];
-    if (!field.isFreshKey() || !state || now?.key !== key || now.start < now.end) return false;
+    if (!field.isFreshKey(name) || !state || now?.key !== key || now.start < now.end) return false;
     const isBack = now.start === 0 && /^(Backspace|ArrowLeft|ArrowUp)$/.test(name);
     const isOn = state.fromEnd === 0 && /^(Delete|ArrowRight|ArrowDown)$/.test(name);
     if (name === 'Delete' && !isOn)

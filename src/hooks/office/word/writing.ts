@@ -73,8 +73,10 @@ export function createWriting(editing: Editing<'docx'>) {
         return { kind: 'emphasis', paragraph, start, end, ...wanted };
       });
     },
-    setHeading: (level: number) =>
-      changeHere((paragraph) => ({ kind: 'heading', paragraph, level })),
+    setHeading(level: number) {
+      store.setState({ emphasis: {} });
+      changeHere((paragraph) => ({ kind: 'heading', paragraph, level }));
+    },
     toggleBullets: () =>
       changeHere((paragraph) => {
         const { list } = file.paragraph(file.keyAt(paragraph)!);

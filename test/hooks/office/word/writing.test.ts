@@ -133,6 +133,20 @@ test('bold holds for what is typed next, until the caret is moved', async () => 
   ]);
 });
 
+test('Bold straight after Enter in a bold heading turns bold on', async () => {
+  const { press, writing, landed, here } = await startWriting(p('Title'));
+  writing.setHeading(1);
+  await landed();
+  press('\n');
+  writing.toggleEmphasis('bold');
+  press('a');
+  await landed();
+  expect(writing.file.paragraph(here().key)).toMatchObject({
+    headingLevel: 0,
+    spans: [{ look: { bold: true } }],
+  });
+});
+
 test("hidden text and a note's long number do not shift an edit", async () => {
   const notes = Array.from({ length: 9 }, (_, id) => reference('footnote', id)).join('');
   const { press, landed } = await startWriting(

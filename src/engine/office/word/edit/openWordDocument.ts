@@ -48,8 +48,8 @@ export async function openWordDocument(
 
   let drawer: DrawObject | undefined;
   const draw: DrawObject = async (object, task) => {
-    const { createObjectDrawer } = await import('../../../convert/word/objectToPage');
-    return (drawer ??= createObjectDrawer(ports.fonts, context))(object, task);
+    const { createDrawer } = await import('./view/drawers');
+    return (drawer ??= createDrawer(ports.fonts, context))(object, task);
   };
   const stories = await readStories(body, context, openingTask);
   const { relist, recount, ...view } = createView({ file, tables, stories, draw });

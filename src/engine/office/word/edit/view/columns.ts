@@ -12,29 +12,47 @@ const LONGEST_UNBROKEN_WORD = 16;
 const LETTERS_OF_PROSE = 17;
 const LINES_OF_A_SHORT_CELL = 3;
 const LONGEST_LABEL = 36;
+// A whole line has spaces and narrow letters in it.
+const LINE_SHARE = 0.85;
 const [SMALLEST_PT, USUAL_PT, LARGEST_PT] = [9, 11, 16];
 const EMPTY_CELL_PT = 26;
 const CELL_PADDING_PT = 10;
 const TEXT_WIDTH_PT = 460;
 const TEXT = /<(?:[\w.-]+:)?(?:t(?:\s[^>]*)?>([^<]*)|(?:br|tab)\/>)/g;
 
+// Two East Asian letters are as wide as a short word.
+const WIDE_LETTERS = /[\u2e80-\ud7ff]{1,2}/g;
+const SHOWS_A_BLOCK = /(note|comment)Reference\s|txbxContent/;
+const SHOWS_A_PICTURE = /[<:](drawing|pict|object)[\s>]/;
+
 const wordsIn = (cell: Branch) =>
   paragraphsIn(cell)
     .map(({ content }) =>
       Array.from(content.xml.matchAll(TEXT), ([, text]) => text ?? ' ').join(''),
     )
-    .map((line) => line.trim().split(/[ \t]+|(?=[-\u2e80-\ud7ff])/));
+    .map((line) =>
+      line
+        .replace(WIDE_LETTERS, 'wide ')
+        .trim()
+        .split(/[ \t]+|(?=-)/),
+    );
 
 function leastWidthPt(cell: Branch): number {
   const lines = wordsIn(cell);
   const longestLine = lines.reduce((most, words) => Math.max(most, words.join(' ').length), 0);
   // People stack labels in one cell and figures in the next. A wrapped label would part them.
   let letters =
-    lines.length > LINES_OF_A_SHORT_CELL && longestLine <= LONGEST_LABEL ? 0.85 * longestLine : 0;
+    lines.length > LINES_OF_A_SHORT_CELL && longestLine <= LONGEST_LABEL
+      ? LINE_SHARE * longestLine
+      : 0;
   for (const words of lines) {
     const longest = words.reduce((most, { length }) => Math.max(most, length), 0);
     const prose = Math.min(words.join(' ').length / LINES_OF_A_SHORT_CELL, LETTERS_OF_PROSE);
     letters = Math.max(letters, Math.min(longest + 0.5, LONGEST_UNBROKEN_WORD), prose);
+  }
+  for (const { content } of paragraphsIn(cell)) {
+    if (SHOWS_A_BLOCK.test(content.xml)) letters = Math.max(letters, LETTERS_OF_PROSE);
+    else if (SHOWS_A_PICTURE.test(content.xml)) letters = Math.max(letters, LETTERS_OF_PROSE / 2);
   }
   const halfPoints = /[<:]sz\s[^>]*?(\d+)/.exec(paragraphsIn(cell)[0]?.content.xml ?? '')?.[1];
   const sizePt = clamp(Number(halfPoints) / 2 || USUAL_PT, SMALLEST_PT, LARGEST_PT);

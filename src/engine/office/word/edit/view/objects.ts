@@ -6,10 +6,14 @@ import { attribute, descendants, type XmlElement } from '../../../xml/tree';
 import type { WordContext } from '../../context';
 import { readObjects, type WordObject } from '../../objects';
 import { type Atom, isObject } from '../inline/atoms';
+import { textOfEquation } from './equationText';
 import { plainTextOf } from './plainText';
-import { textOfEquation } from './spans';
 
-export type DrawObject = (object: WordObject, task: Task) => Promise<DrawnPage>;
+/** An element is an `m:oMathPara`. */
+export type DrawObject = (object: WordObject | XmlElement, task: Task) => Promise<DrawnPage>;
+
+// Until it has been laid out.
+const EQUATION_SIZE = { widthPt: 120, heightPt: 30 };
 
 // By the first of these tags that it holds.
 const LABELS = Object.entries({
@@ -22,7 +26,10 @@ const LABELS = Object.entries({
 });
 
 function describe(node: XmlElement, context: WordContext, draw: DrawObject) {
-  if (node.tag === 'oMathPara') return { label: 'Equation', text: textOfEquation(node) };
+  if (node.tag === 'oMathPara') {
+    const drawing = { ...EQUATION_SIZE, draw: (task: Task) => draw(node, task) };
+    return { label: 'Equation', text: textOfEquation(node), drawing };
+  }
   if (node.tag === 'br') {
     return { label: attribute(node, 'type') === 'page' ? 'Page break' : 'Column break', text: '' };
   }

@@ -1,6 +1,7 @@
 import type { ShownNote, ShownParagraph } from '@/domain/word';
 
 import { readParagraph } from '../../blocks';
+import type { ListLabel } from '../../listCounter';
 import type { Inline, Paragraph } from '../../model';
 import { controlAround, elementOf, type Leaf } from '../body/outline';
 import type { WordFile } from '../draft';
@@ -33,6 +34,14 @@ const AUTOMATIC_SPACING_PT = 7;
 // The screen cannot indent a first line, so a gap parts such paragraphs.
 const GAP_FOR_INDENT_PT = 5;
 const NOTE_NAMES = { footnote: 'Footnote', endnote: 'Endnote' };
+
+// A phone's fonts lack the rarer signs of Wingdings.
+const RARE_SIGN = /[\u2b00-\u2bff\ud800-\uf8ff]/;
+
+function labelTextOf({ text, isBullet }: ListLabel) {
+  if (!isBullet) return text;
+  return text === 'o' ? '◦' : RARE_SIGN.test(text) ? '•' : text;
+}
 
 const by = (what: string, author?: string) => (author ? `${what} by ${author}` : what);
 
@@ -118,7 +127,9 @@ export function showParagraph(
     shading: format.shading === '#ffffff' && !cell ? null : format.shading,
     rules: rulesOf(format.borders),
     headingLevel: headingLevelOf(context.styles.get(styleId)),
-    list: label ? { label: label.text, isBullet: label.isBullet, level: format.listLevel } : null,
+    list: label
+      ? { label: labelTextOf(label), isBullet: label.isBullet, level: format.listLevel }
+      : null,
     isInTable: cell !== undefined,
     isLocked: locks.size > atoms.length,
     isAbsent:

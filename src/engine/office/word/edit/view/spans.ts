@@ -1,11 +1,12 @@
 import type { ShownSpan } from '@/domain/word';
 
 import { symbolsToUnicode } from '../../../../fonts/symbols';
-import { child, descendants, textOf, type XmlElement } from '../../../xml/tree';
+import { child, type XmlElement } from '../../../xml/tree';
 import type { RunFormat } from '../../format/run';
 import type { Inline, Paragraph } from '../../model';
 import { type Atom, OPAQUE } from '../inline/atoms';
 import { controlOf, fieldNameOf, showsPrompt } from '../inline/enclosures';
+import { textOfEquation } from './equationText';
 import { lookOf } from './looks';
 
 // A text field has one size, so raised and lowered figures are shown by their own characters.
@@ -15,9 +16,6 @@ const EMPTY_FORM_FIELD = /^\u2002+$/;
 
 const inScript = (text: string, script: RunFormat['script']) =>
   text.replace(/[\d+\-()]/g, (figure) => SCRIPTS[script][FIGURES.indexOf(figure)]);
-
-export const textOfEquation = (equation: XmlElement) =>
-  descendants(equation, 't').map(textOf).join('');
 
 /** With as many units as it had. */
 function shownLetters({ node, text }: Atom, { script, isCaps, font }: RunFormat): string {

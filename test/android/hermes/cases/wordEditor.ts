@@ -1,0 +1,29 @@
+import type { EnginePorts } from '@/domain/ports';
+import { openWordDocument } from '@/engine/office/word/edit/openWordDocument';
+import { createTask } from '@/utils/task';
+
+import { createDice } from '../../../../dev/bench/corners/scenes/dice';
+import type { Cases, Inputs } from '../../../../dev/hermes/cases';
+import { randomWordEdit, skipRefusal } from '../../../support/randomWordEdits';
+import { memoryFiles } from '../memoryFiles';
+
+const editing = (name: string) => async (inputs: Inputs) => {
+  const [files, task, dice] = [memoryFiles(inputs), createTask(), createDice(1)];
+  const file = await openWordDocument({ files } as EnginePorts, `data/${name}`, task);
+  const found = await file.find('the invoise', task);
+  for (let count = 0; count < 40; count++) {
+    const step = await file.prepare(randomWordEdit(file, dice), task).catch(skipRefusal);
+    if (step) await step.apply(task);
+  }
+  await file.write('data/saved', task);
+  const saved = await openWordDocument({ files } as EnginePorts, 'data/saved', task);
+  const shown = Array.from({ length: saved.paragraphCount() }, (_, at) =>
+    saved.paragraph(saved.keyAt(at)!),
+  );
+  return { found, shown };
+};
+
+export const cases: Cases = {
+  'a Word document is edited, saved and opened again': editing('plain'),
+  'the same under Track Changes': editing('tracked'),
+};
