@@ -135,12 +135,15 @@ function readIndents(indents: XmlElement): Partial<ParagraphFormat> {
 function readSpacing(spacing: XmlElement): Partial<ParagraphFormat> {
   const linePt = lengthPt(spacing, 'line');
   const named = linePt !== undefined && linePt < 0 ? 'exact' : attribute(spacing, 'lineRule');
+  // A stated length ends the automatic spacing that a style asked for.
+  const isAuto = (side: string) =>
+    flagAttribute(spacing, `${side}Autospacing`) ?? (attribute(spacing, side) ? false : undefined);
   const lineRule = named === 'exact' || named === 'atLeast' ? named : 'auto';
   return {
     beforePt: lengthOrCount(spacing, 'before', 'Lines', SINGLE_LINE_PT),
     afterPt: lengthOrCount(spacing, 'after', 'Lines', SINGLE_LINE_PT),
-    isAutoBefore: flagAttribute(spacing, 'beforeAutospacing'),
-    isAutoAfter: flagAttribute(spacing, 'afterAutospacing'),
+    isAutoBefore: isAuto('before'),
+    isAutoAfter: isAuto('after'),
     linePt: linePt && Math.abs(linePt),
     lineRule: linePt === undefined ? undefined : linePt === 0 ? 'atLeast' : lineRule,
   };
