@@ -21,7 +21,7 @@ function keepsOf({ source, text }: Cell, { context, place }: Story) {
 }
 
 export async function setTable(source: XmlElement, outer: Story): Promise<SetBlock[]> {
-  const { context, drawing } = outer;
+  const { context } = outer;
   const { isModern, snapsLinesInTables } = context.settings;
   // Cells are read one by one below, so that a long table is set in slices.
   const { format, gridPt, rows: sourceRows } = readTable(source, context, () => []);

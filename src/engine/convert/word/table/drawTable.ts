@@ -9,7 +9,7 @@ import { bottomWithSpace, openRegion } from '../flow/region';
 import { type Canvas, type Flow, SLACK_PT, START } from '../flow/types';
 import type { CellContent } from './cellContent';
 import { firstRowOf, insetOf, type PlacedRow } from './placeRows';
-import { borderBetween, type Rule, rulesBetween, thicknessOf } from './rules';
+import { borderBetween, type Rule, rulesBetween } from './rules';
 
 const SHARE_ABOVE = { top: 0, center: 0.5, bottom: 1 };
 
