@@ -14,7 +14,7 @@ const angleFrom = (baseDeg: number, angleDeg: number) =>
 export const runAlike = (aDeg: number, bDeg: number) =>
   Math.abs(angleFrom(aDeg, bDeg)) <= MOST_SLANT_DEG;
 
-function commonestAngle(lines: ReadWord[][]): number {
+export function commonestAngle(lines: ReadWord[][]): number {
   const angles = lines.flat().map(({ angleDeg }) => angleDeg);
   const [largest] = [0, 45, 90, 135, 180, 225, 270, 315]
     .map((baseDeg) => angles.filter((angleDeg) => runAlike(baseDeg, angleDeg)))
