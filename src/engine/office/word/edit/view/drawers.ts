@@ -3,7 +3,8 @@ import type { Fonts } from '@/domain/ports/fonts';
 
 import { layOutMath } from '../../../../convert/word/equation/layOutMath';
 import { createObjectDrawer } from '../../../../convert/word/objectToPage';
-import { createStory, type Story } from '../../../../convert/word/set/story';
+import { createStory } from '../../../../convert/word/set/createStory';
+import type { Story } from '../../../../convert/word/set/story';
 import { BLACK } from '../../../../drawing/colors';
 import { translation } from '../../../../drawing/matrix';
 import { createTypesetter } from '../../../../typeset/typesetter';
