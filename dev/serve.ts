@@ -5,6 +5,7 @@ import { basename, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { buildPdfHost } from '../pdf-host/build';
+import { DEV_PORT } from './address';
 import { gatherLanguages } from './standins/node/recogniser';
 import { LANGUAGES } from './standins/tesseract';
 
@@ -36,7 +37,8 @@ async function serve() {
   await copyTesseract(join(GENERATED, 'tesseract'));
   await buildPdfHost(join(GENERATED, 'pdf-host'));
 
-  const command = [resolve('expo/bin/cli'), 'start', DEV, '--localhost', ...process.argv.slice(2)];
+  const options = ['--localhost', '--port', DEV_PORT, ...process.argv.slice(2)];
+  const command = [resolve('expo/bin/cli'), 'start', DEV, ...options];
   const env = { ...process.env, ...NO_OUTSIDE_REQUESTS };
   const expo = spawn(process.execPath, command, { env, stdio: 'inherit' });
   expo.on('exit', (code) => process.exit(code ?? 0));

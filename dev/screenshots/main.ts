@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { type Browser, chromium } from '@playwright/test';
 
+import { DEV_ORIGIN } from '../address';
 import { findChromium } from '../chromium';
 import { LEGS, tour } from './tour';
 
@@ -32,7 +33,7 @@ async function photograph(browser: Browser, theme: 'light' | 'dark', leg: keyof 
   await mkdir(folder, { recursive: true });
 
   const page = await browser.newPage({
-    baseURL: 'http://localhost:8081',
+    baseURL: DEV_ORIGIN,
     viewport: { width, height },
     deviceScaleFactor: 1.5,
     colorScheme: theme,
