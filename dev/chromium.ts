@@ -10,6 +10,21 @@ const USUAL_PLACES = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
+const UNUSED_FEATURES = [
+  // Each window would load the address bar's menus, in a process of their own.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'],
+  // Playwright turns these off too, but Chromium reads only the last list that it is given.
+  ...['AimEnabled', 'LensOverlay', 'MediaRouter', 'NetworkTimeServiceQuerying'],
+  ...['OptimizationHints', 'PreconnectToSearch', 'HttpsUpgrades', 'PaintHolding'],
+  ...['AvoidUnnecessaryBeforeUnloadCheckSync', 'DestroyProfileOnBrowserClose'],
+];
+
+export const LEAN_SWITCHES = [
+  // Without a graphics chip, compositing through emulated OpenGL takes most of a core.
+  '--disable-gpu-compositing',
+  `--disable-features=${UNUSED_FEATURES.join()}`,
+];
+
 export function findChromium(): string {
   const folders = (process.env.PATH ?? '').split(delimiter);
   const onPath = COMMANDS.flatMap((command) => folders.map((folder) => join(folder, command)));

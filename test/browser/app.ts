@@ -7,8 +7,16 @@ type Role = Parameters<Page['getByRole']>[0];
 export const control = (page: Page, name: string | RegExp, role: Role = 'button') =>
   page.getByRole(role, { name, exact: true });
 
-export const tap = (page: Page, name: string | RegExp, role?: Role) =>
-  control(page, name, role).tap();
+/** Playwright's own waits back off to half a second, which is longer than the shield stays up. */
+export const whenUnshielded = (page: Page) =>
+  page.waitForFunction(`!document.querySelector('[data-testid=tap-shield]')`, null, {
+    polling: 20,
+  });
+
+export async function tap(page: Page, name: string | RegExp, role?: Role) {
+  await whenUnshielded(page);
+  await control(page, name, role).tap();
+}
 
 /** Taps a control that shares, and returns what the share sheet was handed. */
 export async function shared(page: Page, name: string | RegExp) {

@@ -9,13 +9,35 @@ interface Watch {
   errors: string[];
 }
 
+/** Runs in each page, and spares it work that no test looks at. React's warnings are not touched. */
+function spareThePage() {
+  // With these, React's development build describes every element and render to DevTools.
+  for (const name of ['createTask', 'timeStamp']) Reflect.deleteProperty(console, name);
+  // Without a graphics chip, a blur or an endless animation costs more than the app's own work.
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync(`
+    * { backdrop-filter: none !important }
+    [role='progressbar'] * { animation: none !important }`);
+  document.adoptedStyleSheets.push(sheet);
+  const { animate } = Element.prototype;
+  Element.prototype.animate = function (...values) {
+    const animation = animate.apply(this, values);
+    if (animation.effect?.getTiming().iterations === Infinity) animation.cancel();
+    return animation;
+  };
+}
+
 /** Every browser test fails on an outside request or an error. One that expects them clears them. */
 export const test = base.extend<{ watch: Watch }>({
+  // The server would compress its 12 MB bundle again for each page.
+  extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
+
   watch: [
     async ({ context, baseURL }, run) => {
       const watch: Watch = { outsideRequests: [], errors: [] };
       const isOutside = (url: URL) => url.host !== '' && url.host !== new URL(baseURL!).host;
 
+      await context.addInitScript(spareThePage);
       await context.route(isOutside, (route) => {
         watch.outsideRequests.push(route.request().url());
         return route.abort();

@@ -12,7 +12,7 @@ import { createHostedPdfReader } from '@/device/hostedPdfReader';
 import type { OpenChannel } from '@/device/pdfHost';
 import type { Files } from '@/domain/ports/files';
 
-import { findChromium } from '../../dev/chromium';
+import { findChromium, LEAN_SWITCHES } from '../../dev/chromium';
 import { buildPdfHost } from '../../pdf-host/build';
 import { createFolderFiles } from '../../dev/standins/node/files';
 import {
@@ -84,7 +84,10 @@ const test = base.extend<{ phone: Phone; listener: { origin: string; requests: s
 test.use({
   offline: true,
   // The switch stands for the WebView's `allowFileAccessFromFileURLs`.
-  launchOptions: { executablePath: findChromium(), args: ['--allow-file-access-from-files'] },
+  launchOptions: {
+    executablePath: findChromium(),
+    args: [...LEAN_SWITCHES, '--allow-file-access-from-files'],
+  },
 });
 
 const FIRST_PAGE = { pageIndex: 0, widthPx: PAGE.widthPt };

@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { whenUnshielded } from './app';
+
 export interface Point {
   x: number;
   y: number;
@@ -12,7 +14,7 @@ export async function centreOf(locator: Locator): Promise<Point> {
 
 /** Puts real fingers on the screen, one for each point. */
 export async function touch(page: Page, ...points: Point[]) {
-  await page.getByTestId('tap-shield').waitFor({ state: 'detached' });
+  await whenUnshielded(page);
   const session = await page.context().newCDPSession(page);
   const send = (type: 'touchStart' | 'touchMove' | 'touchEnd', at: Point[]) =>
     session.send('Input.dispatchTouchEvent', {
