@@ -1,12 +1,13 @@
 import { degrees, PDFHexString, PDFName, rgb, type PDFDocument } from '@cantoo/pdf-lib';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { loadNodePdfium } from '../../dev/standins/node/pdfReader';
+import { startNodePdfium } from '../../dev/standins/node/pdfReader';
 import { openDocument } from '../../pdf-host/document';
 import type { PagePixels } from '../../pdf-host/draw';
 import { greyOfHeavyPage, heavyPdf, numberedPdf, PAGE, SQUARE } from '../support/readerPdfs';
 
-const pdfium = await loadNodePdfium();
+// Not the shared one: memory that other tests have grown would hide a leak.
+const pdfium = await startNodePdfium();
 const RED = [255, 0, 0];
 const WHITE = [255, 255, 255];
 

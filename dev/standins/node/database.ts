@@ -1,4 +1,4 @@
-import initSqlJs, { type Database } from 'sql.js';
+import initSqlJs, { type Database, type Statement } from 'sql.js';
 
 import type { SqlConnection, SqlValue } from '@/domain/ports/database';
 
@@ -23,6 +23,24 @@ function committedPages(db: Database): Uint8Array | null {
   return db.export();
 }
 
+/** Compiling a statement takes longer than running it, so each is kept until the connection ends. */
+function createQuery(db: Database): SqlConnection['query'] {
+  const statements = new Map<string, Statement>();
+  return async <Row>(sql: string, params: SqlValue[]) => {
+    const statement = statements.get(sql) ?? db.prepare(sql);
+    // A pragma may do its work while it is compiled.
+    if (!/^\s*PRAGMA/i.test(sql)) statements.set(sql, statement);
+    try {
+      statement.bind(params);
+      const rows: Row[] = [];
+      while (statement.step()) rows.push(statement.getAsObject() as Row);
+      return rows;
+    } finally {
+      statement.reset();
+    }
+  };
+}
+
 export function createDatabaseFile(bytes: Uint8Array = new Uint8Array()): DatabaseFile {
   let current: Database | null = null;
 
@@ -36,19 +54,12 @@ export function createDatabaseFile(bytes: Uint8Array = new Uint8Array()): Databa
     async open() {
       const sqlite = await initSqlJs();
       file.close();
-      const db = (current = new sqlite.Database(Uint8Array.from(file.bytes)));
+      const db = (current = new sqlite.Database(new Uint8Array(file.bytes)));
+      // Each statement would otherwise look for another connection's journal first.
+      db.exec('PRAGMA locking_mode = EXCLUSIVE');
       return {
         exec: async (sql) => void db.exec(sql),
-        async query<Row>(sql: string, params: SqlValue[]) {
-          const statement = db.prepare(sql, params);
-          try {
-            const rows: Row[] = [];
-            while (statement.step()) rows.push(statement.getAsObject() as Row);
-            return rows;
-          } finally {
-            statement.free();
-          }
-        },
+        query: createQuery(db),
         close: async () => file.close(),
       };
     },

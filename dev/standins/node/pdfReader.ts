@@ -29,12 +29,12 @@ function bytesOf(face: Face) {
   return faces.get(face);
 }
 
-export function loadNodePdfium() {
+export async function startNodePdfium() {
   const wasmPath = createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm');
-  return (loading ??= fs
-    .readFile(wasmPath)
-    .then((wasm) => startPdfium(new Uint8Array(wasm).buffer, bytesOf)));
+  return startPdfium(new Uint8Array(await fs.readFile(wasmPath)).buffer, bytesOf);
 }
+
+export const loadNodePdfium = () => (loading ??= startNodePdfium());
 
 async function toDataUri({ rgba, ...size }: PagePixels) {
   const pixels = { ...size, rgba: new Uint8Array(rgba.buffer) };

@@ -90,8 +90,10 @@ export type Endure = (
 
 async function tryStep(fault: Fault, stepIndex: number, trial: (endure: Endure) => Promise<void>) {
   let struckAt: string | undefined;
+  let tried: TestPhone | undefined;
 
   const endure: Endure = async (phone, work) => {
+    tried = phone;
     const { engine, interceptor } = phone;
     const flushed = new Map(phone.files.stored);
     let stepsLeft = stepIndex;
@@ -115,6 +117,8 @@ async function tryStep(fault: Fault, stepIndex: number, trial: (endure: Endure) 
     error.message = `With ${fault.name} at step ${stepIndex} (${struckAt ?? 'after the last'}): ${error.message}`;
     throw error;
   });
+  // sql.js can have 4,096 files open, and a sweep has more trials than that.
+  tried?.kill();
   return struckAt !== undefined;
 }
 
