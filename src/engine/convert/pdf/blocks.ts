@@ -112,6 +112,9 @@ export interface WordPage extends PageSize {
   pictureTurnDeg: number;
 }
 
+export const isColumns = (block: Block): block is Table =>
+  block.kind === 'table' && Boolean(block.isColumns);
+
 export const allBlocksIn = (blocks: Block[]): Block[] =>
   blocks.flatMap((block) =>
     block.kind === 'table'

@@ -93,6 +93,21 @@ test('a JPEG keeps its pixels and loses its place, is stored once, and a PNG sta
   expect(media[1][PNG_TYPE_AT]).toBe(WITH_ALPHA);
 });
 
+test.each([
+  ['clear of its words comes in front of the shading', 250, true],
+  ['under its words has the panel drawn beneath it, and not painted over it', 100, false],
+])('a picture that hangs over a panel %s', async (_, x, isShaded) => {
+  const { pdf, page, write } = await newPdf();
+  page.drawRectangle({ x: 72, y: 600, width: 300, height: 60, color: rgb(0, 1, 1) });
+  page.drawImage(await pdf.embedJpg(cameraJpeg()), { x, y: 620, width: 48, height: 64 });
+  write('Harvest', 80, 170);
+  const { xml } = await convert(pdf);
+  expect([xml.includes('w:fill="00FFFF"'), xml.includes('behindDoc="0"')]).toEqual([
+    isShaded,
+    isShaded,
+  ]);
+});
+
 test('art lies behind the text that stands on it', async () => {
   const { pdf, page, write } = await newPdf();
   page.drawEllipse({ x: 300, y: 600, xScale: 90, yScale: 40, color: rgb(1, 1, 0) });

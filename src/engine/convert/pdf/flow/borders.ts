@@ -1,4 +1,5 @@
 import type { PageBox, Shape } from '@/domain/pageContent';
+import { encloses } from '@/utils/pageBoxes';
 
 import type { Block, Paragraph } from '../blocks';
 import { isNear } from '../measures';
@@ -26,7 +27,8 @@ export function adoptRules(blocks: Block[], room: PageBox, loose: Set<Shape>) {
       const gapPt = Math.max(0, Math.floor(rule.topPt - block.bottomPt));
       block.ruleBelow = { ...borderOf(rule), gapPt };
       block.bottomPt += gapPt + block.ruleBelow.widthPt;
-      loose.delete(rule);
+      // A bevelled rule is drawn in several parts.
+      for (const part of loose) if (encloses(rule, part, 1)) loose.delete(part);
       return;
     }
   });

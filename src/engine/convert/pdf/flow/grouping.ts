@@ -23,6 +23,7 @@ const WIDEST_RUN_IN = 4;
 const SHORTEST_PROSE = 14;
 // A space, and what a typesetter leaves unused to even out its lines.
 const SPARE = 1;
+const ADDRESS = /@|^www\.|:\/\//;
 const SENTENCE_END = /[.!?:。！？]["”’)]?$/;
 
 const lastOf = <One>(all: One[]) => all[all.length - 1];
@@ -32,7 +33,8 @@ const isAllBold = ({ pieces }: Row) => pieces.every(({ look }) => look.isBold);
 const isCode = ({ pieces }: Row) => pieces.every(({ look }) => look.family === 'Courier New');
 
 const carriesOn = (before: Row, row: Row) =>
-  startsSmall(row.pieces[0].text) || /\S-$/.test(lastOf(before.pieces).text);
+  (startsSmall(row.pieces[0].text) && !ADDRESS.test(row.pieces[0].text)) ||
+  /\S-$/.test(lastOf(before.pieces).text);
 
 /** Rows that are parted here are in different paragraphs whatever their words are. */
 function areApart(row: Row, before: Row) {

@@ -20,7 +20,7 @@ const NARROWEST_GUTTER = 0.65;
 const PARAGRAPH_GAP = 0.7;
 const SECTION_GAP = 2;
 const NARROWEST_COLUMN = 8;
-const WIDEST_PITCH = 2.1;
+const WIDEST_PITCH = 2.6;
 const CLEAR_GAP = 0.25;
 const SAME_LINE = 0.4;
 const NEXT_LINE = 0.8;
@@ -114,17 +114,19 @@ function judge(strips: Bundle[], emPt: number): Zone | null {
     widthOf(slice) > emPt * NARROWEST_COLUMN && runOnsBySlice[at].length >= 2;
   const widthsPt = slices.map(widthOf);
   const hasSidebar = Math.max(...widthsPt) > 2 * Math.min(...widthsPt);
-  const isColumns =
-    slices.every(isProse) &&
-    !hasSidebar &&
-    levelStartCount * 8 * emPt < heightOf(joinBundles(slices)) / 2;
+  const areApart =
+    slices.every(isProse) && levelStartCount * 8 * emPt < heightOf(joinBundles(slices)) / 2;
   // A row must not be cut where the lines of two cells are out of step.
   const isClear = (strip: Bundle, before: Bundle) =>
     isData || strip.topPt - before.bottomPt > emPt * CLEAR_GAP;
-  const rows = isColumns
+  const rows = areApart
     ? [strips]
     : cutBefore(strips, (strip, before) => startsRow(strip) && isClear(strip, before));
-  return { slices, isColumns, rows: rows.map((row) => joinBundles(row).items) };
+  return {
+    slices,
+    isColumns: areApart && !hasSidebar,
+    rows: rows.map((row) => joinBundles(row).items),
+  };
 }
 
 /** Leaves out what lies above and below the part that is truly side by side, such as a title. */

@@ -156,7 +156,7 @@ export async function analysePage(sheet: Sheet, context: Context, task: Task): P
     heightPt: heightOf(paper),
     body: turnDeg ? { ...onPaper(body), bottomPt: heightOf(paper) } : onPaper(body),
     blocks: turnDeg ? [turnBlocks(blocks, body, turnDeg)] : blocks,
-    pictures: floatPictures(found, blocks, sheet).map(onPaper),
+    pictures: floatPictures(found, sheet).map(onPaper),
     textBoxes: floatTexts(flow).map(onPaper),
     header: header && bandOf(header.blocks, header.topPt - room.topPt),
     footer: footer && bandOf(footer.blocks, room.bottomPt - footer.bottomPt),

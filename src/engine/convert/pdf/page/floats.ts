@@ -1,9 +1,11 @@
+import type { Shape } from '@/domain/pageContent';
 import { areaOf, overlapOf, touches } from '@/utils/pageBoxes';
 
-import { allBlocksIn, type Block, type FloatingPicture, type TextBox } from '../blocks';
+import type { FloatingPicture, TextBox } from '../blocks';
 import { type Flow, paragraphsOf } from '../flow/flow';
 import { findDrawings } from '../graphics/figures';
 import { type Figure, isSegment } from '../items';
+import { createFinder } from '../measures';
 import type { Sheet } from '../read/sheet';
 import type { Survey } from './survey';
 
@@ -13,8 +15,8 @@ import type { Survey } from './survey';
  */
 export function floatPictures(
   found: Survey,
-  blocks: Block[],
-  { box: page, turned }: Sheet,
+
+  { box: page, shapes }: Sheet,
 ): FloatingPicture[] {
   const figures = found.afloat
     .filter((one): one is Figure => one.kind === 'figure')
@@ -22,18 +24,23 @@ export function floatPictures(
     .map((figure) => Object.assign(figure, overlapOf(figure, page)))
     .filter((figure) => areaOf(figure) > 0)
     .sort((a, b) => b.layer - a.layer || b.objects[0]?.[0] - a.objects[0]?.[0] || 0);
-  const shaded = allBlocksIn(blocks)
-    .filter((block) => block.kind === 'table' && block.cells.some(({ fill }) => fill))
-    .map(({ topPt, bottomPt }) => ({ ...page, topPt, bottomPt }));
-  const bearsText = (figure: Figure) =>
-    [...found.findPieces(figure), ...turned].some((one) => touches(figure, one, -2));
+  const findShading = createFinder(found.fills.filter((fill) => !found.loose.has(fill)));
+  const findShapes = createFinder(figures.length > 0 ? shapes : []);
+  const isOwn = ({ objects }: Figure, shape: Shape) =>
+    objects.some(([first, last]) => first <= shape.objects[0] && shape.objects[0] <= last);
+  const hidesText = (figure: Figure) =>
+    findShapes(figure).some(
+      (shape) => shape.kind !== 'rule' && isOwn(figure, shape) && found.bearsText(shape),
+    );
 
   const pictures: FloatingPicture[] = [];
   for (const figure of figures) {
+    const isUnder = (other: Figure) => other.layer > figure.layer && touches(other, figure, -1);
     const isBehindText =
-      !shaded.some((table) => touches(table, figure)) ||
-      bearsText(figure) ||
-      pictures.some((over) => over.isBehindText && touches(over, figure, -1));
+      findShading(figure, -1).length === 0 ||
+      hidesText(figure) ||
+      found.figures.some((other) => !figures.includes(other) && isUnder(other)) ||
+      pictures.some((over) => over.isBehindText && isUnder(over.figure));
     pictures.unshift({ ...overlapOf(figure, page), figure, isBehindText });
   }
   return pictures;

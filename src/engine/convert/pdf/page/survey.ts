@@ -1,14 +1,6 @@
 // Finds what a page holds: dressed text, tables, formulas, pictures and drawings.
 import type { Shape } from '@/domain/pageContent';
-import {
-  encloses,
-  grown,
-  heightOf,
-  holdsMiddle,
-  overlapOf,
-  touches,
-  widthOf,
-} from '@/utils/pageBoxes';
+import { encloses, grown, heightOf, overlapOf, touches, widthOf } from '@/utils/pageBoxes';
 
 import {
   applyLinks,
@@ -40,7 +32,9 @@ export interface Survey {
   /** Rules and fills that may yet become borders and shading. */
   loose: Set<Shape>;
   figures: Figure[];
-  findPieces: Finder<Piece>;
+  /** Those that are shading, or may become it. */
+  fills: Shape[];
+  bearsText(shape: Shape): boolean;
 }
 
 // Anything smaller is an icon or a box to tick, and a note up the margin may be twice as wide.
@@ -52,10 +46,12 @@ const OVERLAP_PT = 2;
 const isGrid = (item: Item): item is Grid => item.kind === 'grid';
 
 /** Word paints shading over a picture that is behind the text, so a fill under such art stays art. */
-function findPlain(shapes: Shape[], findPieces: Finder<Piece>): Set<Shape> {
+function findPlain(shapes: Shape[], bearsText: Survey['bearsText']): Set<Shape> {
   const isArt = ({ kind }: Shape) => kind === 'art' || kind === 'picture';
-  const bearsText = (shape: Shape) => findPieces(shape).some((one) => holdsMiddle(shape, one));
-  const findGrounds = createFinder(shapes.filter((shape) => isArt(shape) && bearsText(shape)));
+  const grounds = groupTouching(shapes.filter(isArt), OVERLAP_PT).filter((art) =>
+    art.some(bearsText),
+  );
+  const findGrounds = createFinder(grounds.flat());
   const isBuried = (fill: Shape) =>
     fill.kind === 'fill' &&
     findGrounds(fill, -OVERLAP_PT).some(({ objects }) => objects[0] > fill.objects[0]);
@@ -107,7 +103,10 @@ function readText(sheet: Sheet) {
 
 export function survey(sheet: Sheet): Survey {
   const { segments, overprints, shapes, findPieces } = readText(sheet);
-  const plain = findPlain(shapes, findPieces);
+  const bearsText = (shape: Shape) =>
+    findPieces(shape, -OVERLAP_PT).length > 0 ||
+    sheet.turned.some((text) => touches(text, shape, -OVERLAP_PT));
+  const plain = findPlain(shapes, bearsText);
   const art = shapes.filter((shape) => !plain.has(shape));
   const tables = findRuledTables(segments, { page: sheet.box, plain: [...plain], art, findPieces });
   const untabled = takeHighlights(
@@ -140,5 +139,8 @@ export function survey(sheet: Sheet): Survey {
     encloses(grown(sheet.box, -FOOT_ROOM_PT), figure) &&
     !figures.some((other) => other !== figure && touches(other, figure, -OVERLAP_PT));
   const afloat = figures.filter((figure) => !(standsAlone(figure) && placeFigure(figure, items)));
-  return { items, afloat: [...afloat, ...overprints], loose, figures, findPieces };
+  const fills = [...plain].filter(
+    (one) => one.kind === 'fill' && (tables.taken.has(one) || loose.has(one)),
+  );
+  return { items, afloat: [...afloat, ...overprints], loose, figures, fills, bearsText };
 }

@@ -1,4 +1,4 @@
-import { type IParagraphOptions, Paragraph, Table, TextRun } from 'docx';
+import { type IParagraphOptions, Paragraph, type ParagraphChild, Table, TextRun } from 'docx';
 
 import { type Block, HAIRLINE_PT, type InlinePicture } from '../blocks';
 import type { Lists } from './lists';
@@ -12,6 +12,7 @@ export interface Desk extends Album {
   styles: Styles;
   /** Absent outside the body, where a number is only text. */
   lists?: Lists;
+  floats?: Map<Block | undefined, ParagraphChild[]>;
 }
 
 /** A paragraph stays as its options until it is known what else it must hold. */
@@ -75,8 +76,10 @@ export function finish(drafts: Draft[]): (Paragraph | Table)[] {
 export function draftBlocks(blocks: Block[], desk: Desk): Draft[] {
   const drafts: Draft[] = [];
   blocks.forEach((block, index) => {
-    if (block.kind === 'paragraph') drafts.push(paragraphOptionsOf(block, index, desk));
-    else if (block.kind === 'picture') drafts.push(pictureOptionsOf(block, desk));
+    if (block.kind === 'paragraph') {
+      const { children = [], ...options } = paragraphOptionsOf(block, index, desk);
+      drafts.push({ ...options, children: [...(desk.floats?.get(block) ?? []), ...children] });
+    } else if (block.kind === 'picture') drafts.push(pictureOptionsOf(block, desk));
     else {
       addGap(drafts, block.beforePt);
       drafts.push(tableOf(block, desk));

@@ -6,29 +6,21 @@ import {
   type IColumnsAttributes,
   type ISectionOptions,
   PageOrientation,
-  Paragraph,
-  type ParagraphChild,
   SectionType,
-  WpsShapeRun,
 } from 'docx';
 
-import { heightOf, widthOf } from '@/utils/pageBoxes';
-
 import type { Tickets } from '../../docxTickets';
-import { type Block, HAIRLINE_PT, type Table, type WordPage } from '../blocks';
+import { type Block, HAIRLINE_PT, isColumns, type Table, type WordPage } from '../blocks';
 import { cutBefore } from '../measures';
 import { type Desk, type Draft, draftBlocks, finish, isSelfContained, isTable } from './blocks';
+import { writeFloats } from './floats';
 import { spacerOf } from './paragraphs';
-import { floatingAt, writePicture } from './pictures';
-import { extentTwips, pixels, twips } from './units';
+import { extentTwips, twips } from './units';
 
 interface Stretch {
   drafts: Draft[];
   column?: IColumnsAttributes;
 }
-
-const isColumns = (block: Block): block is Table =>
-  block.kind === 'table' && Boolean(block.isColumns);
 
 function draftColumns({ cells, widthsPt, beforePt: gapPt }: Table, desk: Desk): Stretch {
   const drafts = cells.flatMap(({ blocks }, index): Draft[] => {
@@ -53,27 +45,6 @@ function draftStretches(blocks: Block[], desk: Desk): Stretch[] {
   return cutBefore(blocks, (block, before) => isColumns(block) || isColumns(before)).map((group) =>
     isColumns(group[0]) ? draftColumns(group[0], desk) : { drafts: draftBlocks(group, desk) },
   );
-}
-
-function floatsOf({ pictures, textBoxes }: WordPage, desk: Desk): ParagraphChild[] {
-  const images = pictures.flatMap((picture, order) =>
-    writePicture(picture.figure, picture, desk, (box) =>
-      floatingAt(box, order, picture.isBehindText),
-    ),
-  );
-  const texts = textBoxes.map(
-    (box, order) =>
-      new WpsShapeRun({
-        type: 'wps',
-        transformation: { width: pixels(widthOf(box)), height: pixels(heightOf(box)) },
-        floating: floatingAt(box, pictures.length + order, false),
-        bodyProperties: { margins: { top: 0, right: 0, bottom: 0, left: 0 } },
-        children: finish(draftBlocks(box.blocks, { ...desk, lists: undefined })).filter(
-          (one) => one instanceof Paragraph,
-        ),
-      }),
-  );
-  return [...images, ...texts];
 }
 
 function paperOf({ widthPt, heightPt, body, header, footer }: WordPage) {
@@ -108,8 +79,9 @@ export function sectionsOf(
   tickets: Tickets,
 ): ISectionOptions[] {
   const { headers, footers, firstNumber, bookmark } = opening;
-  const stretches = draftStretches(page.blocks, desk);
-  const anchored = floatsOf(page, desk);
+  const floats = writeFloats(page, desk);
+  const stretches = draftStretches(page.blocks, { ...desk, floats });
+  const anchored = floats.get(undefined) ?? [];
   if (bookmark) anchored.push(new Bookmark({ id: bookmark, children: [] }));
   const { drafts } = stretches[0];
   const first = drafts.length === 0 || isTable(drafts[0]) ? spacerOf() : drafts.shift()!;
