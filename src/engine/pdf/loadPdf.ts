@@ -1,5 +1,3 @@
-import type { PDFDocument } from '@cantoo/pdf-lib';
-
 import { AppError, hasCode, toAppError } from '@/domain/errors';
 import type { EnginePorts } from '@/domain/ports';
 import type { Files } from '@/domain/ports/files';
@@ -26,7 +24,11 @@ const hasLostContent = ({ pdf, pages }: ReadPdf) =>
     ),
   ].some((entry) => entry && !pdf.context.lookup(entry));
 
-/** `loadPdf`, with what it learnt on the way, and without the objects that `leavesOut` picks. */
+/**
+ * Reads the objects that are in use, but for those that `leavesOut` picks. They are decrypted if the
+ * file opens without a password, and every page is directly under one root. Rejects a locked or
+ * damaged file with `cannotOpen`.
+ */
 export async function readPdf(
   files: Files,
   input: ToolInput,
@@ -65,12 +67,4 @@ export async function readPdfAsShown(
   await shown.close();
   if (shown.pages.length !== read.pages.length) throw toDamagedError(input);
   return read;
-}
-
-/**
- * Reads the objects that are in use, decrypted if the file opens without a password, with every page
- * directly under one root. Rejects a locked or damaged file with `cannotOpen`.
- */
-export async function loadPdf(files: Files, input: ToolInput, task: Task): Promise<PDFDocument> {
-  return (await readPdf(files, input, task)).pdf;
 }

@@ -6,18 +6,20 @@ import type { Task } from '@/domain/task';
 import { removeSignatures } from './digitalSignatures';
 import { readFieldTree } from './fieldTree';
 import { createCopier } from './file/copier';
+import type { Encryption } from './file/encryption';
 import { PRODUCER, writePdf } from './file/writePdf';
 import { asDict, setAt } from './objects';
 
 /**
- * Writes the objects that are in use, unencrypted and in slices. Digital signatures, which would no
- * longer hold, are taken out. The title and the like are kept, and Deckle is named as the producer.
+ * Writes the objects that are in use, in slices. Digital signatures, which would no longer hold,
+ * are taken out. The title and the like are kept, and Deckle is named as the producer.
  */
 export async function savePdf(
   files: Files,
   pdf: PDFDocument,
   target: StoredPath,
   task: Task,
+  encryption?: Encryption,
 ): Promise<void> {
   const { context, catalog } = pdf;
   await task.checkpoint();
@@ -29,7 +31,7 @@ export async function savePdf(
   setAt(info, 'Producer', PRODUCER);
   const version = Math.max(1.5, Number(context.header.getVersionString())).toFixed(1);
 
-  await writePdf(files, { target, version }, task, async (writer) => {
+  await writePdf(files, { target, version, encryption }, task, async (writer) => {
     const copier = createCopier(context, writer);
     const id = context.lookup(ID);
     const trailer = {

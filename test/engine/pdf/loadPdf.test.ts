@@ -1,8 +1,10 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
+import { PDFDocument, type PDFRawStream } from '@cantoo/pdf-lib';
 import { expect, test } from 'vitest';
 
+import type { StoredPath } from '@/domain/ports/files';
 import { syntaxOf } from '@/engine/pdf/file/syntax';
-import { loadPdf } from '@/engine/pdf/loadPdf';
+import { type ReadPdf, readPdf } from '@/engine/pdf/loadPdf';
+import { byteString, setAt, valueAt } from '@/engine/pdf/objects';
 import { NOTES } from '@/engine/pdf/pages/notes';
 import { savePdf } from '@/engine/pdf/savePdf';
 import { createTask } from '@/utils/task';
@@ -18,7 +20,7 @@ import {
   withSection,
   writtenPdf,
 } from '../../support/writtenPdfs';
-import { openTools } from './pages/outputs';
+import { openTools, textOf } from './pages/outputs';
 
 const TEXTS = ['one', 'two'];
 const twoPages = (objects?: Objects) => syntaxIn(writtenPdf({ texts: TEXTS, objects }));
@@ -27,7 +29,7 @@ const treeOf = (kids: string, count = 2) =>
 
 async function loadAndSave(bytes: Uint8Array) {
   const { files, store, freshPath, read } = await openTools();
-  const pdf = await loadPdf(files, { path: await store(bytes), name: 'Lease' }, createTask());
+  const { pdf } = await readPdf(files, { path: await store(bytes), name: 'Lease' }, createTask());
   const target = freshPath();
   await savePdf(files, pdf, target, createTask());
   return read(target);
@@ -53,6 +55,55 @@ test.each(CIPHERS)('a stream of many slices comes out of %s whole', async (algor
     await encrypted(bytesOf(twoPages({ 5001: stream(long) })), algorithm),
   );
   expect(saved.everything().includes(`${long}\n`)).toBe(true);
+});
+
+test.each(CIPHERS)(
+  'a marked copy keeps %s, with its limits and its owner’s password',
+  async (algorithm) => {
+    const long = `%${'0123456789'.repeat(10_000)}\n${showText('long')}`;
+    const source = await encrypted(bytesOf(twoPages({ 5001: stream(long) })), algorithm);
+    const { engine, files, store, freshPath, showSource } = await openTools();
+    const rects = [{ leftPt: 10, topPt: 10, widthPt: 50, heightPt: 20 }];
+    const mark = { id: 'h', kind: 'highlight', pageIndex: 0, color: '#FFFF00', rects } as const;
+    const target = freshPath();
+    await engine.writeMarks(
+      { path: await store(source), name: 'Lease' },
+      [mark],
+      target,
+      createTask(),
+    );
+
+    async function protectionOf(bytes: Uint8Array) {
+      const { encryption } = await readPdf(
+        files,
+        { path: await store(bytes), name: '' },
+        createTask(),
+      );
+      return syntaxOf(encryption!.entries.Encrypt);
+    }
+    const copy = await files.read(target);
+    const [before, after] = [await showSource(source), await showSource(copy)];
+    expect(await protectionOf(copy)).toBe(await protectionOf(source));
+    expect(syntaxIn(copy)).not.toContain('0123456789');
+    expect(after.texts).toEqual(['long', 'two']);
+    expect(after.pictures.map((one, index) => one === before.pictures[index])).toEqual([
+      false,
+      true,
+    ]);
+  },
+);
+
+test('a string in a stream’s dictionary is encrypted with it', async () => {
+  const { files, store, freshPath } = await openTools();
+  const read = (path: StoredPath) => readPdf(files, { path, name: '' }, createTask());
+  const dictOf = ({ pages }: ReadPdf) => (valueAt(pages[0], 'Contents') as PDFRawStream).dict;
+  const source = await read(await store(await encrypted(bytesOf(twoPages()), 'AES-128')));
+  setAt(dictOf(source), 'Note', byteString('palette'));
+  const target = freshPath();
+  await savePdf(files, source.pdf, target, createTask(), source.encryption);
+
+  expect(syntaxIn(await files.read(target))).not.toContain('palette');
+  expect(textOf(valueAt(dictOf(await read(target)), 'Note'))).toBe('palette');
 });
 
 test.each(CIPHERS)('%s with a password is refused by name', async (algorithm) => {
@@ -153,7 +204,7 @@ test('Cancel acts while a file is read', async () => {
     name: 'Long',
   };
   let checks = 0;
-  const loading = loadPdf(files, input, createTask({ isCancelled: () => ++checks > 10 }));
+  const loading = readPdf(files, input, createTask({ isCancelled: () => ++checks > 10 }));
   await expect(loading).rejects.toMatchObject({ code: 'cancelled' });
   expect(checks).toBe(11);
 });

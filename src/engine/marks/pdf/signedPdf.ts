@@ -26,7 +26,7 @@ export async function isSigned({ pdfReader }: Ports, path: StoredPath): Promise<
 async function startUpdate(files: Files, bytes: Uint8Array, task: Task): Promise<Revision | null> {
   const { trailers } = await readCrossReferences(fresh, bytes, task);
   if (trailers.some((trailer) => trailer.has(key('Encrypt')))) return null;
-  // Not `loadPdf`, which rebuilds the page tree: an update must leave all else as it was signed.
+  // Not `readPdf`, which rebuilds the page tree: an update must leave all else as it was signed.
   const pdf = await PDFDocument.load(bytes, {
     parseSpeed: ParseSpeeds.Slow,
     updateMetadata: false,

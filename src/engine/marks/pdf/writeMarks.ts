@@ -7,7 +7,7 @@ import type { StoredPath } from '@/domain/ports/files';
 import type { Task } from '@/domain/task';
 import type { ToolInput } from '@/domain/tools';
 
-import { loadPdf, toDamagedError } from '../../pdf/loadPdf';
+import { readPdf, toDamagedError } from '../../pdf/loadPdf';
 import { savePdf } from '../../pdf/savePdf';
 import { annotate } from './annotations';
 import { isSigned, openForUpdate, type Revision } from './signedPdf';
@@ -18,8 +18,8 @@ async function openRevision(ports: EnginePorts, input: ToolInput, task: Task): P
   const update =
     (await isSigned(ports, input.path)) && (await openForUpdate(files, input.path, task));
   if (update) return update;
-  const pdf = await loadPdf(files, input, task);
-  return { pdf, save: (target) => savePdf(files, pdf, target, task) };
+  const { pdf, encryption } = await readPdf(files, input, task);
+  return { pdf, save: (target) => savePdf(files, pdf, target, task, encryption) };
 }
 
 function groupByPage(marks: Mark[]): Map<number, Mark[]> {

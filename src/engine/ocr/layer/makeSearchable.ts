@@ -21,7 +21,7 @@ export async function makeSearchable(
   target: StoredPath,
   task: Task,
 ) {
-  const { pdf } = await readPdfAsShown(ports, input, { ...task, report() {} });
+  const { pdf, encryption } = await readPdfAsShown(ports, input, { ...task, report() {} });
   const { context } = pdf;
   const pages = pdf.getPages();
   const font = context.nextRef();
@@ -49,6 +49,6 @@ export async function makeSearchable(
     return { outcome: hasOwnText ? ('hadText' as const) : ('noText' as const), notes: [] };
   }
   context.assign(font, await hidden.buildFont((object) => context.register(object)));
-  await savePdf(ports.files, pdf, target, task);
+  await savePdf(ports.files, pdf, target, task, encryption);
   return { outcome: 'written' as const, notes: unread.notes(NOT_SEARCHABLE) };
 }

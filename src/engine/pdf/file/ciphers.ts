@@ -1,14 +1,16 @@
 import { cbc } from '@noble/ciphers/aes.js';
 
+import { joinBytes } from '../../image/bytes';
+
 /** Takes the data in order, in parts of whole AES blocks. */
-export type Decipher = (part: Uint8Array, isLast: boolean) => Uint8Array;
+export type Cipher = (part: Uint8Array, isLast: boolean) => Uint8Array;
 
 export const AES_BLOCK_BYTES = 16;
 
 export const unpaddedAes = (key: Uint8Array, vector: Uint8Array) =>
   cbc(key, vector, { disablePadding: true });
 
-export function rc4(key: Uint8Array): Decipher {
+export function rc4(key: Uint8Array): Cipher {
   const state = new Uint8Array(256).map((_, index) => index);
   for (let i = 0, j = 0; i < 256; i++) {
     const held = state[i];
@@ -32,7 +34,7 @@ export function rc4(key: Uint8Array): Decipher {
 }
 
 /** The first block is the initialisation vector. Wrong padding is kept as data, as readers do. */
-export function aes(key: Uint8Array): Decipher {
+export function aesDecrypter(key: Uint8Array): Cipher {
   let lastBlock: Uint8Array | undefined;
   return (part, isLast) => {
     const vector = lastBlock ?? part.subarray(0, AES_BLOCK_BYTES);
@@ -47,5 +49,15 @@ export function aes(key: Uint8Array): Decipher {
     return isLast && paddingBytes <= AES_BLOCK_BYTES
       ? plain.subarray(0, plain.length - paddingBytes)
       : plain;
+  };
+}
+
+export function aesEncrypter(key: Uint8Array, vector: Uint8Array): Cipher {
+  let lastBlock: Uint8Array | undefined;
+  return (part, isLast) => {
+    const blocks = cbc(key, lastBlock ?? vector, { disablePadding: !isLast }).encrypt(part);
+    const written = lastBlock ? blocks : joinBytes([vector, blocks]);
+    lastBlock = blocks.subarray(-AES_BLOCK_BYTES);
+    return written;
   };
 }

@@ -5,7 +5,7 @@ import type { Task } from '@/domain/task';
 import { numberAt } from '../objects';
 import type { CrossReferences } from './crossReferences';
 import { cursorAt, readObject } from './directObjects';
-import type { Decryption } from './encryption';
+import type { Encryption } from './encryption';
 import { type ObjectId, readObjectBody, readObjectId } from './indirectObjects';
 import { decodeStream } from './streamFilters';
 import { readDigits } from './tokens';
@@ -34,7 +34,7 @@ export function createObjectReader(
   task: Task,
 ) {
   const objectStreams = new Map<number, ObjectStream>();
-  let decryption: Decryption | undefined;
+  let decryption: Encryption | undefined;
 
   function readFromFile(number: number, isLength = false): Found | undefined {
     const place = places.get(number);
@@ -102,6 +102,6 @@ export function createObjectReader(
   return {
     readFrom,
     openObjectStream,
-    decryptWith: (chosen: Decryption) => void (decryption = chosen),
+    decryptWith: (chosen: Encryption) => void (decryption = chosen),
   };
 }

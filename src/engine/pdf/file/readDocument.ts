@@ -5,7 +5,7 @@ import type { Task } from '@/domain/task';
 import { charactersOf, dictAt, key } from '../objects';
 import { flattenPageTree } from '../pageTree';
 import { readCrossReferences } from './crossReferences';
-import { startDecryption } from './encryption';
+import { type Encryption, openEncryption } from './encryption';
 import { createObjectReader, type LeavesOut } from './objectReader';
 import { rebuildCrossReferences } from './repair';
 
@@ -44,9 +44,11 @@ export async function readDocument(
   if (!(Root instanceof PDFRef)) throw new Error('No trailer names the catalog');
 
   const reader = createObjectReader(context, bytes, places, task);
+  let encryption: Encryption | undefined;
   if (Encrypt) {
     await reader.readFrom([Encrypt, ID].filter((value) => value instanceof PDFRef));
-    reader.decryptWith(await startDecryption(context.obj({ Encrypt, ID }), task));
+    encryption = await openEncryption(context.obj({ Encrypt, ID }), task);
+    reader.decryptWith(encryption);
   }
   for (const { number, offset } of objectStreams) {
     const isReplaced = (member: number) => {
@@ -72,6 +74,7 @@ export async function readDocument(
     pdf,
     isRepaired: repairs,
     wasEncrypted: Boolean(Encrypt),
+    encryption,
     ...(await flattenPageTree(catalog, task)),
   };
 }

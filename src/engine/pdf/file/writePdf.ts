@@ -5,6 +5,8 @@ import type { Task } from '@/domain/task';
 
 import { viewOf } from '../../image/bytes';
 import { fresh } from '../objects';
+import { beginEncrypting, encryptionSyntax } from './encryptedObjects';
+import type { Encryption } from './encryption';
 import { createSink, type Sink } from './sink';
 import { deflate } from './streamFilters';
 import { type FindSlot, Slot, syntaxOf } from './syntax';
@@ -23,6 +25,13 @@ export interface PdfWriter {
 
 export type Trailer = { Root: PDFObject; Info?: PDFObject; ID?: PDFObject };
 
+interface Output {
+  target: StoredPath;
+  version: string;
+  /** That of the file which it was read from. */
+  encryption?: Encryption;
+}
+
 /** All that a file says of its making: no time, place or device. */
 export const PRODUCER = PDFString.of('Deckle');
 
@@ -37,14 +46,31 @@ const ROW_BYTES = 7;
 // Setting Flate up is slow, and gains little on a table shorter than this.
 const SMALLEST_DEFLATED_BYTES = 256;
 
-function createWriter(sink: Sink, task: Task) {
+function createWriter(sink: Sink, task: Task, encryption?: Encryption) {
   // By object number. A slot that is never filled stays free, which reads as null.
   const rows = [{ kind: 0, place: 0, index: 0xffff }];
   const members: { slot: Slot; syntax: string }[] = [];
+  const toEncrypt: { slot: Slot; encrypt(): Promise<PDFStream> }[] = [];
   let memberBytes = 0;
   let putCount = 0;
 
   const reserve = () => new Slot(rows.push({ kind: 0, place: 0, index: 0 }) - 1);
+
+  function writeObject(slot: Slot, ...parts: (string | Uint8Array)[]) {
+    rows[slot.number] = { kind: IN_FILE, place: sink.offset(), index: 0 };
+    for (const part of [`${slot.number} 0 obj\n`, ...parts, '\nendobj\n']) sink.push(part);
+    return slot;
+  }
+
+  function writeStream(slot: Slot, stream: PDFStream, findSlot?: FindSlot) {
+    const data = stream.getContents();
+    stream.updateDict();
+    writeObject(slot, `${syntaxOf(stream.dict, findSlot)}\nstream\n`, data, '\nendstream');
+  }
+
+  async function writeEncrypted() {
+    for (const { slot, encrypt } of toEncrypt.splice(0)) writeStream(slot, await encrypt());
+  }
 
   function put(slot: Slot, object: PDFObject, findSlot?: FindSlot) {
     putCount++;
@@ -52,15 +78,9 @@ function createWriter(sink: Sink, task: Task) {
       const syntax = syntaxOf(object, findSlot);
       members.push({ slot, syntax });
       memberBytes += syntax.length;
-      return;
-    }
-    const data = object.getContents();
-    object.updateDict();
-    const dict = syntaxOf(object.dict, findSlot);
-    rows[slot.number] = { kind: IN_FILE, place: sink.offset(), index: 0 };
-    sink.push(`${slot.number} 0 obj\n${dict}\nstream\n`);
-    sink.push(data);
-    sink.push('\nendstream\nendobj\n');
+    } else if (encryption) {
+      toEncrypt.push({ slot, encrypt: beginEncrypting(encryption, slot, object, findSlot) });
+    } else writeStream(slot, object, findSlot);
   }
 
   async function packMembers() {
@@ -89,9 +109,13 @@ function createWriter(sink: Sink, task: Task) {
       return slot;
     },
     isDue: () =>
-      putCount >= OBJECTS_PER_DRAIN || memberBytes >= OBJECT_STREAM_BYTES || sink.isFull(),
+      putCount >= OBJECTS_PER_DRAIN ||
+      toEncrypt.length > 0 ||
+      memberBytes >= OBJECT_STREAM_BYTES ||
+      sink.isFull(),
     async drain() {
       if (memberBytes >= OBJECT_STREAM_BYTES) await packMembers();
+      if (toEncrypt.length > 0) await writeEncrypted();
       if (sink.isFull()) await sink.flush();
       putCount = 0;
       await task.checkpoint();
@@ -103,6 +127,11 @@ function createWriter(sink: Sink, task: Task) {
     ...rest
   }: Trailer) {
     await packMembers();
+    await writeEncrypted();
+    const protection = encryption && {
+      ...encryption.entries,
+      Encrypt: writeObject(reserve(), encryptionSyntax(encryption)),
+    };
     const [slot, offset] = [reserve(), sink.offset()];
     rows[slot.number] = { kind: IN_FILE, place: offset, index: 0 };
     const table = new Uint8Array(rows.length * ROW_BYTES);
@@ -113,8 +142,16 @@ function createWriter(sink: Sink, task: Task) {
       view.setUint16(number * ROW_BYTES + 5, index);
     });
     const Filter = table.length < SMALLEST_DEFLATED_BYTES ? undefined : 'FlateDecode';
-    const dict = { Type: 'XRef', Size: rows.length, W: ROW_WIDTHS, Filter, ...rest, Info };
-    put(slot, fresh.stream(Filter ? await deflate(table, task) : table, dict));
+    const dict = {
+      Type: 'XRef',
+      Size: rows.length,
+      W: ROW_WIDTHS,
+      Filter,
+      ...rest,
+      Info,
+      ...protection,
+    };
+    writeStream(slot, fresh.stream(Filter ? await deflate(table, task) : table, dict));
     sink.push(`startxref\n${offset}\n%%EOF\n`);
     await sink.flush();
   }
@@ -128,13 +165,13 @@ function createWriter(sink: Sink, task: Task) {
  */
 export function writePdf(
   files: Files,
-  { target, version }: { target: StoredPath; version: string },
+  { target, version, encryption }: Output,
   task: Task,
   build: (writer: PdfWriter) => Promise<Trailer>,
 ): Promise<void> {
   return files.writeInParts(target, async (append) => {
     const sink = createSink(append, task);
-    const { writer, finish } = createWriter(sink, task);
+    const { writer, finish } = createWriter(sink, task, encryption);
     // The second line tells programs that move files that this one is binary.
     sink.push(`%PDF-${version}\n%\xe2\xe3\xcf\xd3\n`);
     await finish(await build(writer));

@@ -11,6 +11,7 @@ import { relink } from './actions';
 import { draftAnnotations } from './annotations';
 import { gatherAssociatedFiles, gatherAttached } from './attachments';
 import { gatherNamedDestinations } from './destinations';
+import { gatherInformation } from './documentInformation';
 import { inSlices } from './inSlices';
 import { gatherForm } from './interactiveForm';
 import { notesOn } from './notes';
@@ -44,6 +45,7 @@ function createAssembly(writer: PdfWriter, notes: Set<string>, task: Task) {
   const catalog = fresh.obj({ Type: 'Catalog', Pages: pageTree });
   const kids: Slot[] = [];
   const form = gatherForm(writer, notes, task);
+  const credits = gatherInformation(notes);
   const parts = [
     gatherOutline(writer, task),
     gatherNamedDestinations(task),
@@ -108,6 +110,7 @@ function createAssembly(writer: PdfWriter, notes: Set<string>, task: Task) {
       const slots = pages.map(() => writer.reserve());
       for (const slot of slots) kids.push(slot);
       for (const note of notesOn(selection)) notes.add(note);
+      credits.add(selection);
       if (source.isVersion2) setAt(catalog, 'Version', key('2.0'));
 
       for (const round of inRounds(pages, slots)) await copyRound(selection, round, onPage);
@@ -117,7 +120,7 @@ function createAssembly(writer: PdfWriter, notes: Set<string>, task: Task) {
     async finish() {
       writer.put(pageTree, fresh.obj({ Type: 'Pages', Kids: kids, Count: kids.length }));
       for (const part of [form, ...parts]) await part.finish(catalog);
-      return { Root: writer.add(catalog) };
+      return { Root: writer.add(catalog), Info: writer.add(credits.information) };
     },
   };
 }

@@ -8,6 +8,8 @@ export const NOTES = {
   xfa: 'The Adobe-only (XFA) version of the form was left out.',
   calculations: 'Form totals keep their values, but are no longer worked out anew.',
   attachments: 'Files attached to the whole document were left out.',
+  credits: 'The title and author of the whole document were left out.',
+  laterCredits: 'The titles and authors of all but the first file were left out.',
 };
 
 /** What a user might miss of this source. */

@@ -11,6 +11,7 @@ import type { PageLabel } from './pageLabels';
 export interface Source {
   input: ToolInput;
   catalog: PDFDict;
+  information: PDFDict | undefined;
   pages: PDFDict[];
   fields: Map<PDFDict, Field>;
   destinations: Destinations;

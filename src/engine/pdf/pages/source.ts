@@ -46,8 +46,9 @@ export async function openSource(ports: PagePorts, input: ToolInput, task: Task)
   const { catalog } = pdf;
   const fields = await readFieldTree(catalog, pages, task);
   const destinations = await readDestinations(catalog, pages, task);
+  const information = asDict(pdf.context.lookup(pdf.context.trailerInfo.Info));
   const ofDocument = new Set([
-    pdf.context.lookup(pdf.context.trailerInfo.Info),
+    information,
     valueAt(catalog, 'Metadata'),
     ...['AcroForm', 'Names', 'Dests', 'Outlines'].map((name) => dictAt(catalog, name)),
   ]);
@@ -55,6 +56,7 @@ export async function openSource(ports: PagePorts, input: ToolInput, task: Task)
   return {
     input,
     catalog,
+    information,
     pages,
     fields,
     destinations,

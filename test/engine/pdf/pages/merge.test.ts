@@ -215,6 +215,22 @@ test('page labels, attachments and output intents are kept', async () => {
   expect(intentOf((await merge([report('a'), report('b')])).pdf.catalog)).toBe('FOGRA39');
 });
 
+test('a merge has its first file’s title and author, a part has neither, and both say so', async () => {
+  const titled = (title: string) =>
+    writtenPdf({ texts: ['page'], trailer: `/Info <</Title (${title}) /Author (Lettings)>>` });
+  const { merge, split } = await openTools();
+  const { pdf, notes } = await merge([titled('Lease'), titled('Invoice')]);
+  const [part] = await split(titled('Lease'), [[0]]);
+
+  expect([pdf.getTitle(), pdf.getAuthor(), notes]).toEqual([
+    'Lease',
+    'Lettings',
+    [NOTES.laterCredits],
+  ]);
+  expect((await merge([titled('Lease'), titled('Lease'), titled('')])).notes).toEqual([]);
+  expect([part.pdf.getTitle(), part.notes]).toEqual([undefined, [NOTES.credits]]);
+});
+
 test('a signature leaves its picture and no broken seal, and all that is dropped is named', async () => {
   const signed = writtenPdf({
     texts: ['contract'],
@@ -260,7 +276,7 @@ test('cycles in bookmarks, names, fields and actions end', async () => {
 
 test('progress counts pages, and Cancel stops within a few', async () => {
   const long = writtenPdf({ texts: new Array(200).fill('page') });
-  const reports: number[][] = [];
+  const reports: unknown[][] = [];
   const task = createTask({
     onProgress: (...report) => reports.push(report),
     isCancelled: () => reports.length >= 3,
