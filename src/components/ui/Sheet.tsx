@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { RADIUS, SPACE } from '@/theme/metrics';
-import { useColors } from '@/theme/palette';
 
 import { IconButton } from './IconButton';
+import { ModalCard } from './ModalCard';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -20,42 +20,35 @@ interface SheetProps {
 }
 
 export function Sheet({ title, subtitle, onClose, ignoresBackdrop, children, footer }: SheetProps) {
-  const colors = useColors();
   const paddingBottom = useBottomClearance() + SPACE.lg;
+  const head = (
+    <View style={styles.head}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="title" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? <Text color="secondText">{subtitle}</Text> : null}
+      </View>
+      <IconButton icon="close" label="Close" color="secondText" onPress={onClose} />
+    </View>
+  );
   return (
     <Overlay place="bottom" onClose={onClose} ignoresBackdrop={ignoresBackdrop}>
-      <View
-        role="dialog"
-        aria-label={title}
-        aria-modal
-        style={[styles.sheet, { backgroundColor: colors.card, paddingBottom }]}
+      <ModalCard
+        label={title}
+        head={head}
+        foot={footer ? <View style={styles.footer}>{footer}</View> : null}
+        style={[styles.sheet, { paddingBottom }]}
+        contentStyle={styles.content}
       >
-        <View style={styles.head}>
-          <View style={styles.titles}>
-            <Text role="heading" variant="title" numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle ? <Text color="secondText">{subtitle}</Text> : null}
-          </View>
-          <IconButton icon="close" label="Close" color="secondText" onPress={onClose} />
-        </View>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroller}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
+        {children}
+      </ModalCard>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   sheet: {
-    flexShrink: 1,
-    width: '100%',
     maxWidth: 560,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
@@ -69,7 +62,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.md,
   },
   titles: { flex: 1, gap: 2 },
-  scroller: { flexGrow: 0 },
   content: { gap: SPACE.lg, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.xxl },
   footer: { gap: SPACE.md, paddingTop: SPACE.md, paddingHorizontal: SPACE.xxl },
 });
