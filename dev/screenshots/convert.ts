@@ -3,7 +3,6 @@ import type { Visitor } from './tour';
 export async function convert({ page, tap, shot, rest, pick }: Visitor) {
   await tap('Convert');
   await shot('convert-empty');
-  await tap('Choose a file');
   await pick('Import', 'xlsx/budget.xlsx');
   await tap(/^Fit to/, 'switch');
   await rest();

@@ -16,15 +16,19 @@ export async function tools({ page, tap, shot, rest, pick }: Visitor) {
   await tap('Home', 'tab');
   await tap('Merge');
   await shot('merge-empty');
-  await tap('Choose PDFs');
   await add('Import', 'pdf/lease.pdf', 'pdf/invoice.pdf');
   await shot('merge');
+  await tap('Add files');
+  await shot('document-chooser');
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Resume' }).waitFor();
+  await shot('home-unfinished-merge');
+  await tap('Resume');
   await run('Merge', 'merge-done');
   await tap('Dismiss');
 
   await tap('Split');
-  await tap('Choose a PDF');
-  await shot('document-chooser');
+  await shot('split-files');
   await tap(/^lease merged/);
   await page.getByRole('textbox', { name: 'Pages' }).fill('3-16');
   await shot('split-invalid');
@@ -41,7 +45,6 @@ export async function tools({ page, tap, shot, rest, pick }: Visitor) {
   await tap('Dismiss');
 
   await tap('Compress');
-  await tap('Choose a PDF');
   await tap(/^leaflet/);
   await tap(/^High/, 'radio');
   await shot('compress');

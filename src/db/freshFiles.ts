@@ -46,7 +46,7 @@ export const forgetFlushedFiles = (tx: Sql, writtenBefore: Timestamp) =>
     [writtenBefore],
   );
 
-/** Returns the row of a torn file to the file before it. With none, the row goes too. */
+/** Returns the row of a torn or unwanted file to the file before it. With none, the row goes too. */
 export async function undoFreshFile(tx: Sql, { path, replacedPath }: FreshFile): Promise<void> {
   for (const { table, column, describedBy } of FILE_OWNERS) {
     if (!describedBy) {

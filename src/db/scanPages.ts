@@ -12,6 +12,7 @@ import {
 } from '@/domain/scan';
 
 import type { Sql } from './database';
+import { type FreshFile, undoFreshFile } from './freshFiles';
 
 export type Photo = Pick<ScanPage, 'sourcePath' | 'sourceSize'>;
 
@@ -80,6 +81,16 @@ export const replacePhoto = (tx: Sql, id: string, photo: Photo) =>
     ...valuesOf(photo),
     id,
   ]);
+
+/** With its crop and turn. Like any replaced file, that photo is kept until a later start. */
+export async function restoreReplacedPhoto(tx: Sql, id: string): Promise<void> {
+  const retaken = await tx.first<FreshFile>(
+    `SELECT fresh.* FROM freshFiles fresh JOIN scanPages page ON page.sourcePath = fresh.path
+     WHERE page.id = ? AND fresh.replacedPath IS NOT NULL`,
+    [id],
+  );
+  if (retaken) await undoFreshFile(tx, retaken);
+}
 
 export const saveUserCrop = (tx: Sql, id: string, corners: Corners) =>
   tx.run("UPDATE scanPages SET corners = ?, cropSource = 'user' WHERE id = ?", [

@@ -14,6 +14,15 @@ export const PAPER_CHOICES = ['a4', 'letter', 'fit'] as const;
 export type PaperChoice = (typeof PAPER_CHOICES)[number];
 export const DEFAULT_PAPER: PaperChoice = 'a4';
 
+/** What a tool's screen holds. */
+export interface ToolFormValues {
+  route: string;
+  /** In order. */
+  documentIds: string[];
+  /** Null until the user types one. */
+  name: string | null;
+}
+
 /** The name is for errors and notes. */
 export interface ToolInput {
   path: StoredPath;

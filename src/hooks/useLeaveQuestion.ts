@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
-import { attempt, choose, hideToast, showToast } from '@/store/notices';
+import { attempt, carryToastOver, choose, hideToast, showToast } from '@/store/notices';
 
 import { useBusy } from './useBusy';
 import { useServices } from './useServices';
@@ -30,7 +30,6 @@ export function useLeaveQuestion(name: string, edited: Edited) {
   async function settleEdits() {
     await whenLanded();
     if (!store.getState().isDirty) return true;
-    hideToast();
     const answer = await choose({
       title: 'Keep your edits?',
       message: `A draft of “${name}” stays in your library, and you can still undo each edit later.`,
@@ -47,7 +46,10 @@ export function useLeaveQuestion(name: string, edited: Edited) {
 
   usePreventRemove(mayBeDirty, ({ data }) =>
     whileAsking(async () => {
-      if (await settleEdits()) navigation.dispatch(data.action);
+      hideToast();
+      if (!(await settleEdits())) return;
+      carryToastOver();
+      navigation.dispatch(data.action);
     }),
   );
 

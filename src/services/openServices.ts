@@ -16,6 +16,7 @@ import { createThumbnails } from './library/thumbnails';
 import { createMarking } from './marks/marking';
 import { createOcr } from './ocr/ocr';
 import { createOffice } from './office/office';
+import { createPicks } from './picks';
 import { createScans } from './scans/scans';
 import { createSettings } from './settings';
 import { createSharing } from './sharing/sharing';
@@ -23,6 +24,7 @@ import { mendLibrary, tidyInBackground } from './startUp';
 import { createLeftovers } from './storage/leftovers';
 import { createStorage } from './storage/storage';
 import { createTextIndex } from './texts/textIndex';
+import { createToolForms } from './tools/toolForms';
 import { createTools } from './tools/tools';
 import { createViewing } from './viewing';
 
@@ -55,6 +57,8 @@ export async function openServices(ports: ServicePorts, engine: Engine) {
   const tools = createTools(core, jobs);
   const ocr = createOcr(core, jobs);
   const { scans, resumeScans } = createScans(core, jobs, eraser);
+  const { imports, textFiles } = createImports(core, library);
+  const { marks, signatures } = createMarking(core, history);
 
   // Job handlers are registered above this line, so that they hear of their interrupted jobs.
   const notices = await mendLibrary(core, ledger);
@@ -71,10 +75,14 @@ export async function openServices(ports: ServicePorts, engine: Engine) {
     library,
     recycler,
     tools,
+    toolForms: createToolForms(core),
     ocr,
-    ...createImports(core, library),
+    imports,
+    textFiles,
+    picks: createPicks(core, { scans, marks, imports }),
     history,
-    ...createMarking(core, history),
+    marks,
+    signatures,
     office: createOffice({ ...core, history, library }),
     sharing: createSharing(core),
     viewing: createViewing(core),

@@ -26,15 +26,31 @@ interface Choice<Value> extends Notice {
 
 interface NoticesState {
   toast: Toast | null;
+  isToastCarried: boolean;
   /** The first is on screen; the rest wait their turn. */
   questions: (Choice<unknown> & { answer(optionIndex: number | null): void })[];
 }
 
-export const useNotices = create<NoticesState>(() => ({ toast: null, questions: [] }));
+export const useNotices = create<NoticesState>(() => ({
+  toast: null,
+  isToastCarried: false,
+  questions: [],
+}));
 
-export const showToast = (toast: Toast) => useNotices.setState({ toast });
+export const showToast = (toast: Toast) => useNotices.setState({ toast, isToastCarried: false });
 
 export const hideToast = () => useNotices.setState({ toast: null });
+
+export const isToastShown = (toast?: Toast) => useNotices.getState().toast === toast;
+
+/** Call before leaving a screen, if its toast is meant for the next one. */
+export const carryToastOver = () => useNotices.setState({ isToastCarried: true });
+
+export const leaveToastBehind = () =>
+  useNotices.setState(({ toast, isToastCarried }) => ({
+    toast: isToastCarried ? toast : null,
+    isToastCarried: false,
+  }));
 
 /** Null when the user backs out. */
 export function choose<const Value>(choice: Choice<Value>): Promise<Value | null> {

@@ -8,7 +8,7 @@ import { paper, whenDrawn } from './viewerSteps';
 
 async function chooseToConvert(page: Page, sample: string) {
   await tap(page, 'Convert');
-  await tap(page, 'Choose a file');
+  await control(page, 'Convert', 'heading').waitFor();
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Import')]);
   await chooser.setFiles(`dev/samples/files/${sample}`);
 }
@@ -44,8 +44,6 @@ test('a PDF is turned into Word, has a sentence fixed, and is turned back', asyn
   await page.keyboard.press('Control+End');
   await page.keyboard.type(' Cheques are welcome.');
   await fromMenu(page, 'Convert to PDF');
-  await control(page, 'Convert', 'heading').waitFor();
-  await tap(page, 'Convert to PDF');
   await control(page, 'Open').waitFor();
 
   const pages = await readSentPdf((await shared(page, 'Share')).bytes);

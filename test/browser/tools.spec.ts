@@ -17,7 +17,7 @@ async function pdfOf(name: string, widths: number[]) {
 async function openToolWith(page: Page, tool: string, files: ReturnType<typeof file>[]) {
   await page.goto('/');
   await tap(page, tool);
-  await tap(page, /^Choose/);
+  await control(page, tool, 'heading').waitFor();
   await pick(page, files, 'Import');
   await expect(page.getByRole('listitem')).toHaveCount(files.length);
 }
@@ -36,9 +36,17 @@ test('Merge', async ({ page }) => {
   const gripOf = async (index: number) => ({ ...(await centreOf(rows.nth(index))), x: 40 });
   await drag(page, await gripOf(0), await gripOf(1));
   await expect(control(page, 'Name', 'textbox')).toHaveValue('Three merged');
+  await control(page, 'Name', 'textbox').fill('Rent %20 up');
   await tap(page, 'Back');
   await expect(page.getByText('Leave without saving?')).toBeVisible();
   await tap(page, 'Cancel');
+
+  await test.step('a restart keeps the files, their order and the name', async () => {
+    await page.goto('/');
+    await expect(control(page, 'Unfinished: Merge', 'group')).toContainText('2 files');
+    await tap(page, 'Resume');
+    await expect(control(page, 'Name', 'textbox')).toHaveValue('Rent %20 up');
+  });
   await tap(page, 'Merge');
 
   await expect(greenCard(page)).toContainText('5 pages');

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useImport } from '@/hooks/imports/useImport';
 import { searchLibrary } from '@/hooks/library/searchLibrary';
 import { openDocument } from '@/hooks/navigation';
+import { carryToastOver } from '@/store/notices';
 import { SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
 
@@ -21,8 +22,10 @@ export function Band() {
   // Home lists only what has been opened, so it would show nothing of an import.
   async function importToLibrary() {
     const added = await importFiles({ folderId: null });
-    if (added.length === 1 && added[0].warning === null) openDocument(added[0].id);
-    else if (added.length > 0) router.navigate('/library');
+    if (added.length === 0) return;
+    if (added.length === 1 && added[0].warning === null) return openDocument(added[0].id);
+    carryToastOver();
+    router.navigate('/library');
   }
 
   return (

@@ -3,7 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { JobStatusCard } from '@/components/jobs/JobStatusCard';
 import { UnfinishedScanCard } from '@/components/scan/UnfinishedScanCard';
+import { UnfinishedForms } from '@/components/tools/UnfinishedForms';
 import { Screen } from '@/components/ui/Screen';
+import { ABOVE_TAB_BAR, ToastBar } from '@/components/ui/ToastBar';
 import { pageEditorOf } from '@/hooks/navigation';
 import { useServices } from '@/hooks/useServices';
 import { useJobs } from '@/store/jobs';
@@ -39,10 +41,12 @@ export function Home() {
               onResume={(id) => router.navigate(pageEditorOf(id))}
             />
           ))}
+          <UnfinishedForms />
           <ToolTiles />
         </View>
         <Recents />
       </ScrollView>
+      <ToastBar bottom={ABOVE_TAB_BAR} />
     </Screen>
   );
 }

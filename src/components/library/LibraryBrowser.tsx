@@ -2,7 +2,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { ToastBar } from '@/components/ui/ToastBar';
+import { ABOVE_TAB_BAR, ToastBar } from '@/components/ui/ToastBar';
 import { isDocument, type LibraryItem } from '@/domain/listing';
 import { useImport } from '@/hooks/imports/useImport';
 import { useBrowsing } from '@/hooks/library/useBrowsing';
@@ -104,7 +104,7 @@ export function LibraryBrowser({ startFolderId, startsSearching = false }: Libra
             onEndReached={browsing.readMore}
           />
         )}
-        <ToastBar bottom={isTab ? SPACE.wide : undefined} />
+        <ToastBar bottom={isTab ? ABOVE_TAB_BAR : undefined} />
       </View>
       {overlay}
     </Screen>

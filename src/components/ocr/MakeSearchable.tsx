@@ -7,7 +7,7 @@ import { useSettings } from '@/store/settings';
 import { ScriptChoice } from './ScriptChoice';
 
 export function MakeSearchable() {
-  const form = useToolForm(' searchable');
+  const form = useToolForm(MAKE_SEARCHABLE, ' searchable');
   const script = useSettings(({ ocrScript }) => ocrScript);
   return (
     <ToolScreen tool={MAKE_SEARCHABLE} form={form} options={{ kind: 'searchable', script }}>

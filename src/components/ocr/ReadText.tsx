@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Pager } from '@/components/textFile/TextFileBar';
@@ -7,7 +7,6 @@ import { Text } from '@/components/ui/Text';
 import { ToastBar } from '@/components/ui/ToastBar';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTextChoice } from '@/hooks/ocr/useTextChoice';
-import { hideToast } from '@/store/notices';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
 import { TYPE } from '@/theme/type';
@@ -31,8 +30,6 @@ export function ReadText({ text }: { text: string }) {
   const choice = useTextChoice(text);
   const field = useRef<TextInput>(null);
   const { part } = choice;
-  // What an earlier screen had to say would only cover the text.
-  useLayoutEffect(() => hideToast(), []);
 
   /** A selection shows only while its field has the focus. */
   function selectAll() {

@@ -41,7 +41,7 @@ export function EditorHeader<Type extends OfficeType>({
     {
       label: 'Convert to PDF',
       icon: TOOLS.convert.icon,
-      onPress: () => openTool(TOOLS.convert, [document]),
+      onPress: () => openTool(TOOLS.convert, [document], { startsAtOnce: true }),
     },
   ];
 

@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { TabTitle } from '@/components/ui/TabTitle';
+import { ABOVE_TAB_BAR, ToastBar } from '@/components/ui/ToastBar';
 import { SCAN_FORMATS } from '@/domain/scan';
 import type { ThemeChoice } from '@/domain/settings';
 import { useServices } from '@/hooks/useServices';
@@ -84,6 +85,7 @@ export function SettingsList() {
           />
         </Section>
       </ScrollView>
+      <ToastBar bottom={ABOVE_TAB_BAR} />
     </Screen>
   );
 }

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ImportProgress } from '@/components/imports/ImportProgress';
-import { useInterruptedPick } from '@/hooks/scan/useInterruptedPick';
+import { ShareProgress } from '@/components/library/ShareProgress';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { useChosenPalette } from '@/hooks/useChosenPalette';
+import { useInterruptedPick } from '@/hooks/useInterruptedPick';
 import { usePorts } from '@/hooks/usePorts';
 import { ServicesContext, useServices } from '@/hooks/useServices';
 import { startUp, useStartUp } from '@/store/startUp';
@@ -16,6 +17,7 @@ import { Breakdown } from './Breakdown';
 import { OverlayHost } from './OverlayHost';
 import { QuestionDialog } from './QuestionDialog';
 import { TapShield } from './TapShield';
+import { ToastBoundary } from './ToastBoundary';
 
 /** Opens the library and loads the fonts behind the splash, then shows the screens. */
 export function AppShell({ children }: { children: ReactNode }) {
@@ -57,7 +59,9 @@ function OpenApp({ children }: { children: ReactNode }) {
       onTouchCancel={() => darkroom.setTouching(false)}
     >
       <OverlayHost>{children}</OverlayHost>
+      <ToastBoundary />
       <ImportProgress />
+      <ShareProgress />
       <QuestionDialog />
       <TapShield />
     </View>

@@ -15,7 +15,7 @@ const LEVELS = [
 ] as const;
 
 export function Compress() {
-  const form = useToolForm(' compressed');
+  const form = useToolForm(TOOLS.compress, ' compressed');
   const [level, setLevel] = useState<CompressLevel>(DEFAULT_COMPRESS_LEVEL);
   return (
     <ToolScreen tool={TOOLS.compress} form={form} options={{ kind: 'compress', level }}>

@@ -27,7 +27,7 @@ function Target({ from }: { from: ConvertibleType }) {
 }
 
 export function Convert() {
-  const form = useToolForm('');
+  const form = useToolForm(TOOLS.convert);
   const [fitsWidth, setFitsWidth] = useState(false);
   const from = form.documents.map(({ type }) => type).find(isConvertible);
   return (

@@ -16,12 +16,12 @@ const PAPERS = [
 ] as const;
 
 export function ImagesToPdf() {
-  const form = useToolForm(' PDF');
+  const form = useToolForm(TOOLS.imagesToPdf, ' PDF');
   const [paper, setPaper] = useState<PaperChoice>(DEFAULT_PAPER);
   const importFiles = useImport();
-  const { types } = TOOLS.imagesToPdf;
+  const { types, route } = TOOLS.imagesToPdf;
   const pickPhotos = () =>
-    importFiles({ folderId: form.folderId, types, from: 'gallery' }).then(form.add);
+    importFiles({ folderId: form.folderId, types, photosFor: route }).then(form.add);
   return (
     <ToolScreen
       tool={TOOLS.imagesToPdf}

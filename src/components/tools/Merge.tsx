@@ -6,7 +6,7 @@ import { TOOLS } from './toolList';
 import { ToolScreen } from './ToolScreen';
 
 export function Merge() {
-  const form = useToolForm(' merged');
+  const form = useToolForm(TOOLS.merge, ' merged');
   const hasEnough = form.documents.length >= 2;
   const pageCount = form.documents.reduce((sum, document) => sum + (document.pageCount ?? 0), 0);
   return (

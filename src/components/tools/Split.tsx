@@ -20,7 +20,7 @@ const WAYS = [
 ];
 
 export function Split() {
-  const form = useToolForm('');
+  const form = useToolForm(TOOLS.split);
   const source = form.documents.at(0);
   const pageCount = source?.pageCount ?? 0;
   const choice = usePageChoice(pageCount);

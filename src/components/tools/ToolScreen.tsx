@@ -6,7 +6,6 @@ import { FolderField } from '@/components/library/FolderField';
 import { AddButton } from '@/components/ui/AddButton';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { moveActions } from '@/components/ui/moveActions';
@@ -17,9 +16,11 @@ import { TextField } from '@/components/ui/TextField';
 import type { Document } from '@/domain/document';
 import { nameProblem } from '@/domain/names';
 import { goBack } from '@/hooks/navigation';
+import { useStartAtOnce } from '@/hooks/tools/useStartAtOnce';
 import type { ToolForm } from '@/hooks/tools/useToolForm';
 import type { ToolOptions } from '@/services/tools/runTool';
 
+import { FirstInputs } from './FirstInputs';
 import { InputRow, useInputRowHeight } from './InputRow';
 import type { Tool } from './toolList';
 
@@ -49,6 +50,9 @@ export function ToolScreen({
   const choose = () => setIsChoosing(true);
   const { documents, card } = form;
   const problem = nameProblem(form.name);
+  const isReady = documents.length > 0 && options !== null && problem === null;
+  const start = () => options && form.start(options);
+  useStartAtOnce(isReady, start);
 
   const renderInput = (document: Document, index: number) => (
     <InputRow
@@ -77,10 +81,7 @@ export function ToolScreen({
     <Screen avoidsKeyboard>
       <Header title={tool.label} />
       {form.isLoaded && documents.length === 0 && (
-        <EmptyState icon={tool.icon} accent={tool.accent} hint={tool.hint}>
-          <Button label={tool.chooseLabel} icon="folder-open-outline" onPress={choose} />
-          {otherSource}
-        </EmptyState>
+        <FirstInputs tool={tool} otherSource={otherSource} onChoose={form.replace} />
       )}
       {documents.length > 0 && (
         <>
@@ -110,9 +111,9 @@ export function ToolScreen({
           <PinnedFoot>
             <Button
               label={actionLabel}
-              isDisabled={options === null || problem !== null}
+              isDisabled={!isReady}
               isBusy={form.isStarting}
-              onPress={() => options && form.start(options)}
+              onPress={start}
             />
           </PinnedFoot>
         </>

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
-
 import type { IconName } from '@/components/ui/Icon';
 import type { Document, DocumentType } from '@/domain/document';
+import { idsOf } from '@/domain/listing';
 import { READABLE_TYPES } from '@/domain/ocr';
+import { openToolForm } from '@/hooks/navigation';
 import type { Accent } from '@/theme/colors';
 
 export interface Tool {
@@ -92,11 +92,13 @@ export const MAKE_SEARCHABLE: Tool = {
   takesSeveral: false,
 };
 
-export const openTool = ({ route }: Tool, documents: Document[] = []) =>
-  router.navigate({
-    pathname: route,
-    params: documents.length > 0 ? { ids: documents.map(({ id }) => id).join() } : {},
-  });
+export const EVERY_TOOL = [...Object.values<Tool>(TOOLS), MAKE_SEARCHABLE];
+
+export const openTool = (
+  { route }: Tool,
+  documents: Document[] = [],
+  { startsAtOnce = false } = {},
+) => openToolForm({ route, documentIds: idsOf(documents), name: null }, startsAtOnce);
 
 const fits = ({ types, takesSeveral }: Tool, documents: Document[]) =>
   (takesSeveral ? documents.length > 0 : documents.length === 1) &&
@@ -104,6 +106,8 @@ const fits = ({ types, takesSeveral }: Tool, documents: Document[]) =>
 
 /** The tools that take these documents, for a menu. */
 export const toolsFor = (documents: Document[]) =>
-  [...Object.values<Tool>(TOOLS), MAKE_SEARCHABLE]
-    .filter((tool) => fits(tool, documents))
-    .map((tool) => ({ label: tool.label, icon: tool.icon, open: () => openTool(tool, documents) }));
+  EVERY_TOOL.filter((tool) => fits(tool, documents)).map((tool) => ({
+    label: tool.label,
+    icon: tool.icon,
+    open: () => openTool(tool, documents),
+  }));

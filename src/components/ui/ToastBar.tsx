@@ -14,6 +14,9 @@ interface ToastBarProps {
   isLasting?: boolean;
 }
 
+/** Clear of the raised Scan button. */
+export const ABOVE_TAB_BAR = SPACE.wide;
+
 const READING_MS = 4000;
 const ACTING_MS = 8000;
 

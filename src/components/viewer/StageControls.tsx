@@ -1,9 +1,8 @@
-import { type ReactNode, useLayoutEffect } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ToastBar } from '@/components/ui/ToastBar';
 import type { Markup } from '@/hooks/viewer/markup/createMarkup';
-import { hideToast } from '@/store/notices';
 import { SPACE, TOUCH_TARGET } from '@/theme/metrics';
 
 import { HistoryButtons, useIsBarNarrow } from './markup/ToolBar';
@@ -18,8 +17,6 @@ export const FOOTROOM = TRAY_HEIGHT + TOUCH_TARGET + SPACE.sm;
 /** What floats over the pages. It takes none of the stage's room, so a tool never shifts them. */
 export function StageControls({ markup, children }: { markup: Markup; children: ReactNode }) {
   const isBarNarrow = useIsBarNarrow();
-  // What the last screen had to say would only cover the page.
-  useLayoutEffect(() => hideToast(), []);
   return (
     <View style={styles.controls}>
       <View style={styles.messages}>
@@ -44,7 +41,13 @@ export function StageControls({ markup, children }: { markup: Markup; children: 
 
 const styles = StyleSheet.create({
   controls: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  messages: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 420, pointerEvents: 'none' },
+  messages: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 420,
+    pointerEvents: 'box-none',
+  },
   // One line where there is room, as on a phone's side.
   foot: {
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import { FORMAT_3 } from './format3';
 import { FORMAT_4 } from './format4';
 import { FORMAT_5 } from './format5';
 import { FORMAT_6 } from './format6';
+import { FORMAT_7 } from './format7';
 
 /** In order: the nth takes a library from format n - 1 to format n. */
 export const MIGRATIONS: readonly string[] = [
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly string[] = [
   FORMAT_4,
   FORMAT_5,
   FORMAT_6,
+  FORMAT_7,
 ];

@@ -19,7 +19,8 @@ export interface ImportRequest {
   /** For a tool's input. Other types are refused, and only files that open are given back. */
   types?: readonly DocumentType[];
   multiple?: boolean;
-  from?: 'files' | 'gallery';
+  /** The route of a tool that wants them from the gallery, and not from the file picker. */
+  photosFor?: string;
 }
 
 // What Android calls a file with no extension, which may still be of a wanted type.
@@ -59,19 +60,19 @@ function summarise({ added, rejected }: ImportOutcome, pickedCount: number) {
 /** Picks files and copies them in, with progress and a summary. It never rejects. */
 export function useImport() {
   const { filePicker, gallery } = usePorts();
-  const { imports, holdIncoming } = useServices();
+  const { imports, picks, holdIncoming } = useServices();
 
   return useCallback(
-    async ({ folderId, types, multiple = true, from }: ImportRequest): Promise<Document[]> => {
+    async ({ folderId, types, multiple = true, photosFor }: ImportRequest): Promise<Document[]> => {
       if (useImporting.getState().isBusy) return [];
       useImporting.setState({ isBusy: true });
       const releaseIncoming = holdIncoming();
       try {
-        const picked = await (from === 'gallery'
-          ? gallery.pick({ multiple })
+        const picked = await (photosFor
+          ? picks.pick(gallery, { kind: 'tool', route: photosFor, folderId }, { multiple })
           : filePicker.pick({ multiple, mimeTypes: types && mimeTypesOf(types) }));
         if (picked.length === 0) return [];
-        const terms = { types, convertsPictures: from === 'gallery', task: taskOnScreen(picked) };
+        const terms = { types, convertsPictures: Boolean(photosFor), task: taskOnScreen(picked) };
         const outcome = await imports.importFiles(picked, folderId, terms);
         summarise(outcome, picked.length);
         return outcome.added.filter(({ warning }) => !types || warning === null);
@@ -83,6 +84,6 @@ export function useImport() {
         endImport();
       }
     },
-    [filePicker, gallery, imports, holdIncoming],
+    [filePicker, gallery, imports, picks, holdIncoming],
   );
 }

@@ -1,23 +1,17 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 
 import { idsOf, type Placement } from '@/domain/listing';
-import { attempt, hideToast, showToast, type Toast, useNotices } from '@/store/notices';
+import { attempt, isToastShown, showToast, type Toast } from '@/store/notices';
 
 import { useServices } from '../useServices';
 import { describeArrival, quoted, subjectOf } from './itemWording';
 
 type Named = Pick<Placement, 'id' | 'name'>;
 
-const isShown = (toast?: Toast) => useNotices.getState().toast === toast;
-
 /** Renames, moves, deletes and restores, and says in a toast what came of it. */
 export function useItemActions() {
   const { library, recycler } = useServices();
-  const isFocused = useIsFocused();
   const last = useRef<{ toast: Toast; deleted: Named[] }>(null);
-  // It would otherwise follow the user to the next screen.
-  useEffect(() => () => void (isShown(last.current?.toast) && hideToast()), [isFocused]);
 
   function tell(toast: Toast, deleted: Named[] = []) {
     last.current = { toast, deleted };
@@ -48,7 +42,7 @@ export function useItemActions() {
     async remove(items: Named[]) {
       const entries = await recycler.delete(idsOf(items));
       if (entries.length === 0) return;
-      const earlier = last.current && isShown(last.current.toast) ? last.current.deleted : [];
+      const earlier = last.current && isToastShown(last.current.toast) ? last.current.deleted : [];
       const deleted = [...earlier, ...entries];
       const action = { label: 'Undo', run: () => attempt(recycler.restore(idsOf(deleted))) };
       tell({ text: `${subjectOf(deleted)} moved to the Recycler`, action }, deleted);

@@ -1,5 +1,7 @@
 import type { Document } from '@/domain/document';
-import { choose, hideToast, showToast } from '@/store/notices';
+import { choose } from '@/store/notices';
+import { setPreparing, useSharing } from '@/store/sharing';
+import { createTask } from '@/utils/task';
 
 import { useServices } from '../useServices';
 
@@ -7,9 +9,8 @@ import { useServices } from '../useServices';
 export function useShareDocument() {
   const { marks, sharing } = useServices();
 
-  return async function share({ id, name, hasMarks }: Document): Promise<void> {
-    if (!hasMarks) return sharing.shareDocument(id);
-    const version = await choose({
+  const chooseVersion = async ({ id, name }: Document) =>
+    choose({
       title: `Share “${name}”`,
       message: (await marks.signatureWarning(id)) ?? 'Send it with your marks, or without them?',
       options: [
@@ -17,8 +18,16 @@ export function useShareDocument() {
         { value: 'asSeen', label: 'With my marks', look: 'primary' },
       ],
     });
-    if (!version) return;
-    if (version === 'asSeen') showToast({ text: 'Adding your marks…' });
-    await sharing.shareDocument(id, version).finally(hideToast);
+
+  return async function share(document: Document): Promise<void> {
+    const version = document.hasMarks ? await chooseVersion(document) : 'asSeen';
+    if (!version || useSharing.getState().preparing) return;
+    const endPreparing = () => setPreparing(null);
+    const task = createTask({
+      isCancelled: () => useSharing.getState().isCancelled,
+      onProgress: endPreparing,
+    });
+    setPreparing(document);
+    await sharing.shareDocument(document.id, version, task).finally(endPreparing);
   };
 }

@@ -14,7 +14,7 @@ export const ONE_PHOTO: ImportRequest = {
   folderId: null,
   types: ['jpeg', 'png'],
   multiple: false,
-  from: 'gallery',
+  photosFor: '/tools/ocr',
 };
 
 /** One photo, which joins the library and returns to the OCR form. */

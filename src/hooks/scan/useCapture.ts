@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
 import { toAppError } from '@/domain/errors';
+import type { PickPurpose } from '@/domain/picks';
 import type { Shutter } from '@/domain/ports/camera';
 import type { IncomingFile } from '@/domain/ports/files';
 
@@ -10,6 +11,7 @@ import { useBusy } from '../useBusy';
 import { usePorts } from '../usePorts';
 import { useServices } from '../useServices';
 import { reportRejected } from '../imports/reportRejected';
+import { offerRetakeUndo } from './offerRetakeUndo';
 import { useScan } from './useScan';
 
 export interface CaptureTarget {
@@ -19,7 +21,7 @@ export interface CaptureTarget {
 }
 
 export function useCapture({ scanId, retakePageId }: CaptureTarget) {
-  const { scans, holdIncoming } = useServices();
+  const { scans, picks, holdIncoming } = useServices();
   const { gallery, haptics } = usePorts();
   const [sessionId, setSessionId] = useState(scanId ?? null);
   const [isBusy, whileBusy] = useBusy();
@@ -42,7 +44,11 @@ export function useCapture({ scanId, retakePageId }: CaptureTarget) {
   /** The scan that gained pages, if one did. */
   async function keep(files: IncomingFile[]) {
     if (files.length === 0) return null;
-    if (retakePageId) return scans.retake(retakePageId, files[0]).then(() => sessionId);
+    if (retakePageId) {
+      await scans.retake(retakePageId, files[0]);
+      offerRetakeUndo(scans, retakePageId);
+      return sessionId;
+    }
 
     const id = sessionId ?? (await scans.start()).session.id;
     setSessionId(id);
@@ -70,7 +76,11 @@ export function useCapture({ scanId, retakePageId }: CaptureTarget) {
 
   const pickFromGallery = () =>
     run(async () => {
-      const id = await keep(await gallery.pick({ multiple: !retakePageId }));
+      const purpose: PickPurpose =
+        scanId && retakePageId
+          ? { kind: 'retake', scanId, pageId: retakePageId }
+          : { kind: 'scan', scanId: sessionId };
+      const id = await keep(await picks.pick(gallery, purpose, { multiple: !retakePageId }));
       if (id) finish(id);
     });
 

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -12,6 +12,7 @@ import { useBusy } from '../useBusy';
 import { useJobCard } from '../useJob';
 import { useLiveQuery } from '../useLiveQuery';
 import { useServices } from '../useServices';
+import { useKeptForm } from './useKeptForm';
 import { useLeaveGuard } from './useLeaveGuard';
 
 export type ToolForm = ReturnType<typeof useToolForm>;
@@ -23,11 +24,13 @@ const confirmWarnings = (warnings: string[]) =>
     confirmLabel: 'Continue',
   });
 
-/** The chosen documents, in order, starting with those that the route names. */
+/** The chosen documents, in order. They are the route's parameter. */
 function useInputs() {
   const { library } = useServices();
+  const navigation = useNavigation<{ setParams(params: { ids: string }): void }>();
   const routeIds = useLocalSearchParams<{ ids?: string }>().ids;
-  const [ids, setIds] = useState(routeIds ? routeIds.split(',') : []);
+  const ids = useMemo(() => (routeIds ? routeIds.split(',') : []), [routeIds]);
+  const setIds = (chosen: string[]) => navigation.setParams({ ids: chosen.join() });
   const query = useCallback(() => Promise.all(ids.map(library.getDocument)), [library, ids]);
   const found = useLiveQuery('library', query);
   // Ordered here, so that a move or a removal shows before the rows are read again.
@@ -40,10 +43,11 @@ function useInputs() {
   );
 
   return {
+    ids,
     documents,
-    isLoaded: found !== undefined,
+    isLoaded: found?.length === ids.length,
     replace: (chosen: Document[]) => setIds(idsOf(chosen)),
-    add: (chosen: Document[]) => setIds((known) => [...new Set([...known, ...idsOf(chosen)])]),
+    add: (chosen: Document[]) => setIds([...new Set([...ids, ...idsOf(chosen)])]),
     remove: ({ id }: Document) => setIds(ids.filter((other) => other !== id)),
     async move({ id }: Document, toIndex: number) {
       // From the rows shown: a document deleted meanwhile must not count as a place.
@@ -54,15 +58,16 @@ function useInputs() {
 }
 
 /** Until the user sets them, the result's name and folder follow the first input's. */
-export function useToolForm(nameEnding: string) {
+export function useToolForm({ route }: { route: string }, nameEnding = '') {
   const { tools } = useServices();
   const inputs = useInputs();
-  const [typedName, setName] = useState<string | null>(null);
+  const [typedName, setName] = useState(useLocalSearchParams<{ name?: string }>().name ?? null);
   const [chosenFolderId, setFolderId] = useState<string | null>();
   const [jobId, setJobId] = useState<string | null>(null);
   const [isQueueing, whileQueueing] = useBusy();
   const { card, isLoading } = useJobCard(jobId);
   const setHasWork = useLeaveGuard(inputs.documents.length > 0);
+  useKeptForm({ route, documentIds: inputs.ids, name: typedName }, isLoading || card !== null);
 
   const first = inputs.documents.at(0);
   const suggestedName = first ? mendName(first.name + nameEnding) : '';

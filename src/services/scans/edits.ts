@@ -1,5 +1,6 @@
 import type { Sql } from '@/db/database';
 import {
+  restoreReplacedPhoto,
   saveUserCrop,
   turnPage,
   updatePageDeletion,
@@ -15,9 +16,9 @@ import { badCropError, scanFullError } from './errors';
 import { markChanged, requireSessionIdOf, type ScanCore } from './scanCore';
 
 /** Each edit joins the database's queue as it is called, so quick taps land in their order. */
-export function createEdits({ db, clock, darkroom, announce }: ScanCore) {
-  async function save(changeRows: (tx: Sql) => Promise<string>): Promise<void> {
-    const sessionId = await db.transaction(async (tx) => {
+export function createEdits({ db, storage, clock, darkroom, announce }: ScanCore) {
+  async function save(changeRows: (tx: Sql) => Promise<string>, commit = db.transaction) {
+    const sessionId = await commit(async (tx) => {
       const changedId = await changeRows(tx);
       await markChanged(tx, changedId);
       return changedId;
@@ -26,14 +27,18 @@ export function createEdits({ db, clock, darkroom, announce }: ScanCore) {
   }
 
   // Each query is a turn of the thread, and the darkroom would take a slice between every two.
-  const edit: typeof save = (changeRows) => save(changeRows).finally(darkroom.standBack());
+  const edit: typeof save = (...change) => save(...change).finally(darkroom.standBack());
 
-  const editPage = (pageId: string, changeRows: (tx: Sql, sessionId: string) => Promise<void>) =>
+  const editPage = (
+    pageId: string,
+    changeRows: (tx: Sql, sessionId: string) => Promise<void>,
+    commit?: typeof storage.commit,
+  ) =>
     edit(async (tx) => {
       const sessionId = await requireSessionIdOf(tx, pageId);
       await changeRows(tx, sessionId);
       return sessionId;
-    });
+    }, commit);
 
   return {
     async setCorners(pageId: string, corners: Corners): Promise<void> {
@@ -59,6 +64,10 @@ export function createEdits({ db, clock, darkroom, announce }: ScanCore) {
 
     movePage: (pageId: string, toIndex: number) =>
       editPage(pageId, (tx, sessionId) => updatePagePosition(tx, sessionId, pageId, toIndex)),
+
+    /** The new photo is erased. */
+    undoRetake: (pageId: string) =>
+      editPage(pageId, (tx) => restoreReplacedPhoto(tx, pageId), storage.commit),
 
     /** It can be restored until the scan is let go, and is then erased. */
     deletePage: (pageId: string) =>

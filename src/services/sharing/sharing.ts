@@ -47,9 +47,11 @@ export function createSharing(core: Core) {
     }
   }
 
+  /** The task hears once of progress: when the copy is ready for the sheet. */
   async function shareDocument(id: string, version: Version, task: Task) {
     const document = await requireDocument(db, id);
     const { extension, mimeType } = FILE_KINDS[document.type];
+    const quietTask = { ...task, report() {} };
     await send({
       documents: [document],
       fileName: fileNameOf(document.name, extension),
@@ -59,8 +61,10 @@ export function createSharing(core: Core) {
           const path =
             version === 'original'
               ? document.path
-              : await fileAsSeen(core, document, () => write.newPath('scratch'), task);
+              : await fileAsSeen(core, document, () => write.newPath('scratch'), quietTask);
           await (path === document.path ? files.copy(path, target) : files.move(path, target));
+          await task.checkpoint();
+          task.report(1, 1);
         }),
     });
   }

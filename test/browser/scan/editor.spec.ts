@@ -51,7 +51,7 @@ test('in a long strip a held thumbnail is carried past the edge of the screen', 
   expect(await exportedNumbers(page)).toEqual([1, 3, 4, 5, 6, 7, 9, 8, 2]);
 });
 
-test('deleted pages return to their places with Undo, and a retake replaces only its own', async ({
+test('deleted and retaken pages return with Undo, and a retake replaces only its own', async ({
   page,
 }) => {
   await editPhotos(page, [1, 2, 3, 4].map(numbered));
@@ -68,6 +68,11 @@ test('deleted pages return to their places with Undo, and a retake replaces only
   await expect(page.getByText('Page 3 of 4')).toBeVisible();
   await tap(page, 'Retake');
   await pick(page, [numbered(9)]);
+  await tap(page, 'Next page');
+  await tap(page, 'Retake');
+  await pick(page, [numbered(8)]);
+  await expect(page.getByText('Page retaken')).toBeVisible();
+  await tap(page, 'Undo');
 
   expect(await exportedNumbers(page)).toEqual([1, 2, 9, 4]);
 });

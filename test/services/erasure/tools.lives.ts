@@ -10,6 +10,7 @@ export const lives: Record<string, Life> = {
       const { documents } = await finishTool(app, inOneFile, inputs, NAME);
       ids.push(...[...inputs, ...documents].map(({ id }) => id));
     }
+    await app.services.toolForms.keep({ route: '/tools/merge', documentIds: ids, name: NAME });
     return () => app.services.eraser.eraseDocuments(ids);
   },
 };

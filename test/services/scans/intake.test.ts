@@ -116,6 +116,24 @@ test('a retake keeps the place and the filter, and a bad one keeps the old photo
   expect((await pagesNow())[0]).toMatchObject({ id: pages[0].id, filter: 'bw', rotation: 0 });
 });
 
+test('Undo of a retake brings back the photo before it, as it was turned, and erases the new one', async () => {
+  const { phone, services, scans, pages, shot, pagesNow, photosNow, filesWith } =
+    await startScanning(['one', 'two']);
+  await scans.retake(pages[0].id, shot('sharp'));
+  await scans.rotate(pages[0].id);
+  await scans.retake(pages[0].id, shot('thumb'));
+  // A later write forgets the files that have reached the disk.
+  phone.nowMs += 3_600_000;
+  await scans.retake(pages[1].id, shot('other'));
+
+  await scans.undoRetake(pages[0].id);
+  await services.whenIdle();
+
+  expect((await pagesNow())[0]).toMatchObject({ id: pages[0].id, rotation: 90 });
+  expect(filesWith('thumb')).toEqual([]);
+  expect(await photosNow(await phone.restart())).toEqual(['sharp', 'other']);
+});
+
 test('a pick that a kill cuts short is remembered, until more photos are added', async () => {
   const { phone, scans, id, shot, callsTo } = await startScanning([]);
   void scans.addPhotos(

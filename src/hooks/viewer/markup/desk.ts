@@ -48,7 +48,7 @@ export interface DeskOptions {
   documentId: string;
   pdf: OpenPdf;
   texts: PageTexts;
-  services: Pick<Services, 'marks' | 'history' | 'signatures' | 'holdIncoming'>;
+  services: Pick<Services, 'marks' | 'history' | 'signatures' | 'picks' | 'holdIncoming'>;
   ports: Pick<Ports, 'clipboard' | 'gallery' | 'haptics'>;
 }
 

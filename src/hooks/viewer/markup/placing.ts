@@ -17,7 +17,7 @@ function usualRoom({ widthPx, heightPx }: Signature, page: PageSize): PageSize {
 
 /** Puts signatures and pictures on the page, selected and ready to be moved. */
 export function createPlacing({ documentId, services, ports, store, land, select }: Desk) {
-  const { marks, signatures } = services;
+  const { marks, signatures, picks } = services;
   const lastMarkOf = new Map<string, string>();
   let lastSignatureId: string | undefined;
   let shown: PageRegion = { leftPt: 0, topPt: 0, ...store.getState().pages[0] };
@@ -61,9 +61,10 @@ export function createPlacing({ documentId, services, ports, store, land, select
     alone(() => land(() => addSignature(signature, spot)));
 
   async function pickImage() {
-    const [file] = await ports.gallery.pick({ multiple: false });
     const room = { widthPt: shown.widthPt * IMAGE_SHARE, heightPt: shown.heightPt * IMAGE_SHARE };
-    return file && land(() => marks.addImage(documentId, file, around(spotInView(), room)));
+    const purpose = { kind: 'mark', documentId, ...around(spotInView(), room) } as const;
+    const [file] = await picks.pick(ports.gallery, purpose, { multiple: false });
+    return file && land(() => marks.addImage(documentId, file, purpose));
   }
 
   return {
