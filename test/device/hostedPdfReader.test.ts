@@ -3,11 +3,17 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { createHostedPdfReader } from '@/device/hostedPdfReader';
 import { CALL_LIMIT_S, START_LIMIT_S, type HostEvents } from '@/device/pdfHost';
 
-import { encodeMessage, type HostCall, type HostMessage } from '../../pdf-host/messages';
+import {
+  encodeMessage,
+  type HostCall,
+  type HostMessage,
+  type Method,
+  type ResultOf,
+} from '../../pdf-host/messages';
 
 const PAGES = [{ widthPt: 600, heightPt: 800 }];
 const FIRST_PAGE = { pageIndex: 0, widthPx: 100 };
-const RESULTS = {
+const RESULTS: Partial<Record<Method, ResultOf<Method>>> = {
   open: { stretches: [{ size: PAGES[0], count: 1 }], isSigned: false },
   measure: [],
   text: { text: 'Lease', runs: [] },
@@ -30,7 +36,7 @@ function createHost(events: HostEvents, isSilent: boolean) {
     send(text: string) {
       const call: HostCall = JSON.parse(text);
       host.calls.push(call);
-      void host.reply({ kind: 'result', id: call.id, result: RESULTS[call.method] });
+      void host.reply({ kind: 'result', id: call.id, result: RESULTS[call.method] ?? null });
     },
     stop() {
       host.isStopped = true;
