@@ -9,9 +9,9 @@ const ROWS_COMPARED_AT_ONCE = 500;
 // Parsed cells stay in memory. Rows beyond so many keep the height that the file gives them.
 const MOST_CELLS_FITTED = 200_000;
 
-/** One for each open file. A row is measured again only once it has changed. */
+/** One for each open file. A row is measured again only once it, or a column's width, has changed. */
 export function createShortcuts() {
-  const heights = new WeakMap<readonly Cell[], number>();
+  const heightsByWidths = new Map<string, WeakMap<readonly Cell[], number>>();
   const sheetsRead = new Set<number>();
 
   return (isHasty: boolean) => {
@@ -21,6 +21,9 @@ export function createShortcuts() {
     const shortcuts: Shortcuts & { wasTaken: boolean } = {
       wasTaken: false,
       fitterOf(unfitted) {
+        const widths = JSON.stringify(unfitted.sheet.columns);
+        const heights = heightsByWidths.get(widths) ?? new WeakMap<readonly Cell[], number>();
+        heightsByWidths.set(widths, heights);
         const fit = createRowFitter(unfitted);
         return (row, heightPt, isStored) => {
           if (rowsLeft === 0) shortcuts.wasTaken = true;
