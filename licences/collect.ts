@@ -14,7 +14,9 @@ type Noticed = Omit<Work, 'textIndexes'> & { notices: string[] };
 export const readShipped = (): string[] => JSON.parse(readFileSync(SHIPPED_FILE, 'utf8'));
 
 function packageIn(folder: string): Noticed {
-  const { name, version, license, author } = readJson(folder, 'package.json');
+  const { name, version, author, ...declared } = readJson(folder, 'package.json');
+  // npm's older form is a list.
+  const license = declared.license ?? declared.licenses?.[0]?.type;
   if (typeof license !== 'string') throw new Error(`${name} declares no licence`);
   const holder = (author?.name ?? author ?? `The ${name} authors`).replace(/ [<(].*/, '');
   const own = noticesIn(folder);
