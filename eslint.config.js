@@ -10,7 +10,14 @@ module.exports = defineConfig([
   { ignores: ['android', 'build', 'out', '**/dist', '**/.expo', 'dev/public/generated'] },
   expoConfig,
   { plugins: { deckle: { rules } } },
-  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // `tsc` reports the same, and this parses every imported file and package a second time.
+      'import/namespace': 'off',
+    },
+  },
   { files: [...SHIPPED, 'plugins/**'], rules: { 'deckle/layers': 'error' } },
   {
     files: SHIPPED,

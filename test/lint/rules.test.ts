@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { ESLint } from 'eslint';
 import { describe, expect, test } from 'vitest';
 
@@ -134,12 +137,21 @@ test.each(ALLOWED)('allows, in %s: %s', async (file, code) => {
   expect(await rulesBrokenBy(file, code)).toEqual([]);
 });
 
+const DIRECTIVE = /\/[/*]\s*(eslint|global|exported)/;
+const filesIn = (folder: string) =>
+  readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((name) => join(folder, name));
+
 test('no comment in the shipped code switches the network ban off', async () => {
   const deaf = new ESLint({
     allowInlineConfig: false,
+    passOnNoPatterns: true,
     ruleFilter: ({ ruleId }) => ruleId === 'deckle/no-network',
   });
-  const results = await deaf.lintFiles('{index.ts,{app,src,pdf-host}/**/*.{ts,tsx}}');
+  // `npm run lint` gives the same verdict on a file that has no comment for ESLint.
+  const commented = ['index.ts', ...['app', 'src', 'pdf-host'].flatMap(filesIn)].filter(
+    (file) => /\.tsx?$/.test(file) && DIRECTIVE.test(readFileSync(file, 'utf8')),
+  );
+  const results = await deaf.lintFiles(commented);
   expect(results.filter(({ errorCount }) => errorCount).map(({ filePath }) => filePath)).toEqual(
     [],
   );
