@@ -52,6 +52,7 @@ export function createAnswerer({ pdfium, faces, openSource, toDataUri }: Surroun
       withFaces(documentId, ({ readText }) => readText(pageIndex)),
     plainTexts: ({ documentId, firstPageIndex }) =>
       withFaces(documentId, ({ readPlainTexts }) => readPlainTexts(firstPageIndex)),
+    link: ({ documentId, query }) => documentOf(documentId).findLink(query),
     pictureBoxes: ({ documentId, pageIndex }) => documentOf(documentId).readPictureBoxes(pageIndex),
     content: ({ documentId, pageIndex }) =>
       withFaces(documentId, ({ readContent }) => readContent(pageIndex)),

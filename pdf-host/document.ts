@@ -1,4 +1,4 @@
-import type { PageRegion, PageRequest } from '@/domain/openPdf';
+import type { LinkQuery, LinkTarget, PageRegion, PageRequest } from '@/domain/openPdf';
 import { AppError, hasCode } from '@/domain/errors';
 import type { PageSize } from '@/domain/geometry';
 import type { PageText } from '@/domain/pageText';
@@ -7,6 +7,7 @@ import { PAGES_MEASURED_ON_OPENING } from '@/domain/ports/pdfReader';
 import { type ContentReader, createContentReader, readPictureBoxes } from './content/contentReader';
 import { drawPage, type PagePixels } from './draw';
 import { DAMAGED, type ByteSource } from './file';
+import { findLink } from './findLink';
 import { createOpening } from './opening';
 import type { Pdfium, Pointer } from './pdfium';
 import { readPlainText, readText } from './text/readText';
@@ -19,6 +20,7 @@ export interface HostDocument extends ContentReader {
   draw(request: PageRequest): PagePixels;
   readText(pageIndex: number): PageText;
   readPlainTexts(firstPageIndex: number): string[];
+  findLink(query: LinkQuery): LinkTarget | null;
   readPictureBoxes(pageIndex: number): PageRegion[];
   /** Frees all that PDFium holds. A later call opens the file afresh. */
   close(): void;
@@ -89,6 +91,8 @@ export function openDocument(pdfium: Pdfium, source: ByteSource): HostDocument {
       measurePages: () => measure(Infinity),
       draw,
       readText: (pageIndex) => readWith(readText, pageIndex),
+      findLink: (query) =>
+        forDrawing.lend(query.pageIndex, (file) => findLink(pdfium, file, query)),
       readPictureBoxes: (pageIndex) => readWith(readPictureBoxes, pageIndex),
       readPlainTexts(firstPageIndex) {
         const deadline = performance.now() + TEXT_BATCH_MS;

@@ -125,6 +125,17 @@ export function loadFile(pdfium: Pdfium, source: ByteSource) {
 
     loadPage,
 
+    /** Keeps no page loaded, as one that is has had its fonts checked. */
+    withPage<Result>(pageIndex: number, read: (document: Pointer, page: Pointer) => Result) {
+      const loaded = loadedPages.get(pageIndex);
+      const page = loaded ?? openPage(pageIndex);
+      try {
+        return read(document, page);
+      } finally {
+        if (!loaded) pdfium.FPDF_ClosePage(page);
+      }
+    },
+
     /** Loads a page, and gives the fonts that it should have had. Null if it has them. */
     checkFonts(pageIndex: number) {
       if (loadedPages.has(pageIndex)) return null;

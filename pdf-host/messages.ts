@@ -1,5 +1,5 @@
 // What the app and the host say to each other. Each message travels as one JSON string.
-import type { PageRegion, PageRequest } from '@/domain/openPdf';
+import type { LinkQuery, LinkTarget, PageRegion, PageRequest } from '@/domain/openPdf';
 import type { ErrorCode } from '@/domain/errors';
 import type { PageBox, PageContent, PagePart, PagePicture } from '@/domain/pageContent';
 import type { PageText } from '@/domain/pageText';
@@ -20,6 +20,7 @@ interface Calls {
   text: { params: OfPage; result: PageText };
   plainTexts: { params: { documentId: number; firstPageIndex: number }; result: string[] };
   render: { params: { documentId: number; request: PageRequest }; result: string };
+  link: { params: { documentId: number; query: LinkQuery }; result: LinkTarget | null };
   pictureBoxes: { params: OfPage; result: PageRegion[] };
   content: { params: OfPage; result: PageContent };
   part: { params: OfPage & { part: PagePart }; result: string | null };

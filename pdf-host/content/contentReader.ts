@@ -10,7 +10,7 @@ import { isDrawn } from '../text/annotations';
 import type { ListedPage } from './drawObjects';
 import { drawPart } from './drawPart';
 import { clipAwayHiddenLayers } from './layers';
-import { readLinks } from './links';
+import { listLinks } from './links';
 import { IMAGE_OBJECT, listObjects } from './objects';
 import { drawRemains } from './remains';
 import { readShapes } from './shapes';
@@ -43,7 +43,7 @@ export function createContentReader(pdfium: Pdfium, source: ByteSource) {
     keptPages = [];
     let links: PageLink[] = [];
     const page = file.loadFlatPage(pageIndex, isDrawn, (document, untouched) => {
-      links = readLinks(pdfium, document, untouched);
+      links = [...listLinks(pdfium, document, untouched).values()];
     });
     const loaded = { file, pageIndex, page, links, objects: listObjects(pdfium, page) };
     clipAwayHiddenLayers(pdfium, loaded);

@@ -26,10 +26,10 @@ function targetOf(pdfium: Pdfium, document: Pointer, link: Pointer): PageLink['t
   return address;
 }
 
-/** Links to an address or to a page. No other action is read. */
-export function readLinks(pdfium: Pdfium, document: Pointer, page: Pointer): PageLink[] {
+/** Links to an address or to a page, each with PDFium's handle. No other action is read. */
+export function listLinks(pdfium: Pdfium, document: Pointer, page: Pointer) {
   const show = createShower(pdfium, page);
-  const links: PageLink[] = [];
+  const links = new Map<Pointer, PageLink>();
   const count = pdfium.FPDFPage_GetAnnotCount(page);
   for (let index = 0; index < count; index++) {
     const annotation = pdfium.FPDFPage_GetAnnot(page, index);
@@ -37,7 +37,7 @@ export function readLinks(pdfium: Pdfium, document: Pointer, page: Pointer): Pag
     const target = link ? targetOf(pdfium, document, link) : null;
     if (target !== null && pdfium.FPDFLink_GetAnnotRect(link, pdfium.scratch)) {
       const [left, top, right, bottom] = pdfium.pdfium.HEAPF32.subarray(pdfium.scratch / 4);
-      links.push({ ...roundedBox(boxAround([show(left, top), show(right, bottom)])), target });
+      links.set(link, { ...roundedBox(boxAround([show(left, top), show(right, bottom)])), target });
     }
     pdfium.FPDFPage_CloseAnnot(annotation);
   }

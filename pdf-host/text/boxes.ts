@@ -13,6 +13,10 @@ const TALLEST_LINE = 1.6;
 const USUAL_ASCENT = 0.9;
 const USUAL_DESCENT = 0.25;
 
+/** PDFium shows a page that lacks its /Type, but gives -1 for its rotation. */
+const quarterTurnsOf = (pdfium: Pdfium, page: Pointer) =>
+  Math.max(0, pdfium.FPDFPage_GetRotation(page));
+
 /** Takes a point from the file's coordinates to the page as it is shown: cropped and rotated. */
 export function createShower(pdfium: Pdfium, page: Pointer): (x: number, y: number) => TextPoint {
   pdfium.FPDF_GetPageBoundingBox(page, pdfium.scratch);
@@ -22,7 +26,7 @@ export function createShower(pdfium: Pdfium, page: Pointer): (x: number, y: numb
     (x: number, y: number) => ({ xPt: y - bottom, yPt: x - left }),
     (x: number, y: number) => ({ xPt: right - x, yPt: y - bottom }),
     (x: number, y: number) => ({ xPt: top - y, yPt: right - x }),
-  ][pdfium.FPDFPage_GetRotation(page)];
+  ][quarterTurnsOf(pdfium, page)];
 }
 
 export type Measurer = ReturnType<typeof createMeasurer>;
@@ -32,7 +36,7 @@ export function createMeasurer(pdfium: Pdfium, page: Pointer, textPage: Pointer)
   const { scratch, pdfium: runtime } = pdfium;
   const calls = runtime.wasmExports;
   const show = createShower(pdfium, page);
-  const pageAngleDeg = pdfium.FPDFPage_GetRotation(page) * 90;
+  const pageAngleDeg = quarterTurnsOf(pdfium, page) * 90;
   const float = (index: number) => runtime.HEAPF32[scratch / 4 + index];
   const double = (index: number) => runtime.HEAPF64[scratch / 8 + index];
 

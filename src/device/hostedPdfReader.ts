@@ -62,6 +62,7 @@ export function createHostedPdfReader(
         renderPage: (request) => ask('render', { documentId, request }),
         readText: (pageIndex) => ask('text', { documentId, pageIndex }),
         readPlainTexts: (firstPageIndex) => ask('plainTexts', { documentId, firstPageIndex }),
+        findLink: (query) => ask('link', { documentId, query }),
         readPictureBoxes: (pageIndex) => ask('pictureBoxes', { documentId, pageIndex }),
         readContent: (pageIndex) => ask('content', { documentId, pageIndex }),
         drawPart: (pageIndex, part) => ask('part', { documentId, pageIndex, part }),

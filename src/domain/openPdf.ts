@@ -1,6 +1,6 @@
 import type { PageSize } from './geometry';
 import type { PageBox, PageContent, PagePart, PagePicture } from './pageContent';
-import type { PageText } from './pageText';
+import type { PageText, TextPoint } from './pageText';
 
 /** Part of a PDF page as it is shown, in points from its top left. */
 export interface PageRegion extends PageSize {
@@ -15,6 +15,14 @@ export interface PageRequest {
   widthPx: number;
 }
 
+export interface LinkQuery extends TextPoint {
+  pageIndex: number;
+  /** How far the point may lie from the link. */
+  reachPt: number;
+}
+
+export type LinkTarget = { address: string } | { pageIndex: number; topPt: number };
+
 export interface OpenPdf {
   /** One for each page. Past `PAGES_MEASURED_ON_OPENING` they are a guess: each repeats the last. */
   pages: PageSize[];
@@ -27,6 +35,8 @@ export interface OpenPdf {
   readText(pageIndex: number): Promise<PageText>;
   /** The `text` alone of this page, and of as many after it as can be read in a moment. */
   readPlainTexts(firstPageIndex: number): Promise<string[]>;
+  /** Where the nearest link leads. Nothing is followed. */
+  findLink(query: LinkQuery): Promise<LinkTarget | null>;
   /** Where a page's pictures show. It decodes none of them. */
   readPictureBoxes(pageIndex: number): Promise<PageRegion[]>;
   /** All that a page is made of, with its filled fields and marks. */

@@ -173,6 +173,7 @@ export function createFakeEngine(files: Files): FakeEngine {
         readText: async (pageIndex) => ({ text: texts[pageIndex], runs: [] }),
         readPlainTexts: async (firstPageIndex) => texts.slice(firstPageIndex),
         renderPage: async ({ pageIndex }) => `data:,page ${pageIndex + 1}`,
+        findLink: async () => null,
         readPictureBoxes: async () => [],
         readContent: async () => ({ ...A4, styles: [], lines: [], shapes: [], links: [] }),
         drawPart: async () => null,

@@ -24,6 +24,28 @@ export async function numberedPdf(pageCount: number) {
   return pdf;
 }
 
+/** Nine pages. The first has links, 40 points high, whose tops lie 300, 340, 380 and so on down it. */
+export async function contentsPdf() {
+  const pdf = await numberedPdf(9);
+  const { context, catalog } = pdf;
+  const { ref: turned, node } = pdf.getPage(7);
+  node.set(PDFName.of('Rotate'), context.obj(90));
+  catalog.set(PDFName.of('Dests'), context.obj({ rent: [pdf.getPage(2).ref, 'FitH', 600] }));
+  const targets = [
+    { Dest: [pdf.getPage(4).ref, 'XYZ', 60, 700, null] },
+    { A: { S: 'URI', URI: PDFString.of('https://example.org/terms') } },
+    { A: { S: 'GoTo', D: 'rent' } },
+    { Dest: [pdf.getPage(1).ref, 'XYZ', null, null, null] },
+    { Dest: [turned, 'XYZ', 150, 700, null] },
+    { A: { S: 'Launch', F: PDFString.of('notes.txt') } },
+  ];
+  targets.forEach((target, row) => {
+    const link = { Subtype: 'Link', Rect: [60, 460 - 40 * row, 400, 500 - 40 * row], ...target };
+    pdf.getPage(0).node.addAnnot(context.register(context.obj(link)));
+  });
+  return pdf;
+}
+
 export const greyOfHeavyPage = (pageIndex: number) => 20 + ((pageIndex * 8) % 200);
 
 /** Each page is one uncompressed grey picture, of a megabyte unless told otherwise. */

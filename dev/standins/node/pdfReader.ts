@@ -77,6 +77,7 @@ export function createNodePdfReader(files: Files): PdfReader {
         renderPage: async (request) => toDataUri(whileOpen().draw(request)),
         readText: async (pageIndex) => whileOpen().readText(pageIndex),
         readPlainTexts: async (firstPageIndex) => whileOpen().readPlainTexts(firstPageIndex),
+        findLink: async (query) => whileOpen().findLink(query),
         readPictureBoxes: async (pageIndex) => whileOpen().readPictureBoxes(pageIndex),
         readContent: async (pageIndex) => whileOpen().readContent(pageIndex),
         async drawPart(pageIndex, part) {

@@ -6,6 +6,7 @@ import { useArtStore } from '@/hooks/viewer/markup/markArt';
 import { useToolHand } from '@/hooks/viewer/markup/useToolHand';
 import type { Finding } from '@/hooks/viewer/search/createFinding';
 import { useMatchInView } from '@/hooks/viewer/search/useMatchInView';
+import { useLinks } from '@/hooks/viewer/useLinks';
 import { usePdfStage } from '@/hooks/viewer/usePdfStage';
 import { attempt } from '@/store/notices';
 import type { Size } from '@/utils/fit';
@@ -35,6 +36,7 @@ export const PdfPages = memo(function PdfPages(props: PdfPagesProps) {
   const artStore = useArtStore();
   const isDrawing = useStore(markup.store, (state) => state.tool === 'ink');
   useMatchInView(finding, markup.readText, scene);
+  useLinks(markup, scene);
 
   const actions = [
     { label: 'Select this page’s text', run: () => attempt(markup.selectPageText(pageIndex)) },

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -36,7 +37,7 @@ export function PdfViewer({ document, pdf, readingPlace }: PdfViewerProps) {
 
   useLeaveQuestion(document.name, markup);
   useLibraryMatch(document, finding);
-  useBackButton(() => markup.select(null), hasSelection);
+  useBackButton(() => markup.select(null), useIsFocused() && hasSelection);
 
   return (
     <>

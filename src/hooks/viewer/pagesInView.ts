@@ -28,8 +28,15 @@ export function currentPageIndex(layout: PageLayout, viewpoint: Viewpoint): numb
   );
 }
 
-export function atTopOfPage({ frames, extent }: PageLayout, from: Viewpoint, pageIndex: number) {
-  return keptInBounds(extent, { ...from, scrollY: frames[pageIndex].top * from.zoom - PAGE_GAP });
+/** `depth` is the share of the page that is to lie above the stage. */
+export function atTopOfPage(
+  { frames, extent }: PageLayout,
+  from: Viewpoint,
+  pageIndex: number,
+  depth = 0,
+) {
+  const { top, height } = frames[pageIndex];
+  return keptInBounds(extent, { ...from, scrollY: (top + depth * height) * from.zoom - PAGE_GAP });
 }
 
 /** The viewpoint that has the same line at the top of the stage as `from` had in the old layout. */

@@ -23,8 +23,8 @@ export function useCurrentPage(layout: PageLayout, live: LiveViewpoint) {
   );
   useViewpointListener(live, onMove);
 
-  function jumpTo(targetIndex: number) {
-    const target = atTopOfPage(layout, live.read(), targetIndex);
+  function jumpTo(targetIndex: number, depth?: number) {
+    const target = atTopOfPage(layout, live.read(), targetIndex, depth);
     lastJump.current = { pageIndex: targetIndex, scrollY: target.scrollY };
     setPageIndex(targetIndex);
     scheduleOnUI(live.moveTo, target);

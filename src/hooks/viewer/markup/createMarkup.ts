@@ -41,7 +41,7 @@ export function createMarkup(options: DeskOptions) {
     );
 
   async function tap(touch: Touch) {
-    const { tool } = store.getState();
+    const { tool, selection } = store.getState();
     const selected = selectedMarkOf(store.getState());
     const hit = markUnder(touch, SELECTS[tool]);
     hideToast();
@@ -49,6 +49,7 @@ export function createMarkup(options: DeskOptions) {
     if (tool === 'text' && hit === selected && hit?.kind === 'text') typing.startTyping(hit);
     // A tap beside the selected mark only lets go of it.
     if (hit || selected?.pageIndex === touch.pageIndex) return;
+    if (tool === 'select' && !selection) store.setState({ bareTap: touch });
     if (tool === 'text' || tool === 'signature') noteTap();
     if (tool === 'highlight') await highlighting.highlightWord(touch);
     if (tool === 'text') typing.startTyping(touch);

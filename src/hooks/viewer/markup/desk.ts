@@ -36,6 +36,8 @@ export interface MarkupState extends MarkedState {
   tool: Tool;
   selectedId: string | null;
   selection: TextSelection | null;
+  /** The last tap with Select that neither took a mark nor let go of anything. */
+  bareTap: Touch | null;
   /** What the highlighter would mark if it were lifted now. */
   sweep: { pageIndex: number; rects: PageRegion[] } | null;
   /** Where new text goes, or the text that is being edited. */
@@ -73,6 +75,7 @@ export function createDesk(options: DeskOptions) {
     currentPageIndex: 0,
     tool: 'select',
     ...NOTHING_SELECTED,
+    bareTap: null,
     sweep: null,
     typing: null,
     pad: null,
