@@ -24,7 +24,7 @@ export interface Step {
 export interface Editable<Edit> {
   /** Changes nothing. Rejects an edit that cannot be made with `cannotEdit`; null if it changes nothing. */
   prepare(edit: Edit, task: Task): Promise<Step | null>;
-  /** Writes the file as it stands. It stays open. */
+  /** Writes the file as it stands. It stays open, and later edits fit the written file too. */
   write(target: StoredPath, task: Task): Promise<void>;
 }
 

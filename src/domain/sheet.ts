@@ -46,6 +46,8 @@ export interface CellEdit extends CellPlace {
   array?: 'fixed' | 'spill';
   /** A number format's code, for a cell that had none that fits. */
   format?: string;
+  /** The table above takes in the cell's row, or the total after the cell takes in its figure. */
+  joins?: 'table' | 'totalBelow' | 'totalBeside';
 }
 
 /** Empties cells, and keeps their look. */
@@ -77,6 +79,14 @@ export interface CellFacts {
   refusal: string | null;
 }
 
+/** What a sheet's author offers to whoever fills a cell. */
+export interface Guidance {
+  /** Empty where there is none. */
+  prompt: string;
+  /** Those of a drop-down list. `typed` is the text that enters one. */
+  choices: { label: string; typed: string }[];
+}
+
 export interface OpenWorkbook extends Editable<SheetEdit> {
   /** In the file's order. No edit changes them. */
   readonly tabs: readonly SheetTab[];
@@ -91,4 +101,8 @@ export interface OpenWorkbook extends Editable<SheetEdit> {
    * `thisYear`. Throws `cannotEdit` for a malformed formula, and for what can be read in two ways.
    */
   readTyped(place: CellPlace, text: string, thisYear: number): CellEdit;
+  /** For a sheet that has been viewed. */
+  guidanceAt(place: CellPlace, task: Task): Promise<Guidance | null>;
+  /** How an edit would break its cell's validation, in the user's words. They may go on all the same. */
+  objectionTo(edit: CellEdit, task: Task): Promise<string | null>;
 }

@@ -25,6 +25,7 @@ export interface SlideTextBox {
   text: string;
   /** It is a placeholder that still waits for its text. */
   isPrompt: boolean;
+  /** Kept within the slide. */
   corners: readonly Point[];
 }
 

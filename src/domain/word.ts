@@ -134,6 +134,11 @@ export interface ShownTable {
   rows: ShownCell[][];
 }
 
+export interface FindOptions {
+  matchesCase: boolean;
+  most: number;
+}
+
 export interface OpenWordDocument extends Editable<WordEdit> {
   restriction: 'none' | 'tracked' | 'form' | 'readOnly';
   /** These three parse only what they are asked for, and give the same object until it changes. */
@@ -147,8 +152,8 @@ export interface OpenWordDocument extends Editable<WordEdit> {
   keyAt(paragraph: number): number | undefined;
   /** -1 once it is gone. */
   indexOf(key: number): number;
-  /** The first match, whatever kind of space, hyphen or quote either side has. */
-  find(text: string, task: Task): Promise<(Stretch & { text: string }) | null>;
+  /** In the text that is shown, whatever kind of space, hyphen or quote either side has. */
+  find(text: string, options: FindOptions, task: Task): Promise<(Stretch & { text: string })[]>;
   /** Where the caret belongs after the last step that was applied or reverted. */
   lastPlace(): Stretch;
 }

@@ -3,6 +3,7 @@ export const ON_DOCUMENT = {
   inserted: '#B91C1C',
   gridline: '#EDF1F6',
   comment: '#FEF6DC',
+  match: '#FDBA74',
   deletion: '#FEF2F2',
   // Android takes a colour of all zeros for no colour, and falls back to black.
   unseen: 'rgba(255,255,255,0)',

@@ -54,7 +54,6 @@ test('a figure is changed in a budget, and the shared PDF has the new totals', a
 
   await tap(page, 'More');
   await tap(page, 'Convert to PDF');
-  await tap(page, 'Convert to PDF');
   await expect(control(page, 'budget is ready', 'group')).toContainText('2 pages');
   const [budget, summary] = await readSentPdf((await shared(page, 'Share')).bytes);
   expect(budget.text).toMatch(/Profit 10 .* 35,160/);

@@ -22,8 +22,11 @@ export const sheetEdits: EditWay<'xlsx'> = {
 
     const place = { sheet, ...addressOf(options.cell) };
     await file.viewSheet(sheet, task);
-    await edit(file.readTyped(place, options.value ?? '', new Date().getFullYear()));
+    const entry = file.readTyped(place, options.value ?? '', new Date().getFullYear());
+    const objection = await file.objectionTo(entry, task);
+    await edit(entry);
     const { shown, staleReason } = file.describeCell(place);
-    return staleReason === null ? { shown } : { shown, warnings: [staleReason] };
+    const warnings = [objection, staleReason].filter((one) => one !== null);
+    return warnings.length === 0 ? { shown } : { shown, warnings };
   },
 };

@@ -4,7 +4,7 @@ import { changeBetween } from '@/utils/textChange';
 import type { Editing, EditWay } from './editWay';
 
 async function replaceFirst({ file, edit, task }: Editing<'docx'>, old: string, text: string) {
-  const found = await file.find(old, task);
+  const found = (await file.find(old, { matchesCase: true, most: 1 }, task)).at(0);
   if (!found) throw new AppError('cannotEdit', `"${old}" is not in the document's text.`);
   // Only the letters that differ are typed, but a reviewer is shown whole words.
   const change =

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { HistoryState } from '@/db/drafts';
-import { AppError, toAppError } from '@/domain/errors';
+import { AppError, hasCode, toAppError } from '@/domain/errors';
 import type { OfficeEdits, OfficeFiles, OfficeType } from '@/domain/office';
 import type { EditOptions, OfficeSession } from '@/services/office/session';
 import type { Services } from '@/services/openServices';
@@ -33,6 +33,8 @@ export interface Editing<Type extends OfficeType> {
   whenLanded(): Promise<void>;
   /** The same without a question, for when nobody is looking. */
   landQuietly(): void;
+  /** Has `whenLanded` wait for a save too, so that leaving meanwhile asks nothing. */
+  awaitSave<Result>(saving: Promise<Result>): Promise<Result>;
   undo(): Promise<void>;
   redo(): Promise<void>;
   refresh(): Promise<void>;
@@ -72,6 +74,7 @@ export async function createEditing<Type extends OfficeType>(
 
   async function whenLanded() {
     await landTyping?.().catch(async (error: unknown) => {
+      if (hasCode(error, 'cancelled')) throw error;
       const { message: title, reason: message } = toAppError(error);
       if (await ask({ title, message, confirmLabel: 'Skip it' })) return;
       throw new AppError('cancelled', 'Nothing was changed.');
@@ -92,6 +95,11 @@ export async function createEditing<Type extends OfficeType>(
     holdTyping,
     whenLanded,
     landQuietly: () => void landTyping?.().catch(() => {}),
+    awaitSave(saving) {
+      const saved = saving.finally(refresh);
+      lastLanding = saved.catch(() => {});
+      return saved;
+    },
     undo: () => whenLanded().then(() => land('undo', session.undo())),
     redo: () => whenLanded().then(() => land('redo', session.redo())),
     refresh,

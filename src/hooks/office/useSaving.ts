@@ -13,7 +13,7 @@ import type { Editing } from './editing';
 
 /** The ways in which an edited Office document is kept or sent. */
 export function useSaving<Type extends OfficeType>(editing: Editing<Type>) {
-  const { documentId, session, refresh, whenLanded } = editing;
+  const { documentId, session, awaitSave, whenLanded } = editing;
   const { sharing } = useServices();
   const { haptics } = usePorts();
   const [isBusy, whileBusy] = useBusy();
@@ -28,8 +28,7 @@ export function useSaving<Type extends OfficeType>(editing: Editing<Type>) {
     });
   }
 
-  async function confirm(text: string) {
-    await refresh();
+  function confirm(text: string) {
     haptics.success();
     showToast({ text });
   }
@@ -40,13 +39,13 @@ export function useSaving<Type extends OfficeType>(editing: Editing<Type>) {
     share: () => run('Preparing…', () => sharing.shareDocument(documentId, 'asSeen', newTask())),
     save: () =>
       run('Saving…', async () => {
-        if (await session.save()) await confirm('Saved');
+        if (await awaitSave(session.save())) confirm('Saved');
         else showToast({ text: 'There are no changes to save' });
       }),
     /** The editor goes on with the copy. */
     async saveAsCopy(name: string) {
-      const copy = await session.saveAsCopy(name);
-      await confirm(`Saved as “${copy.name}”`);
+      const copy = await awaitSave(session.saveAsCopy(name));
+      confirm(`Saved as “${copy.name}”`);
       router.setParams({ id: copy.id });
     },
     /** For a step that leaves the typing behind. */

@@ -9,12 +9,15 @@ import { areaOf, type RangeSummary, type SheetView } from '@/domain/sheetLook';
 import type { SheetDesk } from '@/hooks/office/sheet/sheetDesk';
 import { type Choice, placeOf, rangeOf } from '@/hooks/office/sheet/sheetState';
 import { isOneCell } from '@/hooks/office/sheet/wording';
+import { useNotices } from '@/store/notices';
 import type { ColorName } from '@/theme/colors';
 import { SPACE } from '@/theme/metrics';
 import { createTask } from '@/utils/task';
 import { joinFacts } from '@/utils/wording';
 
 const NARROW_LETTER_PT = 4;
+// Most edits have landed by then, and a notice would only flicker.
+const SLOW_EDIT_MS = 500;
 
 function Notice({ icon, color, text }: { icon: IconName; color: ColorName; text: string }) {
   return (
@@ -61,10 +64,29 @@ function Totals({
   return <Notice icon="calculator-outline" color="secondText" text={text} />;
 }
 
+function useIsSlow(isWaiting: boolean) {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(isWaiting), isWaiting ? SLOW_EDIT_MS : 0);
+    return () => clearTimeout(timer);
+  }, [isWaiting]);
+  return isSlow;
+}
+
+interface CellNoticeProps {
+  desk: SheetDesk;
+  facts: CellFacts | null;
+  /** What the sheet's author says about filling the cell. */
+  prompt: string | undefined;
+}
+
 /** The line over the formula bar, for the one thing most worth knowing about the choice. */
-export function CellNotice({ desk, facts }: { desk: SheetDesk; facts: CellFacts | null }) {
-  const { view, sheet, choice, typing } = useStore(desk.store);
+export function CellNotice({ desk, facts, prompt }: CellNoticeProps) {
+  const { view, sheet, choice, typing, waiting } = useStore(desk.store);
+  const isAsking = useNotices(({ questions }) => questions.length > 0);
+  const isSlow = useIsSlow(waiting.length > 0 && !isAsking);
   if (typing?.cause) return <Notice icon="alert-circle" color="danger" text={typing.cause} />;
+  if (isSlow) return <Notice icon="hourglass-outline" color="warning" text="Recalculating…" />;
   if (typing || !view || !facts) return null;
   if (!isOneCell(view, choice)) return <Totals view={view} choice={choice} onFailure={desk.fail} />;
   if (facts.isStale) {
@@ -78,7 +100,10 @@ export function CellNotice({ desk, facts }: { desk: SheetDesk; facts: CellFacts 
   // The bar shows the formula, so a result that its cell cuts off could be read nowhere else.
   const result = facts.typed[0] === '=' ? facts.shown.trim() : '';
   const isCut = result.length * NARROW_LETTER_PT > areaOf(view, rangeOf(view, choice)).widthPt;
-  return isCut ? <Notice icon="return-down-forward" color="secondText" text={result} /> : null;
+  if (isCut) return <Notice icon="return-down-forward" color="secondText" text={result} />;
+  return prompt ? (
+    <Notice icon="information-circle-outline" color="secondText" text={prompt} />
+  ) : null;
 }
 
 const styles = StyleSheet.create({

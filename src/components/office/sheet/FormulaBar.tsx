@@ -8,9 +8,11 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { cellName, parseRange } from '@/domain/cellNames';
 import type { CellFacts } from '@/domain/sheet';
+import { pressInBar } from '@/hooks/office/sheet/keys';
 import type { SheetDesk } from '@/hooks/office/sheet/sheetDesk';
 import { choiceOfRange } from '@/hooks/office/sheet/sheetState';
 import { choiceName } from '@/hooks/office/sheet/wording';
+import { takingKeys } from '@/hooks/office/shortcuts';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
 import { TYPE } from '@/theme/type';
@@ -82,6 +84,7 @@ export function FormulaBar({ desk, facts, hasNumberPad }: FormulaBarProps) {
         onFocus={desk.typing.focus}
         onChangeText={desk.typing.type}
         onSelectionChange={({ nativeEvent }) => desk.typing.moveCaret(nativeEvent.selection)}
+        onKeyPress={takingKeys((press) => pressInBar(desk, press))}
         onSubmitEditing={desk.typing.enter}
         style={[styles.input, { color: colors.text, backgroundColor: colors.field, borderColor }]}
       />

@@ -3,67 +3,26 @@ import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { Spinner } from '@/components/ui/Spinner';
 import { keepPictures } from '@/engine/drawing/paint/keepPictures';
 import type { Editing } from '@/hooks/office/editing';
-import { createSheetDesk, type SheetDesk } from '@/hooks/office/sheet/sheetDesk';
+import { createSheetDesk } from '@/hooks/office/sheet/sheetDesk';
 import { factsOf, placeOf } from '@/hooks/office/sheet/sheetState';
-import type { Bookmark } from '@/hooks/office/sheet/useGridViewpoint';
+import { useGuidance } from '@/hooks/office/sheet/useGuidance';
 import { useBackButton } from '@/hooks/useBackButton';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { usePorts } from '@/hooks/usePorts';
 import { useSceneChange } from '@/hooks/useSceneChange';
 import { useColors } from '@/theme/palette';
 
+import { CellChoices } from './CellChoices';
 import { CellNotice } from './CellNotice';
-import { ChartSheet } from './ChartSheet';
 import { FormulaBar } from './FormulaBar';
-import { Grid } from './Grid';
 import { QuickKeys } from './QuickKeys';
+import { SheetStage } from './SheetStage';
 import { SheetTabs } from './SheetTabs';
 import { SheetTools } from './SheetTools';
 
 // On a lower screen, the keyboard leaves no room for the tabs.
 const TALL_SCREEN = 640;
-// A click on a cell must not take the focus from the formula bar. Android's views ignore the prop.
-const KEEPS_FOCUS = { onMouseDown: (event: MouseEvent) => event.preventDefault() };
-
-function SheetStage({ desk }: { desk: SheetDesk }) {
-  const { sheet, view, failure } = useStore(desk.store);
-  const [stage, onLayout] = useLayoutSize();
-  const [bookmarks] = useState(() => new Map<number, Bookmark>());
-  const { kind, name } = desk.file.tabs[sheet];
-
-  function content() {
-    if (kind === 'other') {
-      const hint =
-        'Deckle does not show macro and dialog sheets. This one stays in the file as it is.';
-      return <EmptyState icon="code-slash-outline" hint={hint} />;
-    }
-    if (failure) {
-      return (
-        <ErrorState error={failure}>
-          <Button label="Try again" onPress={desk.load} />
-        </ErrorState>
-      );
-    }
-    if (!view || !stage) return <Spinner label="Reading the sheet" />;
-    if (kind === 'chart')
-      return <ChartSheet key={sheet} name={name} view={view} stage={stage} onFailure={desk.fail} />;
-    return (
-      <Grid key={sheet} desk={desk} sheet={sheet} view={view} stage={stage} bookmarks={bookmarks} />
-    );
-  }
-
-  return (
-    <View style={styles.fill} onLayout={onLayout} {...KEEPS_FOCUS}>
-      {content()}
-    </View>
-  );
-}
 
 export function SheetEditor({ editing }: { editing: Editing<'xlsx'> }) {
   const colors = useColors();
@@ -78,6 +37,7 @@ export function SheetEditor({ editing }: { editing: Editing<'xlsx'> }) {
   const cell = useStore(desk.store, (state) => state.choice.cell);
   const isTyping = useStore(desk.store, (state) => state.typing !== null);
   const isFormula = useStore(desk.store, (state) => state.typing?.text[0] === '=');
+  const guidance = useGuidance(desk);
   const [hasNumberPad, setHasNumberPad] = useState(false);
   useBackButton(desk.typing.leave, useIsFocused() && isTyping);
   useSceneChange(isTyping);
@@ -94,7 +54,10 @@ export function SheetEditor({ editing }: { editing: Editing<'xlsx'> }) {
     <View style={styles.fill}>
       <SheetStage desk={desk} />
       <View style={[styles.foot, { borderColor: colors.border }]}>
-        <CellNotice desk={desk} facts={facts} />
+        <CellNotice desk={desk} facts={facts} prompt={guidance?.prompt} />
+        {guidance && guidance.choices.length > 0 && facts?.refusal === null && (
+          <CellChoices desk={desk} facts={facts} choices={guidance.choices} />
+        )}
         <View style={pair}>
           <View style={isWide && styles.bar}>
             {(isGrid || isTyping) && (

@@ -7,12 +7,15 @@ import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Stepper } from '@/components/ui/Stepper';
 import type { SlideTextBox } from '@/domain/slides';
 import type { Editing } from '@/hooks/office/editing';
+import { isTyping } from '@/hooks/office/slides/boxTyping';
 import { useShownSlide, useSlides } from '@/hooks/office/slides/useSlides';
 import { useBusy } from '@/hooks/useBusy';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { attempt, showToast } from '@/store/notices';
+import { showToast } from '@/store/notices';
+import { shieldFromSecondTap } from '@/store/tapShield';
 import { SPACE } from '@/theme/metrics';
 import { fitInside } from '@/utils/fit';
+import { createTask } from '@/utils/task';
 
 import { EditorBar } from '../EditorBar';
 import { BoxField } from './BoxField';
@@ -38,17 +41,22 @@ function Slides({ editing }: { editing: Editing<'pptx'> }) {
   useEffect(
     () =>
       editing.store.subscribe(({ lastChange }, before) => {
-        const isTyping = lastChange?.way === 'edit' && lastChange.edit.kind === 'text';
-        if (lastChange !== before.lastChange && !isTyping) setChosen(null);
+        if (lastChange !== before.lastChange && !isTyping(lastChange)) setChosen(null);
       }),
     [editing],
   );
 
-  const choose = (box: SlideTextBox) => {
-    if (box.number !== chosen?.number) attempt(editing.whenLanded().then(() => setChosen(box)));
-  };
+  const choose = (box: SlideTextBox) =>
+    whileEditing(async () => {
+      if (box.number === chosen?.number) return;
+      await editing.whenLanded();
+      // The slide on the screen may not show the last keys yet.
+      const texts = await editing.file.readTexts(index, createTask());
+      setChosen({ ...box, text: texts[box.number] ?? '' });
+    });
   const act = (kind: 'add' | 'duplicate' | 'delete') => () =>
     whileEditing(async () => {
+      shieldFromSecondTap();
       await deck.change(kind);
       if (kind === 'delete') showToast({ text: `Slide ${index + 1} deleted` });
     });

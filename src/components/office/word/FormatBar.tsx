@@ -11,10 +11,11 @@ import { TYPE } from '@/theme/type';
 import { EditorBar } from '../EditorBar';
 import { OptionsRow } from './OptionsRow';
 import { ParagraphMenu } from './ParagraphMenu';
+import { RestingBar } from './RestingBar';
 
 const LABELS = { bold: 'Bold', italic: 'Italic', underline: 'Underline' };
 
-function EmphasisButton({ name, disabled }: { name: keyof Emphasis; disabled: boolean }) {
+function EmphasisButton({ name }: { name: keyof Emphasis }) {
   const { toggleEmphasis } = useWriting();
   const isOn = useWritten(({ caret }) => caret.emphasis()[name] ?? false);
   return (
@@ -28,7 +29,6 @@ function EmphasisButton({ name, disabled }: { name: keyof Emphasis; disabled: bo
       role="switch"
       aria-checked={isOn}
       isActive={isOn}
-      disabled={disabled}
       onPress={() => toggleEmphasis(name)}
     />
   );
@@ -40,29 +40,27 @@ export function FormatBar({ editing }: { editing: Editing<'docx'> }) {
   const paragraph = useWritten(({ file }) => (key === undefined ? undefined : file.paragraph(key)));
   const [showsStyles, setShowsStyles] = useState(false);
   const [showsMenu, setShowsMenu] = useState(false);
-  const disabled = !paragraph || paragraph.isLocked;
+  const isResting = !paragraph || paragraph.isLocked;
   const isBullet = paragraph?.list?.isBullet ?? false;
-  useBackButton(() => setShowsStyles(false), showsStyles && !disabled);
+  useBackButton(() => setShowsStyles(false), showsStyles && !isResting);
+  if (isResting) return <RestingBar editing={editing} isLocked={paragraph !== undefined} />;
 
   return (
     <>
-      {!disabled && (
-        <OptionsRow
-          paragraph={paragraph}
-          showsStyles={showsStyles}
-          onStyled={() => setShowsStyles(false)}
-        />
-      )}
+      <OptionsRow
+        paragraph={paragraph}
+        showsStyles={showsStyles}
+        onStyled={() => setShowsStyles(false)}
+      />
       <EditorBar editing={editing}>
         {EMPHASES.map((name) => (
-          <EmphasisButton key={name} name={name} disabled={disabled} />
+          <EmphasisButton key={name} name={name} />
         ))}
         <BarButton
           icon="text-outline"
           label="Style"
           aria-expanded={showsStyles}
-          isActive={showsStyles && !disabled}
-          disabled={disabled}
+          isActive={showsStyles}
           onPress={() => {
             setShowsStyles(!showsStyles);
             caret.restore();
@@ -74,14 +72,12 @@ export function FormatBar({ editing }: { editing: Editing<'docx'> }) {
           role="switch"
           aria-checked={isBullet}
           isActive={isBullet}
-          disabled={disabled}
           onPress={toggleBullets}
         />
         <BarButton
           icon="ellipsis-horizontal"
           label="More"
-          aria-label="Add or delete a paragraph"
-          disabled={disabled}
+          aria-label="More tools"
           onPress={() => setShowsMenu(true)}
         />
       </EditorBar>

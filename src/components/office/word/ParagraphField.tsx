@@ -96,6 +96,8 @@ export function ParagraphField({
         // An autofill service would be shown what is typed, and may keep it off the phone.
         importantForAutofill="no"
         autoComplete="off"
+        // On its side, Android would cover the document with a full-screen editor of one paragraph.
+        disableFullscreenUI
         textBreakStrategy="simple"
         cursorColor={LIGHT.primary}
         selectionHandleColor={LIGHT.primary}

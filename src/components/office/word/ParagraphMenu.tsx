@@ -16,7 +16,7 @@ export function ParagraphMenu({
   paragraphKey: number;
   onClose(): void;
 }) {
-  const { file, caret, addParagraph, deleteParagraph } = useWriting();
+  const { file, caret, finding, addParagraph, deleteParagraph } = useWriting();
   const letters = Array.from(textOfSpans(caret.spansOf(paragraphKey)).replace(/\s+/g, ' ').trim());
   const opening =
     letters.slice(0, QUOTED_LETTERS).join('') + (letters.length > QUOTED_LETTERS ? '…' : '');
@@ -32,11 +32,21 @@ export function ParagraphMenu({
     isDestructive: true,
     onPress: () => deleteParagraph(paragraphKey),
   };
+  const find: MenuItemProps = {
+    icon: 'search-outline',
+    label: 'Find in document',
+    onPress: finding.open,
+  };
   return (
     <MenuSheet
       title="Paragraph"
       subtitle={opening}
-      groups={[adding(), file.paragraph(paragraphKey).isInTable ? adding(true) : [], [deleting]]}
+      groups={[
+        adding(),
+        file.paragraph(paragraphKey).isInTable ? adding(true) : [],
+        [deleting],
+        [find],
+      ]}
       onClose={onClose}
     />
   );

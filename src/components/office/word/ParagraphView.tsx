@@ -1,7 +1,9 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { withGround } from '@/hooks/office/word/shownText';
 import { useWriting, useWritten } from '@/hooks/office/word/writing';
+import { ON_DOCUMENT } from '@/theme/documentInks';
 import { SPACE } from '@/theme/metrics';
 
 import { Aside } from './Aside';
@@ -21,7 +23,12 @@ export const ParagraphView = memo(function ParagraphView(props: {
   const { paragraphKey: key, width } = props;
   const { deleteObject } = useWriting();
   const paragraph = useWritten(({ file }) => file.paragraph(key));
-  const spans = useWritten(({ caret }) => caret.spansOf(key));
+  const own = useWritten(({ caret }) => caret.spansOf(key));
+  const match = useWritten((_, state) => (state.match?.key === key ? state.match : null));
+  const spans = useMemo(
+    () => (match ? withGround(own, match.start, match.end, ON_DOCUMENT.match) : own),
+    [own, match],
+  );
   const type = useTypeStyles(spans, paragraph);
   const { list, shading, rules, objects, notes, isRightToLeft, isAbsent } = paragraph;
 

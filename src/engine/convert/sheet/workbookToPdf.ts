@@ -63,6 +63,7 @@ export async function drawWorkbook(
   for (const [index, { kind, isHidden }] of book.workbook.tabs.entries()) {
     if (kind === 'other' && !isHidden) notes.leftOut('macro and dialog sheets');
     if (kind === 'other' || isHidden) continue;
+    await book.workbook.settleResults(index, task);
     const sheet = await planSheet(book, index, fitsWidth, task);
     sheets.push(sheet);
     pageCount += sheet.bodies.length;

@@ -7,7 +7,9 @@ import { loadBook } from './loadBook';
 import type { Workbook } from './model';
 import { workbookOf } from './readWorkbook';
 import { partsToSave } from './save/partsToSave';
-import { describeCell, readTyped } from './typing/formulaBar';
+import { describeCell } from './typing/formulaBar';
+import { readTyped } from './typing/readTyped';
+import { createGuidance } from './validation/guidance';
 
 export type EditedWorkbook = Omit<OpenWorkbook, 'viewSheet'> & { workbook: Workbook };
 
@@ -26,6 +28,7 @@ export async function editWorkbook(
     tabs,
     firstTab,
     prepare,
+    ...createGuidance(loading, book),
     describeCell: (place) => describeCell(book(), place),
     readTyped: (place, text, thisYear) => readTyped(book(), place, text, thisYear),
     write: async (target, own) => (await partsToSave(book(), own)).write(files, target, own),

@@ -1,3 +1,4 @@
+import { hasCode } from '@/domain/errors';
 import { LIMITS } from '@/domain/limits';
 import type { Files, StoredPath } from '@/domain/ports/files';
 import type { Task } from '@/domain/task';
@@ -13,6 +14,7 @@ export interface LoadingBook {
   readonly book: Book;
   /** All of them, unless some are named. */
   loadSheets(task: Task, indexes?: readonly number[]): Promise<void>;
+  settleResults(index: number, task: Task): Promise<void>;
 }
 
 export async function loadBook(files: Files, path: StoredPath, task: Task): Promise<LoadingBook> {
@@ -34,7 +36,8 @@ export async function loadBook(files: Files, path: StoredPath, task: Task): Prom
   }
 
   const isSound = (index: number) =>
-    results[index] === 'sound' && !book.sheets[index].pivots.some((pivot) => pivot.isOutdated);
+    (results[index] === 'sound' || results[index] === 'none') &&
+    !book.sheets[index].pivots.some((pivot) => pivot.isOutdated);
 
   async function load(indexes: readonly number[], task: Task) {
     await read(indexes, task);
@@ -45,15 +48,25 @@ export async function loadBook(files: Files, path: StoredPath, task: Task): Prom
     isSettled = true;
   }
 
+  function loadSheets(task: Task, indexes: readonly number[] = all) {
+    // In turns, so that one caller's Cancel does not fail another.
+    const turn = lastTurn.then(() => load(indexes, task));
+    lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
   return {
     get book() {
       return book;
     },
-    loadSheets(task, indexes = all) {
-      // In turns, so that one caller's Cancel does not fail another.
-      const turn = lastTurn.then(() => load(indexes, task));
-      lastTurn = turn.catch(() => undefined);
-      return turn;
+    loadSheets,
+    async settleResults(index, task) {
+      await loadSheets(task, [index]);
+      if (results[index] === 'none') return;
+      await loadSheets(task).catch((error: unknown) => {
+        // Another sheet's damage is no reason to hide this one.
+        if (!hasCode(error, 'cannotOpen')) throw error;
+      });
     },
   };
 }

@@ -105,6 +105,8 @@ export interface Workbook {
   readonly tabs: readonly SheetTab[];
   readonly firstTab: number;
   readSheet(index: number, task: Task): Promise<Worksheet>;
+  /** Reads the other sheets too, since this one's results may follow from a TODAY() on any of them. */
+  settleResults(index: number, task: Task): Promise<void>;
   /** A style's number format. `General` where it has none. */
   formatOf(style: number): string;
   /** As Excel shows it in a column that is wide enough. */

@@ -69,6 +69,7 @@ export function workbookOf(loading: LoadingBook, present: () => Book): Workbook 
       await loading.loadSheets(task, [index]);
       return worksheetOf(present().sheets[index]);
     },
+    settleResults: loading.settleResults,
     formatOf: (style) => formatOf(present(), style),
     show: (value, format) => show(value, format, is1904),
   };

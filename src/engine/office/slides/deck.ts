@@ -1,4 +1,6 @@
+import { AppError } from '@/domain/errors';
 import type { PageSize } from '@/domain/geometry';
+import { LIMITS } from '@/domain/limits';
 import type { Task } from '@/domain/task';
 
 import { orElse } from '../drawingMl/orElse';
@@ -42,9 +44,16 @@ export async function readDeck({ parts, mainPart }: OfficePackage, task: Task): 
   const relationships = await readRelationships(parts, mainPart, task);
   const slides = children(child(presentation, 'sldIdLst'), 'sldId').map((entry) => {
     const relationshipId = foreignAttribute(entry, 'id') ?? '';
-    const partName = relationships.get(relationshipId)?.target ?? '';
+    const { kind, target = '' } = relationships.get(relationshipId) ?? {};
+    const partName = kind === 'slide' && target !== mainPart ? target : '';
     return { id: attribute(entry, 'id') ?? '', relationshipId, partName };
   });
+  if (slides.length > LIMITS.toolInputPages) {
+    throw new AppError(
+      'overLimit',
+      `A presentation can have up to ${LIMITS.toolInputPages} slides.`,
+    );
+  }
   return { parts, mainPart, presentation, size: slideSizeOf(presentation), slides };
 }
 

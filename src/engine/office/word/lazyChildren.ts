@@ -1,10 +1,9 @@
-import { hasCode } from '@/domain/errors';
 import type { Task } from '@/domain/task';
 
 import type { Parts } from '../package/parts';
 import { cutXml } from '../xml/cut';
 import { unescapeXml } from '../xml/escape';
-import { parseXml } from '../xml/syntax';
+import { parseXml, skipDamaged } from '../xml/syntax';
 import type { XmlElement } from '../xml/tree';
 
 /** A child of a part's root that is parsed when first asked for. */
@@ -19,10 +18,7 @@ export interface LazyChild {
 const START_TAG = /<(?:[\w.-]+:)?(\w+)([^>]*)>/;
 const ATTRIBUTE = /(\w+)\s*=\s*(?:"([^"]*)"|'([^']*)')/g;
 
-/** For `catch`: a damaged part other than the body costs its content, and not the file. */
-export function skipDamaged(error: unknown): undefined {
-  if (!hasCode(error, 'cannotOpen')) throw error;
-}
+export { skipDamaged };
 
 function toLazyChild(piece: string): LazyChild {
   const [, tag = '', written = ''] = START_TAG.exec(piece) ?? [];

@@ -9,16 +9,27 @@ export interface ListLabel {
   level: ListLevel;
 }
 
-/** Gives each list item its label. Hand it every paragraph's format, in reading order. */
-export function createListCounter(numbering: Numbering) {
-  const countsByDefinition = new Map<string, (number | undefined)[]>();
-  const restarted = new Set<string>();
+/** How far each list has come. */
+export interface Tally {
+  countsByDefinition: Map<string, (number | undefined)[]>;
+  restarted: Set<string>;
+}
 
+export const newTally = (from?: Tally): Tally => ({
+  countsByDefinition: new Map(from?.countsByDefinition),
+  restarted: new Set(from?.restarted),
+});
+
+/** Gives each list item its label. Hand it every paragraph's format, in reading order. */
+export function createListCounter(
+  numbering: Numbering,
+  { countsByDefinition, restarted } = newTally(),
+) {
   return ({ listId, listLevel }: { listId: string; listLevel: number }): ListLabel | undefined => {
     const list = numbering.list(listId);
     const level = list?.level(listLevel);
     if (!list || !level) return undefined;
-    const counts = countsByDefinition.get(list.definitionId) ?? [];
+    const counts = countsByDefinition.get(list.definitionId)?.slice() ?? [];
     countsByDefinition.set(list.definitionId, counts);
 
     const startOf = (index: number) => list.restarts.get(index) ?? list.level(index)?.start ?? 1;

@@ -9,6 +9,7 @@ import { createTask } from '@/utils/task';
 
 import type { Editing } from '../editing';
 import { takesReference } from './formulaText';
+import { createSheetEdits } from './sheetEdits';
 import {
   cellBeside,
   type Choice,
@@ -46,9 +47,11 @@ export function createSheetDesk(editing: Editing<'xlsx'>, clock: Clock) {
     choice: firstChoice,
     typing: null,
     sent: null,
+    waiting: [],
   }));
   const choicesLeft = new Map<number, Choice>();
-  const typing = createTyping({ editing, store, clock, goTo });
+  const edits = createSheetEdits(editing, store);
+  const typing = createTyping({ editing, store, edits, clock, goTo });
   let loadCount = 0;
 
   function fail(error: unknown) {
@@ -98,6 +101,7 @@ export function createSheetDesk(editing: Editing<'xlsx'>, clock: Clock) {
   }
 
   return {
+    editing,
     file,
     store,
     typing,
@@ -169,12 +173,12 @@ export function createSheetDesk(editing: Editing<'xlsx'>, clock: Clock) {
       await typing.pressFunction('SUM', range);
     },
     changeLines: (change: Omit<LinesEdit, 'sheet'>) =>
-      editing.edit({ ...change, sheet: store.getState().sheet }),
+      edits.make({ ...change, sheet: store.getState().sheet }),
     async clear() {
       const { view, sheet, choice } = store.getState();
       if (!view) return;
       const { top, left, bottom, right } = rangeOf(view, choice);
-      await editing.edit({ kind: 'clear', sheet, top, left, bottom, right });
+      await edits.make({ kind: 'clear', sheet, top, left, bottom, right });
     },
   };
 }

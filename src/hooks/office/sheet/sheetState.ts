@@ -2,7 +2,14 @@ import type { StoreApi } from 'zustand';
 
 import { rangeOfCell } from '@/domain/cellNames';
 import { type AppError, toAppError } from '@/domain/errors';
-import type { CellAddress, CellFacts, CellPlace, CellRange, OpenWorkbook } from '@/domain/sheet';
+import type {
+  CellAddress,
+  CellFacts,
+  CellPlace,
+  CellRange,
+  OpenWorkbook,
+  SheetEdit,
+} from '@/domain/sheet';
 import { type Axis, isWholeColumns, isWholeRows, type SheetView } from '@/domain/sheetLook';
 
 import type { Entry } from './formulaText';
@@ -36,9 +43,15 @@ export interface SheetState {
   typing: Typing | null;
   /** An entry stays in sight until a later view is drawn, so that the old value does not flash up. */
   sent: { place: CellPlace; text: string; view: SheetView | null } | null;
+  /** The edits that the file does not have yet. */
+  waiting: SheetEdit[];
 }
 
 export type SheetStore = StoreApi<SheetState>;
+
+/** The cells on screen are about to get other addresses. */
+export const areLinesMoving = ({ waiting }: SheetState) =>
+  waiting.some(({ kind }) => kind !== 'cell' && kind !== 'clear');
 
 export const choiceOf = (cell: CellAddress): Choice => ({ cell, range: rangeOfCell(cell) });
 

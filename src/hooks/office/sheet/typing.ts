@@ -15,7 +15,9 @@ import {
   withReference,
   withSign,
 } from './formulaText';
+import type { SheetEdits } from './sheetEdits';
 import {
+  areLinesMoving,
   cellBeside,
   type Choice,
   choiceOf,
@@ -29,25 +31,28 @@ import {
 interface Surroundings {
   editing: Editing<'xlsx'>;
   store: SheetStore;
+  edits: SheetEdits;
   clock: Clock;
   goTo(sheet: number, choice?: Choice): void;
 }
 
 /** What happens in the formula bar. Typed text is dropped only by Cancel. */
-export function createTyping({ editing, store, clock, goTo }: Surroundings) {
+export function createTyping({ editing, store, edits, clock, goTo }: Surroundings) {
   const { file } = editing;
 
-  function set(typing: Typing | null) {
-    store.setState({ typing });
-    editing.holdTyping(typing && typing.text !== typing.original ? land : null);
-  }
+  const set = (typing: Typing | null) => store.setState({ typing });
+  store.subscribe(({ typing, waiting }) =>
+    editing.holdTyping(waiting.length > 0 || typing?.text !== typing?.original ? land : null),
+  );
 
   function begin(selects: (original: string) => boolean = () => false): Typing | null {
-    const { typing, view, sheet, choice } = store.getState();
-    if (typing || !view) return typing;
+    const { typing, view, sheet, choice, sent } = store.getState();
+    if (typing || !view || areLinesMoving(store.getState())) return typing;
     const place = placeOf(view, sheet, choice.cell);
-    const { typed: original, refusal } = factsOf(file, place);
+    const { typed, refusal } = factsOf(file, place);
     if (refusal) return null;
+    const isSent = sent?.place.sheet === sheet && cellName(sent.place) === cellName(place);
+    const original = isSent ? sent.text : typed;
     return {
       ...entryOf(original, selects(original)),
       place,
@@ -103,8 +108,8 @@ export function createTyping({ editing, store, clock, goTo }: Surroundings) {
     const sent = { place: typing.place, text: typing.text, view: store.getState().view };
     const { revision } = editing.store.getState();
     store.setState({ sent });
-    return editing
-      .edit(edit)
+    return edits
+      .make(edit)
       .catch(fail)
       .finally(() => {
         if (editing.store.getState().revision === revision) store.setState({ sent: null });
@@ -113,6 +118,7 @@ export function createTyping({ editing, store, clock, goTo }: Surroundings) {
 
   async function land() {
     await send();
+    await edits.whenDone();
   }
 
   /** False when the entry was refused. Its cause is then beside the field. */
@@ -157,6 +163,7 @@ export function createTyping({ editing, store, clock, goTo }: Surroundings) {
       if (!typing || (caret.start === typing.caret.start && caret.end === typing.caret.end)) return;
       set({ ...typing, caret, isCaretSet: false });
     },
+    replace: (text: string) => rewrite(() => entryOf(text)),
     pressSign: (sign: string) => rewrite((entry) => withSign(entry, sign)),
     /** A formula that is only the function is offered the numbers beside its cell. */
     async pressFunction(name: string, given?: CellRange) {

@@ -3,12 +3,15 @@ import { withoutForbidden } from '@/engine/office/xml/escape';
 import { attempt } from '@/store/notices';
 import { changeBetween, type TextChange } from '@/utils/textChange';
 
-import type { Editing } from '../editing';
+import type { Editing, EditingState } from '../editing';
 
 // The slide follows the keys this closely, and a kill loses no more.
 const LANDING_MS = 250;
 // After a longer pause, typing starts a new step of Undo.
 const PHRASE_MS = 2000;
+
+export const isTyping = (change: EditingState<'pptx'>['lastChange']) =>
+  change?.way === 'edit' && change.edit.kind === 'text';
 
 /** Turns typing in one text box into edits. Each keystroke is its own change, so formats between two survive. */
 export function createBoxTyping(editing: Editing<'pptx'>, slide: number, box: SlideTextBox) {
@@ -17,10 +20,17 @@ export function createBoxTyping(editing: Editing<'pptx'>, slide: number, box: Sl
   let landedAt = 0;
   let timer: ReturnType<typeof setTimeout> | null = null;
   let lastLanding = Promise.resolve();
+  const changeAtStart = editing.store.getState().lastChange;
 
   async function landWaiting() {
     const changes = [...waiting];
     if (changes.length === 0) return;
+    const { lastChange } = editing.store.getState();
+    // After an Undo or a deleted slide, they would land in another text.
+    if (lastChange !== changeAtStart && !isTyping(lastChange)) {
+      waiting.length = 0;
+      return editing.holdTyping(null);
+    }
     const joinsLast = Date.now() - landedAt < PHRASE_MS;
     await editing.edit({ kind: 'text', slide, box: box.number, changes }, { joinsLast });
     landedAt = Date.now();

@@ -5,6 +5,7 @@ import { showError } from '@/store/notices';
 import { createTask } from '@/utils/task';
 
 import type { Editing, EditingState } from '../editing';
+import { isTyping } from './boxTyping';
 
 interface Slide {
   id: string;
@@ -27,7 +28,7 @@ export function useSlides(editing: Editing<'pptx'>) {
     () =>
       editing.store.subscribe(({ lastChange }, before) => {
         if (!lastChange || lastChange === before.lastChange) return;
-        if (lastChange.way === 'edit' && lastChange.edit.kind === 'text') return;
+        if (isTyping(lastChange)) return;
         const now = slidesOf(editing);
         setDeck({ slides: now, index: Math.min(slideAfter(lastChange), now.length - 1) });
       }),

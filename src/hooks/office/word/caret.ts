@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import type { Emphasis, OpenWordDocument, ShownSpan, WordBlock } from '@/domain/word';
+import type { Emphasis, OpenWordDocument, ShownSpan, Stretch, WordBlock } from '@/domain/word';
 
 import { emphasisAt, textOfSpans, toShown } from './shownText';
 
@@ -24,6 +24,8 @@ export interface WritingState {
   /** For what is typed next, until the caret is moved. */
   emphasis: Emphasis;
   placement: Placement | null;
+  /** What Find points at. */
+  match: (Selection & { key: number }) | null;
 }
 
 export type Caret = ReturnType<typeof createCaret>;
@@ -36,6 +38,7 @@ export function createCaret(file: OpenWordDocument) {
     caret: null,
     emphasis: {},
     placement: null,
+    match: null,
   }));
   const spansOf = (key: number) => store.getState().typed.get(key) ?? file.paragraph(key).spans;
   const lengthOf = (key: number) => textOfSpans(spansOf(key)).length;
@@ -86,8 +89,7 @@ export function createCaret(file: OpenWordDocument) {
     put,
     beside,
     moveCount: () => moveCount,
-    goToLastPlace(takesFocus = true) {
-      const { paragraph, start, end } = file.lastPlace();
+    goTo({ paragraph, start, end }: Stretch, takesFocus = true) {
       const key = file.keyAt(Math.min(paragraph, file.paragraphCount() - 1))!;
       const { spans } = file.paragraph(key);
       put(key, toShown(spans, start), toShown(spans, end), takesFocus);

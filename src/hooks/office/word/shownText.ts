@@ -79,6 +79,12 @@ export function withChange(
   return [...between(spans, 0, start), ...typed, ...between(spans, end)];
 }
 
+export const withGround = (spans: ShownSpan[], start: number, end: number, ground: string) => [
+  ...between(spans, 0, start),
+  ...between(spans, start, end).map((span) => ({ ...span, look: { ...span.look, ground } })),
+  ...between(spans, end),
+];
+
 /** The same spans around another text of the same length. */
 export const respelled = (spans: ShownSpan[], text: string): ShownSpan[] =>
   placed(spans).map(({ span, start, end }) => ({ ...span, text: text.slice(start, end) }));

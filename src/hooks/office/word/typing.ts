@@ -114,7 +114,6 @@ export function createTyping(editing: Editing<'docx'>, caret: Caret) {
   return {
     queue,
     onKey,
-    hasFocus: () => hasFocus,
     onFocus(key: number, selection: Selection) {
       hasFocus = true;
       if (store.getState().caret?.key === key) return;
@@ -151,7 +150,7 @@ export function createTyping(editing: Editing<'docx'>, caret: Caret) {
       last.moveCount = -1;
       const wasWriting = store.getState().caret !== null;
       store.setState({ typed: new Map(), blocks: file.blocks(), caret: null });
-      caret.goToLastPlace(wasWriting);
+      caret.goTo(file.lastPlace(), wasWriting);
       if (!wasWriting) store.setState({ caret: null });
     },
   };

@@ -4,7 +4,8 @@ import { useStore } from 'zustand';
 import type { Emphasis, WordEdit } from '@/domain/word';
 
 import type { Editing } from '../editing';
-import { createCaret, type WritingState } from './caret';
+import { createCaret, type Selection, type WritingState } from './caret';
+import { createFinding } from './finding';
 import { placed, toOffset } from './shownText';
 import { createTyping } from './typing';
 
@@ -16,6 +17,7 @@ export function createWriting(editing: Editing<'docx'>) {
   const caret = createCaret(file);
   const { store } = caret;
   const { queue, showHistory, ...typing } = createTyping(editing, caret);
+  const finding = createFinding(editing, caret);
 
   /** `make` is called once all earlier typing has landed, with the paragraph's place by then. */
   function change(key: number, make: (paragraph: number) => WordEdit, then?: () => void) {
@@ -37,7 +39,7 @@ export function createWriting(editing: Editing<'docx'>) {
   const showFileText = () => store.setState({ typed: new Map(), blocks: file.blocks() });
   function goToChange() {
     showFileText();
-    caret.goToLastPlace();
+    caret.goTo(file.lastPlace());
   }
 
   /** The check box that the caret touches. */
@@ -56,10 +58,17 @@ export function createWriting(editing: Editing<'docx'>) {
     file,
     store,
     caret,
+    finding,
     boxHere,
+    onFocus(key: number, selection: Selection) {
+      finding.close();
+      typing.onFocus(key, selection);
+    },
     followHistory: () =>
       editing.store.subscribe(({ revision, lastChange }, before) => {
-        if (revision !== before.revision && lastChange?.way !== 'edit') showHistory();
+        if (revision === before.revision || lastChange?.way === 'edit') return;
+        finding.close();
+        showHistory();
       }),
     toggleEmphasis(name: keyof Emphasis) {
       const now = caret.selection();

@@ -84,7 +84,7 @@ export const BUSY_WORKBOOK = workbookFile({
         [['Data!B4', 4]],
       ],
       after:
-        '<extLst><ext><x14:dataValidations count="1"><x14:dataValidation><x14:formula1><xm:f>Data!$A$2:$A$4</xm:f></x14:formula1>' +
+        '<extLst><ext><x14:dataValidations count="1"><x14:dataValidation type="list"><x14:formula1><xm:f>Data!$A$2:$A$4</xm:f></x14:formula1>' +
         '<xm:sqref>C9</xm:sqref></x14:dataValidation></x14:dataValidations></ext></extLst>',
     },
     Pivot: {

@@ -7,24 +7,26 @@ import { createEngine } from '@/engine/createEngine';
 import { createEditing } from '@/hooks/office/editing';
 import { rangesIn } from '@/hooks/office/sheet/formulaText';
 import { layOutGrid, revealing, sheetPointAt, USUAL_ZOOM } from '@/hooks/office/sheet/gridLayout';
+import { pressInBar, pressOnGrid } from '@/hooks/office/sheet/keys';
 import { createSheetDesk } from '@/hooks/office/sheet/sheetDesk';
+import { useNotices } from '@/store/notices';
 
 import { build } from '../../../../dev/samples/office/budget';
 import { FONTS } from '../../../support/drawnSheets';
 import { createFakeEngine } from '../../../support/fakeEngine';
 import { createMemoryFiles } from '../../../support/memoryFiles';
 import { createPhoneWith } from '../../../support/testPhone';
+import { oneSheet, workbookFile } from '../../../support/workbookFiles';
 
-async function openBudget() {
+const openBudget = async () => openDesk(await build());
+
+async function openDesk(bytes: Uint8Array) {
   const phone = createPhoneWith(createMemoryFiles(), (files) => {
     const real = createEngine({ files, fonts: FONTS } as EnginePorts);
     return { ...createFakeEngine(files), inspect: real.inspect, openOffice: real.openOffice };
   });
   const services = await phone.start();
-  const { id } = await services.library.addFile(
-    phone.files.incoming('Budget.xlsx', await build()),
-    null,
-  );
+  const { id } = await services.library.addFile(phone.files.incoming('Budget.xlsx', bytes), null);
   const editing = await createEditing(services.history, id, await services.office.open(id, 'xlsx'));
   const desk = createSheetDesk(editing, { now: () => 0 });
   onTestFinished(desk.start());
@@ -39,7 +41,6 @@ async function openBudget() {
   }
   return {
     ...desk,
-    editing,
     state,
     shown,
     middleOf,
@@ -140,4 +141,64 @@ test('a cell is revealed clear of the frozen panes, which give way when the keyb
   }
   expect(cellsAt(600, [50, 35], [370, 580])).toEqual(['A1', 'N40']);
   expect(cellsAt(120, [50, 35], [370, 100])).toEqual(['A38', 'N40']);
+});
+
+test('an entry that breaks its cell’s rule comes back to be changed, or is kept on request', async () => {
+  const after =
+    '<dataValidations><dataValidation type="whole" showErrorMessage="1" sqref="A1">' +
+    '<formula1>1</formula1><formula2>10</formula2></dataValidation></dataValidations>';
+  const { typing, editing, state, cell } = await openDesk(
+    workbookFile({ sheets: { Data: { rows: [[5]], after } } }),
+  );
+  async function answer(label: string) {
+    const question = await vi.waitUntil(() => useNotices.getState().questions[0], { interval: 1 });
+    question.answer(question.options.findIndex((option) => option.label === label));
+  }
+
+  typing.type('50');
+  const saving = editing.whenLanded();
+  await answer('Change it');
+  await expect(saving).rejects.toMatchObject({ code: 'cancelled' });
+  expect(state().typing).toMatchObject({
+    text: '50',
+    cause: 'A1 takes a whole number from 1 to 10.',
+  });
+  expect(editing.store.getState().isDirty).toBe(false);
+
+  typing.finish();
+  await answer('Keep it');
+  expect((await cell('A1')).shown).toBe('50');
+});
+
+test('a cell is put back before its first entry has landed, and none is typed in while rows move', async () => {
+  const { typing, cell, changeLines, state } = await openDesk(oneSheet([[5]]));
+  for (const figure of ['6', '5']) {
+    typing.type(figure);
+    typing.finish();
+  }
+  expect((await cell('A1')).shown).toBe('5');
+
+  const moving = changeLines({ kind: 'insertRows', at: 0, count: 1 });
+  typing.start();
+  expect(state().typing).toBeNull();
+  await moving;
+});
+
+test('a hardware keyboard moves, types, points, stretches, clears and undoes', async () => {
+  const desk = await openDesk(oneSheet([[1, 2]]));
+  const { state, cell, chosen } = desk;
+  const press = (key: string, more = {}) =>
+    (state().typing ? pressInBar : pressOnGrid)(desk, { key, ...more });
+  for (const key of ['ArrowDown', '7', 'Tab', '=', 'ArrowUp']) press(key);
+  expect([chosen(), state().typing?.text]).toEqual(['B2', '=B1']);
+  expect(press('ArrowLeft')).toBe(false);
+  press('Tab');
+  expect([chosen(), (await cell('B2')).shown]).toEqual(['C2', '2']);
+
+  press('ArrowLeft');
+  press('ArrowLeft', { shiftKey: true });
+  press('Delete');
+  expect([(await cell('A2')).typed, (await cell('B2')).typed]).toEqual(['', '']);
+  press('z', { ctrlKey: true });
+  await vi.waitFor(async () => expect((await cell('A2')).typed).toBe('7'));
 });

@@ -191,3 +191,28 @@ test('typing that could not be stored stays, and lands later', async () => {
   expect(field()).toBe('kept');
   expect(await landed()).toEqual(['kept']);
 });
+
+test('Find sees held typing, goes round its matches, and leaves one selected to be typed over', async () => {
+  const { press, writing, here, landed } = await startWriting(p('Rent: 900') + p('Deposit: '));
+  const { finding } = writing;
+  press('900');
+  await finding.search('900');
+  finding.step(-1);
+  expect(finding.store.getState()).toMatchObject({ current: 1, matches: { length: 2 } });
+  writing.onFocus(here().key, here());
+  press('1,800');
+  expect(await landed()).toEqual(['Rent: 900', 'Deposit: 1,800']);
+  expect([finding.store.getState().stage, writing.store.getState().match]).toEqual([
+    'closed',
+    null,
+  ]);
+});
+
+test('leaving during a save waits for it, and then finds nothing to ask about', async () => {
+  const { press, editing, landed } = await startWriting(p(''));
+  press('kept');
+  await landed();
+  void editing.awaitSave(editing.session.save());
+  await editing.whenLanded();
+  expect(editing.store.getState()).toMatchObject({ isDirty: false, hasDraft: false });
+});

@@ -1,7 +1,10 @@
 import type { CellValue } from '@/domain/sheet';
 
-import type { NewAttributes } from '../../xml/build';
+import { type NewAttributes, rewrite } from '../../xml/build';
 import { escapeXml } from '../../xml/escape';
+import { writeXml } from '../../xml/syntax';
+import { isElement } from '../../xml/tree';
+import type { TextRun } from '../model';
 import { readFormula, type StoredCell } from './cells';
 import { isError, storedError } from './errors';
 import { enclose, firstTagOf, prefixOf, tagWith } from './rawTags';
@@ -29,12 +32,20 @@ function writeValue(value: CellValue, p: string): { type: string | undefined; xm
   return value && storedError(value.error) ? as('e', value.error) : { type: undefined, xml: '' };
 }
 
-function writeText(text: string, p: string) {
-  const written = escapeXml(toExcelText(text));
-  return {
-    type: 'inlineStr',
-    xml: `<${p}is><${p}t xml:space="preserve">${written}</${p}t></${p}is>`,
-  };
+function writeText(text: string, runs: readonly TextRun[] | undefined, p: string) {
+  const lettersOf = (one: string) =>
+    `<${p}t xml:space="preserve">${escapeXml(toExcelText(one))}</${p}t>`;
+  // The shared strings, where a run may come from, can have another prefix than the sheet.
+  const formatOf = ({ properties }: TextRun) =>
+    properties
+      ? writeXml(
+          rewrite({ ...properties, prefix: p }, (one) =>
+            isElement(one) ? { ...one, prefix: p } : one,
+          ),
+        )
+      : '';
+  const written = runs?.map((run) => `<${p}r>${formatOf(run)}${lettersOf(run.text)}</${p}r>`);
+  return { type: 'inlineStr', xml: `<${p}is>${written?.join('') ?? lettersOf(text)}</${p}is>` };
 }
 
 const plainCell = (column: number, style: number, value: CellValue, xml: string): StoredCell => ({
@@ -59,12 +70,18 @@ export const isSameValue = (one: CellValue, other: CellValue) =>
   one === other || (isError(one) && isError(other) && one.error === other.error);
 
 /** A constant in place of all that it held. Text goes inline, so the shared strings stay as they are. */
-export function withValue(cell: StoredCell, value: CellValue, style = cell.style): StoredCell {
+export function withValue(
+  cell: StoredCell,
+  value: CellValue,
+  style = cell.style,
+  runs?: readonly TextRun[],
+): StoredCell {
   const { tag, prefix, rest } = takeApart(cell.xml);
-  const written = typeof value === 'string' ? writeText(value, prefix) : writeValue(value, prefix);
+  const written =
+    typeof value === 'string' ? writeText(value, runs, prefix) : writeValue(value, prefix);
   const changes = { s: style || undefined, t: written.type, cm: undefined, vm: undefined };
   const xml = enclose(tagWith(tag, changes), 'c', written.xml + rest);
-  return plainCell(cell.column, style, value, xml);
+  return { ...plainCell(cell.column, style, value, xml), runs };
 }
 
 /** A stale result is shown with a mark, and is left out of the file, where nothing could mark it. */

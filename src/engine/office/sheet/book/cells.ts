@@ -139,7 +139,7 @@ export function createCellReader(
     const cells = (matchUsualCells(rowXml, pattern) ?? parseCells(rowXml)).map((written) => {
       const named = written.name ? columnOf(written.name) : -1;
       if (named >= 0 && named <= column) isInOrder = false;
-      column = named >= 0 ? named : column + 1;
+      column = named >= 0 && named < SHEET_COLUMNS ? named : column + 1;
       if (column >= SHEET_COLUMNS) throw damagedError();
       const sharedString = written.type === 's' && written.value ? +written.value : undefined;
       const rich = sharedString === undefined ? written.inline : strings.at(sharedString);

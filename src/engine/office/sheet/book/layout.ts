@@ -7,6 +7,7 @@ import {
   children,
   flagAttribute,
   numberAttribute,
+  textOf,
   type XmlElement,
 } from '../../xml/tree';
 import type { ColumnSpan } from '../model';
@@ -20,6 +21,10 @@ export const rangeIn = (element: XmlElement | undefined, name = 'ref') =>
 /** Reads a list such as `A1:B2 D4`. */
 export const parseRanges = (list: string): CellRange[] =>
   list.split(/\s+/).flatMap((name) => parseRange(name) ?? []);
+
+/** The cells of a conditional format or a validation. The newer kind lists them in a child. */
+export const rangesOfRule = (rule: XmlElement) =>
+  parseRanges(attribute(rule, 'sqref') ?? textOf(child(rule, 'sqref')));
 
 export const mergesOf = remember((xml: XmlElement) =>
   children(child(xml, 'mergeCells'), 'mergeCell').flatMap((merge) => rangeIn(merge) ?? []),

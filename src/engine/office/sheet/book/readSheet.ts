@@ -5,7 +5,7 @@ import type { Task } from '@/domain/task';
 
 import { readRelationships } from '../../package/relationships';
 import { cutXml } from '../../xml/cut';
-import { damagedError, parseXml } from '../../xml/syntax';
+import { damagedError, parseXml, skipDamaged } from '../../xml/syntax';
 import type { Table } from '../model';
 import { type Book, noAnchors, type Pivot, type Sheet } from './book';
 import { createCellReader } from './cells';
@@ -48,7 +48,8 @@ async function placeRows(pieces: string[], prefix: string, cellsLeft: number, ta
       ? xml.slice(usualOpening.length, xml.indexOf('"', usualOpening.length))
       : attributeIn(firstTagOf(xml), 'r');
     const ofFirstCell = number ?? attributeIn(findTag(xml, 'c'), 'r')?.replace(/\D/g, '');
-    index = Number(ofFirstCell) >= 1 ? Math.floor(Number(ofFirstCell)) - 1 : index + 1;
+    const named = Math.floor(Number(ofFirstCell)) - 1;
+    index = named >= 0 && named < SHEET_ROWS ? named : index + 1;
     if (index >= SHEET_ROWS) throw damagedError();
     if ((cellCount += countCells(xml, cellOpening)) > cellsLeft) throw tooManyCellsError();
 
@@ -78,8 +79,10 @@ async function readTablesAndPivots({ parts }: Book, part: string, task: Task) {
   const [tables, pivots]: [Table[], Pivot[]] = [[], []];
   for (const { kind, target } of (await readRelationships(parts, part, task)).values()) {
     if (!parts.has(target)) continue;
-    const table = kind === 'table' && readTable(target, await parts.readXml(target, task));
-    const pivot = kind === 'pivotTable' && (await readPivot(parts, target, task));
+    const xml = kind === 'table' && (await parts.readXml(target, task).catch(skipDamaged));
+    const table = xml && readTable(target, xml);
+    const pivot =
+      kind === 'pivotTable' && (await readPivot(parts, target, task).catch(skipDamaged));
     if (table) tables.push(table);
     if (pivot) pivots.push(pivot);
   }

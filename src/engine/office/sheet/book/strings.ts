@@ -2,7 +2,7 @@ import type { Task } from '@/domain/task';
 
 import { cutXml } from '../../xml/cut';
 import { unescapeXml } from '../../xml/escape';
-import { parseXml } from '../../xml/syntax';
+import { damagedError, parseXml } from '../../xml/syntax';
 import { child, children, textOf, type XmlElement } from '../../xml/tree';
 import type { TextRun } from '../model';
 import { findTag, prefixOf } from './rawTags';
@@ -73,8 +73,11 @@ export async function readSharedStrings(xml: string, task: Task): Promise<Shared
   const cut = xml.includes('<!') ? await cutXml(xml, 'sst', task) : null;
   const itemAt = cut ? (index: number) => cut.pieces[index] : findItems(xml);
   const known = new Map<number, RichText>();
+  const isWhole = /^<\/?(?:[\w.-]+:)?sst\b/.test(xml.slice(xml.lastIndexOf('<'))) || cut !== null;
 
   function read(item: string | undefined): RichText {
+    // Without the list, or its end, the cells would lose their text and nothing would say so.
+    if (item === undefined && !isWhole) throw damagedError();
     if (item === undefined) return NO_TEXT;
     const plain = PLAIN_ITEM.exec(item);
     return plain ? plainText(plain[1]) : readRichText(parseXml(item));

@@ -4,11 +4,12 @@ import { type Book, draftOf } from '../book/book';
 import { eachFormula } from '../book/rows';
 import type { StoredResults } from '../book/storedResults';
 import { keyOf } from './cellKeys';
+import { dependentsOf } from './dependents';
 import { noCauses } from './jobs';
 import { markPivot } from './outdatePivots';
 import { recalculate } from './recalculate';
 
-/** Works out the results that a file leaves to Excel. That alone changes no part of the file. */
+/** Works out the results that a file leaves to Excel, or that go by the date. The file stays as it is. */
 export async function calculateOnOpening(
   opened: Book,
   results: readonly StoredResults[],
@@ -29,6 +30,7 @@ export async function calculateOnOpening(
     // A pivot's data is no other for having been calculated here.
     book.sheets[sheet.index] = { ...book.sheets[sheet.index], pivots: [] };
   }
+  for (const key of (await dependentsOf(book, task)).dated) causes.outdated.add(key);
   await recalculate(book, causes, task);
   const sheets = book.sheets.map((sheet) => ({
     ...sheet,

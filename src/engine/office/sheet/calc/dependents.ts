@@ -45,6 +45,8 @@ function createDependents() {
   const byBlock = new Map<number, Watched[]>();
   /** Those to look at after any edit. */
   const restless = new Set<CellKey>();
+  /** Those that read the clock. */
+  const dated: CellKey[] = [];
 
   function watch(area: Area, formula: CellKey) {
     const { sheet, top, left, bottom } = area;
@@ -61,12 +63,13 @@ function createDependents() {
 
   function add(book: Book, sheet: number, row: number, cell: StoredCell) {
     const key = keyOf(sheet, row, cell.column);
-    const { areas, isOpenEnded } = precedentsOfCell(book, sheet, row, cell);
+    const { areas, isOpenEnded, usesDate } = precedentsOfCell(book, sheet, row, cell);
     for (const area of areas) watch(area, key);
     book.cellsMade += areas.length;
     // What stood in the way of a spill may be gone after any edit.
     const maySpill = cell.formula!.kind === 'spill' && (cell.isStale || isError(cell.value));
     if (isOpenEnded || maySpill) restless.add(key);
+    if (usesDate) dated.push(key);
   }
 
   /** The function that it gives tells of each range only once, however many of its cells are asked. */
@@ -85,7 +88,7 @@ function createDependents() {
     };
   }
 
-  return { add, restless, startSearch };
+  return { add, restless, dated, startSearch };
 }
 
 const byLayout = new WeakMap<object, Dependents>();

@@ -17,6 +17,10 @@ import { splitFormula } from '../formula/pieces';
 import { faultOfTables } from '../typing/formulaFaults';
 import { styleLike } from './addStyle';
 import { contentAt } from './contentAt';
+import { dropLinks } from './dropLinks';
+import { growTable } from './growTable';
+import { growTotal } from './growTotal';
+import { runsWithText } from './mixedText';
 import { isProtected, PROTECTED, refusalOfCells, refuse } from './refusals';
 import { rewriteCells } from './rewriteCells';
 import { spillMarkOf } from './spillMark';
@@ -54,6 +58,7 @@ async function replaceCells(book: Book, index: number, placed: PlacedCell[], tas
   }
   await handOnShared(book, index, old, task);
   await putCells(book, index, [...emptied, ...placed], task);
+  await dropLinks(book, index, old, task);
 
   const dependents = await dependentsOf(book, task);
   for (const { row, cell } of placed) {
@@ -77,7 +82,9 @@ async function cellAfter(book: Book, edit: CellEdit, task: Task): Promise<Stored
     );
   }
   const wraps = typeof value === 'string' && value.includes('\n');
-  const cell = withValue(old, value, await styleLike(book, old.style, { format, wraps }, task));
+  const style = await styleLike(book, old.style, { format, wraps }, task);
+  const runs = old.runs && typeof value === 'string' ? runsWithText(old.runs, value) : undefined;
+  const cell = withValue(old, value, style, runs);
   if (!formula) return cell;
   refuse(faultOfTables(book, splitFormula(formula), { sheet, ...rangeOfCell(edit) }));
   if (!array) return withFormula(cell, formula);
@@ -89,7 +96,7 @@ async function cellAfter(book: Book, edit: CellEdit, task: Task): Promise<Stored
 
 /** Null if the cell holds that already. */
 export async function setCell(book: Book, edit: CellEdit, task: Task): Promise<Causes | null> {
-  const { sheet, row, column, formula, array, format } = edit;
+  const { sheet, row, column, formula, array, format, joins } = edit;
   const old = contentAt(book, edit);
   const { style } = cellToChange(book.sheets[sheet], row, column);
   const isSame = old.formula === formula && old.array === array;
@@ -98,7 +105,16 @@ export async function setCell(book: Book, edit: CellEdit, task: Task): Promise<C
 
   refuse(refusalOfCells(book, book.sheets[sheet], rangeOfCell(edit), array === 'fixed'));
   await dependentsOf(book, task);
-  return replaceCells(book, sheet, [{ row, cell: await cellAfter(book, edit, task) }], task);
+  const grown = await (joins === 'table'
+    ? growTable(book, edit, task)
+    : joins && growTotal(book, edit, joins === 'totalBelow', task));
+  const cell = await cellAfter(book, edit, task);
+  const causes = await replaceCells(book, sheet, [{ row, cell }], task);
+  for (const key of grown ?? []) {
+    causes.changed.add(key);
+    causes.outdated.add(key);
+  }
+  return causes;
 }
 
 /** Null if they are empty already. */

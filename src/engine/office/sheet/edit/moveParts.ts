@@ -4,27 +4,21 @@ import type { Task } from '@/domain/task';
 import { withoutOrphans } from '../../package/contentTypes';
 import { readRelationships, withoutRelationships } from '../../package/relationships';
 import { rewrite, withAttributes } from '../../xml/build';
-import {
-  child,
-  children,
-  descendants,
-  foreignAttribute,
-  textOf,
-  type XmlElement,
-} from '../../xml/tree';
+import { child, children, foreignAttribute, textOf, type XmlElement } from '../../xml/tree';
 import { type Book, type Pivot, setSheetXml } from '../book/book';
 import { REF } from '../book/errors';
 import { tagWith, withTag } from '../book/rawTags';
 import { withCache } from '../calc/chartCache';
 import { sourceRangeOf } from '../calc/outdatePivots';
 import { chartsOf } from '../calc/refreshCharts';
+import { linkIdsIn } from './dropLinks';
 import { moveDrawing, moveLegacyDrawing } from './moveDrawings';
 import { moveElements } from './moveElements';
 import { refuse } from './refusals';
 import { movedRange, movedText, type Shift } from './shift';
 import { withChangedText } from './xmlChanges';
 
-async function changeTree(
+export async function changeTree(
   book: Book,
   part: string,
   task: Task,
@@ -69,9 +63,6 @@ function moveChart(book: Book, shift: Shift, chart: XmlElement): XmlElement {
     return moved;
   });
 }
-
-const linkIdsIn = (xml: XmlElement) =>
-  descendants(xml, 'hyperlink').flatMap((link) => foreignAttribute(link, 'id') ?? []);
 
 const withoutTables = (xml: XmlElement, ids: string[]) =>
   rewrite(xml, (one) => {

@@ -4,7 +4,7 @@ import type { CellRange } from '@/domain/sheet';
 import { rewrite, withAttributes } from '../../xml/build';
 import { attribute, child, children, foreignName, textOf, type XmlElement } from '../../xml/tree';
 import type { Book } from '../book/book';
-import { parseRanges } from '../book/layout';
+import { rangesOfRule } from '../book/layout';
 import { copiedPieces, joinPieces, type Piece, splitFormula } from '../formula/pieces';
 import { spanOf } from '../formula/references';
 import {
@@ -115,7 +115,7 @@ export function moveRule(book: Book, shift: Shift, sheet: number, old: XmlElemen
     return limit ? withChangedAttributes(one, { val: movedText(book, shift, limit, sheet) }) : one;
   });
   const list = child(rule, 'sqref');
-  const ranges = parseRanges(list ? textOf(list) : (attribute(rule, 'sqref') ?? ''));
+  const ranges = rangesOfRule(rule);
   const holders = holdersIn(rule);
   const formulas = holders.map((holder) => splitFormula(textOf(holder)));
   const variants = ranges.length > 0 && variantsOf(book, shift, sheet, { ranges, formulas });

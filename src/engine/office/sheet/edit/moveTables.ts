@@ -11,7 +11,7 @@ import {
   textOf,
   type XmlElement,
 } from '../../xml/tree';
-import type { Book } from '../book/book';
+import type { Book, Sheet } from '../book/book';
 import { withFormula, withValue } from '../book/cellChanges';
 import { cellToChange, type PlacedCell } from '../book/putCells';
 import { attributeIn, findTag } from '../book/rawTags';
@@ -77,6 +77,20 @@ function movedTable(book: Book, shift: Shift, table: Table, range: CellRange): X
   return withAttributes(xml, { ref: rangeName(range), ...totals });
 }
 
+export function formulasOfNewRows(sheet: Sheet, table: Table, rows: number[]): PlacedCell[] {
+  const { left } = table.range;
+  return tableColumnsOf(table.xml).flatMap((one, at) => {
+    const formula = child(one, 'calculatedColumnFormula');
+    const pieces = splitFormula(textOf(formula));
+    return (pieces.length > 0 ? rows : []).map((row) => {
+      const text = joinPieces(copiedPieces(pieces, row - bodyOf(table).top, 0));
+      const ref = cellName({ row, column: left + at });
+      const kind = flagAttribute(formula, 'array') ? { t: 'array', ref } : {};
+      return { row, cell: withFormula(cellToChange(sheet, row, left + at), text, kind) };
+    });
+  });
+}
+
 /** The headings of new columns, and the formulas that a table's columns give to new rows. */
 function newCellsOf(book: Book, shift: Shift, table: Table): PlacedCell[] {
   const sheet = book.sheets[shift.sheet];
@@ -88,16 +102,7 @@ function newCellsOf(book: Book, shift: Shift, table: Table): PlacedCell[] {
       cell: withValue(cellToChange(sheet, top, column), table.columnNames[column - left]),
     }));
   }
-  return tableColumnsOf(table.xml).flatMap((one, at) => {
-    const formula = child(one, 'calculatedColumnFormula');
-    const pieces = splitFormula(textOf(formula));
-    return (pieces.length > 0 ? lines : []).map((row) => {
-      const text = joinPieces(copiedPieces(pieces, row - bodyOf(table).top, 0));
-      const ref = cellName({ row, column: left + at });
-      const kind = flagAttribute(formula, 'array') ? { t: 'array', ref } : {};
-      return { row, cell: withFormula(cellToChange(sheet, row, left + at), text, kind) };
-    });
-  });
+  return formulasOfNewRows(sheet, table, lines);
 }
 
 /** For a draft whose cells have moved. Gives the cells that its tables gain, and the parts of those gone. */

@@ -18,7 +18,7 @@ export function refuse(reason: string | undefined): void {
   if (reason) throw new AppError('cannotEdit', reason);
 }
 
-function protectionOf(sheet: Sheet) {
+export function protectionOf(sheet: Sheet) {
   const protection = child(sheet.xml, 'sheetProtection');
   return flagAttribute(protection, 'sheet') ? protection : undefined;
 }

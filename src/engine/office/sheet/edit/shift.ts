@@ -31,11 +31,11 @@ export function shiftOf({ kind, sheet, at, count }: LinesEdit): Shift {
   return { sheet, isRows, at, end, distance: isInsert ? count : at - end, lastLine };
 }
 
-export const linesOf = ({ isRows }: Shift, range: CellRange) =>
+export const linesOf = ({ isRows }: Pick<Shift, 'isRows'>, range: CellRange) =>
   isRows ? [range.top, range.bottom] : [range.left, range.right];
 
 export const withLines = <Range extends CellRange>(
-  { isRows }: Shift,
+  { isRows }: Pick<Shift, 'isRows'>,
   range: Range,
   first: number,
   last: number,
@@ -79,7 +79,12 @@ export function isResized(shift: Shift, range: CellRange): boolean {
   return first < shift.end && last >= shift.at;
 }
 
-export const pointsAt = (book: Book, shift: Shift, reference: Reference, ownSheet?: number) =>
+export const pointsAt = (
+  book: Book,
+  shift: Pick<Shift, 'sheet'>,
+  reference: Reference,
+  ownSheet?: number,
+) =>
   !reference.isExternal &&
   (reference.sheetName ? findSheet(book, reference.sheetName) : ownSheet) === shift.sheet;
 

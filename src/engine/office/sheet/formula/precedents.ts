@@ -19,6 +19,7 @@ export interface Precedents {
   isOpenEnded: boolean;
   /** Its result can change when cells only move. */
   usesPlaces: boolean;
+  usesDate: boolean;
   usesLibrary: boolean;
 }
 
@@ -89,6 +90,7 @@ function addFormula(formula: FormulaText, offsets: Offsets, search: Search) {
       if (definition?.isFromLibrary) search.usesLibrary = true;
       if (OPEN_ENDED.has(name)) search.isOpenEnded = true;
       if (TELLING_PLACES.has(name)) search.usesPlaces = true;
+      if (name === 'TODAY' || name === 'NOW') search.usesDate = true;
       if (RESIZING.has(name)) isResizing = true;
     } else if (type === tokenTypes.REF_NAMED) addName(value, search);
     else if (type === tokenTypes.REF_STRUCT) {
@@ -112,6 +114,7 @@ export function precedentsOf(
     areas: [],
     isOpenEnded: false,
     usesPlaces: false,
+    usesDate: false,
     usesLibrary: false,
     book,
     home,

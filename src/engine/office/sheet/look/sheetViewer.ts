@@ -109,7 +109,12 @@ export function createSheetViewer(ports: Pick<EnginePorts, 'fonts'>, workbook: W
     const look = await readSheetLook(book, index, task, shortcuts);
     const made: SheetView = {
       ...(await viewOf(look, task)),
-      settle: async (later) => (shortcuts.wasTaken ? view(index, false, later) : made),
+      async settle(later) {
+        await workbook.settleResults(index, later);
+        const isFinished =
+          !shortcuts.wasTaken && (await workbook.readSheet(index, later)) === look.sheet;
+        return isFinished ? made : view(index, false, later);
+      },
     };
     return made;
   }

@@ -2,6 +2,7 @@ import { SHEET_COLUMNS, SHEET_ROWS } from '@/domain/cellNames';
 import type { Axis } from '@/domain/sheetLook';
 import type { Task } from '@/domain/task';
 
+import { clamp } from '../../drawingMl/units';
 import { child, flagAttribute, numberAttribute } from '../../xml/tree';
 import type { Worksheet } from '../model';
 import { createAxis, type SizedLines } from './axis';
@@ -10,16 +11,19 @@ import { visitRows } from './visitCells';
 import type { WorkbookLook } from './workbookLook';
 
 const USUAL_DIGITS = 8;
+// Excel's own limits.
+const [MOST_DIGITS, TALLEST_ROW_PT] = [256, 409.5];
 // Two pixels at each side, and the gridline.
 const COLUMN_PADDING_PT = 5 * PIXEL_PT;
 
 export function columnsOf(sheet: Worksheet, { digitPt }: WorkbookLook): Axis {
   const usual = child(sheet.xml, 'sheetFormatPr');
+  const widthOf = (digits = 0) => clamp(digits, 0, MOST_DIGITS) * digitPt;
   const usualPt =
-    Math.max(0, numberAttribute(usual, 'defaultColWidth') ?? 0) * digitPt ||
-    (numberAttribute(usual, 'baseColWidth') || USUAL_DIGITS) * digitPt + COLUMN_PADDING_PT;
+    widthOf(numberAttribute(usual, 'defaultColWidth')) ||
+    (widthOf(numberAttribute(usual, 'baseColWidth')) || widthOf(USUAL_DIGITS)) + COLUMN_PADDING_PT;
   const sized = sheet.columns.map(({ first, last, isHidden, widthDigits }) => {
-    const sizePt = widthDigits === undefined ? usualPt : Math.max(0, widthDigits) * digitPt;
+    const sizePt = widthDigits === undefined || widthDigits < 0 ? usualPt : widthOf(widthDigits);
     return { first, last, sizePt: isHidden ? 0 : sizePt };
   });
   return createAxis(
@@ -31,7 +35,7 @@ export function columnsOf(sheet: Worksheet, { digitPt }: WorkbookLook): Axis {
 
 /** Excel shows a row as a whole number of pixels. */
 const inPixels = (heightPt: number) =>
-  Math.max(0, Math.floor(heightPt / PIXEL_PT + 0.01) * PIXEL_PT);
+  clamp(Math.floor(heightPt / PIXEL_PT + 0.01) * PIXEL_PT, 0, TALLEST_ROW_PT);
 
 export async function rowsOf(sheet: Worksheet, book: WorkbookLook, fit: RowFitter, task: Task) {
   const usual = child(sheet.xml, 'sheetFormatPr');

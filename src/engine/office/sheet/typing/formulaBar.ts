@@ -1,7 +1,7 @@
 import { format } from 'numfmt';
 
 import { rangeOfCell } from '@/domain/cellNames';
-import type { CellEdit, CellFacts, CellPlace } from '@/domain/sheet';
+import type { CellFacts, CellPlace, CellValue } from '@/domain/sheet';
 
 import type { Book } from '../book/book';
 import { epochOf, LAST_DAY, SECONDS_PER_DAY } from '../book/dates';
@@ -10,13 +10,12 @@ import { cellAt } from '../book/rows';
 import { show } from '../book/show';
 import { formatOf, GENERAL } from '../book/styles';
 import { type Content, contentAt } from '../edit/contentAt';
-import { refusalOfCells, refuse } from '../edit/refusals';
+import { refusalOfCells } from '../edit/refusals';
 import { tableHeadedBy } from '../edit/tableCells';
-import { LONGEST_TEXT, numberToText } from '../formula/coercions';
+import { numberToText } from '../formula/coercions';
 import { splitFormula } from '../formula/pieces';
 import { barSpelling } from './fileSpelling';
 import { factsOf, type FormatFacts } from './formatFacts';
-import { readFormula } from './typedFormula';
 import { IS_FORMULA, readValue } from './typedValue';
 
 // Excel takes no longer span of time as it is typed.
@@ -24,11 +23,11 @@ const MOST_HOURS = 10_000;
 // Whether text can pass for a date does not depend on the year, so long as it has a 29 February.
 const A_LEAP_YEAR = 2000;
 
-const formatAt = (book: Book, { sheet, row, column }: CellPlace) =>
+export const formatAt = (book: Book, { sheet, row, column }: CellPlace) =>
   formatOf(book, styleAt(book.sheets[sheet], row, column));
 
 /** A table's headings are always text. */
-const factsAt = (book: Book, place: CellPlace) =>
+export const factsAt = (book: Book, place: CellPlace) =>
   factsOf(tableHeadedBy(book, place) ? '@' : formatAt(book, place));
 
 function numberInBar(value: number, { kind }: FormatFacts, is1904: boolean): string {
@@ -42,16 +41,22 @@ function numberInBar(value: number, { kind }: FormatFacts, is1904: boolean): str
   return format(seconds ? `yyyy-mm-dd h${time}` : 'yyyy-mm-dd', value, { epoch1904: is1904 });
 }
 
-function staysText(text: string, cell: FormatFacts, is1904: boolean): boolean {
-  if (cell.kind !== 'text' && IS_FORMULA.test(text)) return false;
+function plainValueOf(text: string, cell: FormatFacts, is1904: boolean) {
   try {
-    return readValue(text, cell, { thisYear: A_LEAP_YEAR, is1904 }).value === text;
+    return readValue(text, cell, { thisYear: A_LEAP_YEAR, is1904 }).value;
   } catch {
-    return false;
+    return undefined;
   }
 }
 
-function textInBar({ value, formula, array }: Content, cell: FormatFacts, is1904: boolean): string {
+const staysText = (text: string, cell: FormatFacts, is1904: boolean) =>
+  (cell.kind === 'text' || !IS_FORMULA.test(text)) && plainValueOf(text, cell, is1904) === text;
+
+export function textInBar(
+  { value, formula, array }: Content,
+  cell: FormatFacts,
+  is1904: boolean,
+): string {
   if (formula) {
     const text = `=${barSpelling(splitFormula(formula))}`;
     return array === 'fixed' ? `{${text}}` : text;
@@ -74,17 +79,11 @@ export function describeCell(book: Book, place: CellPlace): CellFacts {
   };
 }
 
-const withPlainBreaks = (text: string) => text.replace(/\r\n?/g, '\n');
+/** The text that puts a value in a cell. */
+export const textFor = (book: Book, place: CellPlace, value: CellValue) =>
+  textInBar({ value: value ?? undefined }, factsAt(book, place), book.source.is1904);
 
-export function readTyped(book: Book, place: CellPlace, typed: string, thisYear: number): CellEdit {
-  const { is1904 } = book.source;
-  const edit = { kind: 'cell', sheet: place.sheet, row: place.row, column: place.column } as const;
-  const [old, cell, text] = [contentAt(book, place), factsAt(book, place), withPlainBreaks(typed)];
-  // The bar shows 15 digits and whole seconds, where the cell may hold more.
-  if (text === withPlainBreaks(textInBar(old, cell, is1904))) return { ...edit, ...old };
-  if (text.length > LONGEST_TEXT) refuse('A cell holds up to 32,767 characters.');
-  const isFormula =
-    IS_FORMULA.test(text) && (factsOf(formatAt(book, place)).kind !== 'text' || old.formula);
-  if (isFormula) return { ...edit, ...readFormula(book, place, text, cell, old) };
-  return { ...edit, ...readValue(text, cell, { thisYear, is1904 }) };
+/** What a text would be in a cell. One that can be read in two ways stays text. */
+export function valueOfText(book: Book, place: CellPlace, text: string): CellValue {
+  return plainValueOf(text, factsAt(book, place), book.source.is1904) ?? text;
 }

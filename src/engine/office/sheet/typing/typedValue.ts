@@ -11,7 +11,7 @@ const LONGEST_FIGURE = 60;
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 
-export const MARKS_TEXT = /^['‘’]/;
+const MARKS_TEXT = /^['‘’]/;
 export const IS_FORMULA = /^\s*(?:[=＝]\s*\S|\{=[^]*\}\s*$)/;
 
 /** The plain signs for those that phone keyboards and pasted text bring. */
@@ -33,7 +33,7 @@ export const plainSigns = (text: string) =>
 /** What text that is no formula stands for. Whatever is not plainly something else stays as typed. */
 export function readValue(text: string, cell: FormatFacts, calendar: Calendar): Content {
   if (text === '') return {};
-  if (cell.kind === 'text') return { value: text };
+  if (cell.kind === 'text' && !text.startsWith("'=")) return { value: text };
   // A quotation keeps both of its marks.
   if (MARKS_TEXT.test(text) && !/^‘[^]*’/.test(text))
     return text[1] ? { value: text.slice(1) } : {};

@@ -7,6 +7,7 @@ import { findRelated, readRelationships, withRelationship } from '../../package/
 import { element, withAttributes, withChildren } from '../../xml/build';
 import { attribute, child, children, descend, type XmlElement } from '../../xml/tree';
 import type { Deck } from '../deck';
+import { drawingElement } from './drawingElement';
 import { withSlideListed } from './slideList';
 
 const TYPED_IN = new Set([undefined, 'title', 'ctrTitle', 'subTitle', 'body', 'obj']);
@@ -33,9 +34,7 @@ function slideFrom(layout: XmlElement): XmlElement {
   const naming = (id: number, name = '') => make('cNvPr', [], { id, name });
   const shapes = children(descend(layout, 'cSld', 'spTree'), 'sp').flatMap((shape, index) => {
     const placeholder = descend(shape, 'nvSpPr', 'nvPr', 'ph');
-    const { prefix } = descend(shape, 'txBody', 'bodyPr') ?? {};
-    if (!placeholder || prefix === undefined || !TYPED_IN.has(attribute(placeholder, 'type')))
-      return [];
+    if (!placeholder || !TYPED_IN.has(attribute(placeholder, 'type'))) return [];
     const name = attribute(child(child(shape, 'nvSpPr'), 'cNvPr'), 'name');
     return make('sp', [
       make('nvSpPr', [
@@ -44,7 +43,7 @@ function slideFrom(layout: XmlElement): XmlElement {
         make('nvPr', [withAttributes(placeholder, { hasCustomPrompt: undefined })]),
       ]),
       make('spPr'),
-      make('txBody', [element(prefix, 'bodyPr'), element(prefix, 'p')]),
+      make('txBody', [drawingElement(layout, 'bodyPr'), drawingElement(layout, 'p')]),
     ]);
   });
   const group = [make('nvGrpSpPr', [naming(1), make('cNvGrpSpPr'), make('nvPr')]), make('grpSpPr')];

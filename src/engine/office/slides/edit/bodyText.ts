@@ -43,8 +43,11 @@ function locate(paragraphs: XmlElement[], offset: number) {
     if (offset <= length) break;
     offset -= length + 1;
   }
-  return { paragraph: paragraphs[index], ...cutAt(paragraphs[index], offset) };
+  return { index, paragraph: paragraphs[index], ...cutAt(paragraphs[index], offset) };
 }
+
+export const paragraphAt = (body: XmlElement, offset: number) =>
+  locate(children(body, 'p'), offset).index;
 
 /** Puts the parts of a run together again. */
 function joinRuns(before: XmlElement[], after: XmlElement[]): XmlElement[] {

@@ -9,15 +9,25 @@ import {
   withoutRelationships,
 } from '../../package/relationships';
 import { rewrite } from '../../xml/build';
+import { skipDamaged } from '../../xml/syntax';
 import { attribute, descendants, type XmlElement } from '../../xml/tree';
 import type { Deck } from '../deck';
+import { withoutTitleFrom, withSummary } from './properties';
 import { foreignValuesOf, withPartXml } from './references';
-import { isListingOf, withSummary } from './slideList';
+import { isListingOf } from './slideList';
 
-/** A slide zoom holds a picture of the slide that it leads to. */
-const isZoomTo = (id: string, one: XmlElement) =>
-  one.tag === 'AlternateContent' &&
-  descendants(one, 'sldZmObj').some((zoom) => attribute(zoom, 'sldId') === id);
+/** A zoom holds a picture of the slide that it leads to, or of the first slide of a section. */
+function zoomsTo(id: string, presentation: XmlElement) {
+  const section = descendants(presentation, 'section').find(
+    (one) => attribute(descendants(one, 'sldId')[0], 'id') === id,
+  );
+  const leadsThere = (one: XmlElement): boolean =>
+    one.tag.endsWith('ZmObj')
+      ? attribute(one, 'sldId') === id ||
+        (!!section && attribute(one, 'sectionId') === attribute(section, 'id'))
+      : one.children.some(leadsThere);
+  return (one: XmlElement) => one.tag === 'AlternateContent' && leadsThere(one);
+}
 
 /** Its notes, charts and pictures go with it, and so does every link, section entry and show that names it. */
 export async function withoutSlide(deck: Deck, index: number, task: Task) {
@@ -25,26 +35,28 @@ export async function withoutSlide(deck: Deck, index: number, task: Task) {
     throw new AppError('cannotEdit', 'A presentation needs one slide. Add another one first.');
   }
   const { id, partName } = deck.slides[index];
-  let { parts } = deck;
+  const isZoom = zoomsTo(id, deck.presentation);
+  const slide = await deck.parts.readXml(partName, task).catch(skipDamaged);
+  let parts = await withoutTitleFrom(slide, deck.parts, task);
   const idsIn = async (source: string, isWanted: (one: Relationship) => boolean) =>
     [...(await readRelationships(parts, source, task)).values()]
       .filter(isWanted)
       .map((one) => one.id);
 
+  const isShared = deck.slides.some((one, at) => at !== index && one.partName === partName);
   for (const source of parts.names()) {
-    const ids = await idsIn(source, ({ target }) => keyOf(target) === keyOf(partName));
-    if (ids.length === 0) continue;
+    const ids = isShared
+      ? []
+      : await idsIn(source, ({ target }) => keyOf(target) === keyOf(partName));
+    if (ids.length === 0 && keyOf(source) !== keyOf(deck.mainPart)) continue;
     const namesIt = (one: XmlElement) =>
       isListingOf(id)(one) ||
-      isZoomTo(id, one) ||
+      isZoom(one) ||
       foreignValuesOf(one).some((value) => ids.includes(value));
-    const root = rewrite(await parts.readXml(source, task), (one) => (namesIt(one) ? null : one));
-    parts = await withoutRelationships(
-      await withPartXml(parts, source, root, task),
-      source,
-      ids,
-      task,
-    );
+    const old = await parts.readXml(source, task).catch(skipDamaged);
+    const root = old && rewrite(old, (one) => (namesIt(one) ? null : one));
+    if (root) parts = await withPartXml(parts, source, root, task);
+    parts = await withoutRelationships(parts, source, ids, task);
   }
 
   // The file's own thumbnail shows whichever slide came first when it was made.

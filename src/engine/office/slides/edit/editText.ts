@@ -4,8 +4,10 @@ import type { TextChange } from '@/utils/textChange';
 
 import type { Parts } from '../../package/parts';
 import { element, rewrite, withChildren } from '../../xml/build';
-import { child, type XmlElement } from '../../xml/tree';
+import { child, descendants, type XmlElement } from '../../xml/tree';
+import { withAnimationsFollowing } from './animations';
 import { withTextChange } from './bodyText';
+import { drawingElement } from './drawingElement';
 import { withPartXml } from './references';
 
 /**
@@ -20,23 +22,18 @@ export function textOwnersIn(parent: XmlElement, found: XmlElement[] = []): XmlE
   return found;
 }
 
-/** The prefix that a slide gives DrawingML, from the shape's geometry or its text. */
-function drawingPrefixOf(owner: XmlElement): string {
-  const inner = [child(owner, 'txBody'), child(owner, 'spPr')].flatMap(
-    (one) => one?.children ?? [],
-  );
-  return owner.tag === 'tc' ? owner.prefix : (inner.find(({ prefix }) => prefix)?.prefix ?? 'a:');
+/** With a paragraph to type in. */
+function bodyOf(owner: XmlElement, slide: XmlElement): XmlElement {
+  const body =
+    child(owner, 'txBody') ??
+    element(owner.prefix, 'txBody', {}, [drawingElement(slide, 'bodyPr')]);
+  return child(body, 'p')
+    ? body
+    : withChildren(body, [...body.children, drawingElement(slide, 'p')]);
 }
 
-function withChanges(owner: XmlElement, changes: TextChange[]): XmlElement {
-  const prefix = drawingPrefixOf(owner);
+function withBody(owner: XmlElement, body: XmlElement): XmlElement {
   const old = child(owner, 'txBody');
-  const begun = old ?? element(owner.prefix, 'txBody', {}, [element(prefix, 'bodyPr')]);
-  const whole = child(begun, 'p')
-    ? begun
-    : withChildren(begun, [...begun.children, element(prefix, 'p')]);
-  const body = changes.reduce(withTextChange, whole);
-
   const all = [...owner.children];
   const at = all.findIndex(({ tag }) => tag === 'txBody' || tag === 'tcPr' || tag === 'extLst');
   all.splice(at < 0 ? all.length : at, old ? 1 : 0, body);
@@ -53,11 +50,13 @@ export async function withText(
   const slide = await parts.readXml(slidePart, task);
   const owner = textOwnersIn(slide)[box];
   if (!owner) throw new AppError('cannotEdit', 'That text box is no longer on the slide.');
-  const changed = withChanges(owner, changes);
-  return withPartXml(
-    parts,
-    slidePart,
-    rewrite(slide, (one) => (one === owner ? changed : one)),
-    task,
-  );
+  let [animated, body] = [slide, bodyOf(owner, slide)];
+  const isAnimated = descendants(slide, 'txEl').length > 0;
+  for (const change of changes) {
+    const next = withTextChange(body, change);
+    if (isAnimated) animated = withAnimationsFollowing(animated, owner, [body, next], change);
+    body = next;
+  }
+  const changed = rewrite(animated, (one) => (one === owner ? withBody(owner, body) : one));
+  return withPartXml(parts, slidePart, changed, task);
 }

@@ -1,3 +1,4 @@
+import type { Point } from '@/domain/drawing';
 import { AppError } from '@/domain/errors';
 import type { EnginePorts } from '@/domain/ports';
 import type { StoredPath } from '@/domain/ports/files';
@@ -7,6 +8,7 @@ import { countOf } from '@/utils/wording';
 
 import { createTypesetter } from '../../../typeset/typesetter';
 import { orElse } from '../../drawingMl/orElse';
+import { clamp } from '../../drawingMl/units';
 import { openPackage } from '../../package/openPackage';
 import type { Parts } from '../../package/parts';
 import { child } from '../../xml/tree';
@@ -17,7 +19,7 @@ import { textOfBody } from './bodyText';
 import { withoutSlide } from './deleteSlide';
 import { withSlideDuplicated } from './duplicateSlide';
 import { textOwnersIn, withText } from './editText';
-import { withSlideMoved } from './slideList';
+import { withDistinctIds, withSlideMoved } from './slideList';
 
 const LABELS = new Map(
   Object.entries({
@@ -62,7 +64,9 @@ export async function openPresentation(
   path: StoredPath,
   openingTask: Task,
 ): Promise<OpenPresentation> {
-  let deck = await readDeck(await openPackage(files, path, 'pptx', openingTask), openingTask);
+  const opened = await readDeck(await openPackage(files, path, 'pptx', openingTask), openingTask);
+  let deck = await readDeck({ ...opened, parts: withDistinctIds(opened) }, openingTask);
+  const { widthPt, heightPt } = deck.size;
   const typesetter = createTypesetter(fonts);
   const shown = new WeakMap<object, ShownSlide>();
   const ownersOn = ({ parts, slides }: Deck, slide: number, task: Task) =>
@@ -89,7 +93,10 @@ export async function openPresentation(
           label: labelOf(one),
           text: textOfBody(one.body),
           isPrompt: one.prompt !== undefined,
-          corners: one.corners,
+          corners: one.corners.map(([x, y]): Point => [
+            clamp(x || 0, 0, widthPt),
+            clamp(y || 0, 0, heightPt),
+          ]),
         };
       });
       const { page, title, isHidden } = drawn;

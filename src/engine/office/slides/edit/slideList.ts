@@ -1,11 +1,18 @@
 import type { Task } from '@/domain/task';
 
-import { PACKAGE_ROOT } from '../../package/partNames';
 import type { Parts } from '../../package/parts';
-import { findRelated, withRelationship } from '../../package/relationships';
+import { withRelationship } from '../../package/relationships';
 import { rewrite, withAttributes, withChildren } from '../../xml/build';
-import { attribute, children, descendants, foreignName, type XmlElement } from '../../xml/tree';
+import {
+  attribute,
+  child,
+  children,
+  descendants,
+  foreignName,
+  type XmlElement,
+} from '../../xml/tree';
 import type { Deck } from '../deck';
+import { withSummary } from './properties';
 
 // Slides' ids start here, and masters' and layouts' at 2^31.
 const LEAST_ID = 256;
@@ -58,24 +65,30 @@ export function withSlideMoved(
   return parts.with({ [mainPart]: moved });
 }
 
-/** The file's summary counts the slides and lists their titles. PowerPoint writes it afresh. */
-export async function withSummary(parts: Parts, slideCount: number, task: Task): Promise<Parts> {
-  const name =
-    (await findRelated(parts, PACKAGE_ROOT, 'extended-properties', task)) ??
-    (await findRelated(parts, PACKAGE_ROOT, 'extendedProperties', task));
-  if (name === undefined) return parts;
-  const summary = await parts.readXml(name, task);
-  const facts = children(summary)
-    .filter(({ tag }) => tag !== 'TitlesOfParts' && tag !== 'HeadingPairs')
-    .map((one) => (one.tag === 'Slides' ? withChildren(one, [String(slideCount)]) : one));
-  return parts.with({ [name]: withChildren(summary, facts) });
-}
-
-function freeIdIn({ slides }: Deck): string {
+function freeIdAmong(slides: readonly { id: string }[]): string {
   const taken = new Set(slides.map(({ id }) => Number(id)));
   let id = [...taken].reduce((most, one) => Math.max(most, one + 1), LEAST_ID);
   if (!(id <= MOST_ID)) for (id = LEAST_ID; taken.has(id);) id++;
   return String(id);
+}
+
+/** Edits and the screen know a slide by its id, so one that a damaged file repeats gets a new one. */
+export function withDistinctIds({ parts, mainPart, presentation, slides }: Deck): Parts {
+  const [taken, seen] = [new Set(slides.map(({ id }) => id)), new Set<string>()];
+  if (taken.size === slides.length && !taken.has('')) return parts;
+  const listings = new Set(children(child(presentation, 'sldIdLst'), 'sldId'));
+  let next = LEAST_ID;
+  const mended = rewrite(presentation, (one) => {
+    if (!listings.has(one)) return one;
+    const id = attribute(one, 'id');
+    if (id && !seen.has(id)) {
+      seen.add(id);
+      return one;
+    }
+    while (taken.has(String(next))) next++;
+    return withAttributes(one, { id: next++ });
+  });
+  return parts.with({ [mainPart]: mended });
 }
 
 /** Lists a new slide part after the slide at `after`. */
@@ -88,7 +101,7 @@ export async function withSlideListed(deck: Deck, partName: string, after: numbe
     task,
   );
   const listed = besideEachListing(presentation, slides[after].id, 'after', (neighbour) =>
-    listingLike(neighbour, freeIdIn(deck), related.id),
+    listingLike(neighbour, freeIdAmong(slides), related.id),
   );
   return withSummary(related.parts.with({ [mainPart]: listed }), slides.length + 1, task);
 }

@@ -1,7 +1,9 @@
 import type { Task } from '@/domain/task';
+import type { FindOptions, ShownParagraph, Stretch } from '@/domain/word';
 
 import { unescapeXml } from '../../xml/escape';
-import { elementOf, type Leaf } from './body/outline';
+import { skipDamaged } from '../lazyChildren';
+import { type Content, elementOf, type Leaf } from './body/outline';
 import { flatten, textOfAtoms } from './inline/atoms';
 
 const UNSEEN = '[\\u00ad\\u200b-\\u200f\\u2060\\ufeff]';
@@ -20,12 +22,37 @@ function patternOf(letter: string): string {
 }
 
 const lettersOf = (text: string) =>
-  text.normalize('NFC').replace(/[\s'"\-\u00ad\u2000-\u206f\ufeff]/g, '');
+  text
+    .normalize('NFC')
+    .toUpperCase()
+    .replace(/[\s'"\-\u00ad\u2000-\u206f\ufeff]/g, '');
 
-export async function findText(paragraphs: readonly Leaf[], wanted: string, task: Task) {
-  if (wanted === '') return null;
+function textIn(content: Content): string {
+  try {
+    return textOfAtoms(flatten(elementOf(content)).atoms);
+  } catch (error) {
+    return skipDamaged(error) ?? '';
+  }
+}
+
+function isShown({ spans, isAbsent }: ShownParagraph, start: number, end: number): boolean {
+  let offset = 0;
+  return (
+    !isAbsent &&
+    spans.some(({ text, length }) => (offset += length) > start && offset - length < end && text)
+  );
+}
+
+export async function findText(
+  paragraphs: readonly Leaf[],
+  show: (key: number) => ShownParagraph,
+  { wanted, matchesCase, most }: FindOptions & { wanted: string },
+  task: Task,
+) {
+  const found: (Stretch & { text: string })[] = [];
+  if (wanted === '') return found;
   const letters = Array.from(wanted.normalize('NFC').replace(/\s+/g, ' '), patternOf);
-  const pattern = new RegExp(letters.join(`${UNSEEN}*`));
+  const pattern = new RegExp(letters.join(`${UNSEEN}*`), matchesCase ? 'g' : 'gi');
   const needed = lettersOf(wanted);
 
   /** Rules most paragraphs out without parsing them. */
@@ -34,12 +61,13 @@ export async function findText(paragraphs: readonly Leaf[], wanted: string, task
     return text.includes(needed) || HOLDS_OTHER_TEXT.test(xml);
   }
 
-  for (const [paragraph, { content }] of paragraphs.entries()) {
+  for (const [paragraph, { key, content }] of paragraphs.entries()) {
     await task.checkpoint();
-    if (!mayHold(content.xml)) continue;
-    const match = pattern.exec(textOfAtoms(flatten(elementOf(content)).atoms));
-    if (!match) continue;
-    return { paragraph, start: match.index, end: match.index + match[0].length, text: match[0] };
+    for (const match of mayHold(content.xml) ? textIn(content).matchAll(pattern) : []) {
+      const [start, end] = [match.index, match.index + match[0].length];
+      if (!isShown(show(key), start, end)) continue;
+      if (found.push({ paragraph, start, end, text: match[0] }) === most) return found;
+    }
   }
-  return null;
+  return found;
 }

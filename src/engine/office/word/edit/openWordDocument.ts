@@ -17,7 +17,6 @@ import { removeLeftovers } from './parts/leftovers';
 import { findExceptions, readProtection } from './protection';
 import { createIdSource, createRevisions } from './revisions';
 import { findText } from './find';
-import { glanceAt } from './view/counts';
 import { createView } from './view/createView';
 import type { DrawObject } from './view/objects';
 import { readStories } from './view/stories';
@@ -52,7 +51,7 @@ export async function openWordDocument(
     return (drawer ??= createDrawer(ports.fonts, context))(object, task);
   };
   const stories = await readStories(body, context, openingTask);
-  const { relist, recount, ...view } = createView({ file, tables, stories, draw });
+  const { follow, ...view } = createView({ file, tables, stories, draw });
   const readBody = () => createBodyChange().xmlOf(body);
   const nextId = createIdSource(readBody);
   let place: Stretch = { paragraph: 0, start: 0, end: 0 };
@@ -60,13 +59,11 @@ export async function openWordDocument(
 
   function toStep(draft: Draft, before: Stretch, after: Stretch): Step {
     function swap(now: Stretch, more: number) {
-      const changed = draft.body.swap();
       [file.parts, draft.parts] = [draft.parts, file.parts];
       [file.context, draft.context] = [draft.context, file.context];
       [place, exceptions] = [now, undefined];
       appliedCount += more;
-      if (draft.body.movesBlocks()) relist();
-      else if (changed.some(([old, fresh]) => glanceAt(old) !== glanceAt(fresh))) recount();
+      follow(draft.body.swap());
     }
     return { apply: async () => swap(after, 1), revert: async () => swap(before, -1) };
   }
@@ -95,7 +92,8 @@ export async function openWordDocument(
     restriction,
     prepare,
     lastPlace: () => place,
-    find: (text, task) => findText(file.paragraphs, text, task),
+    find: (wanted, options, task) =>
+      findText(file.paragraphs, view.paragraph, { ...options, wanted }, task),
     write(target, task) {
       const changes = appliedCount > 0 ? { [mainPart]: readBody() } : {};
       return file.parts.with(changes).write(ports.files, target, task);

@@ -107,6 +107,73 @@ test('a deleted slide leaves no text, section entry, link, show, title or thumbn
   expect(partText(saved, 'app.xml')).toContain('<Slides>4</Slides>');
 });
 
+const changing = (changes: Record<string, (xml: string) => string>) =>
+  zipOf({
+    ...partsIn(TALK),
+    ...Object.fromEntries(
+      Object.entries(changes).map(([name, change]) => [name, change(toText(partsIn(TALK)[name]))]),
+    ),
+  });
+
+test('a deleted slide takes with it the title and links that it gave the file’s properties', async () => {
+  const [[title]] = await textsOf(await open(TALK));
+  const titled = changing({
+    '_rels/.rels': (xml) =>
+      xml.replace(
+        '</Rel',
+        '<Relationship Id="a" Type="a/core-properties" Target="core.xml"/><Relationship Id="b" Type="a/extended-properties" Target="app.xml"/>$&',
+      ),
+    'core.xml': () => `<core><title>${title}</title><subject>Kept</subject></core>`,
+    'app.xml': () => '<Properties><HLinks>quagga</HLinks></Properties>',
+  });
+  expect(partText(await edited(titled, { kind: 'delete', slide: 1 }), 'core.xml')).toContain(title);
+  const saved = await edited(titled, { kind: 'delete', slide: 0 });
+  expect(partText(saved, 'core.xml')).toContain('<core><subject>Kept</subject></core>');
+  expect(allText(saved)).not.toContain('quagga');
+});
+
+test('an animation follows its paragraph, and names none that is gone', async () => {
+  const name = 'ppt/slides/slide2.xml';
+  const body = (await textsOf(await open(TALK)))[1][1];
+  const id = [...partText(TALK, name).matchAll(/<p:nvSpPr><p:cNvPr id="(\d+)"/g)][1][1];
+  const target = `<p:spTgt spid="${id}"><p:txEl><p:pRg st="2" end="2"/></p:txEl></p:spTgt>`;
+  const animated = changing({
+    [name]: (xml) => xml.replace('</p:sld>', `<p:timing>${target}</p:timing>$&`),
+  });
+  expect(partText(await edited(animated, typing(1, 1, 'New\n')), name)).toContain('st="3" end="3"');
+  const changes = [{ start: 0, end: body.length, text: 'Only this' }];
+  const emptied = await edited(animated, { kind: 'text', slide: 1, box: 1, changes });
+  expect(partText(emptied, name)).toContain('st="0" end="0"');
+});
+
+test('a new slide is sound where each list is typed by name, and DrawingML is declared in place', async () => {
+  const lists = namesIn(TALK, /\.rels$/).map(
+    (name) => `<Override PartName="/${name}" ContentType="a/b"/>`,
+  );
+  const inPlace = (xml: string) => {
+    const [declaration] = / xmlns:a="[^"]*"/.exec(xml)!;
+    return xml.replace(declaration, '').replace(/<a:\w+/g, `$&${declaration}`);
+  };
+  const odd = changing({
+    '[Content_Types].xml': (xml) => xml.replace(/<Default Extension="rels"[^>]*>/, lists.join('')),
+    'ppt/slideLayouts/slideLayout2.xml': inPlace,
+  });
+  const saved = await edited(odd, { kind: 'add', slide: 1 });
+  expect(partText(saved, 'ppt/slides/slide6.xml')).toContain('<a:p xmlns:a=');
+});
+
+test('slides that share an id or have lost their part can be told apart and deleted', async () => {
+  const broken = changing({
+    'ppt/presentation.xml': (xml) =>
+      xml.replace(/<p:sldId (id="\d+")[^>]*>/, '<p:sldId $1 r:id="gone"/>$&$&'),
+  });
+  expect(new Set((await open(broken)).slideIds()).size).toBe(7);
+  const first = { kind: 'delete', slide: 0 } as const;
+  expect(await textsOf(await open(await edited(broken, first, first)))).toEqual(
+    await textsOf(await open(TALK)),
+  );
+});
+
 test('a new presentation takes a title, and then a slide with a title and bullets', async () => {
   await (await newPackage(BLANK_PRESENTATION, task)).write(files, 'data/blank', task);
   const blank = await files.read('data/blank');

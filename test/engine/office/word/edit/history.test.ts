@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 
-import type { WordEdit } from '@/domain/word';
+import type { OpenWordDocument, WordBlock, WordEdit } from '@/domain/word';
 
 import { createDice } from '../../../../../dev/bench/corners/scenes/dice';
 import { changedParts } from '../../../../support/officePackages';
 import { randomWordEdit, skipRefusal } from '../../../../support/randomWordEdits';
-import { openBody, openWord } from '../../../../support/wordEditing';
+import { control, openBody, openWord, p } from '../../../../support/wordEditing';
 import { wordFaults } from '../../../../support/wordFaults';
 import { RICH_BODY, RICH_PARTS, TRACKING } from './richDocument';
 
@@ -40,3 +40,30 @@ test.each([...EDIT_COUNTS.entries()])(
     expect(await word.body()).toContain(RICH_BODY);
   },
 );
+
+const outlineOf = (file: OpenWordDocument, blocks: WordBlock[] = file.blocks()): unknown[] =>
+  blocks.map(({ kind, key }) => {
+    if (kind === 'table')
+      return file
+        .table(key)
+        .rows.flat()
+        .map((cell) => outlineOf(file, cell.blocks));
+    const { list, notes } = file.paragraph(key);
+    return [file.indexOf(key), list?.label, notes.map(({ label }) => label)].join();
+  });
+
+test('after any edits and reverts, blocks and numbers are those of the same file opened anew', async () => {
+  const numbering =
+    '<w:abstractNum w:abstractNumId="1"><w:lvl w:ilvl="0"><w:start w:val="1"/><w:numFmt w:val="decimal"/>' +
+    '<w:lvlText w:val="%1."/></w:lvl></w:abstractNum><w:num w:numId="1"><w:abstractNumId w:val="1"/></w:num>';
+  const items = p('Item', '<w:numPr><w:numId w:val="1"/></w:numPr>').repeat(30);
+  const word = await openBody(items + RICH_BODY + control('', items), { ...RICH_PARTS, numbering });
+  const dice = createDice(1);
+  for (let count = 1; count <= 200; count++) {
+    if (dice.chance(0.2)) await word.steps.pop()?.revert(word.task);
+    else await word.edit(randomWordEdit(word.file, dice)).catch(skipRefusal);
+    const outline = outlineOf(word.file);
+    if (count % 10 === 0)
+      expect(outline).toEqual(outlineOf((await openWord(await word.save())).file));
+  }
+});

@@ -131,11 +131,12 @@ test('a control outlasts its text, and takes Enter as a line break', async () =>
 
 test('text is found across runs and in tables, however its spaces and quotes are written', async () => {
   const cell = p(run('The ten') + field('PAGE', 'ant’s') + run('\u00a0Text here'));
-  const { file, task } = await openBody(p('Rent') + table([cell]));
-  expect(await file.find("tenant's Text here", task)).toMatchObject({
-    paragraph: 1,
-    start: 4,
-    end: 22,
-  });
-  expect(await file.find('PAGE', task)).toBeNull();
+  const { file, task } = await openBody(
+    p(run('Rent') + run('hidden', '<w:vanish/>')) + table([cell]),
+  );
+  const find = (text: string, matchesCase = true) =>
+    file.find(text, { matchesCase, most: 9 }, task);
+  expect(await find("tenant's Text here")).toMatchObject([{ paragraph: 1, start: 4, end: 22 }]);
+  expect([await find('PAGE'), await find('rent'), await find('hidden')]).toEqual([[], [], []]);
+  expect(await find('rent', false)).toHaveLength(1);
 });

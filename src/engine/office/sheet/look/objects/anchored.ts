@@ -5,6 +5,7 @@ import type { Task } from '@/domain/task';
 import { resolvedChildren } from '../../../drawingMl/alternateContent';
 import { clamp, EMU_PER_POINT, pointsAttribute } from '../../../drawingMl/units';
 import { findRelated } from '../../../package/relationships';
+import { damagedError } from '../../../xml/syntax';
 import {
   attribute,
   child,
@@ -73,6 +74,7 @@ function areaOfAnchor(anchor: XmlElement | undefined, lines: Lines): Box {
 export async function readAnchored(sheet: Worksheet, lines: Lines, book: WorkbookLook, task: Task) {
   const { parts } = book.workbook;
   const part = await findRelated(parts, sheet.part, 'drawing', task);
+  if (part === undefined && child(sheet.xml, 'drawing')) throw damagedError();
   if (part === undefined) return [];
   return resolvedChildren(await parts.readXml(part, task)).flatMap((anchor): Floating[] => {
     const object = resolvedChildren(anchor).find(({ tag }) => !PLACING_TAGS.includes(tag));

@@ -2,7 +2,7 @@ import { memoize } from '@/utils/memoize';
 
 import { parseXml } from '../../../xml/syntax';
 import type { WordContext } from '../../context';
-import { createListCounter, type ListLabel } from '../../listCounter';
+import { createListCounter, type ListLabel, newTally, type Tally } from '../../listCounter';
 import type { Content, Leaf } from '../body/outline';
 
 /** What a paragraph owes to those before it. */
@@ -16,6 +16,9 @@ export interface Count {
 const PROPERTIES = /^<[^>]*>\s*<(?:[\w.-]+:)?pPr>([^]*?)<\/?(?:[\w.-]+:)?(?:[pr]Pr|sectPr)/;
 const LIST_PROPERTY = /<(?:[\w.-]+:)?(?:pStyle|ilvl|numId)\s[^>]*?(?=\/?>)/g;
 const NOTE = /[<:](foot|end)noteReference\s(?![^>]*customMarkFollows=["'](?:1|true|on))/g;
+
+// After an edit, counting starts again at the last stop before it.
+const PARAGRAPHS_PER_STOP = 32;
 
 const glances = new WeakMap<Content, string>();
 
@@ -33,9 +36,11 @@ export function glanceAt(content: Content): string {
 }
 
 /** Counts lists and notes only as far as it is asked to. */
-export function createCounts(paragraphs: readonly Leaf[], context: WordContext) {
-  const labelOf = createListCounter(context.numbering);
+export function createCounts(paragraphs: () => readonly Leaf[], context: WordContext) {
   const counts: Count[] = [];
+  const stops: { tally: Tally; notesBefore: Count['notesBefore'] }[] = [];
+  let tally = newTally();
+  let labelOf = createListCounter(context.numbering, tally);
   let notesBefore = { footnote: 0, endnote: 0 };
   const readGlance = memoize((glance: string) => {
     const [notes] = glance.split('<', 1);
@@ -48,15 +53,30 @@ export function createCounts(paragraphs: readonly Leaf[], context: WordContext) 
     };
   });
 
-  return (index: number): Count | undefined => {
-    while (counts.length <= Math.min(index, paragraphs.length - 1)) {
-      const glance = glanceAt(paragraphs[counts.length].content);
-      const { styleId, format, footnotes, endnotes } = readGlance(glance);
-      counts.push({ styleId, label: labelOf(format), notesBefore });
-      if (footnotes + endnotes === 0) continue;
-      const { footnote, endnote } = notesBefore;
-      notesBefore = { footnote: footnote + footnotes, endnote: endnote + endnotes };
+  function countOne({ content }: Leaf) {
+    if (counts.length % PARAGRAPHS_PER_STOP === 0) {
+      stops[counts.length / PARAGRAPHS_PER_STOP] ??= { tally: newTally(tally), notesBefore };
     }
-    return counts[index];
+    const { styleId, format, footnotes, endnotes } = readGlance(glanceAt(content));
+    counts.push({ styleId, label: labelOf(format), notesBefore });
+    if (footnotes + endnotes === 0) return;
+    const { footnote, endnote } = notesBefore;
+    notesBefore = { footnote: footnote + footnotes, endnote: endnote + endnotes };
+  }
+
+  return {
+    context,
+    at(index: number): Count | undefined {
+      const all = paragraphs();
+      while (counts.length <= Math.min(index, all.length - 1)) countOne(all[counts.length]);
+      return counts[index];
+    },
+    forgetFrom(index: number) {
+      if (index < 0 || index >= counts.length) return;
+      const last = Math.floor(index / PARAGRAPHS_PER_STOP);
+      [stops.length, counts.length] = [last + 1, last * PARAGRAPHS_PER_STOP];
+      [tally, notesBefore] = [newTally(stops[last].tally), stops[last].notesBefore];
+      labelOf = createListCounter(context.numbering, tally);
+    },
   };
 }

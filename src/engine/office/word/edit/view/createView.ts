@@ -1,37 +1,62 @@
-import type { ShownParagraph, ShownTable, WordBlock } from '@/domain/word';
+import type { ShownParagraph } from '@/domain/word';
 import { memoize } from '@/utils/memoize';
 
 import { skipDamaged } from '../../lazyChildren';
-import { type Content, elementOf, type Leaf, paragraphsIn } from '../body/outline';
+import type { Swapped } from '../body/change';
+import {
+  type Branch,
+  type Content,
+  elementOf,
+  type Item,
+  type Leaf,
+  paragraphsIn,
+  WRAPPERS,
+} from '../body/outline';
 import { w } from '../markup';
-import { createCounts } from './counts';
+import { createCounts, glanceAt } from './counts';
+import { createListing } from './listing';
 import { type Neighbourhood, showParagraph, type Viewed } from './showParagraph';
 
 const DAMAGED = { kind: 'note', label: 'Damaged paragraph', text: 'It is kept as it is.' } as const;
 
-/** What the screen reads. Typing within a paragraph costs it that paragraph alone. */
+const isInBody = ({ tag, parent }: Branch): boolean =>
+  !parent || (WRAPPERS.includes(tag) && isInBody(parent));
+
+/** What the screen reads. An edit costs it the paragraphs that changed, however many others there are. */
 export function createView(viewed: Viewed) {
   const { file, tables, stories } = viewed;
+  const { header, footer } = stories;
   // A paragraph that is gone stays here, as the screen may ask for it once more.
-  const places = new Map<number, { leaf: Leaf; index: number }>();
+  const leaves = new Map<number, Leaf>();
   const shown = new WeakMap<Content, { around: string; paragraph: ShownParagraph }>();
-  let countAt: ReturnType<typeof createCounts>;
-  let tableOf: (key: number) => ShownTable;
-  let blocks: WordBlock[] | undefined;
+  let counts = createCounts(() => file.paragraphs, file.context);
+  let tableOf = memoize(tables.show);
 
-  const recount = () => void (countAt = createCounts(file.paragraphs, file.context));
-
-  function relist() {
-    file.paragraphs = paragraphsIn(file.body);
-    file.paragraphs.forEach((leaf, index) => places.set(leaf.key, { leaf, index }));
-    tableOf = memoize(tables.show);
-    blocks = undefined;
-    recount();
+  function meetParagraphs(item: Item) {
+    const found = paragraphsIn(item);
+    for (const leaf of found) leaves.set(leaf.key, leaf);
+    return found;
   }
+  const paragraphs = createListing(meetParagraphs(file.body), meetParagraphs);
+  const blocks = createListing(
+    header.concat(tables.blocksIn(file.body), footer),
+    tables.blocksOf,
+    footer.length,
+  );
+  const { indexOf } = paragraphs;
+  file.paragraphs = paragraphs.all();
 
-  function indexOf(key: number) {
-    const index = places.get(key)?.index ?? -1;
-    return file.paragraphs[index]?.key === key ? index : -1;
+  function follow({ rewritten, moves }: Swapped) {
+    if (counts.context !== file.context) counts = createCounts(() => file.paragraphs, file.context);
+    for (const move of moves) {
+      counts.forgetFrom(paragraphs.follow(move));
+      if (isInBody(move.branch)) blocks.follow(move);
+      else tableOf = memoize(tables.show);
+    }
+    file.paragraphs = paragraphs.all();
+    for (const { leaf, old } of rewritten) {
+      if (glanceAt(old) !== glanceAt(leaf.content)) counts.forgetFrom(indexOf(leaf.key));
+    }
   }
 
   function showOrLabel(leaf: Leaf, around: Neighbourhood): ShownParagraph {
@@ -45,10 +70,10 @@ export function createView(viewed: Viewed) {
   }
 
   function paragraph(key: number) {
-    const { leaf } = places.get(key)!;
+    const leaf = leaves.get(key)!;
     const index = indexOf(key);
-    const count = countAt(index);
-    const styleIds = [index - 1, index + 1].map((at) => countAt(at)?.styleId);
+    const count = counts.at(index);
+    const styleIds = [index - 1, index + 1].map((at) => counts.at(at)?.styleId);
     const { footnote, endnote } = count?.notesBefore ?? {};
     const around = [count?.label?.text, footnote, endnote, ...styleIds].join();
     let known = shown.get(leaf.content);
@@ -59,17 +84,13 @@ export function createView(viewed: Viewed) {
     return known.paragraph;
   }
 
-  relist();
   return {
-    /** After paragraphs came or went. */
-    relist,
-    /** After one changed its style, its list or its notes. */
-    recount,
+    follow,
     indexOf,
     paragraph,
     table: (key: number) => tableOf(key),
-    blocks: () => (blocks ??= stories.header.concat(tables.blocksIn(file.body), stories.footer)),
-    blockKeyOf: (key: number) => tables.blockKeyOf(places.get(key)!.leaf),
+    blocks: blocks.all,
+    blockKeyOf: (key: number) => tables.blockKeyOf(leaves.get(key)!),
     paragraphCount: () => file.paragraphs.length,
     keyAt: (index: number) => file.paragraphs[index]?.key,
   };

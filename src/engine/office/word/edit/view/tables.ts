@@ -7,7 +7,7 @@ import type { WordContext } from '../../context';
 import { skipDamaged } from '../../lazyChildren';
 import type { Cell } from '../../model';
 import { readTable } from '../../table';
-import { type Branch, enclosing, type Item, leafIn, unwrapped } from '../body/outline';
+import { type Branch, enclosing, type Item, leafIn, unwrapped, WRAPPERS } from '../body/outline';
 import { w } from '../markup';
 import { measureColumns } from './columns';
 import { rulesOf } from './looks';
@@ -82,7 +82,7 @@ export function createTables(context: WordContext) {
     return index < 0 ? undefined : rows[index - (index % ROWS_PER_BLOCK)];
   });
 
-  const blocksOf = memoize((item: Item): WordBlock[] => {
+  const ownBlocksOf = memoize((item: Item): WordBlock[] => {
     const { key } = item;
     if (item.tag === 'p') return [{ kind: 'paragraph', key }];
     if (FOREIGN.includes(item.tag))
@@ -92,7 +92,9 @@ export function createTables(context: WordContext) {
     for (const row of starts) firstRows.set(row.key, row);
     return starts.map((row) => ({ kind: 'table', key: row.key }));
   });
-  const blocksIn = (story: Branch) => unwrapped(story).flatMap((item) => blocksOf(item));
+  const blocksIn = (story: Branch) => unwrapped(story).flatMap((item) => ownBlocksOf(item));
+  const blocksOf = (item: Item) =>
+    item.items && WRAPPERS.includes(item.tag) ? blocksIn(item) : ownBlocksOf(item);
 
   function show(key: number): ShownTable {
     const { table, format, rows, branches, isFirst, isLast } = readBlock(firstRows.get(key)!);
@@ -139,5 +141,5 @@ export function createTables(context: WordContext) {
   const shadingAround = (item: Item | null): string | null =>
     item && (cellAround(item)?.format.shading ?? shadingAround(enclosing(item, 'tc')));
 
-  return { blocksIn, blockKeyOf, show, cellAround, shadingAround };
+  return { blocksIn, blocksOf, blockKeyOf, show, cellAround, shadingAround };
 }
