@@ -1,10 +1,10 @@
 import type { Sql } from './database';
 
-/** Oldest first, without the first `skipped`. */
-export async function selectOfficeEdits(sql: Sql, documentId: string, skipped = 0) {
+/** Oldest first. */
+export async function selectOfficeEdits(sql: Sql, documentId: string) {
   const rows = await sql.all<{ edit: string }>(
-    'SELECT edit FROM officeEdits WHERE documentId = ? AND seq > ? ORDER BY seq',
-    [documentId, skipped],
+    'SELECT edit FROM officeEdits WHERE documentId = ? ORDER BY seq',
+    [documentId],
   );
   return rows.map(({ edit }): unknown => JSON.parse(edit));
 }

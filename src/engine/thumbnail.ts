@@ -18,7 +18,7 @@ const JPEG_QUALITY = 0.85;
 // An Office file is loaded whole, and nobody has asked to open this one.
 const MOST_OFFICE_BYTES = 20 * MEGABYTE;
 
-const COVERS = {
+export const COVERS = {
   docx: () => import('./convert/word/cover'),
   xlsx: () => import('./convert/sheet/cover'),
   pptx: () => import('./convert/slides/cover'),

@@ -23,7 +23,7 @@ import type { Editor } from './editor';
 const STEPS_KEPT = 200;
 
 type AnyEditor = Editor<unknown, unknown>;
-type Change = (tx: Sql, documentId: string, editor: AnyEditor) => Promise<void>;
+type Change<Result = void> = (tx: Sql, documentId: string, editor: AnyEditor) => Promise<Result>;
 
 /** What work may do to a document while it is that work's turn. */
 export interface Turn {
@@ -33,18 +33,21 @@ export interface Turn {
   confirmSaved(commit?: Storage['commit']): Promise<void>;
   /** Drops the draft, kept or not. */
   returnToSaved(commit: Storage['commit']): Promise<void>;
-  undo(): Promise<void>;
-  redo(): Promise<void>;
+  /** Gives the step, or null if there was none. */
+  undo(): Promise<unknown>;
+  redo(): Promise<unknown>;
 }
 
-const undo: Change = async (tx, id, editor) => {
+const undo: Change<unknown> = async (tx, id, editor) => {
   const edit = await flipEditOp(tx, id, 'undo');
   if (edit !== null) await editor.revert(tx, id, edit);
+  return edit;
 };
 
-const redo: Change = async (tx, id, editor) => {
+const redo: Change<unknown> = async (tx, id, editor) => {
   const edit = await flipEditOp(tx, id, 'redo');
   if (edit !== null) await editor.apply(tx, id, edit);
+  return edit;
 };
 
 const keep: Change = async (tx, id, editor) => {
@@ -75,23 +78,28 @@ export function createHistory(core: Core, thumbnails: Thumbnails) {
   const editors = new Map<DocumentType, AnyEditor>();
   const inLine = createLines();
 
-  async function changeRows(tx: Sql, id: string, change: Change) {
+  async function changeRows<Result>(tx: Sql, id: string, change: Change<Result>) {
     const before = await requireDocument(tx, id);
     const editor = editors.get(before.type);
     if (!editor) throw new AppError('cannotSave', 'This kind of file cannot be edited.');
-    await change(tx, id, editor);
+    const result = await change(tx, id, editor);
     await editor.tidy?.(tx, id);
     const isDirty = await updateDraft(tx, id, clock.now());
     const { hasMarks, hasDraft } = await requireDocument(tx, id);
-    return { isDirty, hasNewBadge: hasMarks !== before.hasMarks || hasDraft !== before.hasDraft };
+    return {
+      result,
+      isDirty,
+      hasNewBadge: hasMarks !== before.hasMarks || hasDraft !== before.hasDraft,
+    };
   }
 
-  async function perform(id: string, change: Change, commit = storage.commit) {
-    const { isDirty, hasNewBadge } = await commit((tx) => changeRows(tx, id, change));
+  async function perform<Result>(id: string, change: Change<Result>, commit = storage.commit) {
+    const { result, isDirty, hasNewBadge } = await commit((tx) => changeRows(tx, id, change));
     changes.emit('edits');
     if (hasNewBadge || !isDirty) changes.emit('library');
     // The thumbnail waits until the user has done.
     if (!isDirty) thumbnails.catchUp();
+    return result;
   }
 
   const record =
@@ -107,7 +115,9 @@ export function createHistory(core: Core, thumbnails: Thumbnails) {
       await editor.apply(tx, documentId, op);
     };
 
-  const inItsTurn = (change: Change) => (id: string) => inLine(id, () => perform(id, change));
+  const inItsTurn = (change: Change<unknown>) => async (id: string) => {
+    await inLine(id, () => perform(id, change));
+  };
 
   return {
     register: (type: DocumentType, editor: AnyEditor) => void editors.set(type, editor),

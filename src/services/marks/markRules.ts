@@ -19,6 +19,10 @@ export function requireWritable(document: Document, mark: Mark): void {
     const reason = `A PDF of up to ${megabytes(LIMITS.toolInputBytes)} can be marked. This one is ${megabytes(document.sizeBytes)}.`;
     throw new AppError('overLimit', reason);
   }
+  if ((document.pageCount ?? 0) > LIMITS.toolInputPages) {
+    const reason = `A PDF of up to ${LIMITS.toolInputPages} pages can be marked. This one has ${document.pageCount}.`;
+    throw new AppError('overLimit', reason);
+  }
   const hasPage = mark.pageIndex >= 0 && mark.pageIndex < (document.pageCount ?? Infinity);
   if (!hasPage || !Object.values(boundsOf(mark)).every(Number.isFinite)) {
     throw new AppError('cannotSave', 'That mark is not on a page. Try again.');

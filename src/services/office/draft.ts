@@ -38,6 +38,12 @@ export async function reopenLastStep(tx: Sql, id: string): Promise<unknown[]> {
   return edits;
 }
 
+/** Null where that was the step's only edit. */
+export async function reopenWithoutLastEdit(tx: Sql, id: string): Promise<unknown[] | null> {
+  const edits = await reopenLastStep(tx, id);
+  return edits.length > 1 ? edits.slice(0, -1) : null;
+}
+
 /** Follows the edits of a file in memory, so that they can be taken back. */
 function createPlayer(file: Editable<unknown>) {
   const played: { edit: unknown; step: Step | null }[] = [];
@@ -56,11 +62,9 @@ function createPlayer(file: Editable<unknown>) {
         await apply(edit, await file.prepare(edit, task), task);
       }
     },
-    /** Gives the edits that it took back, oldest first. */
-    async revertTo(count: number, task: Task): Promise<unknown[]> {
-      const taken = played.splice(count);
-      for (const { step } of [...taken].reverse()) await step?.revert(task);
-      return taken.map(({ edit }) => edit);
+    async revertTo(keptCount: number, task: Task) {
+      // One at a time, so that a failure leaves the count true, and Save is refused.
+      for (; played.length > keptCount; played.pop()) await played.at(-1)!.step?.revert(task);
     },
     /** The file as it stands has become the saved one. */
     reset: () => void played.splice(0),

@@ -2,7 +2,7 @@ import { requireDocument } from '@/db/documents';
 import { countOfficeEdits, selectOfficeEdits } from '@/db/officeEdits';
 import { insertSavedDraft } from '@/db/savedDrafts';
 import type { Document } from '@/domain/document';
-import { AppError, toAppError, toSaveError } from '@/domain/errors';
+import { AppError, hasCode, toAppError, toSaveError } from '@/domain/errors';
 import { acceptDocumentName } from '@/domain/names';
 import type { Editable, OfficeEdits, OfficeFiles, OfficeType } from '@/domain/office';
 import type { StoredPath } from '@/domain/ports/files';
@@ -13,7 +13,7 @@ import type { Core } from '../core';
 import type { History, Turn } from '../history/history';
 import type { Library } from '../library/library';
 import { requireFreeBytes } from '../storage/space';
-import { openDraft, reopenLastStep } from './draft';
+import { openDraft, reopenLastStep, reopenWithoutLastEdit } from './draft';
 
 export interface EditOptions {
   /** One Undo takes back both this and the step before it, as for a phrase that lands in parts. */
@@ -37,6 +37,13 @@ export interface OfficeSession<Type extends OfficeType> {
 export interface SessionCore extends Core {
   history: History;
   library: Library;
+}
+
+/** The file is open, so "Cannot open this file" would make no sense. */
+function failAsRefusal(error: unknown): never {
+  if (!hasCode(error, 'cannotOpen')) throw error;
+  const reason = `It needs a part of the file that cannot be read. ${error.reason}`;
+  throw new AppError('cannotEdit', reason, error);
 }
 
 export async function openSession<Type extends OfficeType>(
@@ -76,29 +83,39 @@ export async function openSession<Type extends OfficeType>(
     });
   }
 
+  const editsIn = (step: unknown) => (step ?? []) as OfficeEdits[Type][];
+
   return {
     file,
     edit: (edit, { joinsLast } = {}) =>
       inStep(async (turn) => {
         const task = createTask();
-        const step = await editable.prepare(edit, task);
+        const step = await editable.prepare(edit, task).catch(failAsRefusal);
         if (!step) return false;
         await turn.edit(async (tx) => [...(joinsLast ? await reopenLastStep(tx, id) : []), edit]);
-        await player.apply(edit, step, task);
+        await player.apply(edit, step, task).catch(async (error: unknown) => {
+          // Left in the draft, it would fail again at each opening, and bar the edits before it.
+          await turn.edit((tx) => reopenWithoutLastEdit(tx, id));
+          throw error;
+        });
         return true;
       }),
     undo: () =>
       inStep(async (turn) => {
-        await turn.undo();
-        const edits = await player.revertTo(await countOfficeEdits(db, id), createTask());
-        return edits.at(0) as OfficeEdits[Type] | undefined;
+        const edits = editsIn(await turn.undo());
+        await player.revertTo(player.count() - edits.length, createTask());
+        return edits.at(0);
       }),
     redo: () =>
       inStep(async (turn) => {
-        await turn.redo();
-        const edits = await selectOfficeEdits(db, id, player.count());
-        await player.play(edits, createTask());
-        return edits.at(-1) as OfficeEdits[Type] | undefined;
+        const countBefore = player.count();
+        const edits = editsIn(await turn.redo());
+        await player.play(edits, createTask()).catch(async (error: unknown) => {
+          await turn.undo();
+          await player.revertTo(countBefore, createTask());
+          throw error;
+        });
+        return edits.at(-1);
       }),
     save: () =>
       inStep(async () => {

@@ -101,11 +101,17 @@ const withFlippedDigit = () => {
   stored.write('1', stored.indexOf('950'));
   return new Uint8Array(stored);
 };
+const withGarbledName = () => {
+  const stored = Buffer.from(SAMPLE);
+  stored.write('x', stored.indexOf('logo.png'));
+  return new Uint8Array(stored);
+};
 const bomb = () => zipOf({ ...partsIn(SAMPLE), [MAIN]: new Uint8Array(20e6) });
 
 test.each([
   ['cut short', () => SAMPLE.subarray(0, SAMPLE.length - 200), /cut short/],
   ['with a changed byte', withFlippedDigit, /damaged/],
+  ['with a garbled name', withGarbledName, /damaged/],
   ['with a password', lockedOfficeFile, /password/],
   ['that unpacks to too much', () => declaring(SAMPLE, MAIN, 600e6), /500 MB/],
   ['that lies about its size', () => declaring(bomb(), MAIN, 100), /damaged/],
@@ -113,5 +119,13 @@ test.each([
   await expect(open(make()).then(({ parts }) => parts.readXml(MAIN, task))).rejects.toMatchObject({
     code: 'cannotOpen',
     reason: expect.stringMatching(reason),
+  });
+});
+
+test('a file of 201 MB is refused unread', async () => {
+  const read = () => Promise.reject(new Error('It was read'));
+  const large = { ...files, sizeOf: async () => 201e6, read, readRange: read };
+  await expect(openPackage(large, 'data/in', 'docx', task)).rejects.toMatchObject({
+    reason: expect.stringContaining('200 MB'),
   });
 });

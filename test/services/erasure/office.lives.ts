@@ -1,4 +1,5 @@
 import { addLetter, openLetter } from '../../support/officeDrafts';
+import { finishTool } from '../../support/tools';
 import { CONTENT, type Life, NAME } from './life';
 
 export const lives: Record<string, Life> = {
@@ -12,5 +13,15 @@ export const lives: Record<string, Life> = {
     await sharing.shareDocument(id);
     await letter.type(CONTENT).then(letter.undo);
     return () => eraser.eraseDocuments([id]);
+  },
+
+  async 'a blank file that was typed in, converted and saved as a copy'(app) {
+    const blank = await app.services.office.createBlank('docx', NAME, null);
+    const letter = await openLetter(app, blank.id);
+    await letter.type(CONTENT);
+    const toPdf = { kind: 'convert', from: 'docx', fitsWidth: false } as const;
+    const { documents } = await finishTool(app, toPdf, [blank], NAME);
+    const made = [blank, await letter.saveAsCopy(NAME), ...documents];
+    return () => app.services.eraser.eraseDocuments(made.map(({ id }) => id));
   },
 };

@@ -123,3 +123,14 @@ test('when a power cut tears two saves, all their edits and the later ones retur
   expect((await reopen()).words()).toEqual(['one', 'two', 'three']);
   expect(app.services.notices).toEqual([expect.stringContaining('back as a draft of “Letter”')]);
 });
+
+test.each([false, true])(
+  'an edit that fails once it is stored costs no other edit (joined: %s)',
+  async (joinsLast) => {
+    const { letter, reopen } = await startEditing('one');
+    await expect(letter.type('failing', { joinsLast })).rejects.toThrow();
+    await letter.redo().catch(() => {});
+    await letter.type('two');
+    expect((await reopen()).words()).toEqual(['one', 'two']);
+  },
+);

@@ -4,7 +4,7 @@ import type { Editable, OfficeEngine } from '@/domain/office';
 
 import type { FakeBench } from '../fakeEngine';
 
-/** An edit is a word to append. The word "refused" is refused, and an empty one changes nothing. */
+/** An edit is a word to append. "refused" is refused, "failing" fails late, and an empty one changes nothing. */
 export const fakeMethods = ({ read, write, work }: FakeBench): OfficeEngine & ConvertEngine => ({
   async openOffice(_type, path, task) {
     await work('openOffice', path, task);
@@ -14,6 +14,8 @@ export const fakeMethods = ({ read, write, work }: FakeBench): OfficeEngine & Co
       async prepare({ word }) {
         if (word === 'refused') throw new AppError('cannotEdit', 'This word is refused.');
         if (word === '') return null;
+        if (word === 'failing')
+          return { apply: () => Promise.reject(new Error(word)), async revert() {} };
         return { apply: async () => void words.push(word), revert: async () => void words.pop() };
       },
       write: async (target) => void (await write(target, file.text())),

@@ -7,6 +7,7 @@ import type { Task } from '@/domain/task';
 
 import { writeDrawnPdf } from '../../drawing/pdf/writeDrawnPdf';
 import { orElse } from '../../office/drawingMl/orElse';
+import { damageNotes } from '../../office/package/damageNotes';
 import { openPackage } from '../../office/package/openPackage';
 import { type Deck, readDeck, saysHidden } from '../../office/slides/deck';
 import { drawSlide } from '../../office/slides/drawSlide';
@@ -66,5 +67,5 @@ export async function slidesToPdf(
     target,
     task,
   );
-  return { notes: notes.list(), pageCount };
+  return { notes: [...(await damageNotes(deck, task)), ...notes.list()], pageCount };
 }

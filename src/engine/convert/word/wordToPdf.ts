@@ -4,6 +4,7 @@ import type { StoredPath } from '@/domain/ports/files';
 import type { Task } from '@/domain/task';
 
 import { type DrawnPdf, writeDrawnPdf } from '../../drawing/pdf/writeDrawnPdf';
+import { damageNotes } from '../../office/package/damageNotes';
 import { openPackage } from '../../office/package/openPackage';
 import { createTypesetter } from '../../typeset/typesetter';
 import { layOutDocument } from './layOutDocument';
@@ -42,5 +43,5 @@ export async function wordToPdf(
     target,
     task,
   );
-  return { pageCount, notes: notes.list() };
+  return { pageCount, notes: [...(await damageNotes(file, task)), ...notes.list()] };
 }

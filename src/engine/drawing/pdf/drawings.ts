@@ -1,6 +1,7 @@
 import type { PDFObject } from '@cantoo/pdf-lib';
 
 import type { Drawn, DrawnPage, Matrix, Picture } from '@/domain/drawing';
+import { hasCode } from '@/domain/errors';
 import type { EnginePorts } from '@/domain/ports';
 import type { Task } from '@/domain/task';
 
@@ -52,7 +53,10 @@ export function createDrawings(ports: DrawingPorts, writer: PdfWriter, notes: No
   }
 
   async function embed(picture: Picture): Promise<PDFObject | null> {
-    const ready = await read(picture).catch(nullIfUnreadable);
+    const ready = await read(picture).catch((error: unknown) => {
+      if (hasCode(error, 'overLimit')) notes.add(error.reason);
+      return nullIfUnreadable(error);
+    });
     if (!ready) {
       notes.add('A picture that cannot be read is shown as a labelled box.');
       return null;

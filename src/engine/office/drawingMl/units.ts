@@ -7,6 +7,9 @@ export const ANGLE_UNITS_PER_DEGREE = 60000;
 /** A percentage is written in thousandths. */
 export const WHOLE = 100000;
 
+// About 350 m. Nothing in a real file is so long, and sums of longer ones overflow.
+const LONGEST_PT = 1e6;
+
 const POINTS_PER_UNIT: Record<string, number | undefined> = {
   pt: 1,
   pc: 12,
@@ -26,7 +29,7 @@ export function pointsAttribute(element: MaybeElement, name: string): number | u
   const written = attribute(element, name);
   if (!written) return undefined;
   const points = parseFloat(written) * (POINTS_PER_UNIT[written.slice(-2)] ?? 1 / EMU_PER_POINT);
-  return Number.isFinite(points) ? points : undefined;
+  return Math.abs(points) < LONGEST_PT ? points : undefined;
 }
 
 /** A percentage, with 1 for the whole. Strict files write "50%" where others write 50000. */

@@ -1,6 +1,7 @@
 import JSZip, { type JSZipObject, type JSZipStreamHelper } from 'jszip';
 
-import { toAppError } from '@/domain/errors';
+import { AppError, toAppError } from '@/domain/errors';
+import { LIMITS, MEGABYTE } from '@/domain/limits';
 import type { Task } from '@/domain/task';
 import { crc32 } from '@/utils/crc32';
 import { drainZip } from '@/utils/drainZip';
@@ -17,6 +18,15 @@ type Entry = JSZipObject & { internalStream(type: 'uint8array'): JSZipStreamHelp
 const FASTEST_LEVEL = 1;
 const PACKED_ALREADY = /\.(jpe?g|png|gif|xlsx|docx|pptx|mp[34])$/i;
 
+// JSZip decodes or tidies any other, so the two readers may spell it differently.
+const PLAIN_NAME = /^([\w-]+\/)*[\w.[\]-]+$/;
+
+const largePartError = () =>
+  new AppError(
+    'overLimit',
+    `One part of an Office file can unpack to ${LIMITS.toolInputBytes / MEGABYTE} MB.`,
+  );
+
 export type Archive = Awaited<ReturnType<typeof openArchive>>;
 
 /** The ZIP under an Office file. Parts are asked for by `keyOf` their name. */
@@ -29,18 +39,29 @@ export async function openArchive(bytes: Uint8Array) {
   const checksums = new Set(directory.map(({ checksum }) => checksum));
   const mostBytes = directory.reduce((most, entry) => Math.max(most, entry.unpackedBytes), 0);
 
+  const plain = directory.filter(({ name }) => PLAIN_NAME.test(name));
+  const declaredBytes = new Map(
+    plain.map(({ name, unpackedBytes }) => [keyOf(name), unpackedBytes]),
+  );
+  // JSZip goes by the name in an entry's own header, and would save a part under a garbled one.
+  if ([...declaredBytes].some(([key, sizeBytes]) => sizeBytes > 0 && !names.has(key)))
+    throw damagedError();
+
   // JSZip copies an entry's packed bytes when it is asked for the method that they already have.
   for (const { name, isStored } of directory) {
     if (isStored && zip.files[name]) zip.files[name].options.compression = 'STORE';
   }
 
   async function unpack(key: string, task: Task): Promise<Uint8Array> {
+    const allowedBytes = declaredBytes.get(key) ?? mostBytes;
+    // It is held twice over, and the phone's longest string is little more.
+    if (allowedBytes > LIMITS.toolInputBytes) throw largePartError();
     const all: Uint8Array[] = [];
     let [sizeBytes, checksum] = [0, 0];
     const take = async (chunks: Uint8Array[]) => {
       for (const chunk of chunks) {
         // An entry can lie about its size.
-        if ((sizeBytes += chunk.length) > mostBytes) throw damagedError();
+        if ((sizeBytes += chunk.length) > allowedBytes) throw damagedError();
         checksum = crc32(chunk, checksum);
         all.push(chunk);
       }

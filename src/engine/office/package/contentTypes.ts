@@ -6,6 +6,8 @@ import { CONTENT_TYPES_PART, keyOf, PACKAGE_ROOT, relationshipsPartOf } from './
 import type { PartContent, Parts } from './parts';
 import { readRelationships } from './relationships';
 
+const RELATIONSHIPS_TYPE = 'application/vnd.openxmlformats-package.relationships+xml';
+
 const partKeyOf = (override: XmlElement) => keyOf(attribute(override, 'PartName') ?? '');
 
 export async function contentTypeOf(parts: Parts, name: string, task: Task) {
@@ -27,11 +29,23 @@ export function freePartName(parts: Parts, model: string): string {
   }
 }
 
+/** LibreOffice types each list of relationships by its name, which leaves a new one without a type. */
+async function withRelationshipsTyped(parts: Parts, task: Task): Promise<Parts> {
+  if (await contentTypeOf(parts, 'any.rels', task)) return parts;
+  const types = await parts.readXml(CONTENT_TYPES_PART, task);
+  const listing = element(types.prefix, 'Default', {
+    Extension: 'rels',
+    ContentType: RELATIONSHIPS_TYPE,
+  });
+  return parts.with({ [CONTENT_TYPES_PART]: withChildren(types, [listing, ...types.children]) });
+}
+
 export async function withNewPart(
-  parts: Parts,
+  before: Parts,
   { name, content, contentType }: { name: string; content: PartContent; contentType?: string },
   task: Task,
 ): Promise<Parts> {
+  const parts = await withRelationshipsTyped(before, task);
   const grown = parts.with({ [name]: content });
   if (!contentType || contentType === (await contentTypeOf(parts, name, task))) return grown;
   const types = await parts.readXml(CONTENT_TYPES_PART, task);

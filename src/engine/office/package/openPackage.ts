@@ -10,7 +10,7 @@ import { inspectPackage } from '../../inspect/office/officePackage';
 import { COMPOUND_FILE_SIGNATURE, readOpening, ZIP_SIGNATURE } from '../../inspect/signatures';
 import { damagedError } from '../xml/syntax';
 import { openArchive } from './archive';
-import { PACKAGE_ROOT } from './partNames';
+import { PACKAGE_ROOT, relationshipsPartOf } from './partNames';
 import { type Parts, partsOf } from './parts';
 import { findRelated } from './relationships';
 
@@ -52,5 +52,8 @@ export async function openPackage(
   const parts = partsOf(await openArchive(await files.read(path)));
   const mainPart = await findRelated(parts, PACKAGE_ROOT, 'officeDocument', task);
   if (mainPart === undefined) throw damagedError();
+  // A damaged list costs any other part its pictures and links, but this one nearly everything.
+  const list = relationshipsPartOf(mainPart);
+  if (parts.has(list)) await parts.readXml(list, task);
   return { parts, mainPart };
 }

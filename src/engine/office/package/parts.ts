@@ -1,6 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
+import { hasCode } from '@/domain/errors';
 import type { Files, StoredPath } from '@/domain/ports/files';
 import type { Task } from '@/domain/task';
 
@@ -24,6 +25,8 @@ export interface Parts {
   readText(name: string, task: Task): Promise<string>;
   /** Parsed whole, once. For a part that can be long, use `readText` and `cutXml`. */
   readXml(name: string, task: Task): Promise<XmlElement>;
+  /** A part of the file has been asked for, through any version, and could not be read. */
+  hasMetDamage(): boolean;
   /** Null removes a part. */
   with(changes: Record<string, PartContent | null>): Parts;
   /** Every part that was not changed keeps its bytes. */
@@ -50,6 +53,12 @@ function xmlOf(content: PartContent): string {
 export function partsOf(archive: Archive): Parts {
   const originalTrees = new Map<string, XmlElement>();
   const changedTrees = new WeakMap<object, XmlElement>();
+  let hasMetDamage = false;
+
+  function noteDamage(error: unknown): never {
+    hasMetDamage ||= !hasCode(error, 'cancelled');
+    throw error;
+  }
 
   function version(changes: Changes): Parts {
     const hasKey = (key: string) =>
@@ -58,7 +67,7 @@ export function partsOf(archive: Archive): Parts {
     async function contentOf(name: string, task: Task): Promise<PartContent> {
       const key = keyOf(name);
       if (!hasKey(key)) throw damagedError(`${name} is missing`);
-      return changes.get(key)?.content ?? archive.unpack(key, task);
+      return changes.get(key)?.content ?? archive.unpack(key, task).catch(noteDamage);
     }
 
     async function readXml(name: string, task: Task): Promise<XmlElement> {
@@ -86,7 +95,8 @@ export function partsOf(archive: Archive): Parts {
       has: (name) => hasKey(keyOf(name)),
       readBytes: async (name, task) => bytesOf(await contentOf(name, task)),
       readText: async (name, task) => xmlOf(await contentOf(name, task)),
-      readXml,
+      readXml: (name, task) => readXml(name, task).catch(noteDamage),
+      hasMetDamage: () => hasMetDamage,
       with(more) {
         const all = new Map(changes);
         for (const [name, content] of Object.entries(more)) all.set(keyOf(name), { name, content });

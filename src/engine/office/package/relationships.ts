@@ -1,6 +1,7 @@
 import type { Task } from '@/domain/task';
 
 import { element, withChildren } from '../xml/build';
+import { skipDamaged } from '../xml/syntax';
 import { attribute, children, type XmlElement } from '../xml/tree';
 import { relationshipsPartOf, relativeTarget, resolveTarget } from './partNames';
 import type { Parts } from './parts';
@@ -25,10 +26,11 @@ async function readList(parts: Parts, source: string, task: Task): Promise<XmlEl
   return parts.has(name) ? parts.readXml(name, task) : NO_RELATIONSHIPS;
 }
 
-/** By id, in the file's order. A target need not exist. */
+/** By id, in the file's order. A target need not exist, and a damaged list gives none. */
 export async function readRelationships(parts: Parts, source: string, task: Task) {
   const found = new Map<string, Relationship>();
-  for (const one of children(await readList(parts, source, task), 'Relationship')) {
+  const list = await readList(parts, source, task).catch(skipDamaged);
+  for (const one of children(list, 'Relationship')) {
     const [id, type, written] = ['Id', 'Type', 'Target'].map((name) => attribute(one, name) ?? '');
     const isExternal = attribute(one, 'TargetMode') === 'External';
     const target = isExternal ? written : resolveTarget(source, written);

@@ -1,6 +1,6 @@
 import { XMLBuilder, XMLParser } from 'fast-xml-parser';
 
-import { AppError } from '@/domain/errors';
+import { AppError, hasCode } from '@/domain/errors';
 import { LIMITS } from '@/domain/limits';
 
 import { leaf, NO_ATTRIBUTES } from './build';
@@ -33,6 +33,11 @@ const builder = new XMLBuilder(AS_WRITTEN);
 
 export const damagedError = (cause?: unknown) =>
   new AppError('cannotOpen', 'It is damaged.', cause);
+
+/** For `catch`: a damaged part costs its own content, and not the file. */
+export function skipDamaged(error: unknown): undefined {
+  if (!hasCode(error, 'cannotOpen')) throw error;
+}
 
 const tooDeepError = () =>
   new AppError('cannotOpen', `Its content is nested more than ${LIMITS.xmlDepth} levels deep.`);

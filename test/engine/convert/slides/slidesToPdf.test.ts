@@ -73,7 +73,10 @@ test('a damaged slide keeps its page, and a file with no other fails', async () 
     changing(deckParts(SLIDES.slice(0, 2)), name, (xml) => xml.slice(0, 500));
   expect(await convert(cutShort(/slide1.xml/))).toEqual({
     pages: [expect.stringContaining('This slide is damaged'), expect.stringContaining('busiest')],
-    notes: ['Left out: slides that cannot be read.'],
+    notes: [
+      expect.stringContaining('Part of this file is damaged'),
+      'Left out: slides that cannot be read.',
+    ],
   });
   await expect(convert(cutShort(/slide\d.xml/))).rejects.toMatchObject({
     reason: 'It is damaged.',

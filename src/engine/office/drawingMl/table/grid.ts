@@ -1,4 +1,4 @@
-import { child, children, numberAttribute, type XmlElement } from '../../xml/tree';
+import { child, children, numberAttribute, textOf, type XmlElement } from '../../xml/tree';
 import { clamp, pointsAttribute } from '../units';
 
 /** Rows and columns, from the first to just past the last. */
@@ -21,11 +21,19 @@ export interface Grid {
   cells: Cell[];
 }
 
+// For a column that holds text, and that the grid does not list.
+const UNLISTED_WIDTH_PT = 100;
+
 export function gridOf(table: XmlElement): Grid {
   const widthsPt = children(child(table, 'tblGrid'), 'gridCol').map(
     (one) => pointsAttribute(one, 'w') ?? 0,
   );
   const rows = children(table, 'tr');
+  for (const row of rows) {
+    children(row, 'tc').forEach((cell, left) => {
+      while (left >= widthsPt.length && textOf(cell).trim()) widthsPt.push(UNLISTED_WIDTH_PT);
+    });
+  }
   const coveredDownTo = widthsPt.map(() => 0);
   const cells: Cell[] = [];
   rows.forEach((row, top) => {
