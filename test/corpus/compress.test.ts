@@ -6,11 +6,12 @@ import { expect, test } from 'vitest';
 
 import { corpusFiles } from '../../dev/corpus';
 import { SHRINKING_KINDS } from '../engine/pdf/compress/kinds';
-import { changeBetween, renderWithPoppler } from './pageChanges';
+import { changeBetween, type RenderedPage, renderWithPoppler } from './pageChanges';
 import { askReader, runEngine, temporaryFolder } from './runEngine';
 
 // Out of 255, for a whole page and for its worst patch. A lost, inverted or tinted picture is far past these.
 const MOST_CHANGE = { mean: 3, worst: 24 };
+const LEVELS = ['low', 'medium', 'high'];
 
 const sizeOf = (path: string) => statSync(path).size;
 const opens = (path: string) => spawnSync('pdfinfo', [path]).status === 0;
@@ -25,31 +26,43 @@ async function writeKinds(): Promise<string[]> {
   );
 }
 
+function expectSoundAndAlike(original: RenderedPage[], output: string, what: string) {
+  expect.soft(spawnSync('qpdf', ['--check', output]).status, what).toBe(0);
+  const pages = renderWithPoppler(output);
+  expect(pages.length, what).toBe(original.length);
+  pages.forEach((page, pageIndex) => {
+    const change = changeBetween(original[pageIndex], page);
+    expect.soft(change.mean, `${what}, page ${pageIndex + 1}`).toBeLessThan(MOST_CHANGE.mean);
+    expect.soft(change.worst, `${what}, page ${pageIndex + 1}`).toBeLessThan(MOST_CHANGE.worst);
+  });
+}
+
 test('at each level every PDF stays sound, looks the same and does not grow', async () => {
   const paths = [...corpusFiles('pdf').filter(opens), ...(await writeKinds())];
-  const originals = paths.map((path) => renderWithPoppler(path));
-
-  for (const level of ['low', 'medium', 'high']) {
-    const { lines, stderr } = runEngine('compress', '--level', level, ...paths);
+  const runs = LEVELS.map((level) => runEngine('compress', '--level', level, ...paths));
+  for (const { lines, stderr } of runs) {
     expect(
       lines.map(({ input, cause }) => cause ?? input),
       stderr,
     ).toEqual(paths);
-    lines.forEach((line, index) => {
+  }
+
+  for (const [index, input] of paths.entries()) {
+    let original: RenderedPage[] | undefined;
+    // Poppler takes seconds over a scan, and the levels often give the very same file.
+    const judged: Buffer[] = [];
+    for (const [at, level] of LEVELS.entries()) {
+      const line = runs[at].lines[index];
       const [output] = line.outputs;
+      const bytes = readFileSync(output);
       const what = `${basename(output)} at ${level}`;
-      if ('unchanged' in line)
-        return expect(readFileSync(output).equals(readFileSync(line.input)), what).toBe(true);
-      expect.soft(sizeOf(output), what).toBeLessThan(sizeOf(line.input));
-      expect.soft(spawnSync('qpdf', ['--check', output]).status, what).toBe(0);
-      const pages = renderWithPoppler(output);
-      expect(pages.length, what).toBe(originals[index].length);
-      pages.forEach((page, pageIndex) => {
-        const change = changeBetween(originals[index][pageIndex], page);
-        expect.soft(change.mean, `${what}, page ${pageIndex + 1}`).toBeLessThan(MOST_CHANGE.mean);
-        expect.soft(change.worst, `${what}, page ${pageIndex + 1}`).toBeLessThan(MOST_CHANGE.worst);
-      });
-    });
+      if ('unchanged' in line) expect(bytes.equals(readFileSync(input)), what).toBe(true);
+      else if (!judged.some((other) => other.equals(bytes))) {
+        judged.push(bytes);
+        expect.soft(bytes.length, what).toBeLessThan(sizeOf(input));
+        expectSoundAndAlike((original ??= renderWithPoppler(input)), output, what);
+      }
+    }
   }
 });
 

@@ -1,4 +1,5 @@
 import type { Files } from '@/domain/ports/files';
+import { joinBytes } from '@/engine/image/bytes';
 
 import type { Inputs } from '../../../dev/hermes/cases';
 import { createMemoryFiles } from '../../support/memoryFiles';
@@ -10,9 +11,9 @@ export function memoryFiles(inputs: Inputs): Files {
   return {
     ...files,
     async writeInParts(path, produce) {
-      const written: number[] = [];
-      await produce(async (part) => part.forEach((byte) => written.push(byte)));
-      await files.write(path, new Uint8Array(written));
+      const parts: Uint8Array[] = [];
+      await produce(async (part) => void parts.push(part.slice()));
+      await files.write(path, joinBytes(parts));
     },
   };
 }

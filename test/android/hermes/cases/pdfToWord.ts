@@ -10,14 +10,15 @@ import type { Cases } from '../../../../dev/hermes/cases';
 import { memoryFiles } from '../memoryFiles';
 
 /** PDFium does not run on Hermes, so its answers are handed in, and every picture is the same. */
+export const pdfOfContents = (contents: PageContent[]) => ({
+  measurePages: async () => contents,
+  readContent: async (pageIndex: number) => contents[pageIndex],
+  drawPart: async () => 'data:image/png;base64,iVBORw0KGgo=',
+  close: async () => {},
+});
+
 export async function convertContents(json: Uint8Array, read: Fonts['read']) {
-  const contents: PageContent[] = JSON.parse(strFromU8(json));
-  const pdf = {
-    measurePages: async () => contents,
-    readContent: async (pageIndex: number) => contents[pageIndex],
-    drawPart: async () => 'data:image/png;base64,iVBORw0KGgo=',
-    close: async () => {},
-  };
+  const pdf = pdfOfContents(JSON.parse(strFromU8(json)));
   const files = memoryFiles({});
   const ports = {
     files,

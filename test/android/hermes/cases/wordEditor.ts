@@ -10,7 +10,7 @@ import { memoryFiles } from '../memoryFiles';
 const editing = (name: string) => async (inputs: Inputs) => {
   const [files, task, dice] = [memoryFiles(inputs), createTask(), createDice(1)];
   const file = await openWordDocument({ files } as EnginePorts, `data/${name}`, task);
-  const found = await file.find('the invoise', task);
+  const found = await file.find('The invoise', { matchesCase: false, most: 9 }, task);
   for (let count = 0; count < 40; count++) {
     const step = await file.prepare(randomWordEdit(file, dice), task).catch(skipRefusal);
     if (step) await step.apply(task);
