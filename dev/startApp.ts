@@ -5,6 +5,7 @@ import type { Services } from '@/services/openServices';
 import { useStartUp } from '@/store/startUp';
 
 import { chosenCamera, mountDevPage } from './page';
+import { followBrowserFontSize } from './standins/browser/fontScale';
 import { keepHeldTouchesFromScrolling } from './standins/browser/heldTouch';
 import { createBrowserPorts } from './standins/browser/ports';
 
@@ -16,5 +17,6 @@ export async function startApp() {
     addSample: async (file) => void (await (await opening).library.addFile(file, null)),
   });
   keepHeldTouchesFromScrolling();
+  followBrowserFontSize();
   registerRootComponent(createApp(await createBrowserPorts(chosenCamera())));
 }

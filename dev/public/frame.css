@@ -48,6 +48,12 @@ body,
   isolation: isolate;
 }
 
+/* Stands in for a field's `selectionColor`. A browser's own is solid, and recolours the text under it. */
+#root [role='document'] textarea::selection {
+  color: currentColor;
+  background: rgb(37 99 235 / 0.28);
+}
+
 .starting {
   display: grid;
   flex: 1;

@@ -1,75 +1,69 @@
-// Photographs every stop of the tour. Needs `npm run dev` running.
-import { mkdir, rm } from 'node:fs/promises';
+// Photographs and audits every stop of the tour. Needs `npm run dev` running.
+import { existsSync } from 'node:fs';
+import { copyFile, writeFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
-import { type Browser, chromium } from '@playwright/test';
+import { chromium } from '@playwright/test';
 
-import { DEV_ORIGIN } from '../address';
-import { findChromium } from '../chromium';
-import { LEGS, tour } from './tour';
+import { findChromium, LEAN_SWITCHES } from '../chromium';
+import { contactSheet, describeFaults, indexPage } from './contactSheet';
+import { LEGS } from './legs';
+import { VIEWS } from './views';
+import { walk } from './walk';
 
 const FOLDER = 'out/screenshots';
-// Longer than any transition.
-const SETTLE_MS = 450;
 
-const IN_README: Record<string, string[]> = {
-  light: ['editor', 'home', 'signed'],
-  dark: ['crop', 'library-list'],
+/** The stops that the README shows, each with its view. */
+const IN_README: Record<string, string> = {
+  'home-full': '412-light',
+  crop: '412-dark',
+  editor: '412-light',
+  'library-full-grid': '412-dark',
+  signed: '412-light',
+  word: '412-light',
+  sheet: '412-light',
+  slides: '412-dark',
 };
 
 const { values: options } = parseArgs({
-  options: {
-    size: { type: 'string', default: '390x844' },
-    theme: { type: 'string' },
-    leg: { type: 'string' },
-    readme: { type: 'boolean' },
-  },
+  options: { leg: { type: 'string' }, view: { type: 'string' }, readme: { type: 'boolean' } },
 });
 
-async function photograph(browser: Browser, theme: 'light' | 'dark', leg: keyof typeof LEGS) {
-  const [width, height] = options.size.split('x').map(Number);
-  const folder = `${FOLDER}/${options.size}-${theme}/${leg}`;
-  await rm(folder, { recursive: true, force: true });
-  await mkdir(folder, { recursive: true });
-
-  const page = await browser.newPage({
-    baseURL: DEV_ORIGIN,
-    viewport: { width, height },
-    deviceScaleFactor: 1.5,
-    colorScheme: theme,
-    hasTouch: true,
+/** Those that an option names with commas, or all of them. */
+function chosen<Named extends { name: string }>(all: Named[], names: string | undefined) {
+  return (names?.split(',') ?? all.map(({ name }) => name)).map((asked) => {
+    const found = all.find(({ name }) => name === asked);
+    if (!found) throw new Error(`${asked} is none of ${all.map(({ name }) => name).join(', ')}`);
+    return found;
   });
-  await page.addInitScript(`localStorage.setItem('deckle.panel', 'hidden')`);
-  // Without Metro's socket, saving a file does not reload the page mid-tour.
-  await page.routeWebSocket(/./, () => {});
-
-  let count = 0;
-  await tour(page, LEGS[leg], async (name) => {
-    await page.waitForTimeout(SETTLE_MS);
-    await page.screenshot({ path: `${folder}/${String(++count).padStart(2, '0')}-${name}.png` });
-    if (options.readme && IN_README[theme].includes(name)) {
-      await page.screenshot({ path: `docs/images/${name}.jpg`, quality: 85 });
-    }
-  });
-  await page.close();
-  console.log(`${count} screenshots in ${folder}`);
 }
 
 async function main() {
-  const browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: ['--disable-gpu-compositing'],
-  });
-  try {
-    for (const theme of ['light', 'dark'] as const) {
-      for (const leg of Object.keys(LEGS) as (keyof typeof LEGS)[]) {
-        const isAsked = (options.theme ?? theme) === theme && (options.leg ?? leg) === leg;
-        if (isAsked) await photograph(browser, theme, leg);
+  const allLegs = Object.entries(LEGS).map(([name, leg]) => ({ name, leg }));
+  const [legs, views] = [chosen(allLegs, options.leg), chosen(VIEWS, options.view)];
+  const browser = await chromium.launch({ executablePath: findChromium(), args: LEAN_SWITCHES });
+
+  for (const { name, leg } of legs) {
+    const folder = `${FOLDER}/${name}`;
+    const stops = await walk(browser, leg, views, folder);
+    await writeFile(`${folder}/index.html`, contactSheet(name, stops));
+    console.log(`${name}: ${stops.length} stops`);
+    for (const stop of stops) {
+      for (const fault of describeFaults(stop)) {
+        console.error(`  ${stop.name}: ${fault}`);
+        process.exitCode = 1;
+      }
+      const picture = stop.pictures.find(({ view }) => view === IN_README[stop.name]);
+      if (options.readme && picture) {
+        await copyFile(`${folder}/${picture.file}`, `docs/images/${stop.name}.jpg`);
       }
     }
-  } finally {
-    await browser.close();
   }
+  await browser.close();
+
+  const walked = Object.keys(LEGS).filter((name) => existsSync(`${FOLDER}/${name}/index.html`));
+  await writeFile(`${FOLDER}/index.html`, indexPage(walked));
+  console.log(`Open ${FOLDER}/index.html`);
 }
 
 void main();

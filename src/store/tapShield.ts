@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 // Android's own limit between the taps of a double tap, and the time of a tap.
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 
 let lastTapAt = -Infinity;
 

@@ -10,7 +10,7 @@ interface Watch {
 }
 
 /** Runs in each page, and spares it work that no test looks at. React's warnings are not touched. */
-function spareThePage() {
+export function spareThePage() {
   // With these, React's development build describes every element and render to DevTools.
   for (const name of ['createTask', 'timeStamp']) Reflect.deleteProperty(console, name);
   // Without a graphics chip, a blur or an endless animation costs more than the app's own work.

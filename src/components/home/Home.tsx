@@ -52,6 +52,6 @@ export function Home() {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.xxl, paddingTop: SPACE.lg, paddingBottom: SPACE.huge },
+  content: { gap: SPACE.xxl, paddingTop: SPACE.lg, paddingBottom: SPACE.huge },
   cards: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
 });

@@ -1,7 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DocumentTile } from '@/components/library/DocumentTile';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { openDocument } from '@/hooks/navigation';
 import { useLibrary } from '@/store/library';
@@ -17,7 +18,12 @@ export function Recents() {
         Recents
       </Text>
       {recents.length === 0 ? (
-        <EmptyState icon="time-outline" hint="No recent files. Scan or import to start." />
+        <Card style={styles.empty}>
+          <Icon name="time-outline" color="faintText" />
+          <Text color="secondText" style={styles.hint}>
+            No recent files. Scan or import to start.
+          </Text>
+        </Card>
       ) : (
         <ScrollView
           horizontal
@@ -36,8 +42,16 @@ export function Recents() {
 }
 
 const styles = StyleSheet.create({
-  section: { flexGrow: 1, gap: SPACE.md },
+  section: { gap: SPACE.md },
   title: { paddingHorizontal: SPACE.xl },
   strip: { alignItems: 'flex-start', gap: SPACE.md, paddingHorizontal: SPACE.lg },
+  empty: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    marginHorizontal: SPACE.lg,
+  },
+  hint: { flex: 1 },
   slot: { width: 144 },
 });

@@ -16,7 +16,7 @@ export function ScanTile() {
       <View style={styles.words}>
         <Text variant="barTitle">Scan</Text>
         <Text variant="meta" color="secondText">
-          Turn paper into a PDF, JPEG or PNG
+          Paper to PDF, JPEG or PNG
         </Text>
       </View>
       <Icon name="chevron-forward" size={20} color="onPrimaryTint" />

@@ -30,5 +30,5 @@ export function ToolTiles() {
 const styles = StyleSheet.create({
   tools: { gap: SPACE.lg },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.lg },
-  tile: { width: '25%' },
+  tile: { width: '33.33%' },
 });

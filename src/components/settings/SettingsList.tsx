@@ -59,7 +59,7 @@ export function SettingsList() {
             icon="create-outline"
             accent="pink"
             label="Signatures"
-            detail="Add or delete the ones you sign with"
+            detail="The ones that you sign with"
             onPress={() => router.navigate('/signatures')}
           />
         </Section>

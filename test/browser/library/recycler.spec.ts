@@ -70,5 +70,8 @@ test('each way of erasing says what will go and asks first, and Restore brings a
   await expect(control(page, 'The recycler is empty', 'heading')).toBeVisible();
   await tap(page, 'Back');
   await expectListed(page, ['Wanted']);
-  expect(await storedFiles(page)).toHaveLength(1);
+  // Its file and the text that Search reads, and nothing of the others.
+  await expect
+    .poll(async () => (await storedFiles(page)).map((path) => path.split('/')[1]).sort())
+    .toEqual(['documents', 'texts']);
 });

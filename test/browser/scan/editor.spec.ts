@@ -43,10 +43,16 @@ test('in a long strip a held thumbnail is carried past the edge of the screen', 
   await finger.moveTo({ x: 385, y: start.y });
   await expect(page.getByLabel(/^Page 9,/)).toHaveCount(2);
   await finger.lift();
+  await expect(page.getByLabel(/^Page 9,/)).toHaveCount(1);
+  await expect(page.getByText('Page 9 of 9')).toBeVisible();
 
   // A mouse cannot scroll by dragging, so it needs no hold.
-  await expect(page.getByLabel(/^Page 9,/)).toHaveCount(1);
-  await control(page, /^Page 8,/, 'tab').dragTo(control(page, /^Page 7,/, 'tab'), { steps: 6 });
+  await control(page, /^Page 8,/, 'tab').hover();
+  const target = await centreOf(control(page, /^Page 7,/, 'tab'));
+  await page.mouse.down();
+  await page.mouse.move(target.x, target.y, { steps: 6 });
+  await expect(page.getByLabel(/^Page 7,/)).toHaveCount(2);
+  await page.mouse.up();
 
   expect(await exportedNumbers(page)).toEqual([1, 3, 4, 5, 6, 7, 9, 8, 2]);
 });

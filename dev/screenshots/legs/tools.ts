@@ -1,4 +1,4 @@
-import type { Visitor } from './tour';
+import type { Visitor } from '../visitor';
 
 export async function tools({ page, tap, shot, rest, pick }: Visitor) {
   async function add(button: string, ...files: string[]) {

@@ -1,4 +1,4 @@
-import type { Visitor } from './tour';
+import type { Visitor } from '../visitor';
 
 export async function scanning({ page, tap, shot, rest }: Visitor) {
   await shot('home-empty');
@@ -21,6 +21,10 @@ export async function scanning({ page, tap, shot, rest }: Visitor) {
   await page.getByRole('img', { name: 'Preview' }).waitFor();
   await rest();
   await shot('editor');
+  await tap('Look closer');
+  await rest();
+  await shot('close-up');
+  await tap('Close');
   await tap('Crop');
   await page.getByRole('img', { name: 'Top left corner' }).hover({ force: true });
   await page.mouse.down();

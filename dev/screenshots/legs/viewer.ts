@@ -1,7 +1,5 @@
-import { readFile } from 'node:fs/promises';
-
-import { control } from '../../test/browser/app';
-import { drag, write } from '../../test/browser/touch';
+import { control } from '../../../test/browser/app';
+import { drag, write } from '../../../test/browser/touch';
 import {
   goToPage,
   longPress,
@@ -12,19 +10,13 @@ import {
   signOnPad,
   tapAt,
   whenDrawn,
-} from '../../test/browser/viewerSteps';
-import type { Visitor } from './tour';
+} from '../../../test/browser/viewerSteps';
+import { sample, type Visitor } from '../visitor';
 
-const SAMPLES = 'dev/samples/files';
 // On the stage, and clear of its controls, at any size of screen.
 const IN_REACH_Y = 200;
 
-export async function viewer({ page, tap, shot }: Visitor) {
-  async function pick(button: string, file: string, name: string) {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(button)]);
-    const mimeType = file.endsWith('png') ? 'image/png' : 'application/pdf';
-    await chooser.setFiles({ name, mimeType, buffer: await readFile(`${SAMPLES}/${file}`) });
-  }
+export async function viewer({ page, tap, shot, hand }: Visitor) {
   async function reach(number: number, across: number, down: number) {
     const deltaY = (await pointOn(paper(page, number), across, down)).y - IN_REACH_Y;
     await control(page, 'Flat 3 lease', 'document').dispatchEvent('wheel', { deltaY });
@@ -33,7 +25,7 @@ export async function viewer({ page, tap, shot }: Visitor) {
   }
 
   await tap('Library', 'tab');
-  await pick('Import', 'pdf/lease.pdf', 'Flat 3 lease.pdf');
+  await hand('Import', { 'Flat 3 lease.pdf': sample('pdf/lease.pdf') });
   await tap(/^Flat 3 lease/);
   await whenDrawn(paper(page, 1));
   await shot('reading');
@@ -85,7 +77,7 @@ export async function viewer({ page, tap, shot }: Visitor) {
   await shot('signatures');
   await tap('Back');
 
-  await pick('Image', 'images/harbour.png', 'Harbour.png');
+  await hand('Image', { 'Harbour.png': sample('images/harbour.png') });
   await control(page, 'Selected image', 'img').waitFor();
   await shot('image');
   await tap('Undo');
@@ -95,4 +87,8 @@ export async function viewer({ page, tap, shot }: Visitor) {
   await tap('Back');
   await shot('leaving');
   await tap('Keep draft');
+  await shot('library-draft');
+  await tap('Settings', 'tab');
+  await tap(/^Clear drafts/);
+  await shot('clear-drafts');
 }

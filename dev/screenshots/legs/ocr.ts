@@ -1,6 +1,6 @@
-import type { Visitor } from './tour';
+import type { Visitor } from '../visitor';
 
-async function readPhotos({ page, tap, shot, pick }: Visitor) {
+async function readPhotos({ page, tap, shot, pick, setDisk }: Visitor) {
   await tap('OCR');
   await shot('ocr-empty');
   await pick('Gallery', 'images/harbour.png');
@@ -18,11 +18,13 @@ async function readPhotos({ page, tap, shot, pick }: Visitor) {
   await pick('Gallery', 'photos/receipt.jpg');
   await page.getByRole('radio', { name: 'Latin' }).waitFor();
   await shot('ocr-form');
+  await setDisk('stalled');
   await tap('Read text');
   await page.getByText('Reading the text').waitFor();
   await shot('ocr-reading');
   await tap('Back');
   await tap('Back');
+  await setDisk('sound');
   await page.getByText('Its text has been read').waitFor();
   await shot('ocr-on-home');
 
@@ -56,7 +58,7 @@ async function readPdf({ page, tap, shot, pick }: Visitor) {
   await page.goto('/');
 }
 
-async function findScan({ page, tap, shot, pick }: Visitor) {
+async function findScan({ page, tap, shot, pick, setDisk }: Visitor) {
   await tap('Scan', 'tab');
   await pick('Gallery', 'photos/lease.jpg');
   await tap('Export');
@@ -64,9 +66,11 @@ async function findScan({ page, tap, shot, pick }: Visitor) {
   await tap('Export PDF');
   await tap('Open');
   await tap('Search');
+  await setDisk('stalled');
   await page.getByRole('searchbox').fill('tenant');
   await page.getByText('Reading scanned page').waitFor();
   await shot('viewer-reading-scan');
+  await setDisk('sound');
   await page.getByTestId('current-match').waitFor();
   await shot('viewer-scan-matches');
   for (const button of ['Close search', 'Back', 'Edit pages', 'Export']) await tap(button);

@@ -1,10 +1,6 @@
-import { readFileSync } from 'node:fs';
-
-import type { Visitor } from './tour';
+import { sample, type Visitor } from '../visitor';
 
 const LONG_PRESS_MS = 1000;
-
-const sample = (path: string) => readFileSync(`dev/samples/files/${path}`);
 
 const FILES = {
   'Bank statement.pdf': sample('pdf/invoice.pdf').subarray(0, 300),
@@ -15,15 +11,8 @@ const FILES = {
   'Tenancy agreement for the flat, with both schedules.pdf': sample('pdf/lease.pdf'),
 };
 
-async function arrange({ page, tap, shot }: Visitor) {
-  const [picker] = await Promise.all([page.waitForEvent('filechooser'), tap('Import')]);
-  await picker.setFiles(
-    Object.entries(FILES).map(([name, buffer]) => ({
-      name,
-      buffer,
-      mimeType: 'application/octet-stream',
-    })),
-  );
+async function arrange({ page, tap, shot, hand }: Visitor) {
+  await hand('Import', FILES);
   await tap('OK');
   await tap('Star Invoice 1042');
   await tap('More');
@@ -45,6 +34,9 @@ async function arrange({ page, tap, shot }: Visitor) {
   await shot('library-grid');
   await tap('Show as list');
   await shot('library-list');
+  await tap('Sort');
+  await shot('library-sort');
+  await tap('Cancel');
   await tap('More for Invoice 1042');
   await shot('library-document-menu');
   await tap('Close');
@@ -54,7 +46,7 @@ async function find({ page, tap, shot }: Visitor) {
   await tap('Search');
   await page.getByRole('searchbox').fill('t a');
   await shot('library-search');
-  await page.getByRole('searchbox').fill('passport');
+  await page.getByRole('searchbox').fill('visa');
   await shot('library-nothing-found');
   await tap('Close search');
   await tap(/^Lisbon trip/);
@@ -88,5 +80,6 @@ async function recycle({ page, tap, shot }: Visitor) {
 
 export async function library(visitor: Visitor) {
   await visitor.tap('Library', 'tab');
+  await visitor.shot('library-empty');
   for (const part of [arrange, find, recycle]) await part(visitor);
 }

@@ -1,5 +1,5 @@
-import { goToCell, grid } from '../../test/browser/sheetSteps';
-import type { Visitor } from './tour';
+import { goToCell, grid } from '../../../test/browser/sheetSteps';
+import type { Visitor } from '../visitor';
 
 export async function sheets({ page, tap, shot, rest, pick }: Visitor) {
   const type = (text: string) => page.getByLabel('Value or formula').fill(text);

@@ -1,4 +1,4 @@
-import type { Visitor } from './tour';
+import type { Visitor } from '../visitor';
 
 export async function convert({ page, tap, shot, rest, pick }: Visitor) {
   await tap('Convert');
