@@ -29,3 +29,11 @@ export const TYPE = {
 } as const;
 
 export type TypeVariant = keyof typeof TYPE;
+
+// Twice a button's label. A heading is readable by then, and more would only crowd out the rest.
+const LARGEST_SIZE = 32;
+
+export const largestScaleOf = (variant: TypeVariant) => LARGEST_SIZE / TYPE[variant].fontSize;
+
+/** How far text grows in a bar or over a picture, where it can neither wrap nor scroll. */
+export const BAR_SCALE = 1.3;

@@ -10,6 +10,7 @@ import { openDocument } from '@/hooks/navigation';
 import { carryToastOver } from '@/store/notices';
 import { SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
+import { BAR_SCALE } from '@/theme/type';
 
 const MARK = require('../../../assets/mark.png');
 
@@ -38,10 +39,10 @@ export function Band() {
         style={styles.mark}
       />
       <View style={styles.words}>
-        <Text role="heading" variant="bandTitle" color="onFill">
+        <Text role="heading" variant="bandTitle" maxFontSizeMultiplier={BAR_SCALE} color="onFill">
           Deckle
         </Text>
-        <Text variant="meta" color="onFill">
+        <Text variant="meta" maxFontSizeMultiplier={BAR_SCALE} color="onFill">
           Stays on this phone
         </Text>
       </View>

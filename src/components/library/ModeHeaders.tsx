@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { MAX_NAME_LENGTH } from '@/domain/names';
 import { useBusy } from '@/hooks/useBusy';
 import { SPACE } from '@/theme/metrics';
+import { BAR_SCALE } from '@/theme/type';
 
 // Each stands in place of a screen's title, at the same height.
 
@@ -25,6 +26,7 @@ export function SelectionHeader({ count, onSelectAll, onEnd }: SelectionHeaderPr
         role="heading"
         aria-live="polite"
         variant="title"
+        maxFontSizeMultiplier={BAR_SCALE}
         numberOfLines={1}
         style={styles.middle}
       >
@@ -33,6 +35,7 @@ export function SelectionHeader({ count, onSelectAll, onEnd }: SelectionHeaderPr
       <Button
         label="Select all"
         look="text"
+        isInBar
         isBusy={isBusy}
         onPress={() => whileBusy(onSelectAll)}
         style={styles.tight}

@@ -5,6 +5,7 @@ import type { MenuItemProps } from '@/components/ui/MenuItem';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/theme/metrics';
+import { BAR_SCALE } from '@/theme/type';
 
 interface SelectionBarProps {
   commands: MenuItemProps[];
@@ -24,7 +25,7 @@ export function SelectionBar({ commands, canRun }: SelectionBarProps) {
             style={styles.command}
           >
             <Icon name={command.icon} color={color} />
-            <Text variant="caption" color={color} maxFontSizeMultiplier={1.3}>
+            <Text variant="caption" color={color} maxFontSizeMultiplier={BAR_SCALE}>
               {command.label}
             </Text>
           </Touchable>

@@ -33,7 +33,7 @@ export function OcrForm({ document, onChange }: { document: Document; onChange()
         <View style={{ height: rowHeight }}>
           <InputRow
             document={document}
-            action={<Button label="Change" look="text" onPress={onChange} />}
+            action={<Button label="Change" look="text" isInBar onPress={onChange} />}
           />
         </View>
         {document.type !== 'pdf' && (

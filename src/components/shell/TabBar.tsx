@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { openCamera } from '@/hooks/navigation';
 import { RADIUS, SHADOW, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
+import { BAR_SCALE } from '@/theme/type';
 
 const HEIGHT = 56;
 const RAISE = 22;
@@ -32,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         style={styles.tab}
       >
         <Icon name={isActive ? icon : `${icon}-outline`} color={color} />
-        <Text variant="caption" color={color} maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color={color} maxFontSizeMultiplier={BAR_SCALE}>
           {label}
         </Text>
       </Touchable>
@@ -52,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         <View style={[styles.square, { backgroundColor: colors.primaryFill }]}>
           <Icon name="scan" size={28} color="onFill" />
         </View>
-        <Text variant="caption" color="faintText" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" color="faintText" maxFontSizeMultiplier={BAR_SCALE}>
           Scan
         </Text>
       </Touchable>

@@ -71,7 +71,7 @@ export function ToolScreen({
             onPress={() => form.remove(document)}
           />
         ) : (
-          <Button label="Change" look="text" onPress={choose} />
+          <Button label="Change" look="text" isInBar onPress={choose} />
         )
       }
     />

@@ -3,6 +3,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 import type { ColorName } from '@/theme/colors';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
+import { BAR_SCALE } from '@/theme/type';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -25,11 +26,13 @@ interface ButtonProps {
   icon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
+  /** It shares one line with other things, so its label grows less. */
+  isInBar?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function Button(props: ButtonProps) {
-  const { label, onPress, look = 'primary', icon, isDisabled, isBusy, style } = props;
+  const { label, onPress, look = 'primary', icon, isDisabled, isBusy, isInBar, style } = props;
   const colors = useColors();
   const { fill, ink } = LOOKS[look];
   return (
@@ -45,7 +48,13 @@ export function Button(props: ButtonProps) {
       ) : (
         icon && <Icon name={icon} size={20} color={ink} />
       )}
-      <Text variant="button" color={ink} isCentered style={styles.label}>
+      <Text
+        variant="button"
+        color={ink}
+        isCentered
+        maxFontSizeMultiplier={isInBar ? BAR_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

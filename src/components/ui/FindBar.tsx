@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSceneChange } from '@/hooks/useSceneChange';
 import { SPACE, TOUCH_TARGET } from '@/theme/metrics';
+import { BAR_SCALE } from '@/theme/type';
 
 import { IconButton } from './IconButton';
 import { SearchField } from './SearchField';
@@ -27,7 +28,7 @@ export const TYPING_PAUSE_MS = 300;
 export function MatchAction({ label, ...rest }: TouchableProps & { label: string }) {
   return (
     <Touchable style={styles.action} {...rest}>
-      <Text variant="strong" color="primary" maxFontSizeMultiplier={1.3}>
+      <Text variant="strong" color="primary" maxFontSizeMultiplier={BAR_SCALE}>
         {label}
       </Text>
     </Touchable>
@@ -66,9 +67,17 @@ export function FindBar(props: FindBarProps) {
       </View>
       <View style={styles.line}>
         <View role="status" aria-live="polite" style={[styles.grown, styles.status]}>
-          {headline ? <Text variant="strong">{headline}</Text> : null}
+          {headline ? (
+            <Text variant="strong" maxFontSizeMultiplier={BAR_SCALE}>
+              {headline}
+            </Text>
+          ) : null}
           {detail ? (
-            <Text variant={headline ? 'caption' : 'meta'} color="secondText">
+            <Text
+              variant={headline ? 'caption' : 'meta'}
+              maxFontSizeMultiplier={BAR_SCALE}
+              color="secondText"
+            >
               {detail}
             </Text>
           ) : null}

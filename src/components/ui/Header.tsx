@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { goBack } from '@/hooks/navigation';
 import { SPACE, TOUCH_TARGET } from '@/theme/metrics';
+import { BAR_SCALE } from '@/theme/type';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -29,11 +30,23 @@ export function Header({ title, subtitle, way = 'back', onLeave = goBack, childr
         <IconButton {...WAYS[way]} fill="panel" onPress={onLeave} />
       </View>
       <View style={styles.titles}>
-        <Text role="heading" variant="barTitle" numberOfLines={1} isCentered>
+        <Text
+          role="heading"
+          variant="barTitle"
+          maxFontSizeMultiplier={BAR_SCALE}
+          numberOfLines={1}
+          isCentered
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="faintText" numberOfLines={1} isCentered>
+          <Text
+            variant="caption"
+            color="faintText"
+            maxFontSizeMultiplier={BAR_SCALE}
+            numberOfLines={1}
+            isCentered
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
+import { BAR_SCALE } from '@/theme/type';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -20,7 +21,7 @@ export function Pill({ text, icon, fill = 'shade', style }: PillProps) {
   return (
     <View style={[styles.pill, { backgroundColor: colors[fill] }, style]}>
       {icon && <Icon name={icon} size={14} color="onFill" />}
-      <Text variant="badge" color="onFill" style={styles.text}>
+      <Text variant="badge" maxFontSizeMultiplier={BAR_SCALE} color="onFill" style={styles.text}>
         {text}
       </Text>
     </View>

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { BAR_SCALE } from '@/theme/type';
+
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -21,7 +23,7 @@ export function Stepper({ noun, index, count, onSelect }: StepperProps) {
         disabled={index === 0}
         onPress={() => onSelect(index - 1)}
       />
-      <Text variant="label" color="secondText" aria-live="polite">
+      <Text variant="label" maxFontSizeMultiplier={BAR_SCALE} color="secondText" aria-live="polite">
         {`${noun} ${index + 1} of ${count}`}
       </Text>
       <IconButton

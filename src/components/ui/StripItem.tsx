@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { attempt } from '@/store/notices';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
+import { BAR_SCALE } from '@/theme/type';
 
 import { moveActions } from './moveActions';
 import { Text } from './Text';
@@ -48,7 +49,7 @@ export function StripItem({
       <View
         style={[styles.number, { backgroundColor: colors[isCurrent ? 'primaryFill' : 'shade'] }]}
       >
-        <Text variant="badge" color="onFill" maxFontSizeMultiplier={1.3}>
+        <Text variant="badge" color="onFill" maxFontSizeMultiplier={BAR_SCALE}>
           {index + 1}
         </Text>
       </View>

@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import type { ColorName } from '@/theme/colors';
 import { useColors } from '@/theme/palette';
-import { TYPE, type TypeVariant } from '@/theme/type';
+import { largestScaleOf, TYPE, type TypeVariant } from '@/theme/type';
 
 interface TextProps extends NativeTextProps {
   variant?: TypeVariant;
@@ -14,6 +14,7 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...r
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={largestScaleOf(variant)}
       style={[
         TYPE[variant],
         { color: colors[color] },

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { Accent } from '@/theme/colors';
+import { BAR_SCALE } from '@/theme/type';
 
 import type { IconName } from './Icon';
 import { Text } from './Text';
@@ -25,7 +26,7 @@ export function ToolButton({
   return (
     <Touchable aria-label={label} style={[styles.tool, style]} {...rest}>
       <TintedIcon name={icon} accent={accent} size={size} />
-      <Text variant="caption" color="secondText" isCentered maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color="secondText" isCentered maxFontSizeMultiplier={BAR_SCALE}>
         {label}
       </Text>
     </Touchable>

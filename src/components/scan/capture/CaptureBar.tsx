@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
+import { BAR_SCALE } from '@/theme/type';
 
 interface CaptureBarProps {
   pageCount: number;
@@ -30,7 +31,9 @@ export function CaptureBar({
         <View style={[styles.disc, { backgroundColor: colors.veil }]}>
           <Icon name="images-outline" color="onFill" />
         </View>
-        <Text variant="caption">Gallery</Text>
+        <Text variant="caption" maxFontSizeMultiplier={BAR_SCALE}>
+          Gallery
+        </Text>
       </Touchable>
 
       <Touchable
@@ -51,12 +54,14 @@ export function CaptureBar({
           <View style={[styles.disc, { backgroundColor: colors.primaryFill }]}>
             <Icon name="checkmark" size={26} color="onFill" />
             <View style={[styles.counter, { backgroundColor: colors.onFill }]}>
-              <Text variant="badge" color="primaryFill" maxFontSizeMultiplier={1.3}>
+              <Text variant="badge" color="primaryFill" maxFontSizeMultiplier={BAR_SCALE}>
                 {pageCount}
               </Text>
             </View>
           </View>
-          <Text variant="caption">Done</Text>
+          <Text variant="caption" maxFontSizeMultiplier={BAR_SCALE}>
+            Done
+          </Text>
         </Touchable>
       )}
     </View>

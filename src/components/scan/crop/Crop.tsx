@@ -32,7 +32,7 @@ export function Crop({ page }: { page: ScanPage }) {
   return (
     <Screen fill="stage">
       <Header title="Crop" way="close" onLeave={close}>
-        <Button label="Apply" onPress={apply} />
+        <Button label="Apply" isInBar onPress={apply} />
       </Header>
       <View onLayout={onLayout} style={styles.room}>
         {room && workingCopy ? (

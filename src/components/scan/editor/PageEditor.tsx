@@ -57,7 +57,7 @@ export function PageEditor({ scan, onExport }: PageEditorProps) {
   return (
     <Screen>
       <Header title="Edit pages" subtitle={pages.length > 1 ? 'Hold a page to move it' : undefined}>
-        <Button label="Export" onPress={onExport} />
+        <Button label="Export" isInBar onPress={onExport} />
       </Header>
       <View onLayout={onLayout} style={[styles.body, isWide && styles.sideBySide]}>
         <PageStage

@@ -11,6 +11,7 @@ import type { Frame } from '@/hooks/viewer/pageLayout';
 import type { PlacedPage } from '@/hooks/viewer/placedPage';
 import type { LiveViewpoint } from '@/hooks/viewer/useViewpoint';
 import { SPACE } from '@/theme/metrics';
+import { BAR_SCALE } from '@/theme/type';
 import type { Size } from '@/utils/fit';
 
 import type { NamedAction } from '../offerActions';
@@ -70,7 +71,7 @@ export function FloatingMenu({ actions, around, stage, isDragging }: FloatingMen
             <Text
               variant="strong"
               color={isDestructive ? 'danger' : 'text'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={BAR_SCALE}
             >
               {label}
             </Text>

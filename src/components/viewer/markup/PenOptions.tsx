@@ -11,6 +11,7 @@ import type { Pen, PenKind } from '@/hooks/viewer/markup/pens';
 import { HIGHLIGHTER_INKS, PEN_INKS } from '@/theme/inks';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
+import { BAR_SCALE } from '@/theme/type';
 
 import { Tray } from './Tray';
 
@@ -21,7 +22,7 @@ interface PenOptionsProps {
 }
 
 const PointSize = ({ size }: { size: number }) => (
-  <Text variant="strong" maxFontSizeMultiplier={1.3}>
+  <Text variant="strong" maxFontSizeMultiplier={BAR_SCALE}>
     {Math.round(size)}
   </Text>
 );
