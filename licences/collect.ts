@@ -11,7 +11,7 @@ export const DATA_FILE = join(__dirname, '..', 'assets', 'generated', 'licences.
 
 type Noticed = Omit<Work, 'textIndexes'> & { notices: string[] };
 
-export const readShipped = (): string[] => JSON.parse(readFileSync(SHIPPED_FILE, 'utf8'));
+const readShipped = (): string[] => JSON.parse(readFileSync(SHIPPED_FILE, 'utf8'));
 
 function packageIn(folder: string): Noticed {
   const { name, version, author, ...declared } = readJson(folder, 'package.json');

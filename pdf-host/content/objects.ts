@@ -35,7 +35,7 @@ export interface PageObject extends Setting {
   box: PageBox;
 }
 
-export const place = ([a, b, c, d, e, f]: Matrix, x: number, y: number): TextPoint => ({
+const place = ([a, b, c, d, e, f]: Matrix, x: number, y: number): TextPoint => ({
   xPt: a * x + c * y + e,
   yPt: b * x + d * y + f,
 });

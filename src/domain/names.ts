@@ -101,7 +101,7 @@ export function searchWords(typed: string): string[] {
 }
 
 /** Each number is led by its length, so that `Page 9` comes before `Page 10`. */
-export const sortKey = (name: string) =>
+const sortKey = (name: string) =>
   searchKey(name).replace(/\d+/g, (digits) => {
     const number = digits.replace(/^0+/, '');
     return String(number.length).padStart(3, '0') + number;

@@ -24,8 +24,8 @@ const A4 = { widthPt: 595, heightPt: 842 };
 /** A photo or document that holds this word is treated as damaged. */
 export const DAMAGED = '%DAMAGED';
 /** A PDF that holds this word is treated as digitally signed. */
-export const SIGNED = '%SIGNED';
-export const FAKE_PAGE_BYTES = 1000;
+const SIGNED = '%SIGNED';
+const FAKE_PAGE_BYTES = 1000;
 export const FAKE_CORNERS: Corners = [
   [0.1, 0.1],
   [0.9, 0.1],

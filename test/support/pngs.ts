@@ -53,7 +53,7 @@ export function makePng({
   );
 }
 
-export const SCREEN_SERIAL = 'SecretScreen0042';
+const SCREEN_SERIAL = 'SecretScreen0042';
 
 /** A colour profile in which red and blue have changed places, and which names a screen. */
 export function swappingProfile(): Uint8Array {

@@ -5,7 +5,7 @@ import { createTask } from '@/utils/task';
 
 import { createMemoryFiles } from './memoryFiles';
 
-export const THIS_YEAR = 2027;
+const THIS_YEAR = 2027;
 export const task = createTask({ waitForTurn: async () => {} });
 
 export type TestEditor = Awaited<ReturnType<typeof editorOf>>;

@@ -21,7 +21,7 @@ export interface WorkbookSource {
   parts?: NewPart[];
 }
 
-export const NAMESPACES =
+const NAMESPACES =
   'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main" ' +
   'xmlns:r="http://schemas.openxmlformats.org/officeDocument/2006/relationships"';
 // A ZIP holds the time of writing, which would make every run's file differ.

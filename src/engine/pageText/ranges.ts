@@ -72,7 +72,7 @@ function stripsOf(page: PageText, range: TextRange) {
 }
 
 /** One shape for each line of a range, turned as its text is. */
-export const rangeQuads = (page: PageText, range: TextRange): TextQuad[] =>
+const rangeQuads = (page: PageText, range: TextRange): TextQuad[] =>
   stripsOf(page, range).map(({ angleDeg, leftPt, topPt, rightPt, bottomPt }) => [
     turnPoint({ xPt: leftPt, yPt: topPt }, angleDeg),
     turnPoint({ xPt: rightPt, yPt: topPt }, angleDeg),

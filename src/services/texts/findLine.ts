@@ -20,7 +20,7 @@ export interface FoundLine extends Excerpt {
 const MOST_STRETCHES = 3;
 
 /** The typed words that a listed document owes to its text. */
-export const wordsBeyondName = (name: string, search: string) =>
+const wordsBeyondName = (name: string, search: string) =>
   searchWords(search).filter((word) => !searchKey(name).includes(word));
 
 /** The line for which a search lists a document. Null when its name is reason enough. */

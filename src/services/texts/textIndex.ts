@@ -18,7 +18,7 @@ import { writeStoredText } from './storedText';
 // In characters. A result's line is looked for in one stretch, of about twenty pages.
 const STRETCH_LENGTH = 60_000;
 // About 1,500 pages. Without a limit, one log file could make the database as large as itself.
-export const MOST_INDEXED_LENGTH = 4_000_000;
+const MOST_INDEXED_LENGTH = 4_000_000;
 // Each announcement makes the lists read their rows again.
 const ANNOUNCE_EVERY_MS = 3000;
 

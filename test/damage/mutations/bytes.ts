@@ -9,13 +9,13 @@ export interface Damaged {
 // Sizes and offsets lie near a file's ends.
 const END_BYTES = 700;
 
-export function cutShort(original: Uint8Array, { pick, count }: Dice): Damaged {
+function cutShort(original: Uint8Array, { pick, count }: Dice): Damaged {
   const { length } = original;
   const keptBytes = pick([count(0, 40), count(0, length), Math.max(0, length - count(1, 40))]);
   return { bytes: original.slice(0, keptBytes), how: `cut to ${keptBytes} bytes` };
 }
 
-export function flipBytes(original: Uint8Array, { pick, count }: Dice): Damaged {
+function flipBytes(original: Uint8Array, { pick, count }: Dice): Damaged {
   const bytes = new Uint8Array(original);
   const last = bytes.length - 1;
   const places = Array.from({ length: pick([1, 1, 3, 20]) }, () => {

@@ -2,7 +2,7 @@
 import { EMU_PER_POINT } from '@/engine/office/drawingMl/units';
 import { escapeXml } from '@/engine/office/xml/escape';
 
-export const SCHEMAS = 'http://schemas.openxmlformats.org/';
+const SCHEMAS = 'http://schemas.openxmlformats.org/';
 export const NAMESPACES =
   `xmlns:a="${SCHEMAS}drawingml/2006/main" xmlns:c="${SCHEMAS}drawingml/2006/chart" ` +
   `xmlns:r="${SCHEMAS}officeDocument/2006/relationships" xmlns:p="${SCHEMAS}presentationml/2006/main"`;

@@ -1,6 +1,7 @@
 import type { ViewStyle } from 'react-native';
 
 import type { Rules, ShownTable } from '@/domain/word';
+import { sum } from '@/utils/numbers';
 
 // 11-point text becomes the phone's usual reading size. Larger type and spacing grow less.
 const DP_PER_PT = 1.42;
@@ -39,16 +40,15 @@ export function drawnWidthOf(widthPt: number, heightPt: number, room: number, ta
 /** They add up to more than `room` where the table has to scroll. */
 export function columnWidthsOf(columns: ShownTable['columns'], room: number, fontScale: number) {
   const scale = DP_PER_PT * TABLE_SHARE * fontScale;
-  const sumOf = (all: number[]) => all.reduce((sum, one) => sum + one, 0);
   const least = columns.map(({ leastPt }) => leastPt * scale);
-  const spare = room - sumOf(least);
-  if (sumOf(least) > room * SQUEEZE) {
+  const spare = room - sum(least);
+  if (sum(least) > room * SQUEEZE) {
     const roomy = columns.map(({ widthPt }) => Math.min(widthPt, ROOMY_COLUMN_PT) * scale);
     return least.map((width, at) => Math.floor(Math.max(width, roomy[at])));
   }
-  if (spare < 0) return least.map((width) => Math.floor((width * room) / sumOf(least)));
+  if (spare < 0) return least.map((width) => Math.floor((width * room) / sum(least)));
   const wanted = columns.map(({ widthPt }, at) => Math.max(0, widthPt * scale - least[at]));
-  const share = Math.min(1, spare / (sumOf(wanted) || 1));
+  const share = Math.min(1, spare / (sum(wanted) || 1));
   return least.map((width, at) => Math.floor(width + wanted[at] * share));
 }
 

@@ -5,15 +5,13 @@ import { boundsOf, touches } from '@/utils/pageBoxes';
 // About a line of text.
 const BAND_PT = 12;
 
-export const sumOf = <One>(all: readonly One[], valueOf: (one: One) => number) =>
-  all.reduce((sum, one) => sum + valueOf(one), 0);
-
 /** The lower one, where two are in the middle. */
 export const medianOf = (values: number[]) =>
   [...values].sort((a, b) => a - b)[(values.length - 1) >> 1];
 
 export const spreadOf = (values: number[]) => Math.max(...values) - Math.min(...values);
 
+/** Unlike `clamp`, `most` wins where the bounds cross, as it is the room that is left. */
 export const within = (value: number, least: number, most: number) =>
   Math.min(most, Math.max(least, value));
 

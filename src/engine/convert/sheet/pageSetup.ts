@@ -1,7 +1,8 @@
 import type { Box } from '@/domain/drawing';
 import type { PageSize } from '@/domain/geometry';
+import { clamp } from '@/utils/numbers';
 
-import { clamp, pointsAttribute } from '../../office/drawingMl/units';
+import { pointsAttribute } from '../../office/drawingMl/units';
 import {
   attribute,
   child,

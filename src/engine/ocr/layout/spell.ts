@@ -15,7 +15,7 @@ export function spaceAfter(word: ReadWord, next: ReadWord | undefined): string {
 export const lineText = (words: ReadWord[]) =>
   words.map((word, index) => word.text + spaceAfter(word, words[index + 1])).join('');
 
-export const paragraphText = ({ lines }: Pick<ReadParagraph, 'lines'>) =>
+const paragraphText = ({ lines }: Pick<ReadParagraph, 'lines'>) =>
   unwrap(lines.map(lineText).join('\n'));
 
 /** A line for each paragraph, and an empty one for each gap. */

@@ -1,7 +1,8 @@
 import type { Box, Point } from '@/domain/drawing';
+import { clamp } from '@/utils/numbers';
 
 import type { TextStyle } from '../../typeset/types';
-import { clamp, type MaybeElement } from '../drawingMl/units';
+import { type MaybeElement } from '../drawingMl/units';
 import { attribute, child, children, type XmlElement } from '../xml/tree';
 import { styleOf } from './captions';
 import { hasNumberAxes, type Plot, xValuesOf } from './plots';
@@ -132,7 +133,7 @@ export function readAxes(plots: Plot[], plotArea: XmlElement, box: Box, context:
 }
 
 /** How far a share of an axis lies from the left or the top, also as a share. */
-export function onPage({ element, isLevel }: Axis, share: number): number {
+function onPage({ element, isLevel }: Axis, share: number): number {
   const isReversed = wordIn(child(element, 'scaling'), 'orientation') === 'maxMin';
   return isLevel === isReversed ? 1 - share : share;
 }

@@ -1,7 +1,7 @@
 import type { Box, Drawn, Point } from '@/domain/drawing';
+import { clamp } from '@/utils/numbers';
 
 import { boundsOf, polylinePath, rectPath } from '../../drawing/paths';
-import { clamp } from '../drawingMl/units';
 import { type AxisPair, crossingOf, pointOn } from './axes';
 import { paintPoint } from './looks';
 import type { Plot } from './plots';

@@ -1,4 +1,5 @@
 import type { Box, Drawn, Point } from '@/domain/drawing';
+import { sum } from '@/utils/numbers';
 
 import { linePath, rectPath } from '../../drawing/paths';
 import { children, descend } from '../xml/tree';
@@ -69,11 +70,9 @@ function arrange(captions: Caption[], extraPt: number, roomPt: number) {
   return { widths: isOneRow ? widths : Array<number>(perRow).fill(widestPt), heights };
 }
 
-const sumOf = (lengths: number[]) => lengths.reduce((sum, one) => sum + one, 0);
-
 /** Where one of some lengths starts, when they are spread evenly over a longer or shorter one. */
 const startOf = (lengths: number[], at: number, wholePt: number) =>
-  sumOf(lengths.slice(0, at)) + ((wholePt - sumOf(lengths)) * (at + 0.5)) / lengths.length;
+  sum(lengths.slice(0, at)) + ((wholePt - sum(lengths)) * (at + 0.5)) / lengths.length;
 
 export function placeLegend(plots: Plot[], room: Box, chart: Box, context: ChartContext): Placed {
   const legend = descend(context.space, 'chart', 'legend');
@@ -100,9 +99,9 @@ export function placeLegend(plots: Plot[], room: Box, chart: Box, context: Chart
   const options = { widthPt: Math.max(widestPt - keyPt, 4 * style.sizePt), isFlushLeft: true };
   const captions = entries.map(({ text }) => captionOf([{ text, style }], context, options));
   const { widths, heights } = arrange(captions, extraPt, isBeside ? givenPt : widestPt);
-  while (heights.length > 1 && sumOf(heights) > room.heightPt / (isBeside ? 1 : 2)) heights.pop();
+  while (heights.length > 1 && sum(heights) > room.heightPt / (isBeside ? 1 : 2)) heights.pop();
 
-  const docked = dock(room, side, { widthPt: sumOf(widths), heightPt: sumOf(heights) });
+  const docked = dock(room, side, { widthPt: sum(widths), heightPt: sum(heights) });
   const box = keptInside(asDragged(legend, docked.box, chart), chart);
   const items = entries.slice(0, widths.length * heights.length).flatMap((entry, at) => {
     const row = Math.floor(at / widths.length);

@@ -1,7 +1,7 @@
 import type { Box, Drawn, Point } from '@/domain/drawing';
+import { clamp } from '@/utils/numbers';
 
 import { joinPaths, polylinePath } from '../../drawing/paths';
-import { clamp } from '../drawingMl/units';
 import { child, type XmlElement } from '../xml/tree';
 import { type Axis, readAxes } from './axes';
 import { captionOf } from './captions';

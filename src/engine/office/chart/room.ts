@@ -1,7 +1,8 @@
 import type { Box, Point } from '@/domain/drawing';
 import type { PageSize } from '@/domain/geometry';
+import { clamp } from '@/utils/numbers';
 
-import { clamp, type MaybeElement } from '../drawingMl/units';
+import { type MaybeElement } from '../drawingMl/units';
 import { descend } from '../xml/tree';
 import { numberIn, wordIn } from './values';
 

@@ -1,4 +1,5 @@
 import type { Picture } from '@/domain/drawing';
+import { clamp } from '@/utils/numbers';
 import { createTask } from '@/utils/task';
 
 import { alphaOf, BLACK, rgbOf, WHITE } from '../../drawing/colors';
@@ -6,7 +7,7 @@ import { child, children, type XmlElement } from '../xml/tree';
 import { colorIn, type Palette, readColor } from './color';
 import { GREY_WEIGHTS } from './colorTransforms';
 import { type DrawingContext, relationshipOf } from './context';
-import { clamp, type MaybeElement, shareAttribute } from './units';
+import { type MaybeElement, shareAttribute } from './units';
 
 /** For each of red, green and blue: three weights and an offset. */
 type Recolouring = number[][];

@@ -1,8 +1,9 @@
 import type { Color } from '@/domain/drawing';
+import { clamp } from '@/utils/numbers';
 
 import { alphaOf, colorOf, rgbOf } from '../../drawing/colors';
 import type { XmlElement } from '../xml/tree';
-import { clamp, degreesAttribute, shareAttribute } from './units';
+import { degreesAttribute, shareAttribute } from './units';
 
 /** Three shares from 0 to 1. A hue is a share of the full turn. */
 type Triple = number[];

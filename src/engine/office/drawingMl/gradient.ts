@@ -1,9 +1,9 @@
 import type { Box, Fill, GradientStop, Point } from '@/domain/drawing';
+import { clamp } from '@/utils/numbers';
 
 import { attribute, child, children, flagAttribute, type XmlElement } from '../xml/tree';
 import { colorIn, type Palette } from './color';
 import {
-  clamp,
   degreesAttribute,
   type MaybeElement,
   radiansOf,

@@ -72,7 +72,7 @@ function fontsOf(list: MaybeElement, base: ThemeFonts): ThemeFonts {
 }
 
 /** From a `theme`, or from a `themeOverride` laid over `base`. */
-export function themeOf(root: XmlElement, base = DEFAULT_THEME, related = base.relationships) {
+function themeOf(root: XmlElement, base = DEFAULT_THEME, related = base.relationships) {
   const schemes = child(root, 'themeElements') ?? root;
   const colors = { ...base.colors };
   for (const slot of children(child(schemes, 'clrScheme'))) {

@@ -19,9 +19,6 @@ const POINTS_PER_UNIT: Record<string, number | undefined> = {
   mm: 72 / 25.4,
 };
 
-export const clamp = (value: number, least: number, most: number) =>
-  Math.max(least, Math.min(most, value));
-
 export const radiansOf = (degrees: number) => (degrees * Math.PI) / 180;
 
 /** A length in EMU or, as strict files may write it, with a unit. */

@@ -2,9 +2,10 @@ import { AppError } from '@/domain/errors';
 import type { PageSize } from '@/domain/geometry';
 import { LIMITS } from '@/domain/limits';
 import type { Task } from '@/domain/task';
+import { clamp } from '@/utils/numbers';
 
 import { orElse } from '../drawingMl/orElse';
-import { clamp, pointsAttribute } from '../drawingMl/units';
+import { pointsAttribute } from '../drawingMl/units';
 import type { OfficePackage } from '../package/openPackage';
 import { readRelationships } from '../package/relationships';
 import { damagedError } from '../xml/syntax';

@@ -1,4 +1,6 @@
-import { clamp, EMU_PER_POINT, WHOLE } from '../drawingMl/units';
+import { clamp } from '@/utils/numbers';
+
+import { EMU_PER_POINT, WHOLE } from '../drawingMl/units';
 import {
   attribute,
   child,

@@ -1,4 +1,5 @@
-import { clamp } from '../drawingMl/units';
+import { clamp } from '@/utils/numbers';
+
 import { attribute, child, children, type XmlElement } from '../xml/tree';
 import type { WordContext } from './context';
 import { alignNamed } from './format/paragraph';

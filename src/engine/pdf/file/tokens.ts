@@ -18,7 +18,6 @@ export const [LINE_FEED, RETURN, SLASH] = [0x0a, 0x0d, 0x2f];
 const [PERCENT, ZERO, NINE] = [0x25, 0x30, 0x39];
 
 export const isDigit = (byte: number) => byte >= ZERO && byte <= NINE;
-export const isSpace = (byte: number) => CLASS_OF[byte] === SPACE;
 
 /** Skips comments too. */
 export function skipSpace(cursor: Cursor) {

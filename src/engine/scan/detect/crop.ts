@@ -1,6 +1,7 @@
 import type { Corners, PhotoPoint, PixelSize } from '@/domain/geometry';
+import { clamp } from '@/utils/numbers';
 
-import { across, clamp, lineThrough, signedArea, type Point } from './plane';
+import { across, lineThrough, signedArea, type Point } from './plane';
 
 // 15 mm on an A4 sheet.
 const MARGIN_SHARE = 0.06;

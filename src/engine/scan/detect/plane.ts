@@ -12,9 +12,6 @@ export interface Line extends Point {
   dy: number;
 }
 
-export const clamp = (value: number, low: number, high: number) =>
-  value < low ? low : value > high ? high : value;
-
 /** Maps any amount into -1 to 1, keeping its sign. `half` gives 0.5. */
 export const squash = (value: number, half: number) =>
   value / (half + (value < 0 ? -value : value));

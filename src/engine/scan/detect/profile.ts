@@ -1,8 +1,10 @@
+import { clamp } from '@/utils/numbers';
+
 import { colourAt, colourGap, pixelAt, tintGap } from './colours';
 import { tangentAt, type Course } from './course';
 import { crestNear } from './edges';
 import { nearestColour, PALETTE_SIZE } from './palette';
-import { along, clamp, squash, type Line } from './plane';
+import { along, squash, type Line } from './plane';
 import { cellAt, type Survey } from './survey';
 
 /** What is read on the course itself: indices into a reading. */
@@ -43,7 +45,7 @@ export interface Profile {
   totals: Float32Array;
 }
 
-export const STOP_PX = 4;
+const STOP_PX = 4;
 // How far an edge may wander from its course.
 const REACH_PX = 1.4;
 const SOFT_REACH_PX = 2.2;

@@ -1,8 +1,9 @@
 import type { Task } from '@/domain/task';
+import { clamp, sum } from '@/utils/numbers';
 
 import { CELL_PX } from './cells';
 import { nearestColour, PALETTE_SIZE } from './palette';
-import { clamp, squash, type Point } from './plane';
+import { squash, type Point } from './plane';
 import { inSlices } from './slices';
 import type { Survey } from './survey';
 
@@ -24,15 +25,13 @@ const BAND_ROWS = 2;
 // In grey levels, the enclosure behind one clear edge.
 const ENCLOSED = 20;
 
-const total = (values: number[]) => values.reduce((sum, value) => sum + value, 0);
-
 function toRegion(tally: number[]): Region {
   const cellsByColour = tally.slice(0, INK);
   const inkByColour = tally.slice(INK, ENCLOSURE);
   const enclosure = tally[ENCLOSURE];
   return {
-    cells: total(cellsByColour),
-    ink: total(inkByColour),
+    cells: sum(cellsByColour),
+    ink: sum(inkByColour),
     enclosure,
     cellsByColour,
     inkByColour,
@@ -98,7 +97,7 @@ export async function prepareDivision(survey: Survey, task: Task) {
     bands.push(tallyBand(survey, band)),
   );
   const whole = Array.from({ length: TALLY_SIZE }, (_, entry) =>
-    total(bands.map((tallies) => tallies[columns * TALLY_SIZE + entry])),
+    sum(bands.map((tallies) => tallies[columns * TALLY_SIZE + entry])),
   );
 
   return (corners: Point[]): Division => {

@@ -59,7 +59,7 @@ export async function fontNamed(pdf: PDFDocument, customName: string) {
   return pdf.embedFont(StandardFonts.TimesRoman, { customName });
 }
 
-export const elementsIn = (xml: string, tag: string): string[] =>
+const elementsIn = (xml: string, tag: string): string[] =>
   xml.match(new RegExp(`<w:${tag}[ >].*?</w:${tag}>`, 'g')) ?? [];
 
 /** A tab is `\t`, and a soft hyphen `¬`. */

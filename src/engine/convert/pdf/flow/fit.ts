@@ -1,10 +1,11 @@
 // Keeps each line of a paragraph ending at the word where it did, with no line break written: first
 // by the paragraph's width, and then by a hair of spacing between letters.
+import { sumOf } from '@/utils/numbers';
 import { boundsOf, widthOf } from '@/utils/pageBoxes';
 
 import { SOFT_HYPHEN, TWIPS_PER_PT } from '../blocks';
 import type { Look, Piece } from '../items';
-import { sumOf, within } from '../measures';
+import { within } from '../measures';
 import type { Ruler } from '../read/ruler';
 import { HANGUL, UNSPACED } from '../read/scripts';
 

@@ -1,8 +1,9 @@
 import type { PageBox } from '@/domain/pageContent';
+import { sumOf } from '@/utils/numbers';
 import { boundsOf, sharedWidth, widthOf } from '@/utils/pageBoxes';
 
 import type { Piece, Segment } from '../items';
-import { byLeft, cutBefore, sumOf } from '../measures';
+import { byLeft, cutBefore } from '../measures';
 import { LETTER, RIGHT_TO_LEFT, UNSPACED } from '../read/scripts';
 import { leadOf } from '../read/segments';
 import { isMarker, isSureBullet } from './markers';

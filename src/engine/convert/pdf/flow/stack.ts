@@ -1,5 +1,6 @@
+import { sumOf } from '@/utils/numbers';
+
 import { type Block, HAIRLINE_PT, TWIPS_PER_PT } from '../blocks';
-import { sumOf } from '../measures';
 
 // Lines that are pressed closer than this lose the tops of their letters.
 const TIGHTEST_SHARE = 0.75;

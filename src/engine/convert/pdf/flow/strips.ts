@@ -19,7 +19,7 @@ export interface Channel {
 // Things that overlap by less are still one above the other.
 const OVERLAP_PT = 1;
 
-export const bundleOf = (items: Item[]): Bundle => ({ ...boundsOf(items), items });
+const bundleOf = (items: Item[]): Bundle => ({ ...boundsOf(items), items });
 export const joinBundles = (all: Bundle[]) => bundleOf(all.flatMap(({ items }) => items));
 
 function bundle(sorted: Item[], startOf: (item: Item) => number, endOf: (item: Item) => number) {

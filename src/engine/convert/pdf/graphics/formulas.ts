@@ -1,8 +1,9 @@
 import type { Shape } from '@/domain/pageContent';
+import { sumOf } from '@/utils/numbers';
 import { boundsOf, encloses, grown, heightOf, sharedHeight } from '@/utils/pageBoxes';
 
 import type { Figure, Piece, Segment } from '../items';
-import { createFinder, groupTouching, isNear, sumOf } from '../measures';
+import { createFinder, groupTouching, isNear } from '../measures';
 import { FIRST_WORD } from '../read/scripts';
 import { textOf } from '../read/segments';
 

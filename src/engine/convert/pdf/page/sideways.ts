@@ -1,13 +1,13 @@
 // Word can turn text only inside a table's cell. So a page whose text runs up or down becomes a
 // table of turned cells, in which the rows of its own tables have become columns.
 import type { PageBox } from '@/domain/pageContent';
+import { sum } from '@/utils/numbers';
 import { heightOf, widthOf } from '@/utils/pageBoxes';
 
 import { allBlocksIn, type Block, type Cell, MOST_COLUMNS, type Table } from '../blocks';
-import { cutBefore, sumOf } from '../measures';
+import { cutBefore } from '../measures';
 
 const isTable = (block: Block): block is Table => block.kind === 'table';
-const totalOf = (lengthsPt: number[]) => sumOf(lengthsPt, (lengthPt) => lengthPt);
 
 export function canTurn(blocks: Block[]): boolean {
   const tables = allBlocksIn(blocks).filter(isTable);
@@ -49,13 +49,13 @@ function turnOwnTable(table: Table, room: PageBox, turnDeg: number): Table {
     if (!blocks.some(isTable)) return { turnDeg };
     const box = {
       leftPt: 0,
-      rightPt: totalOf(widthsPt.slice(column, column + columnSpan)),
-      topPt: table.topPt + totalOf(heightsPt.slice(0, row)),
-      bottomPt: table.topPt + totalOf(heightsPt.slice(0, row + rowSpan)),
+      rightPt: sum(widthsPt.slice(column, column + columnSpan)),
+      topPt: table.topPt + sum(heightsPt.slice(0, row)),
+      bottomPt: table.topPt + sum(heightsPt.slice(0, row + rowSpan)),
     };
     return { blocks: [turnBlocks(blocks, box, turnDeg)] };
   });
-  const afterEndPt = widthOf(room) - startPt - totalOf(widthsPt);
+  const afterEndPt = widthOf(room) - startPt - sum(widthsPt);
   return turnDeg === 90
     ? { ...turned, startPt: 0, beforePt: Math.max(0, startPt) }
     : { ...turned, startPt: beforePt, beforePt: Math.max(0, afterEndPt) };

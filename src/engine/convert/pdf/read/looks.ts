@@ -1,9 +1,10 @@
 import type { TextStyle } from '@/domain/pageContent';
+import { sumOf } from '@/utils/numbers';
 
 import type { Notes } from '../../../drawing/notes';
 import { TWIPS_PER_PT } from '../blocks';
 import type { Look } from '../items';
-import { isNear, sumOf, within } from '../measures';
+import { isNear, within } from '../measures';
 import { isMathFont, ownFamilyOf, spokenNameOf, standInsFor } from './families';
 import type { Ruler } from './ruler';
 import { SHAPED } from './scripts';

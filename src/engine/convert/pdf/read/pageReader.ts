@@ -5,12 +5,12 @@ import type { PageContent } from '@/domain/pageContent';
 import type { EnginePorts } from '@/domain/ports';
 import type { Script } from '@/domain/ports/recogniser';
 import type { Task } from '@/domain/task';
+import { sumOf } from '@/utils/numbers';
 import { areaOf, boxOfPage } from '@/utils/pageBoxes';
 
 import type { Notes } from '../../../drawing/notes';
 import { readScannedPage } from '../../../ocr/readScannedPage';
 import type { Figure } from '../items';
-import { sumOf } from '../measures';
 import type { PageNotes } from '../pageNotes';
 import { createLooks } from './looks';
 import type { Ruler } from './ruler';

@@ -8,9 +8,10 @@ import type {
   TextStyle,
 } from '@/domain/pageContent';
 import { turnPoint } from '@/domain/pageText';
+import { sumOf } from '@/utils/numbers';
 import { grown } from '@/utils/pageBoxes';
 
-import { commonest, isNear, medianOf, sumOf, turnBox, within } from '../measures';
+import { commonest, isNear, medianOf, turnBox, within } from '../measures';
 import type { Ruler } from './ruler';
 import { SHAPED } from './scripts';
 import { quarterTurnOf } from './sheet';

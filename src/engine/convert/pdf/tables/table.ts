@@ -1,11 +1,12 @@
 import type { PageBox } from '@/domain/pageContent';
+import { sumOf } from '@/utils/numbers';
 import { boundsOf, grown } from '@/utils/pageBoxes';
 
 import { type Block, type Cell, HAIRLINE_PT, type Table } from '../blocks';
 import type { Flow } from '../flow/flow';
 import { stack } from '../flow/stack';
 import type { Grid, GridCell, Item } from '../items';
-import { sumOf, turnBox, within } from '../measures';
+import { turnBox, within } from '../measures';
 import { boxOfCell } from './ruled';
 
 type LayOut = (items: Item[], room: PageBox, flow: Flow) => Block[];

@@ -11,8 +11,9 @@ import {
   WidthType,
 } from 'docx';
 
+import { sumOf } from '@/utils/numbers';
+
 import type { Block, Cell, Table } from '../blocks';
-import { sumOf } from '../measures';
 import { borderOptionsOf, extentTwips, shadingOf, twips } from './units';
 
 type WriteCell = (blocks: Block[]) => (Paragraph | DocxTable)[];

@@ -1,7 +1,7 @@
 import type { Box } from '@/domain/drawing';
+import { clamp } from '@/utils/numbers';
 
 import { translation } from '../../../drawing/matrix';
-import { clamp } from '../../../office/drawingMl/units';
 import type { FloatAxis } from '../../../office/word/format/frame';
 import type { Float } from '../content';
 import type { Canvas, PlacedFloat, Region, Sheet } from './types';

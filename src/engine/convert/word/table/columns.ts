@@ -1,3 +1,5 @@
+import { sum } from '@/utils/numbers';
+
 import type { Width } from '../../../office/word/format/table';
 import type { SetBlock, SetCell, SetTable } from '../content';
 import { SLACK_PT } from '../flow/types';
@@ -11,8 +13,6 @@ interface Widths {
 
 // Word stores the widths that it worked out. Other programs may write a token grid, and leave the rest to it.
 const LEAST_REAL_COLUMN_PT = 8;
-
-const sum = (numbers: number[]) => numbers.reduce((total, one) => total + one, 0);
 
 const widthIn = ({ pt, share }: Width, roomPt: number) => pt ?? (share ?? 0) * roomPt;
 

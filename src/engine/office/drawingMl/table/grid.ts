@@ -1,5 +1,7 @@
+import { clamp } from '@/utils/numbers';
+
 import { child, children, numberAttribute, textOf, type XmlElement } from '../../xml/tree';
-import { clamp, pointsAttribute } from '../units';
+import { pointsAttribute } from '../units';
 
 /** Rows and columns, from the first to just past the last. */
 export interface Region {

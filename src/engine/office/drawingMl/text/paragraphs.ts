@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/numbers';
+
 import {
   attribute,
   child,
@@ -9,7 +11,7 @@ import {
 import { resolvedChildren } from '../alternateContent';
 import type { DrawingContext } from '../context';
 import type { Lineage } from '../inherit';
-import { clamp, type MaybeElement } from '../units';
+import { type MaybeElement } from '../units';
 import { createNumbering } from './numbering';
 import { type ParagraphFormat, withLevelFormat, withParagraphFormat } from './paragraphFormat';
 import { readRunFormat, type RunFormat } from './runFormat';

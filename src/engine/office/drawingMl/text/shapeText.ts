@@ -1,4 +1,5 @@
 import type { Drawn } from '@/domain/drawing';
+import { clamp } from '@/utils/numbers';
 
 import { transformPoint } from '../../../drawing/matrix';
 import { polylinePath } from '../../../drawing/paths';
@@ -17,13 +18,7 @@ import type { Edges } from '../geometry/geometry';
 import { inherited, type Lineage } from '../inherit';
 import type { Placed } from '../placed';
 import { countAboveStyle, styleReference } from '../shapeBody';
-import {
-  clamp,
-  degreesAttribute,
-  type MaybeElement,
-  pointsAttribute,
-  shareAttribute,
-} from '../units';
+import { degreesAttribute, type MaybeElement, pointsAttribute, shareAttribute } from '../units';
 import { keptInside } from './overflow';
 import { hasText, readParagraphs } from './paragraphs';
 import {

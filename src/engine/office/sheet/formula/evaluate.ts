@@ -79,7 +79,7 @@ function evaluateOperation(operator: string, args: Node[], scope: Scope, isLast 
     : result;
 }
 
-export function evaluate(node: Node, scope: Scope): Value {
+function evaluate(node: Node, scope: Scope): Value {
   switch (node.type) {
     case 'value':
       return node.value;

@@ -74,7 +74,7 @@ export const spanOf = <Range extends CellRange>(all: readonly Range[]): Range =>
     right: Math.max(span.right, one.right),
   }));
 
-export const overlapOf = <Range extends CellRange>(one: Range, other: CellRange): Range => ({
+const overlapOf = <Range extends CellRange>(one: Range, other: CellRange): Range => ({
   ...one,
   top: Math.max(one.top, other.top),
   left: Math.max(one.left, other.left),

@@ -1,8 +1,8 @@
 import { SHEET_COLUMNS, SHEET_ROWS } from '@/domain/cellNames';
 import type { Axis } from '@/domain/sheetLook';
 import type { Task } from '@/domain/task';
+import { clamp } from '@/utils/numbers';
 
-import { clamp } from '../../drawingMl/units';
 import { child, flagAttribute, numberAttribute } from '../../xml/tree';
 import type { Worksheet } from '../model';
 import { createAxis, type SizedLines } from './axis';

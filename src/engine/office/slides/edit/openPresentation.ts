@@ -4,11 +4,11 @@ import type { EnginePorts } from '@/domain/ports';
 import type { StoredPath } from '@/domain/ports/files';
 import type { OpenPresentation, ShownSlide, SlideEdit } from '@/domain/slides';
 import type { Task } from '@/domain/task';
+import { clamp } from '@/utils/numbers';
 import { countOf } from '@/utils/wording';
 
 import { createTypesetter } from '../../../typeset/typesetter';
 import { orElse } from '../../drawingMl/orElse';
-import { clamp } from '../../drawingMl/units';
 import { openPackage } from '../../package/openPackage';
 import type { Parts } from '../../package/parts';
 import { child } from '../../xml/tree';

@@ -1,5 +1,6 @@
+import { clamp } from '@/utils/numbers';
+
 import { BLACK, colorOf, rgbOf, WHITE } from '../../../drawing/colors';
-import { clamp } from '../../drawingMl/units';
 import { attribute, children, numberAttribute, type XmlElement } from '../../xml/tree';
 
 /** By Word's names for them, such as `minorHAnsi` and `accent1`. */

@@ -1,4 +1,5 @@
-import { clamp } from '../../drawingMl/units';
+import { clamp } from '@/utils/numbers';
+
 import { attribute, numberAttribute, type XmlElement } from '../../xml/tree';
 import { type Border, readBorder, readColor, readShading, type ThemeLookup } from './paint';
 import { isOn, lengthPt, setStated } from './values';

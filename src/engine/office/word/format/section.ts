@@ -1,4 +1,5 @@
-import { clamp } from '../../drawingMl/units';
+import { clamp } from '@/utils/numbers';
+
 import {
   attribute,
   child,

@@ -1,9 +1,10 @@
-import { clamp } from '../../drawingMl/units';
+import { clamp } from '@/utils/numbers';
+
 import { attribute, child, numberAttribute, type XmlElement } from '../../xml/tree';
 
 type Maybe = XmlElement | undefined;
 
-export const TWIPS_PER_PT = 20;
+const TWIPS_PER_PT = 20;
 
 const PT_PER_UNIT: Record<string, number | undefined> = {
   pt: 1,

@@ -14,8 +14,7 @@ import {
 export const TRACKING = { settings: '<w:trackRevisions/>' };
 
 export const INSERTED = `<w:ins w:id="7" w:author="Legal">${run('promptly')}</w:ins>`;
-export const DELETED =
-  '<w:del w:id="8" w:author="Legal"><w:r><w:delText>soon</w:delText></w:r></w:del>';
+const DELETED = '<w:del w:id="8" w:author="Legal"><w:r><w:delText>soon</w:delText></w:r></w:del>';
 export const CHECK_BOX = control(
   '<w14:checkbox><w14:checked w14:val="0"/></w14:checkbox>',
   run('☐'),

@@ -1,6 +1,6 @@
 import type { Path } from '@/domain/drawing';
+import { clamp } from '@/utils/numbers';
 
-import { clamp } from '../../units';
 import { penAt, type Pen } from '../pen';
 import {
   inset,

@@ -1,8 +1,9 @@
 import type { Path, Point } from '@/domain/drawing';
+import { clamp } from '@/utils/numbers';
 
 import { rotation } from '../../../../drawing/matrix';
 import { transformPath } from '../../../../drawing/paths';
-import { clamp, radiansOf } from '../../units';
+import { radiansOf } from '../../units';
 import { createPen, onEllipse, penAt } from '../pen';
 import {
   inset,

@@ -1,4 +1,6 @@
-import { clamp, radiansOf } from '../../units';
+import { clamp } from '@/utils/numbers';
+
+import { radiansOf } from '../../units';
 import {
   degreesOf,
   inset,

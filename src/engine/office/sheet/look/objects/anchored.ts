@@ -1,9 +1,10 @@
 import type { Box, Drawn } from '@/domain/drawing';
 import type { Axis } from '@/domain/sheetLook';
 import type { Task } from '@/domain/task';
+import { clamp } from '@/utils/numbers';
 
 import { resolvedChildren } from '../../../drawingMl/alternateContent';
-import { clamp, EMU_PER_POINT, pointsAttribute } from '../../../drawingMl/units';
+import { EMU_PER_POINT, pointsAttribute } from '../../../drawingMl/units';
 import { findRelated } from '../../../package/relationships';
 import { damagedError } from '../../../xml/syntax';
 import {

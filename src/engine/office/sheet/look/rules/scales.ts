@@ -1,8 +1,8 @@
 import type { Color } from '@/domain/drawing';
+import { clamp } from '@/utils/numbers';
 
 import { rgbOf, WHITE } from '../../../../drawing/colors';
 import { colorFromShares } from '../../../drawingMl/colorTransforms';
-import { clamp } from '../../../drawingMl/units';
 import {
   attribute,
   child,

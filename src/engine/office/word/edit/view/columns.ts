@@ -1,6 +1,6 @@
 import type { ShownTable } from '@/domain/word';
+import { clamp } from '@/utils/numbers';
 
-import { clamp } from '../../../drawingMl/units';
 import { children, type XmlElement } from '../../../xml/tree';
 import { lengthPt, numberOf } from '../../format/values';
 import { type Branch, paragraphsIn } from '../body/outline';
