@@ -44,35 +44,41 @@ test.each(['Total', '=SUM(B2:B4)', '=SUM(Sales[Count])', ''])(
 test('a total takes in a figure that is typed into a new row or column before it', async () => {
   const { edit, type, typed, shown } = await editorOf(
     oneSheet([
-      [1, 2, ['SUM(A1:B1)', 3]],
+      [1, 2, 3, ['SUM(A1:C1)', 6]],
       [3, 4],
+      [5, ['A3+1', 6]],
       [
-        ['SUM(A1:A2)', 4],
-        ['SUM(B1:B2)', 6],
+        ['SUM(A1:A3)', 9],
+        ['SUM(B1:B3)', 12],
       ],
     ]),
   );
-  await edit({ kind: 'insertRows', sheet: 0, at: 2, count: 2 });
-  await edit({ kind: 'insertColumns', sheet: 0, at: 2, count: 1 });
+  await edit({ kind: 'insertRows', sheet: 0, at: 3, count: 2 });
+  await edit({ kind: 'insertColumns', sheet: 0, at: 3, count: 1 });
   await type('A4', '10');
-  await type('B3', '=A3+5');
-  await type('C1', '7');
-  await type('A3', '100');
-  expect(typed('A5', 'B5', 'D1')).toEqual(['=SUM(A1:A4)', '=SUM(B1:B3)', '=SUM(A1:C1)']);
-  expect(shown('A5', 'B5', 'D1')).toEqual(['114', '111', '10']);
+  await type('B4', '=A4+5');
+  await type('D1', '7');
+  await type('A5', '100');
+  expect(typed('A6', 'B6', 'E1')).toEqual(['=SUM(A1:A5)', '=SUM(B1:B4)', '=SUM(A1:D1)']);
+  expect(shown('A6', 'B6', 'E1')).toEqual(['119', '27', '13']);
 });
 
 test.each([
-  ['SUM(A1:A2)', 'a note'],
-  ['SUM(A1:A2)', '=A1+A2'],
-  ['SUM(A1:A2)-A3', '5'],
-  ['SUM(A1:A1)', '5'],
-  ['SUM(A1:B2)', '5'],
-  ['MATCH(1,A1:A2)', '5'],
+  ['SUM(A1:A4)', 'a note'],
+  ['SUM(A1:A4)', '2027-03-04'],
+  ['SUM(A1:A4)', '20%'],
+  ['SUM(A1:A4)', '=A1+A2'],
+  ['SUM(A1:A4)', '=B5'],
+  ['SUM(A1:A4)-A5', '5'],
+  ['SUM($A$1:$A$4)', '5'],
+  ['SUM(A1:A3)', '5'],
+  ['SUM(A3:A4)', '5'],
+  ['SUM(A1:B4)', '5'],
+  ['MATCH(1,A1:A4)', '5'],
 ])('%s stays as it is when "%s" is typed above it', async (formula, text) => {
-  const { type, typed } = await editorOf(oneSheet([[1], [2], [], [[formula, 3]]]));
-  await type('A3', text);
-  expect(typed('A4')).toEqual([`=${formula}`]);
+  const { type, typed } = await editorOf(oneSheet([[1], [2], [3], [4], [], [[formula, 3]]]));
+  await type('A5', text);
+  expect(typed('A6')).toEqual([`=${formula}`]);
 });
 
 test('mending a figure in a cell of mixed formats keeps them', async () => {

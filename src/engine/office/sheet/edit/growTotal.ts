@@ -14,57 +14,45 @@ import { type PieceChange, rewriteCells } from './rewriteCells';
 import { linesOf, withLines } from './shift';
 
 // A row that is added just before a total lies outside its range, and its figure would be left out.
+// The user did not touch that formula, so it grows only where Excel's would.
 
 const MOST_EMPTY_CELLS = 20;
-const IS_TOTAL = /^\+?\(?(ROUND\()?(SUM|SUBTOTAL|AVERAGE|MIN|MAX|COUNTA?)\(/i;
+const LEAST_FIGURES = 3;
+const IS_TOTAL = /^\+?(SUM|SUBTOTAL|AVERAGE|MIN|MAX|COUNTA?)\(/i;
 
-/** The total after an empty cell, down its column or along its row, whose range stops just short of it. */
+/** The total after an empty cell, down its column or along its row, whose range ends next to it. */
 export function totalAfter(book: Book, place: CellPlace, isRows: boolean) {
   const sheet = book.sheets[place.sheet];
   const [line, across] = isRows ? [place.row, place.column] : [place.column, place.row];
-  const addressOf = (at: number): CellAddress =>
-    isRows ? { row: at, column: across } : { row: across, column: at };
-  const cellOf = (at: number) => cellAt(sheet, addressOf(at).row, addressOf(at).column);
-  function nearestFilled(step: number) {
-    let at = line;
-    while (at >= 0 && Math.abs(at - line) <= MOST_EMPTY_CELLS && isEmpty(cellOf(at))) at += step;
-    return at;
-  }
+  const placeOf = (at: number): CellPlace =>
+    isRows ? { ...place, row: at } : { ...place, column: at };
+  const cellOf = ({ row, column }: CellAddress) => cellAt(sheet, row, column);
 
-  const [before, after] = [nearestFilled(-1), nearestFilled(1)];
-  const total = { sheet: place.sheet, ...addressOf(after) };
+  let after = line;
+  while (after - line <= MOST_EMPTY_CELLS && isEmpty(cellOf(placeOf(after)))) after++;
+  const total = placeOf(after);
   const { formula, array } = contentAt(book, total);
   if (after === line || !formula || array || !IS_TOTAL.test(formula)) return undefined;
-  // With several, as in SUM(A1:A9*B1:B9), one cannot grow alone.
-  const [range, ...more] = splitFormula(formula).filter(
-    ({ reference }) => reference?.shape === 'range',
-  ) as (Piece | undefined)[];
+  const [range, ...more]: (Piece | undefined)[] = splitFormula(formula).filter(
+    ({ reference }) => reference,
+  );
   const reference = range?.reference;
-  if (!reference || reference.prefix || more.length > 0) return undefined;
+  if (!range || reference?.shape !== 'range' || reference.prefix || more.length > 0)
+    return undefined;
 
   const [first, last] = linesOf({ isRows }, reference);
-  const isInLine = linesOf({ isRows: !isRows }, reference).every((one) => one === across);
-  const isShort = isInLine && first <= before && last >= before && last < line;
-  // It may add this cell by name already, as a subtotal plus a tax.
-  const isNamed = readsFrom(formula, place);
-  if (!isShort || isNamed || isProtected(book, sheet, cellOf(after)!.style)) return undefined;
-  return { total, range, grown: pieceOf(withLines({ isRows }, reference, first, line)) };
+  const grows =
+    linesOf({ isRows: !isRows }, reference).every((one) => one === across) &&
+    last === line - 1 &&
+    line - first >= LEAST_FIGURES &&
+    !range.value.includes('$') &&
+    !isProtected(book, sheet, cellOf(total)!.style);
+  if (!grows) return undefined;
+  const grown = pieceOf(withLines({ isRows }, reference, first, line));
+  return { total, range, grown, lastFigure: placeOf(last) };
 }
 
-const readsFrom = (formula: string, { row, column }: CellAddress) =>
-  splitFormula(formula).some(
-    ({ reference }) => reference?.top === row && reference.left === column,
-  );
-
-/** A formula that reads its own column is a subtotal or a tax, and a total must not count it again. */
-export const readsOwnLine = (formula: string, { row, column }: CellAddress, isRows: boolean) =>
-  splitFormula(formula).some(({ reference }) => {
-    if (!reference || reference.prefix) return false;
-    const [first, last] = linesOf({ isRows: !isRows }, reference);
-    return first <= (isRows ? column : row) && last >= (isRows ? column : row);
-  });
-
-/** As in Excel, the total takes in a figure that is typed before it. Gives its cell. */
+/** Gives the total's cell. */
 export async function growTotal(
   book: Book,
   place: CellPlace,

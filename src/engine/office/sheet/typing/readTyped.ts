@@ -4,17 +4,14 @@ import type { Book } from '../book/book';
 import { formatOf, GENERAL } from '../book/styles';
 import { type Content, contentAt } from '../edit/contentAt';
 import { styleInNewRow, tableAbove } from '../edit/growTable';
-import { readsOwnLine, totalAfter } from '../edit/growTotal';
 import { refuse } from '../edit/refusals';
 import { LONGEST_TEXT } from '../formula/coercions';
 import { splitFormula } from '../formula/pieces';
 import { factsOf, type FormatFacts } from './formatFacts';
 import { factsAt, formatAt, textInBar } from './formulaBar';
+import { whatItJoins } from './joining';
 import { readFormula } from './typedFormula';
 import { IS_FORMULA, readValue } from './typedValue';
-
-// Under a table, this starts a line of totals and not another entry.
-const NAMES_A_TOTAL = /^\s*(grand |sub-?)?(totals?|sum):?\s*$/i;
 
 const withPlainBreaks = (text: string) => text.replace(/\r\n?/g, '\n');
 
@@ -38,24 +35,6 @@ function readContent(
     }
   }
   return readValue(text, cell, { thisYear, is1904: book.source.is1904 });
-}
-
-function whatItJoins(
-  book: Book,
-  place: CellPlace,
-  { value, formula, array }: Content,
-): CellEdit['joins'] {
-  if (array || (value === undefined && !formula)) return undefined;
-  const isEntry = (isRows: boolean) => !formula || !readsOwnLine(formula, place, isRows);
-  if (tableAbove(book, place)) {
-    const isTotal = formula
-      ? !isEntry(true) || formula.includes('[')
-      : NAMES_A_TOTAL.test(String(value));
-    return isTotal ? undefined : 'table';
-  }
-  if (!formula && typeof value !== 'number') return undefined;
-  if (isEntry(true) && totalAfter(book, place, true)) return 'totalBelow';
-  return isEntry(false) && totalAfter(book, place, false) ? 'totalBeside' : undefined;
 }
 
 export function readTyped(book: Book, place: CellPlace, typed: string, thisYear: number): CellEdit {
