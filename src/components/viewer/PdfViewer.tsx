@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -37,7 +36,7 @@ export function PdfViewer({ document, pdf, readingPlace }: PdfViewerProps) {
 
   useLeaveQuestion(document.name, markup);
   useLibraryMatch(document, finding);
-  useBackButton(() => markup.select(null), useIsFocused() && hasSelection);
+  useBackButton(() => markup.select(null), hasSelection);
 
   return (
     <>

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import { idsOf, type LibraryFilter } from '@/domain/listing';
@@ -57,7 +56,7 @@ export function useBrowsing(startFolderId: string | null, startsSearching: boole
     return filter === 'all' ? null : () => setFilter('all');
   }
   const stepBack = wayBack();
-  useBackButton(() => stepBack?.(), useIsFocused() && stepBack !== null);
+  useBackButton(() => stepBack?.(), stepBack !== null);
   useSceneChange(`${folderId} ${search === null} ${selection.ids === null}`);
 
   return {

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -39,7 +38,7 @@ export function SheetEditor({ editing }: { editing: Editing<'xlsx'> }) {
   const isFormula = useStore(desk.store, (state) => state.typing?.text[0] === '=');
   const guidance = useGuidance(desk);
   const [hasNumberPad, setHasNumberPad] = useState(false);
-  useBackButton(desk.typing.leave, useIsFocused() && isTyping);
+  useBackButton(desk.typing.leave, isTyping);
   useSceneChange(isTyping);
 
   const { tabs } = editing.file;
