@@ -46,7 +46,7 @@ export function EditorHeader<Type extends OfficeType>({
   ];
 
   return (
-    <Header title={document.name} subtitle={doing ?? standing}>
+    <Header align="left" title={document.name} subtitle={doing ?? standing}>
       <View style={styles.actions}>
         <SaveButton isDue={isEdited || hasDraft} isBusy={doing !== null} onPress={save} />
         <ShareButton isBusy={doing !== null} onPress={share} />

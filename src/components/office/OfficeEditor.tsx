@@ -46,7 +46,7 @@ export function OfficeEditor<Type extends OfficeType>(props: OfficeEditorProps<T
       {editing ? (
         <EditorHeader document={document} editing={editing} />
       ) : (
-        <Header title={document.name} subtitle={lengthOf(document)} />
+        <Header align="left" title={document.name} subtitle={lengthOf(document)} />
       )}
       <View style={[styles.body, { borderColor: colors.border }]}>
         {error ? (

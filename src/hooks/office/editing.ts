@@ -3,15 +3,21 @@ import { createStore, type StoreApi } from 'zustand';
 import type { HistoryState } from '@/db/drafts';
 import { AppError, hasCode, toAppError } from '@/domain/errors';
 import type { OfficeEdits, OfficeFiles, OfficeType } from '@/domain/office';
-import type { EditOptions, OfficeSession } from '@/services/office/session';
+import type { OfficeSession } from '@/services/office/session';
 import type { Services } from '@/services/openServices';
 import { ask } from '@/store/notices';
 
-export interface EditingState<Type extends OfficeType> extends HistoryState {
-  /** Rises each time that the file changes. */
-  revision: number;
-  /** What changed it last, so that an editor can show the place of an Undo. */
-  lastChange: { way: 'edit' | 'undo' | 'redo'; edit: OfficeEdits[Type] } | null;
+// After a longer pause, typing starts a new phrase.
+export const PHRASE_PAUSE_MS = 2000;
+
+export interface Change<Type extends OfficeType> {
+  way: 'edit' | 'undo' | 'redo';
+  edit: OfficeEdits[Type];
+  phrase?: symbol;
+}
+
+interface EditingState<Type extends OfficeType> extends HistoryState {
+  lastChange: Change<Type> | null;
   /** Edits that are on their way to the database, and typing that is held. */
   landingCount: number;
 }
@@ -20,10 +26,14 @@ export interface EditingState<Type extends OfficeType> extends HistoryState {
 export interface Editing<Type extends OfficeType> {
   documentId: string;
   file: OfficeFiles[Type];
-  session: OfficeSession<Type>;
   store: StoreApi<EditingState<Type>>;
-  /** Resolves once it is stored and `file` has it. Edits land in order. The caller shows a refusal. */
-  edit(edit: OfficeEdits[Type], options?: EditOptions): Promise<void>;
+  /**
+   * Resolves once it is stored and `file` has it, with false if it changed nothing. Edits land in order,
+   * and one Undo takes back a run of them with the same `phrase`. The caller shows a refusal.
+   */
+  edit(edit: OfficeEdits[Type], phrase?: symbol): Promise<boolean>;
+  /** Tells of each edit, Undo and Redo once `file` has it. Gives the function that stops it. */
+  onChange(listen: (change: Change<Type>) => void): () => void;
   /**
    * Says that typed text is not an edit yet. `land` is called before Undo, Save, Share and leaving,
    * and when the app goes to the background. Pass null once the text has landed or was dropped.
@@ -33,8 +43,9 @@ export interface Editing<Type extends OfficeType> {
   whenLanded(): Promise<void>;
   /** The same without a question, for when nobody is looking. */
   landQuietly(): void;
-  /** Has `whenLanded` wait for a save too, so that leaving meanwhile asks nothing. */
-  awaitSave<Result>(saving: Promise<Result>): Promise<Result>;
+  /** `whenLanded` waits for these too, so that leaving meanwhile asks nothing. */
+  save: OfficeSession<Type>['save'];
+  saveAsCopy: OfficeSession<Type>['saveAsCopy'];
   undo(): Promise<void>;
   redo(): Promise<void>;
   refresh(): Promise<void>;
@@ -45,7 +56,7 @@ export async function createEditing<Type extends OfficeType>(
   documentId: string,
   session: OfficeSession<Type>,
 ): Promise<Editing<Type>> {
-  const opening = { ...(await history.stateOf(documentId)), revision: 0, landingCount: 0 };
+  const opening = { ...(await history.stateOf(documentId)), landingCount: 0 };
   const store = createStore<EditingState<Type>>(() => ({ ...opening, lastChange: null }));
   const countLanding = (more: number) =>
     store.setState(({ landingCount }) => ({ landingCount: landingCount + more }));
@@ -53,17 +64,27 @@ export async function createEditing<Type extends OfficeType>(
   let landTyping: (() => Promise<void>) | null = null;
   let lastLanding: Promise<unknown> = Promise.resolve();
 
-  function land(way: 'edit' | 'undo' | 'redo', change: Promise<OfficeEdits[Type] | undefined>) {
+  function land(
+    making: Promise<OfficeEdits[Type] | undefined>,
+    how: Omit<Change<Type>, 'edit'>,
+  ): Promise<boolean> {
     countLanding(1);
-    const landing = change
-      .then((edit) => {
-        if (!edit) return;
-        store.setState(({ revision }) => ({ revision: revision + 1, lastChange: { way, edit } }));
-        return refresh();
+    const landing = making
+      .then(async (edit) => {
+        if (!edit) return false;
+        store.setState({ lastChange: { ...how, edit } });
+        await refresh();
+        return true;
       })
       .finally(() => countLanding(-1));
     lastLanding = landing.catch(() => {});
     return landing;
+  }
+
+  function landSave<Result>(saving: Promise<Result>) {
+    const saved = saving.finally(refresh);
+    lastLanding = saved.catch(() => {});
+    return saved;
   }
 
   function holdTyping(next: typeof landTyping) {
@@ -82,26 +103,33 @@ export async function createEditing<Type extends OfficeType>(
     await lastLanding;
   }
 
+  async function travel(way: 'undo' | 'redo') {
+    await whenLanded();
+    await land(session[way](), { way });
+  }
+
   return {
     documentId,
     file: session.file,
-    session,
     store,
-    edit: (edit, options) =>
-      land(
-        'edit',
-        session.edit(edit, options).then((hasChanged) => (hasChanged ? edit : undefined)),
-      ),
+    edit(edit, phrase) {
+      const joinsLast = phrase !== undefined && phrase === store.getState().lastChange?.phrase;
+      const making = session
+        .edit(edit, { joinsLast })
+        .then((isMade) => (isMade ? edit : undefined));
+      return land(making, { way: 'edit', phrase });
+    },
+    onChange: (listen) =>
+      store.subscribe(({ lastChange }, before) => {
+        if (lastChange && lastChange !== before.lastChange) listen(lastChange);
+      }),
     holdTyping,
     whenLanded,
     landQuietly: () => void landTyping?.().catch(() => {}),
-    awaitSave(saving) {
-      const saved = saving.finally(refresh);
-      lastLanding = saved.catch(() => {});
-      return saved;
-    },
-    undo: () => whenLanded().then(() => land('undo', session.undo())),
-    redo: () => whenLanded().then(() => land('redo', session.redo())),
+    save: () => landSave(session.save()),
+    saveAsCopy: (name) => landSave(session.saveAsCopy(name)),
+    undo: () => travel('undo'),
+    redo: () => travel('redo'),
     refresh,
   };
 }

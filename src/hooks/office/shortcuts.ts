@@ -1,3 +1,8 @@
+import type { OfficeType } from '@/domain/office';
+import { attempt } from '@/store/notices';
+
+import type { Editing } from './editing';
+
 /** A key of a hardware keyboard. An on-screen one gives only `key`. */
 export interface KeyPress {
   key: string;
@@ -23,6 +28,17 @@ export function shortcutOf({ key, ctrlKey, metaKey, altKey, shiftKey }: KeyPress
   // Ctrl with Alt is how some keyboards report AltGr, which types a letter.
   const shortcut = (ctrlKey || metaKey) && !altKey ? SHORTCUTS.get(key.toLowerCase()) : undefined;
   return shortcut === 'undo' && shiftKey ? 'redo' : shortcut;
+}
+
+/** True if the key was Undo or Redo. A field's own Undo knows only its text, and would come back as typing. */
+export function pressHistoryKey(
+  editing: Pick<Editing<OfficeType>, 'undo' | 'redo'>,
+  press: KeyPress,
+): boolean {
+  const shortcut = shortcutOf(press);
+  if (shortcut !== 'undo' && shortcut !== 'redo') return false;
+  attempt(editing[shortcut]());
+  return true;
 }
 
 /** `press` gives true for a key that it took, and the field or the page then does nothing with it. */

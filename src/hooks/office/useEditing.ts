@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { type AppError, toAppError } from '@/domain/errors';
 import type { OfficeType } from '@/domain/office';
-import { createTask } from '@/utils/task';
+import { startWork } from '@/utils/startWork';
 
 import { useServices } from '../useServices';
 import { createEditing, type Editing } from './editing';
@@ -14,18 +14,18 @@ export function useEditing<Type extends OfficeType>(id: string, type: Type) {
   const [opened, setOpened] = useState<{ editing?: Editing<Type>; error?: AppError }>({});
   const { editing } = opened;
 
-  useEffect(() => {
-    let isLeft = false;
-    async function open() {
-      const session = await office.open(id, type, createTask({ isCancelled: () => isLeft }));
-      const made = await createEditing(history, id, session);
-      if (isLeft) return;
-      setOpened({ editing: made });
-      await library.markOpened(id);
-    }
-    open().catch((error: unknown) => isLeft || setOpened({ error: toAppError(error) }));
-    return () => void (isLeft = true);
-  }, [office, history, library, id, type]);
+  useEffect(
+    () =>
+      startWork(
+        async (task) => createEditing(history, id, await office.open(id, type, task)),
+        (made) => {
+          setOpened({ editing: made });
+          void library.markOpened(id);
+        },
+        (error) => setOpened({ error: toAppError(error) }),
+      ),
+    [office, history, library, id, type],
+  );
 
   // Android may kill the app at any time once it is out of sight.
   useEffect(() => {

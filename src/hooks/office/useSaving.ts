@@ -13,7 +13,7 @@ import type { Editing } from './editing';
 
 /** The ways in which an edited Office document is kept or sent. */
 export function useSaving<Type extends OfficeType>(editing: Editing<Type>) {
-  const { documentId, session, awaitSave, whenLanded } = editing;
+  const { documentId, whenLanded } = editing;
   const { sharing } = useServices();
   const { haptics } = usePorts();
   const [isBusy, whileBusy] = useBusy();
@@ -39,12 +39,12 @@ export function useSaving<Type extends OfficeType>(editing: Editing<Type>) {
     share: () => run('Preparing…', () => sharing.shareDocument(documentId, 'asSeen', newTask())),
     save: () =>
       run('Saving…', async () => {
-        if (await awaitSave(session.save())) confirm('Saved');
+        if (await editing.save()) confirm('Saved');
         else showToast({ text: 'There are no changes to save' });
       }),
     /** The editor goes on with the copy. */
     async saveAsCopy(name: string) {
-      const copy = await awaitSave(session.saveAsCopy(name));
+      const copy = await editing.saveAsCopy(name);
       confirm(`Saved as “${copy.name}”`);
       router.setParams({ id: copy.id });
     },

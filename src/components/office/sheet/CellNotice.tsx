@@ -12,7 +12,7 @@ import { isOneCell } from '@/hooks/office/sheet/wording';
 import { useNotices } from '@/store/notices';
 import type { ColorName } from '@/theme/colors';
 import { SPACE } from '@/theme/metrics';
-import { createTask } from '@/utils/task';
+import { startWork } from '@/utils/startWork';
 import { joinFacts } from '@/utils/wording';
 
 const NARROW_LETTER_PT = 4;
@@ -50,13 +50,15 @@ function Totals({
   onFailure(error: unknown): void;
 }) {
   const [found, setFound] = useState<RangeSummary & { view: SheetView; choice: Choice }>();
-  useEffect(() => {
-    let isLeft = false;
-    view
-      .summarise(choice.range, createTask({ isCancelled: () => isLeft }))
-      .then((summary) => isLeft || setFound({ ...summary, view, choice }), onFailure);
-    return () => void (isLeft = true);
-  }, [view, choice, onFailure]);
+  useEffect(
+    () =>
+      startWork(
+        (task) => view.summarise(choice.range, task),
+        (summary) => setFound({ ...summary, view, choice }),
+        onFailure,
+      ),
+    [view, choice, onFailure],
+  );
 
   const figures = found?.figures && `Sum ${found.figures.sum} · Average ${found.figures.average}`;
   const isCurrent = found?.view === view && found.choice === choice;

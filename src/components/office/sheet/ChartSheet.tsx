@@ -8,7 +8,7 @@ import type { SheetView } from '@/domain/sheetLook';
 import { SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
 import { fitInside, type Size } from '@/utils/fit';
-import { createTask } from '@/utils/task';
+import { startWork } from '@/utils/startWork';
 
 interface ChartSheetProps {
   name: string;
@@ -28,12 +28,12 @@ export function ChartSheet({ name, view, stage, onFailure }: ChartSheetProps) {
   const { width, height } = fitInside(Math.max(1, room.width / room.height), room);
 
   useEffect(() => {
-    let isLeft = false;
     const size = { widthPt: width / UNITS_PER_PT, heightPt: height / UNITS_PER_PT };
-    view
-      .drawChart(size, createTask({ isCancelled: () => isLeft }))
-      .then((items) => isLeft || setPage({ ...size, items }), onFailure);
-    return () => void (isLeft = true);
+    return startWork(
+      (task) => view.drawChart(size, task),
+      (items) => setPage({ ...size, items }),
+      onFailure,
+    );
   }, [view, width, height, onFailure]);
 
   return (

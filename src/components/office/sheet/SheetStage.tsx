@@ -27,7 +27,7 @@ export function SheetStage({ desk }: { desk: SheetDesk }) {
     if (!isTyping) frame.current?.focus();
   }, [isTyping, sheet, choice]);
 
-  // Spread in, as React Native's own views have no such events and ignore the props.
+  // Spread in, as React Native's types lack these events, which Android does not send yet.
   const pointerAndKeys = {
     // A click on a cell must not take the focus from the formula bar.
     onMouseDown: (event: MouseEvent) => isTyping && event.preventDefault(),

@@ -6,6 +6,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { SheetTab } from '@/domain/sheet';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
+import { BAR_SCALE } from '@/theme/type';
 
 interface SheetTabsProps {
   tabs: readonly SheetTab[];
@@ -50,6 +51,7 @@ export const SheetTabs = memo(function SheetTabs({ tabs, current, onChoose }: Sh
               variant="strong"
               color={sheet === current ? 'primary' : 'secondText'}
               numberOfLines={1}
+              maxFontSizeMultiplier={BAR_SCALE}
             >
               {name}
             </Text>

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { SlideTextBox } from '@/domain/slides';
 import type { Editing } from '@/hooks/office/editing';
+import { pressHistoryKey, takingKeys } from '@/hooks/office/shortcuts';
 import { createBoxTyping } from '@/hooks/office/slides/boxTyping';
 import { useBackButton } from '@/hooks/useBackButton';
 import { attempt } from '@/store/notices';
@@ -40,6 +41,7 @@ export function BoxField({ editing, slide, box, onDone }: BoxFieldProps) {
         selection={caret}
         onFocus={() => setCaret(undefined)}
         onChangeText={(typed) => setText(typing.type(typed))}
+        onKeyPress={takingKeys((press) => pressHistoryKey(editing, press))}
         multiline
         autoFocus
         disableFullscreenUI

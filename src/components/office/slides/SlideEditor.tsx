@@ -38,13 +38,7 @@ function Slides({ editing }: { editing: Editing<'pptx'> }) {
   const isSideways = screen.width > screen.height;
 
   // The field holds its own text, which any other change leaves behind.
-  useEffect(
-    () =>
-      editing.store.subscribe(({ lastChange }, before) => {
-        if (lastChange !== before.lastChange && !isTyping(lastChange)) setChosen(null);
-      }),
-    [editing],
-  );
+  useEffect(() => editing.onChange((change) => isTyping(change) || setChosen(null)), [editing]);
 
   const choose = (box: SlideTextBox) =>
     whileEditing(async () => {

@@ -8,7 +8,7 @@ import type { DrawnPage } from '@/domain/drawing';
 import type { ShownObject } from '@/domain/word';
 import { LIGHT } from '@/theme/colors';
 import { SPACE } from '@/theme/metrics';
-import { createTask } from '@/utils/task';
+import { startWork } from '@/utils/startWork';
 
 import { Aside, BreakLine } from './Aside';
 import { drawnWidthOf } from './measures';
@@ -27,14 +27,7 @@ function Drawing({ object, room }: ObjectViewProps) {
   // Each change to its paragraph gives a new object that draws the same.
   const [{ draw, ...expected }] = useState(object.drawing!);
   const [page, setPage] = useState<DrawnPage | 'failed'>();
-  useEffect(() => {
-    let isLeft = false;
-    draw(createTask({ isCancelled: () => isLeft })).then(
-      setPage,
-      () => isLeft || setPage('failed'),
-    );
-    return () => void (isLeft = true);
-  }, [draw]);
+  useEffect(() => startWork(draw, setPage, () => setPage('failed')), [draw]);
 
   if (page === 'failed' || page?.items.length === 0) return <Aside label={label} text={text} />;
   const { widthPt, heightPt } = page ?? expected;

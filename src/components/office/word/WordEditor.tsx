@@ -28,7 +28,7 @@ export function WordEditor({ editing }: { editing: Editing<'docx'> }) {
   const isFinding = useStore(writing.finding.store, ({ stage }) => stage !== 'closed');
   const [size, onLayout] = useLayoutSize();
   const hasRoom = (size?.height ?? Infinity) >= LEAST_HEIGHT_FOR_BARS;
-  // Spread in, as React Native's own views have no such event and ignore the prop.
+  // Spread in, as React Native's types lack this event, which Android does not send yet.
   const keys = {
     onKeyDownCapture: takingKeys((press) => !isFinding && pressShortcut(editing, writing, press)),
   };

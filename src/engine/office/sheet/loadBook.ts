@@ -2,6 +2,7 @@ import { hasCode } from '@/domain/errors';
 import { LIMITS } from '@/domain/limits';
 import type { Files, StoredPath } from '@/domain/ports/files';
 import type { Task } from '@/domain/task';
+import { createTurns } from '@/utils/turns';
 
 import { openPackage } from '../package/openPackage';
 import type { Book } from './book/book';
@@ -23,7 +24,8 @@ export async function loadBook(files: Files, path: StoredPath, task: Task): Prom
   const results: StoredResults[] = [];
   let cellsLeft: number = LIMITS.workbookCells;
   let isSettled = false;
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  // So that one caller's Cancel does not fail another.
+  const turns = createTurns();
 
   async function read(indexes: readonly number[], task: Task) {
     for (const index of indexes) {
@@ -48,12 +50,8 @@ export async function loadBook(files: Files, path: StoredPath, task: Task): Prom
     isSettled = true;
   }
 
-  function loadSheets(task: Task, indexes: readonly number[] = all) {
-    // In turns, so that one caller's Cancel does not fail another.
-    const turn = lastTurn.then(() => load(indexes, task));
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  }
+  const loadSheets = (task: Task, indexes: readonly number[] = all) =>
+    turns.take(() => load(indexes, task));
 
   return {
     get book() {

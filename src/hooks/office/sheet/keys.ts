@@ -1,6 +1,6 @@
 import { attempt } from '@/store/notices';
 
-import { type KeyPress, shortcutOf } from '../shortcuts';
+import { type KeyPress, pressHistoryKey } from '../shortcuts';
 import type { SheetDesk } from './sheetDesk';
 import { cellBeside, stretched } from './sheetState';
 
@@ -33,28 +33,21 @@ function move(
   return true;
 }
 
-function travel({ editing }: SheetDesk, press: KeyPress): boolean {
-  const shortcut = shortcutOf(press);
-  if (shortcut !== 'undo' && shortcut !== 'redo') return false;
-  attempt(editing[shortcut]());
-  return true;
-}
-
 /** These two give true for a key that they took. */
 export function pressOnGrid(desk: SheetDesk, press: KeyPress): boolean {
   const { key, ctrlKey, metaKey, altKey } = press;
   if (key === 'Enter' || key === 'F2') desk.typing.start();
   else if (key === 'Delete' || key === 'Backspace') attempt(desk.clear());
   else if (key.length === 1 && !metaKey && (!ctrlKey || altKey)) desk.typing.replace(key);
-  else return travel(desk, press) || move(desk, press);
+  else return pressHistoryKey(desk.editing, press) || move(desk, press);
   return true;
 }
 
 export function pressInBar(desk: SheetDesk, press: KeyPress): boolean {
   const { typing } = desk.store.getState();
-  if (!typing) return travel(desk, press) || move(desk, press);
+  if (!typing) return pressHistoryKey(desk.editing, press) || move(desk, press);
   const { text, original, caret } = typing;
-  if (text === original && travel(desk, press)) return true;
+  if (text === original && pressHistoryKey(desk.editing, press)) return true;
   // Enter leaves the next cell like this, and the arrows then go on from cell to cell.
   const isUntouched = text === original && caret.end - caret.start === text.length;
   const leavesText = /^(Tab|ArrowUp|ArrowDown)$/.test(press.key) && !text.includes('\n');

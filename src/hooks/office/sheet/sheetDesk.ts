@@ -111,11 +111,10 @@ export function createSheetDesk(editing: Editing<'xlsx'>, clock: Clock) {
     /** Gives the function that ends it. */
     start() {
       void load();
-      const unsubscribe = editing.store.subscribe(({ revision, lastChange }, before) => {
-        if (revision === before.revision || !lastChange) return;
-        if (lastChange.way !== 'edit') {
+      const unsubscribe = editing.onChange(({ way, edit }) => {
+        if (way !== 'edit') {
           typing.cancel();
-          goTo(lastChange.edit.sheet, placeOfEdit(lastChange.edit, store.getState().choice.cell));
+          goTo(edit.sheet, placeOfEdit(edit, store.getState().choice.cell));
         }
         void load();
       });

@@ -3,6 +3,7 @@ import { AppError } from '@/domain/errors';
 import type { CellEdit, SheetEdit } from '@/domain/sheet';
 import { choose, showToast } from '@/store/notices';
 import { createTask } from '@/utils/task';
+import { createTurns } from '@/utils/turns';
 
 import type { Editing } from '../editing';
 import type { SheetStore } from './sheetState';
@@ -11,7 +12,7 @@ export type SheetEdits = ReturnType<typeof createSheetEdits>;
 
 /** Hands edits to the file in order. An entry that breaks its cell's rule waits for the user's word. */
 export function createSheetEdits(editing: Editing<'xlsx'>, store: SheetStore) {
-  let lastTurn: Promise<unknown> = Promise.resolve();
+  const turns = createTurns();
 
   async function enter(edit: CellEdit) {
     const message = await editing.file.objectionTo(edit, createTask());
@@ -26,20 +27,21 @@ export function createSheetEdits(editing: Editing<'xlsx'>, store: SheetStore) {
       });
       if (!isKept) throw new AppError('cancelled', message);
     }
-    await editing.edit(edit);
+    const isMade = await editing.edit(edit);
     if (edit.joins === 'table') showToast({ text: `The table now includes row ${edit.row + 1}` });
     else if (edit.joins) showToast({ text: `The total now includes ${cellName(edit)}` });
+    return isMade;
   }
 
   return {
-    whenDone: () => lastTurn,
-    make(edit: SheetEdit): Promise<void> {
+    whenDone: turns.whenDone,
+    make(edit: SheetEdit): Promise<boolean> {
       store.setState(({ waiting }) => ({ waiting: [...waiting, edit] }));
-      const turn = lastTurn
-        .then(() => (edit.kind === 'cell' ? enter(edit) : editing.edit(edit)))
-        .finally(() => store.setState(({ waiting }) => ({ waiting: waiting.slice(1) })));
-      lastTurn = turn.catch(() => {});
-      return turn;
+      return turns.take(() =>
+        (edit.kind === 'cell' ? enter(edit) : editing.edit(edit)).finally(() =>
+          store.setState(({ waiting }) => ({ waiting: waiting.slice(1) })),
+        ),
+      );
     },
   };
 }

@@ -106,14 +106,15 @@ export function createTyping({ editing, store, edits, clock, goTo }: Surrounding
     goTo(typing.place.sheet);
     if (!edit) return Promise.resolve();
     const sent = { place: typing.place, text: typing.text, view: store.getState().view };
-    const { revision } = editing.store.getState();
+    const unsend = () => store.getState().sent === sent && store.setState({ sent: null });
     store.setState({ sent });
-    return edits
-      .make(edit)
-      .catch(fail)
-      .finally(() => {
-        if (editing.store.getState().revision === revision) store.setState({ sent: null });
-      });
+    return edits.make(edit).then(
+      (isMade) => void (isMade || unsend()),
+      (error: unknown) => {
+        unsend();
+        fail(error);
+      },
+    );
   }
 
   async function land() {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Guidance } from '@/domain/sheet';
-import { createTask } from '@/utils/task';
+import { startWork } from '@/utils/startWork';
 
 import type { SheetDesk } from './sheetDesk';
 import { placeOf } from './sheetState';
@@ -16,16 +16,13 @@ export function useGuidance({ file, store }: SheetDesk): Guidance | null {
 
   useEffect(() => {
     if (!view) return;
-    let isLeft = false;
-    void file
-      .guidanceAt(
-        placeOf(view, store.getState().sheet, choice.cell),
-        createTask({ isCancelled: () => isLeft }),
-      )
-      // A list that cannot be read leaves the cell to be typed in.
-      .catch(() => null)
-      .then((found) => isLeft || setGuidance(found));
-    return () => void (isLeft = true);
+    const place = placeOf(view, store.getState().sheet, choice.cell);
+    // A list that cannot be read leaves the cell to be typed in.
+    return startWork(
+      (task) => file.guidanceAt(place, task),
+      setGuidance,
+      () => setGuidance(null),
+    );
   }, [file, store, view, choice]);
 
   return view && isOneCell(view, choice) ? guidance : null;

@@ -2,24 +2,27 @@ import type { SlideTextBox } from '@/domain/slides';
 import { withoutForbidden } from '@/engine/office/xml/escape';
 import { attempt } from '@/store/notices';
 import { changeBetween, type TextChange } from '@/utils/textChange';
+import { createTurns } from '@/utils/turns';
 
-import type { Editing, EditingState } from '../editing';
+import { type Change, type Editing, PHRASE_PAUSE_MS } from '../editing';
 
 // The slide follows the keys this closely, and a kill loses no more.
 const LANDING_MS = 250;
-// After a longer pause, typing starts a new step of Undo.
-const PHRASE_MS = 2000;
 
-export const isTyping = (change: EditingState<'pptx'>['lastChange']) =>
+export const isTyping = (change: Change<'pptx'> | null) =>
   change?.way === 'edit' && change.edit.kind === 'text';
 
 /** Turns typing in one text box into edits. Each keystroke is its own change, so formats between two survive. */
-export function createBoxTyping(editing: Editing<'pptx'>, slide: number, box: SlideTextBox) {
+export function createBoxTyping(
+  editing: Editing<'pptx'>,
+  slide: number,
+  box: Pick<SlideTextBox, 'number' | 'text'>,
+) {
   const waiting: TextChange[] = [];
   let { text } = box;
-  let landedAt = 0;
+  let [phrase, landedAt] = [Symbol(), 0];
   let timer: ReturnType<typeof setTimeout> | null = null;
-  let lastLanding = Promise.resolve();
+  const turns = createTurns();
   const changeAtStart = editing.store.getState().lastChange;
 
   async function landWaiting() {
@@ -31,8 +34,8 @@ export function createBoxTyping(editing: Editing<'pptx'>, slide: number, box: Sl
       waiting.length = 0;
       return editing.holdTyping(null);
     }
-    const joinsLast = Date.now() - landedAt < PHRASE_MS;
-    await editing.edit({ kind: 'text', slide, box: box.number, changes }, { joinsLast });
+    if (Date.now() - landedAt >= PHRASE_PAUSE_MS) phrase = Symbol();
+    await editing.edit({ kind: 'text', slide, box: box.number, changes }, phrase);
     landedAt = Date.now();
     // Only now: after a failure they are tried again, as later changes count on them.
     waiting.splice(0, changes.length);
@@ -42,7 +45,7 @@ export function createBoxTyping(editing: Editing<'pptx'>, slide: number, box: Sl
   function land() {
     if (timer !== null) clearTimeout(timer);
     timer = null;
-    return (lastLanding = lastLanding.then(landWaiting, landWaiting));
+    return turns.take(landWaiting);
   }
 
   return {

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 
 import type { ShownSlide } from '@/domain/slides';
 import { showError } from '@/store/notices';
-import { createTask } from '@/utils/task';
+import { startWork } from '@/utils/startWork';
 
-import type { Editing, EditingState } from '../editing';
+import type { Change, Editing } from '../editing';
 import { isTyping } from './boxTyping';
 
 interface Slide {
@@ -12,7 +12,7 @@ interface Slide {
 }
 
 /** The slide that a change leaves the user looking at. */
-function slideAfter({ way, edit }: NonNullable<EditingState<'pptx'>['lastChange']>): number {
+function slideAfter({ way, edit }: Change<'pptx'>): number {
   if (way === 'undo') return edit.slide;
   if (edit.kind === 'move') return edit.to;
   return edit.slide + Number(edit.kind === 'add' || edit.kind === 'duplicate');
@@ -26,11 +26,10 @@ export function useSlides(editing: Editing<'pptx'>) {
 
   useEffect(
     () =>
-      editing.store.subscribe(({ lastChange }, before) => {
-        if (!lastChange || lastChange === before.lastChange) return;
-        if (isTyping(lastChange)) return;
+      editing.onChange((change) => {
+        if (isTyping(change)) return;
         const now = slidesOf(editing);
-        setDeck({ slides: now, index: Math.min(slideAfter(lastChange), now.length - 1) });
+        setDeck({ slides: now, index: Math.min(slideAfter(change), now.length - 1) });
       }),
     [editing],
   );
@@ -52,30 +51,26 @@ export function useSlides(editing: Editing<'pptx'>) {
 }
 
 /** A slide as it stands. Null until it has been drawn. */
-export function useShownSlide({ file, store }: Editing<'pptx'>, id: string): ShownSlide | null {
+export function useShownSlide({ file, onChange }: Editing<'pptx'>, id: string): ShownSlide | null {
   const [shown, setShown] = useState<{ id: string; slide: ShownSlide } | null>(null);
 
   useEffect(() => {
-    let latest: object | null = null;
     function draw() {
       const index = file.slideIds().indexOf(id);
-      const own = (latest = {});
-      if (index < 0) return;
-      file
-        .show(index, createTask({ isCancelled: () => latest !== own }))
-        .then(
-          (slide) =>
-            latest === own && setShown((old) => (old?.slide === slide ? old : { id, slide })),
-          showError,
-        );
+      const show = (slide: ShownSlide) =>
+        setShown((old) => (old?.slide === slide && old.id === id ? old : { id, slide }));
+      return index < 0 ? null : startWork((task) => file.show(index, task), show, showError);
     }
-    draw();
-    const stop = store.subscribe(({ revision }, before) => revision !== before.revision && draw());
+    let cancel = draw();
+    const stop = onChange(() => {
+      cancel?.();
+      cancel = draw();
+    });
     return () => {
-      latest = null;
+      cancel?.();
       stop();
     };
-  }, [file, store, id]);
+  }, [file, onChange, id]);
 
   return shown?.id === id ? shown.slide : null;
 }

@@ -1,6 +1,7 @@
 import { hasCode } from '@/domain/errors';
 import type { WordEdit } from '@/domain/word';
 import { showError, showToast } from '@/store/notices';
+import { createTurns } from '@/utils/turns';
 
 import type { Editing } from '../editing';
 import { joined, located, nextEdit, type Stroke } from './strokes';
@@ -21,17 +22,11 @@ export function createEditQueue(editing: Editing<'docx'>, onLanded: (landing: La
   let jobs: Job[] = [];
   let held: Stroke | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let lastRun: Promise<unknown> = Promise.resolve();
-  let lastStep = { phrase: -1, revision: -1 };
-  const revisionNow = () => editing.store.getState().revision;
+  const turns = createTurns();
 
   async function landStroke(stroke: Stroke) {
     const { edit, rest } = nextEdit(editing.file, located(editing.file, stroke));
-    const [{ phrase }, revision] = [stroke, revisionNow()];
-    await editing.edit(edit, {
-      joinsLast: lastStep.phrase === phrase && lastStep.revision === revision,
-    });
-    if (revisionNow() !== revision) lastStep = { phrase, revision: revisionNow() };
+    await editing.edit(edit, stroke.phrase);
     jobs = jobs.flatMap((job) => (job === stroke ? (rest ?? []) : job));
     return edit;
   }
@@ -61,9 +56,7 @@ export function createEditQueue(editing: Editing<'docx'>, onLanded: (landing: La
   function land(): Promise<void> {
     clearTimeout(timer);
     held = undefined;
-    const run = lastRun.then(runJobs);
-    lastRun = run.catch(() => {});
-    return run;
+    return turns.take(runJobs);
   }
   const landSoon = () => void land().catch(showError);
 

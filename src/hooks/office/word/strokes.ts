@@ -10,7 +10,7 @@ export interface Stroke extends Typed {
   /** It goes on from letters that were just typed. */
   continues: boolean;
   /** Strokes with the same number are one step of Undo. */
-  phrase: number;
+  phrase: symbol;
 }
 
 /** A place that Enter has since left in an earlier paragraph is found there. */

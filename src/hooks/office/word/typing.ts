@@ -1,6 +1,6 @@
 import type { ShownSpan } from '@/domain/word';
 
-import type { Editing } from '../editing';
+import { type Editing, PHRASE_PAUSE_MS } from '../editing';
 import type { Caret, Selection } from './caret';
 import { createEditQueue, type Landing } from './editQueue';
 import { createFieldEvents, type Typed } from './fieldEvents';
@@ -8,7 +8,6 @@ import { respelled, textOfSpans, widened, withChange } from './shownText';
 import { located, type Stroke } from './strokes';
 
 // A step of Undo ends at a pause, at a sentence's end, or when the caret is moved.
-const PAUSE_MS = 2000;
 const SENTENCE_END = /([.!?] |[。！？])$/;
 // No keyboard enters a longer word at once, so this was pasted.
 const LONGEST_WORD = 24;
@@ -21,7 +20,7 @@ export function createTyping(editing: Editing<'docx'>, caret: Caret) {
   const { store, spansOf } = caret;
   const field = createFieldEvents();
   const queue = createEditQueue(editing, showLanded);
-  let last = { phrase: 0, at: 0, moveCount: -1, isOpen: false, wasLetters: false };
+  let last = { phrase: Symbol(), at: 0, moveCount: -1, isOpen: false, wasLetters: false };
   let hasFocus = false;
 
   function withStroke(spans: ShownSpan[], { key, fromEnd, removed, text, emphasis }: Stroke) {
@@ -72,8 +71,9 @@ export function createTyping(editing: Editing<'docx'>, caret: Caret) {
     const head = textOfSpans(spans).slice(0, -fromEnd || undefined);
     const standsAlone = text.includes('\n') || text.length > LONGEST_WORD || removed > head.length;
     const hasStayed = last.moveCount === caret.moveCount();
-    const goesOn = hasStayed && last.isOpen && !standsAlone && Date.now() - last.at < PAUSE_MS;
-    const phrase = last.phrase + (goesOn ? 0 : 1);
+    const goesOn =
+      hasStayed && last.isOpen && !standsAlone && Date.now() - last.at < PHRASE_PAUSE_MS;
+    const phrase = goesOn ? last.phrase : Symbol();
     const state = store.getState();
     const continues = hasStayed && last.wasLetters;
     const stroke = { ...typed, key, phrase, continues, emphasis: state.emphasis };

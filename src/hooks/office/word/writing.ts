@@ -65,8 +65,8 @@ export function createWriting(editing: Editing<'docx'>) {
       typing.onFocus(key, selection);
     },
     followHistory: () =>
-      editing.store.subscribe(({ revision, lastChange }, before) => {
-        if (revision === before.revision || lastChange?.way === 'edit') return;
+      editing.onChange(({ way }) => {
+        if (way === 'edit') return;
         finding.close();
         showHistory();
       }),

@@ -1,10 +1,7 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { cellName, parseRange } from '@/domain/cellNames';
-import type { EnginePorts } from '@/domain/ports';
 import { areaOf } from '@/domain/sheetLook';
-import { createEngine } from '@/engine/createEngine';
-import { createEditing } from '@/hooks/office/editing';
 import { rangesIn } from '@/hooks/office/sheet/formulaText';
 import { layOutGrid, revealing, sheetPointAt, USUAL_ZOOM } from '@/hooks/office/sheet/gridLayout';
 import { pressInBar, pressOnGrid } from '@/hooks/office/sheet/keys';
@@ -12,22 +9,13 @@ import { createSheetDesk } from '@/hooks/office/sheet/sheetDesk';
 import { useNotices } from '@/store/notices';
 
 import { build } from '../../../../dev/samples/office/budget';
-import { FONTS } from '../../../support/drawnSheets';
-import { createFakeEngine } from '../../../support/fakeEngine';
-import { createMemoryFiles } from '../../../support/memoryFiles';
-import { createPhoneWith } from '../../../support/testPhone';
+import { startEditing } from '../../../support/officeEditing';
 import { oneSheet, workbookFile } from '../../../support/workbookFiles';
 
 const openBudget = async () => openDesk(await build());
 
 async function openDesk(bytes: Uint8Array) {
-  const phone = createPhoneWith(createMemoryFiles(), (files) => {
-    const real = createEngine({ files, fonts: FONTS } as EnginePorts);
-    return { ...createFakeEngine(files), inspect: real.inspect, openOffice: real.openOffice };
-  });
-  const services = await phone.start();
-  const { id } = await services.library.addFile(phone.files.incoming('Budget.xlsx', bytes), null);
-  const editing = await createEditing(services.history, id, await services.office.open(id, 'xlsx'));
+  const { editing } = await startEditing('xlsx', bytes);
   const desk = createSheetDesk(editing, { now: () => 0 });
   onTestFinished(desk.start());
   const state = desk.store.getState;
@@ -79,7 +67,7 @@ test('a refused entry keeps its text and its cell, and says why', async () => {
 
 test('an entry that could not be stored comes back into the bar', async () => {
   const { tap, typing, chosen, state, editing } = await openBudget();
-  editing.session.edit = () => Promise.reject(new Error('The disk is full'));
+  editing.edit = () => Promise.reject(new Error('The disk is full'));
   await tap('B5');
   typing.type('42');
   typing.enter();
