@@ -6,3 +6,13 @@ export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) =>
     return known.get(key)!;
   };
 }
+
+/** The same, for keys that come and go: a value is forgotten with its key. */
+export function memoizeWeakly<Key extends object, Value extends {}>(compute: (key: Key) => Value) {
+  const known = new WeakMap<Key, Value>();
+  return (key: Key): Value => {
+    let value = known.get(key);
+    if (value === undefined) known.set(key, (value = compute(key)));
+    return value;
+  };
+}

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { element, rewrite, withAttributes } from '@/engine/office/xml/build';
 import { cutXml, joinXml } from '@/engine/office/xml/cut';
+import { createRepeatParser } from '@/engine/office/xml/repeats';
 import { parseXml, writeXml } from '@/engine/office/xml/syntax';
 import { attribute, child, children, foreignAttribute, textOf } from '@/engine/office/xml/tree';
 import { createTask } from '@/utils/task';
@@ -80,4 +81,23 @@ test('an empty parent is opened, an absent one gives null, and one cut short is 
   });
   expect(await cut('<s/>', 'data')).toBeNull();
   await expect(cut('<s><data><row><c/>', 'data')).rejects.toMatchObject({ code: 'cannotOpen' });
+});
+
+test.each([
+  '<p><pPr><rPr><i/></rPr></pPr><r> <rPr><b/></rPr> <t>a</t></r><r><rPr><i/></rPr></r></p>',
+  '<r><rPr><b/><rPrChange><rPr><i/></rPr></rPrChange></rPr><rPr><u/></rPr></r>',
+  '<r><rPr><rPrChange><rPr/></rPrChange></rPr><rPr/><rPr a="1"><b/></rPr></r>',
+  '<r><!--<rPr><i/></rPr>--><t><![CDATA[<rPr><u/></rPr>]]></t><rPr><b/></rPr></r>',
+  `<p><pPr>${'<tab/>'.repeat(500)}<rPr><b/></rPr></pPr></p>`,
+  ' <w:rPr><w:b/></w:rPr>',
+])('parsing repeats once gives the same tree: %#', (xml) => {
+  expect(createRepeatParser(['pPr', 'rPr'])(xml)).toEqual(parseXml(xml));
+});
+
+test('a repeated element is the same object in every piece', () => {
+  const parse = createRepeatParser(['rPr']);
+  const [first, second] = ['a', 'b'].map((text) =>
+    parse(`<w:r><w:rPr><w:b/></w:rPr>${text}</w:r>`),
+  );
+  expect(second.children[0]).toBe(first.children[0]);
 });

@@ -1,5 +1,6 @@
-import { memoize } from '@/utils/memoize';
+import { memoize, memoizeWeakly } from '@/utils/memoize';
 
+import { element } from '../xml/build';
 import type { XmlElement } from '../xml/tree';
 import type { ThemeLookup } from './format/paint';
 import {
@@ -23,6 +24,7 @@ export interface Formats {
 }
 
 const WITHOUT_EFFECT = new Set(['lang', 'noProof', 'ins', 'del', 'rPrChange']);
+const NO_PROPERTIES = element('', 'pPr');
 const OUTSIDE_TABLES: TextProperties = { paragraph: {}, run: {} };
 
 /** A style need not state its level: the list may name the style instead. */
@@ -57,8 +59,7 @@ export function createFormats(
   theme: ThemeLookup,
   tableStylesWin: boolean,
 ): Formats {
-  type Inherited = { format: ParagraphFormat; baseFormat: RunFormat };
-  const known = new WeakMap<TextProperties, Map<string, Inherited>>();
+  const keyOf = memoizeWeakly(keyOfRun);
   const runsOn = memoize((_: RunFormat) => new Map<string, RunFormat>());
   const defaultId = styles.idOrDefault('paragraph', undefined);
 
@@ -99,23 +100,28 @@ export function createFormats(
     return Object.assign(format, readRunProperties(properties, theme));
   }
 
-  return {
-    ofParagraph(properties, cell = OUTSIDE_TABLES) {
+  const paragraphsIn = memoizeWeakly((cell: TextProperties) => {
+    const known = new Map<string, ReturnType<typeof inherit>>();
+    return memoizeWeakly((properties: XmlElement) => {
       const styleId = styles.idOrDefault('paragraph', valueOf(properties, 'pStyle'));
       const own = readParagraphProperties(properties, theme);
       const key = `${own.listId} ${own.listLevel} ${styleId}`;
-      if (!known.has(cell)) known.set(cell, new Map());
-      const inCell = known.get(cell)!;
-      if (!inCell.has(key)) inCell.set(key, inherit(styleId, own, cell));
-      const { format, baseFormat } = inCell.get(key)!;
-      return { styleId, format: properties ? overlayParagraph(format, own) : format, baseFormat };
-    },
+      if (!known.has(key)) known.set(key, inherit(styleId, own, cell));
+      const { format, baseFormat } = known.get(key)!;
+      return { styleId, format: overlayParagraph(format, own), baseFormat };
+    });
+  });
+
+  return {
+    ofParagraph: (properties = NO_PROPERTIES, cell = OUTSIDE_TABLES) =>
+      paragraphsIn(cell)(properties),
     ofRun(properties, baseFormat) {
       if (!properties) return baseFormat;
       const onBase = runsOn(baseFormat);
-      const key = keyOfRun(properties);
-      if (!onBase.has(key)) onBase.set(key, resolveRun(properties, baseFormat));
-      return onBase.get(key)!;
+      const key = keyOf(properties);
+      let format = onBase.get(key);
+      if (!format) onBase.set(key, (format = resolveRun(properties, baseFormat)));
+      return format;
     },
   };
 }

@@ -24,6 +24,11 @@ const AS_WRITTEN = {
   jPath: false,
 };
 const ATTRIBUTES = ':@';
+// More than all of Office's vocabulary.
+const MOST_NAMES = 5000;
+// XML forbids this name, so no file has it.
+const GAP_NAME = '.gap';
+export const GAP = `<${GAP_NAME}/>`;
 
 /** The library's form of an element: its name holds its children. */
 type Ordered = Record<string, unknown>;
@@ -42,15 +47,19 @@ export function skipDamaged(error: unknown): undefined {
 const tooDeepError = () =>
   new AppError('cannotOpen', `Its content is nested more than ${LIMITS.xmlDepth} levels deep.`);
 
-function toElement(node: Ordered, names: Map<string, [string, string]>): XmlElement {
+const names = new Map<string, [prefix: string, tag: string]>();
+
+function toElement(node: Ordered, fillings: XmlElement[]): XmlElement {
   let name = '';
   for (name in node) if (name !== ATTRIBUTES) break;
   if (name === TEXT) return leaf(TEXT, node[TEXT] as string);
+  if (name === GAP_NAME && fillings.length > 0) return fillings.pop()!;
   const inner = node[name] as Ordered[];
   if (name[0] === '#') return leaf(name, (inner[0]?.[TEXT] as string) ?? '');
 
   let parts = names.get(name);
   if (!parts) {
+    if (names.size === MOST_NAMES) names.clear();
     const tagStart = name.indexOf(':') + 1;
     names.set(name, (parts = [name.slice(0, tagStart), name.slice(tagStart)]));
   }
@@ -58,26 +67,29 @@ function toElement(node: Ordered, names: Map<string, [string, string]>): XmlElem
     prefix: parts[0],
     tag: parts[1],
     attributes: (node[ATTRIBUTES] as XmlElement['attributes']) ?? NO_ATTRIBUTES,
-    children: inner.map((one) => toElement(one, names)),
+    children: inner.map((one) => toElement(one, fillings)),
     written: '',
   };
 }
 
-/** A whole part, or one element cut from it. Rejects with `cannotOpen`. */
-export function parseXml(xml: string): XmlElement {
+/** Puts elements that are parsed already where each `GAP` stands, in their order. */
+export function parseWithGaps(xml: string, parsed: readonly XmlElement[]): XmlElement {
   let nodes: Ordered[];
   try {
     nodes = parser.parse(xml) as Ordered[];
   } catch (error) {
     throw /nested/i.test(String(error)) ? tooDeepError() : damagedError(error);
   }
-  const names = new Map<string, [string, string]>();
-  const root = nodes.map((node) => toElement(node, names)).find(isElement);
+  const fillings = parsed.slice().reverse();
+  const root = nodes.map((node) => toElement(node, fillings)).find(isElement);
   // The parser closes by itself whatever was left open.
   const isWhole = root && (!root.children.length || xml.lastIndexOf(`</${nameOf(root)}`) > 0);
   if (!isWhole) throw damagedError();
   return root;
 }
+
+/** A whole part, or one element cut from it. Rejects with `cannotOpen`. */
+export const parseXml = (xml: string) => parseWithGaps(xml, []);
 
 const nameOf = ({ prefix, tag }: XmlElement) => prefix + tag;
 

@@ -1,36 +1,13 @@
-import type { Task } from '@/domain/task';
-
 import { blockElementsOf } from '../../../office/word/blocks';
 import { readSection, type Section } from '../../../office/word/format/section';
 import { createListCounter } from '../../../office/word/listCounter';
-import { withChildren } from '../../../office/xml/build';
-import { cutXml } from '../../../office/xml/cut';
-import { parseXml } from '../../../office/xml/syntax';
 import { descend, type XmlElement } from '../../../office/xml/tree';
 import type { SetBlock, SetSection } from '../content';
 import { settleNeighbours } from './neighbours';
 import { createNoteBook } from './noteBook';
+import { createPieceParser, type PieceParser } from './pieceParser';
 import { setBlocks } from './setBlocks';
 import type { PagedText, Story } from './story';
-
-// About one slice of parsing on the phone.
-const LONG_PIECE = 50_000;
-// Down to the paragraphs of a cell, in a table in a content control.
-const DEEPEST_CUT = 5;
-const FIRST_TAG = /<(?:[\w.-]+:)?(\w+)/;
-
-/** One table or content control can hold a whole document. */
-async function parseInSlices(xml: string, task: Task, depth = 0): Promise<XmlElement> {
-  const tag = xml.length > LONG_PIECE && depth < DEEPEST_CUT && FIRST_TAG.exec(xml)?.[1];
-  const cut = tag && /^(tbl|tr|tc|sdt|sdtContent)$/.test(tag) && (await cutXml(xml, tag, task));
-  if (!cut) return parseXml(xml);
-  const children: XmlElement[] = [];
-  for (const piece of cut.pieces) {
-    await task.checkpoint();
-    children.push(await parseInSlices(piece, task, depth + 1));
-  }
-  return withChildren(parseXml(cut.head + cut.tail), children);
-}
 
 /** A piece's paragraphs and tables, with each section's properties after its last one. */
 const elementsOf = (root: XmlElement) =>
@@ -41,10 +18,14 @@ const elementsOf = (root: XmlElement) =>
       );
 
 /** A section is described at its end, and its text cannot be set without that. */
-async function readSections(pieces: string[], { context, drawing }: Story): Promise<Section[]> {
+async function readSections(
+  pieces: string[],
+  parse: PieceParser,
+  { context }: Story,
+): Promise<Section[]> {
   const sections: Section[] = [];
   for (const piece of pieces.filter((one) => one.includes('sectPr'))) {
-    for (const source of elementsOf(await parseInSlices(piece, drawing.task))) {
+    for (const source of elementsOf(await parse(piece))) {
       if (source.tag !== 'sectPr') continue;
       const own = readSection(source, context.themeLookup, context.settings.hasGutterAtTop);
       const { headers, footers } = sections[sections.length - 1] ?? own;
@@ -73,14 +54,15 @@ export async function setBody(
     fields: [],
     labelOf: createListCounter(base.context.numbering),
   };
-  const sections = (await readSections(pieces, base)).map((section) => {
+  const parse = createPieceParser(base.drawing.task);
+  const sections = (await readSections(pieces, parse, base)).map((section) => {
     const story: Story = { ...body, place: 'body', section, gridPitchPt: section.gridPitchPt };
     return { story, blocks: [] as SetBlock[] };
   });
 
   let at = 0;
   for (const [index, piece] of pieces.entries()) {
-    for (const source of elementsOf(await parseInSlices(piece, base.drawing.task))) {
+    for (const source of elementsOf(await parse(piece))) {
       if (source.tag === 'sectPr') at = Math.min(at + 1, sections.length - 1);
       else await setBlocks(source, sections[at].story, sections[at].blocks);
     }
