@@ -1,10 +1,16 @@
 import type { Drawn } from '@/domain/drawing';
 
+import { NEEDS_SHAPING } from '../typeset/clusters';
+
 // Some 20 ms of writing on the phone.
 const ITEMS_PER_SLICE = 500;
 
-const countOf = (item: Drawn): number =>
-  item.kind === 'group' ? item.items.reduce((sum, inner) => sum + countOf(inner), 1) : 1;
+// Shaped text is written glyph by glyph, and its dots one by one.
+function countOf(item: Drawn): number {
+  if (item.kind === 'group') return item.items.reduce((sum, inner) => sum + countOf(inner), 1);
+  const isShaped = item.kind === 'text' && (item.isRightToLeft || NEEDS_SHAPING.test(item.text));
+  return isShaped ? 1 + item.text.length : 1;
+}
 
 /** The same drawing in short lists. A large group becomes several with its matrix and clip. */
 export function slicesOf(items: readonly Drawn[]): Drawn[][] {

@@ -82,6 +82,21 @@ function shape(face: OpenFace, word: string, isRightToLeft: boolean): Cluster[] 
   return clusters;
 }
 
+const keyOf = (face: OpenFace, word: string, isRightToLeft: boolean) =>
+  `${face.name}|${isRightToLeft}|${word}`;
+
+/** Makes a word ready for `clustersOf`. True if that took any work. */
+export function shapeIfNew(face: OpenFace, typed: string, isRightToLeft: boolean): boolean {
+  if (!NEEDS_SHAPING.test(typed)) return false;
+  const word = isRightToLeft ? mirrored(face, typed) : typed;
+  let isNew = false;
+  recallWord(keyOf(face, word, isRightToLeft), () => {
+    isNew = true;
+    return shape(face, word, isRightToLeft);
+  });
+  return isNew;
+}
+
 /** In the order of typing. Only words that need it go through fontkit's shaping. */
 export function clustersOf(
   face: OpenFace,
@@ -92,7 +107,7 @@ export function clustersOf(
   const clusters: Cluster[] = [];
   for (const word of (isRightToLeft ? mirrored(face, text) : text).match(/ +|[^ ]+/g) ?? []) {
     if (NEEDS_SHAPING.test(word)) {
-      const key = `${face.name}|${isRightToLeft}|${word}`;
+      const key = keyOf(face, word, isRightToLeft);
       recallWord(key, () => shape(face, word, isRightToLeft)).forEach((one) => clusters.push(one));
       continue;
     }

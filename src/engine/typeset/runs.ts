@@ -55,7 +55,7 @@ function addText(pieces: Piece[], text: string, look: Look, isSmall: boolean) {
   return text.length;
 }
 
-function gather<Tag>(inlines: readonly Inline<Tag>[], lookOf: LookOf) {
+export function gather<Tag>(inlines: readonly Inline<Tag>[], lookOf: LookOf) {
   const pieces: Piece[] = [];
   const tagged: MeasuredText<Tag>['tagged'] = [];
   let end = 0;

@@ -1,5 +1,6 @@
 import type { Drawn } from '@/domain/drawing';
 import type { Fonts } from '@/domain/ports/fonts';
+import type { Task } from '@/domain/task';
 
 import { createNotes, type Notes } from '../drawing/notes';
 import { startsRightToLeft } from './bidi';
@@ -9,12 +10,15 @@ import { measurePlain } from './measure';
 import { createParagraph, ENDLESS } from './paragraph';
 import { drawnText, leftShareOf } from './placeLine';
 import { measureText, UNCOMMON } from './runs';
+import { shapeInlines } from './shapeAhead';
 import type { Inline, LineMetrics, Paragraph, ParagraphOptions, Placing, TextStyle } from './types';
 
-/** The one text layout. All of it is synchronous: a face is read at the moment of its first use. */
+/** The one text layout. It is synchronous: a face is read at the moment of its first use. */
 export interface Typesetter {
   /** It notes replaced fonts and missing characters by itself. */
   notes: Notes;
+  /** Does the slow part of `paragraph` in slices, for text that `needsShaping`. */
+  shapeAhead(inlines: readonly Inline[], task: Task): Promise<void>;
   paragraph<Tag>(inlines: readonly Inline<Tag>[], options: ParagraphOptions): Paragraph<Tag>;
   metricsOf(style: TextStyle): LineMetrics;
   /** Of one line in one style, end spaces included. Tabs and breaks count as spaces. */
@@ -37,6 +41,7 @@ export function createTypesetter(fonts: Fonts, notes: Notes = createNotes()): Ty
 
   return {
     notes,
+    shapeAhead: (inlines, task) => shapeInlines(fonts, inlines, lookOf, task),
     paragraph(inlines, options) {
       const measured = measureText(inlines, !!options.isRightToLeft, lookOf, notes);
       return createParagraph(measured, options, lookOf(options.emptyStyle));

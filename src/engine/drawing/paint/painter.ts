@@ -5,6 +5,7 @@ import type { Graphics } from '@/domain/ports/graphics';
 import type { Task } from '@/domain/task';
 import { createTask } from '@/utils/task';
 
+import { shapeItems } from '../../typeset/shapeAhead';
 import type { DrawingPorts } from '../pdf/drawings';
 import { createImageCache, type ImageCache } from './imageCache';
 import { arePicturesKept, whenPicturesAreLetGo } from './keepPictures';
@@ -56,6 +57,7 @@ export function withPainter<Result>(
   return inTurn(ports.graphics, async ({ cache, slices }) => {
     try {
       await task?.checkpoint();
+      await shapeItems(ports.fonts, items, task ?? slices);
       const imageOf = await cache.load(ports, items, pxPerPt, task ?? slices);
       return work((canvas) => paintItems(ports, canvas, items, imageOf));
     } finally {

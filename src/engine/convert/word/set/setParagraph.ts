@@ -1,6 +1,7 @@
 import { BODY_LEVEL, type ParagraphFormat } from '../../../office/word/format/paragraph';
 import type { Paragraph } from '../../../office/word/model';
 import { attribute } from '../../../office/xml/tree';
+import { needsShaping } from '../../../typeset/shapeAhead';
 import type { Inline, Span, TabStop } from '../../../typeset/types';
 import type { Mark, SetBlock, SetParagraph } from '../content';
 import { alignOfEquation } from '../equation/setEquations';
@@ -76,24 +77,22 @@ function headingOf({ format, inlines }: Paragraph, label: string): SetParagraph[
     : undefined;
 }
 
-function formatIn({ format, inlines }: Paragraph, { place }: Story): ParagraphFormat {
-  const align = alignOfEquation(inlines) ?? format.align;
-  if (place === 'body') return { ...format, align };
-  return {
-    ...format,
-    align,
-    startsPage: false,
-    avoidsWidows: format.avoidsWidows && place !== 'cell',
-  };
+/** A copy for one block, which its neighbours may change. */
+function formatIn({ format, inlines }: Paragraph, { place }: Story, firstLinePt: number) {
+  const own: ParagraphFormat = { ...format };
+  own.firstLinePt = firstLinePt;
+  own.align = alignOfEquation(inlines) ?? format.align;
+  if (place !== 'body') own.startsPage = false;
+  if (place === 'cell') own.avoidsWidows = false;
+  return own;
 }
 
 /** Several blocks where it holds page breaks, and none where nothing of it shows. */
 export async function setParagraph(paragraph: Paragraph, outer: Story): Promise<SetBlock[]> {
   const story = onGround(outer, paragraph.format.shading);
-  const { markFormat } = paragraph;
+  const { format, markFormat } = paragraph;
   const { settings } = story.context;
-  const { typesetter } = story.drawing;
-  const format = formatIn(paragraph, story);
+  const { typesetter, task } = story.drawing;
   const label = labelOf(paragraph, story);
   const passages = await setInlines(paragraph, story);
   if (paragraph.markChange) noteTrackedChanges(story);
@@ -117,10 +116,11 @@ export async function setParagraph(paragraph: Paragraph, outer: Story): Promise<
   for (const passage of passages) {
     const isEmpty = isBlank(passage);
     if (!isEmpty || (hasBareMark && !passage.endsWith)) {
+      if (passage.inlines.some(needsShaping)) await typesetter.shapeAhead(passage.inlines, task);
       blocks.push({
         kind: 'paragraph',
         styleId: paragraph.styleId,
-        format: { ...format, firstLinePt: isFirst ? format.firstLinePt - label.leadPt : 0 },
+        format: formatIn(paragraph, story, isFirst ? format.firstLinePt - label.leadPt : 0),
         text: typesetter.paragraph(
           isFirst ? [...label.spans, ...passage.inlines] : passage.inlines,
           options,
