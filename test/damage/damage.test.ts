@@ -7,6 +7,8 @@ import { startWatchdog } from './watchdog';
 
 const SEEDS = isThorough ? 500 : 4;
 
+const TELLS_OF_DAMAGE = /damaged|cannot be (read|drawn)|could not be read/;
+
 const watchdog = startWatchdog();
 afterAll(watchdog.stop);
 
@@ -39,13 +41,25 @@ test.each([
   expect(lettersOf(converted?.text)).toBeGreaterThan(0.95 * lettersOf(whole.converted?.text));
 });
 
+const LOSSES = { gone: () => null, 'cut short': (xml: string) => xml.slice(0, -100) };
+
 test.each([
-  ['agreement.docx', 'word/numbering.xml'],
-  ['budget.xlsx', 'xl/drawings/drawing1.xml'],
-  ['talk.pptx', 'ppt/charts/chart1.xml'],
-])('the conversion of %s says that something is missing when %s is', async (name, part) => {
-  const { converted } = await watchdog.outcomeOf(withPart(name, part, () => null));
-  expect(converted?.notes.join()).toMatch(/damaged|Left out/);
+  ['agreement.docx', 'word/numbering.xml', 'gone'],
+  ['agreement.docx', 'word/numbering.xml', 'cut short'],
+  ['agreement.docx', 'word/footnotes.xml', 'cut short'],
+  ['tracked.docx', 'word/_rels/document.xml.rels', 'gone'],
+  ['budget.xlsx', 'xl/styles.xml', 'gone'],
+  ['budget.xlsx', 'xl/drawings/drawing1.xml', 'gone'],
+  ['talk.pptx', 'ppt/charts/chart1.xml', 'gone'],
+] as const)('the conversion of %s tells of damage when %s is %s', async (name, part, loss) => {
+  const { converted } = await watchdog.outcomeOf(withPart(name, part, LOSSES[loss]));
+  expect(converted?.notes.join()).toMatch(TELLS_OF_DAMAGE);
+});
+
+test('a workbook that has lost the way to its sheets is refused as damaged', async () => {
+  const lost = withPart('budget.xlsx', 'xl/_rels/workbook.xml.rels', LOSSES.gone);
+  const { refusals } = await watchdog.outcomeOf(lost);
+  expect(refusals).toMatchObject({ open: 'It is damaged.', convert: 'It is damaged.' });
 });
 
 test('a PDF whose pages lack their type is read', async () => {

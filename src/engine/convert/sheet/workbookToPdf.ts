@@ -8,6 +8,7 @@ import type { StoredPath } from '@/domain/ports/files';
 import type { Task } from '@/domain/task';
 
 import { writeDrawnPdf } from '../../drawing/pdf/writeDrawnPdf';
+import { damageNotes } from '../../office/package/damageNotes';
 import { readSheetLook } from '../../office/sheet/look/sheetLook';
 import { readWorkbookLook, type WorkbookLook } from '../../office/sheet/look/workbookLook';
 import { readWorkbook } from '../../office/sheet/readWorkbook';
@@ -109,5 +110,5 @@ export async function workbookToPdf(
     target,
     task,
   );
-  return { pageCount, notes: notes.list() };
+  return { pageCount, notes: [...(await damageNotes(book.workbook, task)), ...notes.list()] };
 }

@@ -27,6 +27,8 @@ export interface Parts {
   readXml(name: string, task: Task): Promise<XmlElement>;
   /** A part of the file has been asked for, through any version, and could not be read. */
   hasMetDamage(): boolean;
+  /** For a reader that finds damage in a part's text, and goes on without that content. */
+  noteDamage(): void;
   /** Null removes a part. */
   with(changes: Record<string, PartContent | null>): Parts;
   /** Every part that was not changed keeps its bytes. */
@@ -55,7 +57,7 @@ export function partsOf(archive: Archive): Parts {
   const changedTrees = new WeakMap<object, XmlElement>();
   let hasMetDamage = false;
 
-  function noteDamage(error: unknown): never {
+  function noteFailure(error: unknown): never {
     hasMetDamage ||= !hasCode(error, 'cancelled');
     throw error;
   }
@@ -67,7 +69,7 @@ export function partsOf(archive: Archive): Parts {
     async function contentOf(name: string, task: Task): Promise<PartContent> {
       const key = keyOf(name);
       if (!hasKey(key)) throw damagedError(`${name} is missing`);
-      return changes.get(key)?.content ?? archive.unpack(key, task).catch(noteDamage);
+      return changes.get(key)?.content ?? archive.unpack(key, task).catch(noteFailure);
     }
 
     async function readXml(name: string, task: Task): Promise<XmlElement> {
@@ -95,8 +97,9 @@ export function partsOf(archive: Archive): Parts {
       has: (name) => hasKey(keyOf(name)),
       readBytes: async (name, task) => bytesOf(await contentOf(name, task)),
       readText: async (name, task) => xmlOf(await contentOf(name, task)),
-      readXml: (name, task) => readXml(name, task).catch(noteDamage),
+      readXml: (name, task) => readXml(name, task).catch(noteFailure),
       hasMetDamage: () => hasMetDamage,
+      noteDamage: () => void (hasMetDamage = true),
       with(more) {
         const all = new Map(changes);
         for (const [name, content] of Object.entries(more)) all.set(keyOf(name), { name, content });

@@ -20,7 +20,7 @@ const ATTRIBUTE = /(\w+)\s*=\s*(?:"([^"]*)"|'([^']*)')/g;
 
 export { skipDamaged };
 
-function toLazyChild(piece: string): LazyChild {
+function toLazyChild(piece: string, parts: Parts): LazyChild {
   const [, tag = '', written = ''] = START_TAG.exec(piece) ?? [];
   const attributes = new Map<string, string>();
   for (const [, name, double, single] of written.matchAll(ATTRIBUTE)) {
@@ -34,6 +34,7 @@ function toLazyChild(piece: string): LazyChild {
       try {
         return (parsed ??= parseXml(piece));
       } catch (error) {
+        parts.noteDamage();
         return skipDamaged(error);
       }
     },
@@ -49,7 +50,9 @@ export async function readLazyChildren(
 ): Promise<LazyChild[]> {
   if (part === undefined) return [];
   const cutting = parts.readText(part, task).then((xml) => cutXml(xml, rootTag, task));
-  return (await cutting.catch(skipDamaged))?.pieces.map(toLazyChild) ?? [];
+  const cut = await cutting.catch(skipDamaged);
+  if (!cut) parts.noteDamage();
+  return cut?.pieces.map((piece) => toLazyChild(piece, parts)) ?? [];
 }
 
 /** Those of one tag, by an attribute. */

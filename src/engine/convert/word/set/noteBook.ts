@@ -60,6 +60,7 @@ export function createNoteBook(base: Story): NoteBook {
         );
       });
       const source = byId.get(id)?.element();
+      if (!source) parts.noteDamage();
       const story = asideOf(base, { drawing, section, labelOf, noteLabel: text });
       const blocks = source ? await story.setWhole(source, story) : [];
       if (kind === 'endnote') endnotes.push(...blocks);

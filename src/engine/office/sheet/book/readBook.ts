@@ -36,12 +36,15 @@ export async function readBook({ parts, mainPart }: OfficePackage, task: Task): 
   const listed = children(child(xml, 'sheets'), 'sheet');
   if (listed.length === 0) throw damagedError();
   const links = listed.map((sheet) => related.get(foreignAttribute(sheet, 'id') ?? ''));
-  if (links.some((link) => link && !parts.has(link.target))) throw damagedError();
   const tabs = listed.map((sheet, index): SheetTab => ({
     name: fromExcelText(attribute(sheet, 'name') ?? ''),
     kind: KINDS.get(links[index]?.kind) ?? 'other',
     isHidden: /hidden/i.test(attribute(sheet, 'state') ?? ''),
   }));
+  // Excel lists an old macro module as a hidden sheet that has no part.
+  if (links.some((link, index) => (link ? !parts.has(link.target) : !tabs[index].isHidden))) {
+    throw damagedError();
+  }
 
   const stringsPart = await findRelated(parts, mainPart, 'sharedStrings', task);
   const stringsXml = stringsPart === undefined ? '' : await parts.readText(stringsPart, task);
