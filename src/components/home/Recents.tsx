@@ -5,11 +5,13 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { openDocument } from '@/hooks/navigation';
+import { useIsTypeLarge } from '@/hooks/useIsTypeLarge';
 import { useLibrary } from '@/store/library';
 import { SPACE } from '@/theme/metrics';
 
 export function Recents() {
   const recents = useLibrary((state) => state.recents);
+  const isTypeLarge = useIsTypeLarge();
   if (!recents) return null;
 
   return (
@@ -31,7 +33,7 @@ export function Recents() {
           contentContainerStyle={styles.strip}
         >
           {recents.map((document) => (
-            <View key={document.id} style={styles.slot}>
+            <View key={document.id} style={isTypeLarge ? styles.wideSlot : styles.slot}>
               <DocumentTile document={document} onOpen={openDocument} />
             </View>
           ))}
@@ -54,4 +56,5 @@ const styles = StyleSheet.create({
   },
   hint: { flex: 1 },
   slot: { width: 144 },
+  wideSlot: { width: 240 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isDocument, type LibraryItem, type LibraryView, type Listing } from '@/domain/listing';
 import { placeName } from '@/hooks/library/itemWording';
 import { useBottomClearance } from '@/hooks/useBottomClearance';
+import { useIsTypeLarge } from '@/hooks/useIsTypeLarge';
 import { SPACE } from '@/theme/metrics';
 
 import { type ItemEvent, ListedItem } from './ListedItem';
@@ -39,7 +40,9 @@ function intoLines(items: LibraryItem[], columns: number): LibraryItem[][] {
 export function ItemList({ listing, search, view, startIndex, chosenIds, ...on }: ItemListProps) {
   const { items, placeOf } = listing;
   const { width } = useWindowDimensions();
-  const columns = view === 'grid' ? Math.max(2, Math.floor(width / LEAST_TILE_WIDTH)) : 1;
+  const isTypeLarge = useIsTypeLarge();
+  const columns =
+    view === 'grid' && !isTypeLarge ? Math.max(2, Math.floor(width / LEAST_TILE_WIDTH)) : 1;
   const lines = useMemo(() => intoLines(items, columns), [items, columns]);
   const [firstIndex] = useState(startIndex);
   const startLine = Math.min(Math.floor(firstIndex / columns), lines.length - 1);

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { TintedIcon } from '@/components/ui/TintedIcon';
 import { isDocument } from '@/domain/listing';
 import { contentsOf } from '@/hooks/library/itemWording';
+import { useIsTypeLarge } from '@/hooks/useIsTypeLarge';
 import { usePorts } from '@/hooks/usePorts';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { formatDay } from '@/utils/wording';
@@ -28,6 +29,7 @@ const PICTURE_WIDTH = 48;
 export function ItemRow({ status, ...props }: ItemRowProps) {
   const { item, place, search, chosen, actions } = props;
   const { clock } = usePorts();
+  const isTypeLarge = useIsTypeLarge();
   const document = isDocument(item) ? item : null;
   const endsInButton = Boolean(actions) && chosen === undefined;
   return (
@@ -36,7 +38,7 @@ export function ItemRow({ status, ...props }: ItemRowProps) {
       style={styles.row}
       bodyStyle={[styles.body, !endsInButton && styles.inset]}
     >
-      {document ? (
+      {isTypeLarge ? null : document ? (
         <DocumentThumbnail document={document} style={styles.thumbnail} />
       ) : (
         <TintedIcon name="folder" accent="blue" size={PICTURE_WIDTH} />

@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { TintedIcon } from '@/components/ui/TintedIcon';
 import { useStorageUse } from '@/hooks/library/useStorageUse';
+import { useIsTypeLarge } from '@/hooks/useIsTypeLarge';
 import type { StoragePart } from '@/services/library/storageUse';
 import { type Accent, ACCENTS } from '@/theme/colors';
 import { RADIUS, SPACE } from '@/theme/metrics';
@@ -25,11 +26,12 @@ const fillOf = ({ kind }: StoragePart) => ({ backgroundColor: ACCENTS[PARTS[kind
 
 export function StorageUsed() {
   const use = useStorageUse();
+  const isTypeLarge = useIsTypeLarge();
   const parts = use?.parts.filter(({ fileCount }) => fileCount > 0) ?? [];
   return (
     <Card role="group" aria-label="Storage used" style={styles.card}>
       <View style={styles.head}>
-        <TintedIcon name="pie-chart-outline" accent="cyan" size={38} />
+        {!isTypeLarge && <TintedIcon name="pie-chart-outline" accent="cyan" size={38} />}
         <View style={styles.words}>
           <Text variant="rowTitle">Storage used</Text>
           <Text variant="meta" color="secondText">

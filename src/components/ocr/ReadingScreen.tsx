@@ -108,6 +108,7 @@ export function ReadingScreen({ documentId }: { documentId: string }) {
   return (
     <Screen>
       <Header
+        align="left"
         title={document?.name ?? ''}
         subtitle={shown && document ? describe(shown) : undefined}
       >

@@ -6,7 +6,6 @@ import { BarButton } from '@/components/ui/BarButton';
 import type { OfficeType } from '@/domain/office';
 import type { Editing } from '@/hooks/office/editing';
 import { attempt } from '@/store/notices';
-import { SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
 
 interface EditorBarProps<Type extends OfficeType> {
@@ -50,6 +49,6 @@ export function EditorBar<Type extends OfficeType>({ editing, children }: Editor
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
-  tools: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  tools: { flexGrow: 1 },
   history: { flexDirection: 'row', borderLeftWidth: 1 },
 });

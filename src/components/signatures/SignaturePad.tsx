@@ -76,8 +76,8 @@ export function SignaturePad({ onSaved, onClose }: SignaturePadProps) {
         aria-modal
         style={[styles.sheet, clearance, { backgroundColor: colors.card }]}
       >
-        <Header way="close" title="New signature" onLeave={close}>
-          <Button label="Save" isDisabled={isBlank || isSaving} onPress={save} />
+        <Header align="left" way="close" title="New signature" onLeave={close}>
+          <Button label="Save" isInBar isDisabled={isBlank || isSaving} onPress={save} />
         </Header>
         <View style={[styles.pad, { backgroundColor: colors.paper }]}>
           <View onLayout={onLayout} style={styles.surface}>

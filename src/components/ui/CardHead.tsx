@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTypeLarge } from '@/hooks/useIsTypeLarge';
 import { SPACE } from '@/theme/metrics';
 
 import { IconButton } from './IconButton';
@@ -16,9 +17,10 @@ interface CardHeadProps {
 
 export function CardHead({ picture, title, detail, isOnFill, onDismiss }: CardHeadProps) {
   const secondColor = isOnFill ? 'onFill' : 'secondText';
+  const isTypeLarge = useIsTypeLarge();
   return (
     <View style={styles.head}>
-      {picture}
+      {!isTypeLarge && picture}
       <View style={styles.words}>
         <Text variant="rowTitle" color={isOnFill ? 'onFill' : 'text'} numberOfLines={2}>
           {title}

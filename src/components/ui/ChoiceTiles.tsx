@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTypeLarge } from '@/hooks/useIsTypeLarge';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
 
@@ -18,12 +19,13 @@ interface ChoiceTilesProps<Value> {
 /** A labelled row of equal tiles, of which one is chosen. */
 export function ChoiceTiles<Value>({ label, tiles, chosen, onChoose }: ChoiceTilesProps<Value>) {
   const colors = useColors();
+  const isTypeLarge = useIsTypeLarge();
   const resting = { backgroundColor: colors.field, borderColor: colors.border };
   const active = { backgroundColor: colors.primaryTint, borderColor: colors.primary };
   return (
     <View style={styles.group}>
       <Text variant="label">{label}</Text>
-      <View role="radiogroup" aria-label={label} style={styles.row}>
+      <View role="radiogroup" aria-label={label} style={isTypeLarge ? styles.group : styles.row}>
         {tiles.map((tile) => {
           const isChosen = tile.value === chosen;
           return (
@@ -32,9 +34,9 @@ export function ChoiceTiles<Value>({ label, tiles, chosen, onChoose }: ChoiceTil
               role="radio"
               aria-checked={isChosen}
               onPress={() => onChoose?.(tile.value)}
-              style={[styles.tile, isChosen ? active : resting]}
+              style={[styles.tile, !isTypeLarge && styles.equal, isChosen ? active : resting]}
             >
-              {tile.picture}
+              {!isTypeLarge && tile.picture}
               <Text variant="strong" color={isChosen ? 'onPrimaryTint' : 'text'} isCentered>
                 {tile.label}
               </Text>
@@ -54,8 +56,8 @@ export function ChoiceTiles<Value>({ label, tiles, chosen, onChoose }: ChoiceTil
 const styles = StyleSheet.create({
   group: { gap: SPACE.sm },
   row: { flexDirection: 'row', gap: SPACE.sm },
+  equal: { flex: 1 },
   tile: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -14,6 +14,8 @@ interface HeaderProps {
   /** An editor closes; a detail screen goes back. */
   way?: 'back' | 'close';
   onLeave?(): void;
+  /** Beside wide actions a title cannot stand in the middle of the screen, so it starts at the left. */
+  align?: 'center' | 'left';
   /** The actions at the right. */
   children?: ReactNode;
 }
@@ -23,7 +25,9 @@ const WAYS = {
   close: { icon: 'close', label: 'Close' },
 } as const;
 
-export function Header({ title, subtitle, way = 'back', onLeave = goBack, children }: HeaderProps) {
+export function Header(props: HeaderProps) {
+  const { title, subtitle, way = 'back', onLeave = goBack, align = 'center', children } = props;
+  const isCentered = align === 'center';
   return (
     <View style={styles.header}>
       <View style={styles.side}>
@@ -35,7 +39,7 @@ export function Header({ title, subtitle, way = 'back', onLeave = goBack, childr
           variant="barTitle"
           maxFontSizeMultiplier={BAR_SCALE}
           numberOfLines={1}
-          isCentered
+          isCentered={isCentered}
         >
           {title}
         </Text>
@@ -45,7 +49,7 @@ export function Header({ title, subtitle, way = 'back', onLeave = goBack, childr
             color="faintText"
             maxFontSizeMultiplier={BAR_SCALE}
             numberOfLines={1}
-            isCentered
+            isCentered={isCentered}
           >
             {subtitle}
           </Text>

@@ -31,7 +31,7 @@ export function MenuRule() {
 }
 
 const styles = StyleSheet.create({
-  item: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
+  item: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg, paddingVertical: SPACE.sm },
   label: { flex: 1 },
   rule: { height: 1, marginVertical: SPACE.xs },
 });

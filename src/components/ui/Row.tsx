@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTypeLarge } from '@/hooks/useIsTypeLarge';
 import type { Accent, ColorName } from '@/theme/colors';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
@@ -22,18 +23,17 @@ interface RowProps {
 /** A bordered panel that leads to a choice or another screen. */
 export function Row({ icon, accent, label, detail, fill = 'panel', onPress }: RowProps) {
   const colors = useColors();
+  const isTypeLarge = useIsTypeLarge();
   return (
     <Touchable
       onPress={onPress}
       style={[styles.row, { backgroundColor: colors[fill], borderColor: colors.border }]}
     >
-      <TintedIcon name={icon} accent={accent} size={38} />
+      {!isTypeLarge && <TintedIcon name={icon} accent={accent} size={38} />}
       <View style={styles.words}>
-        <Text variant="rowTitle" numberOfLines={2}>
-          {label}
-        </Text>
+        <Text variant="rowTitle">{label}</Text>
         {detail ? (
-          <Text variant="meta" color="secondText" numberOfLines={2}>
+          <Text variant="meta" color="secondText" numberOfLines={isTypeLarge ? 4 : 2}>
             {detail}
           </Text>
         ) : null}

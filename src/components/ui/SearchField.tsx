@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
-import { TYPE } from '@/theme/type';
+import { BAR_SCALE, TYPE } from '@/theme/type';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -48,6 +48,7 @@ export function SearchField({ label, initialText = '', onChangeText, ...rest }: 
         autoCorrect={false}
         importantForAutofill="no"
         autoComplete="off"
+        maxFontSizeMultiplier={BAR_SCALE}
         // On its side, Android would cover the results with a full-screen editor.
         disableFullscreenUI
         placeholderTextColor={colors.secondText}

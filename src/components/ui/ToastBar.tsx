@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { hideToast, useNotices } from '@/store/notices';
 import { RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
+import { BAR_SCALE } from '@/theme/type';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -40,7 +41,7 @@ export function ToastBar({ bottom = SPACE.md, isLasting }: ToastBarProps) {
       aria-live="polite"
       style={[styles.bar, { bottom, backgroundColor: colors.toast }, !action && styles.passing]}
     >
-      <Text color="onToast" numberOfLines={2} style={styles.text}>
+      <Text color="onToast" maxFontSizeMultiplier={BAR_SCALE} numberOfLines={3} style={styles.text}>
         {text}
       </Text>
       {action && (
@@ -51,7 +52,7 @@ export function ToastBar({ bottom = SPACE.md, isLasting }: ToastBarProps) {
             action.run();
           }}
         >
-          <Text variant="strong" color="toastAction">
+          <Text variant="strong" color="toastAction" maxFontSizeMultiplier={BAR_SCALE}>
             {action.label}
           </Text>
         </Touchable>

@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { MOTION_MS, RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
+import { BAR_SCALE } from '@/theme/type';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -33,7 +34,9 @@ export function Toggle({ label, hint, isOn, onChange }: ToggleProps) {
           </Text>
         </View>
       ) : (
-        <Text variant="label">{label}</Text>
+        <Text variant="label" maxFontSizeMultiplier={BAR_SCALE}>
+          {label}
+        </Text>
       )}
       <View style={[styles.track, { backgroundColor: colors[isOn ? 'primaryFill' : 'faintText'] }]}>
         <Animated.View style={[styles.thumb, { backgroundColor: colors.onFill }, slide]} />

@@ -39,7 +39,7 @@ export function PdfHeader({ document, markup, sending, onSearch }: PdfHeaderProp
   };
 
   return (
-    <Header title={document.name} subtitle={isSending ? 'Preparing…' : standing}>
+    <Header align="left" title={document.name} subtitle={isSending ? 'Preparing…' : standing}>
       <View style={styles.actions}>
         <IconButton icon="search-outline" label="Search" fill="panel" onPress={onSearch} />
         <SaveButton isDue={isDirty} isBusy={isSending} onPress={() => setIsChoosing(true)} />

@@ -36,7 +36,7 @@ function OpenedDocument({ document, onRetry }: { document: Document; onRetry(): 
   }
   return (
     <>
-      <Header title={document.name} subtitle={lengthOf(document)}>
+      <Header align="left" title={document.name} subtitle={lengthOf(document)}>
         <ShareButton isBusy={isSharing} onPress={share} />
       </Header>
       <View style={[styles.rule, { backgroundColor: colors.border }]} />

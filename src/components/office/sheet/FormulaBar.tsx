@@ -15,7 +15,7 @@ import { choiceName } from '@/hooks/office/sheet/wording';
 import { takingKeys } from '@/hooks/office/shortcuts';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
-import { TYPE } from '@/theme/type';
+import { BAR_SCALE, TYPE } from '@/theme/type';
 
 interface FormulaBarProps {
   desk: SheetDesk;
@@ -23,8 +23,6 @@ interface FormulaBarProps {
   hasNumberPad: boolean;
 }
 
-// The field must keep most of the row, however large the type.
-const LARGEST_SCALE = 1.3;
 const MOST_LINES = 3;
 
 export function FormulaBar({ desk, facts, hasNumberPad }: FormulaBarProps) {
@@ -54,7 +52,7 @@ export function FormulaBar({ desk, facts, hasNumberPad }: FormulaBarProps) {
         onPress={() => setIsAsking(true)}
         style={[styles.name, { backgroundColor: colors.inset }]}
       >
-        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={LARGEST_SCALE}>
+        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={BAR_SCALE}>
           {name}
         </Text>
       </Touchable>
@@ -80,7 +78,7 @@ export function FormulaBar({ desk, facts, hasNumberPad }: FormulaBarProps) {
         autoComplete="off"
         importantForAutofill="no"
         disableFullscreenUI
-        maxFontSizeMultiplier={LARGEST_SCALE}
+        maxFontSizeMultiplier={BAR_SCALE}
         onFocus={desk.typing.focus}
         onChangeText={desk.typing.type}
         onSelectionChange={({ nativeEvent }) => desk.typing.moveCaret(nativeEvent.selection)}

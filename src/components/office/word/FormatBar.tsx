@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 
 import { BarButton } from '@/components/ui/BarButton';
 import { EMPHASES, type Emphasis } from '@/domain/word';
+import type { MenuItemProps } from '@/components/ui/MenuItem';
 import type { Editing } from '@/hooks/office/editing';
 import { useWriting, useWritten } from '@/hooks/office/word/writing';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -14,6 +15,9 @@ import { ParagraphMenu } from './ParagraphMenu';
 import { RestingBar } from './RestingBar';
 
 const LABELS = { bold: 'Bold', italic: 'Italic', underline: 'Underline' };
+
+// Eight least targets. On a narrower phone, Bullets moves into More, which would be out of sight.
+const WIDTH_FOR_ALL = 384;
 
 function EmphasisButton({ name }: { name: keyof Emphasis }) {
   const { toggleEmphasis } = useWriting();
@@ -40,9 +44,16 @@ export function FormatBar({ editing }: { editing: Editing<'docx'> }) {
   const paragraph = useWritten(({ file }) => (key === undefined ? undefined : file.paragraph(key)));
   const [showsStyles, setShowsStyles] = useState(false);
   const [showsMenu, setShowsMenu] = useState(false);
+  const hasBulletsButton = useWindowDimensions().width >= WIDTH_FOR_ALL;
   const isResting = !paragraph || paragraph.isLocked;
   const isBullet = paragraph?.list?.isBullet ?? false;
   useBackButton(() => setShowsStyles(false), showsStyles && !isResting);
+  const bullets: MenuItemProps = {
+    icon: 'list-outline',
+    label: isBullet ? 'Remove the bullet' : 'Bullets',
+    onPress: toggleBullets,
+  };
+
   if (isResting) return <RestingBar editing={editing} isLocked={paragraph !== undefined} />;
 
   return (
@@ -66,14 +77,16 @@ export function FormatBar({ editing }: { editing: Editing<'docx'> }) {
             caret.restore();
           }}
         />
-        <BarButton
-          icon="list-outline"
-          label="Bullets"
-          role="switch"
-          aria-checked={isBullet}
-          isActive={isBullet}
-          onPress={toggleBullets}
-        />
+        {hasBulletsButton && (
+          <BarButton
+            icon="list-outline"
+            label="Bullets"
+            role="switch"
+            aria-checked={isBullet}
+            isActive={isBullet}
+            onPress={toggleBullets}
+          />
+        )}
         <BarButton
           icon="ellipsis-horizontal"
           label="More"
@@ -82,7 +95,11 @@ export function FormatBar({ editing }: { editing: Editing<'docx'> }) {
         />
       </EditorBar>
       {showsMenu && key !== undefined && (
-        <ParagraphMenu paragraphKey={key} onClose={() => setShowsMenu(false)} />
+        <ParagraphMenu
+          paragraphKey={key}
+          formats={hasBulletsButton ? [] : [bullets]}
+          onClose={() => setShowsMenu(false)}
+        />
       )}
     </>
   );

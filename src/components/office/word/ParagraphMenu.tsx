@@ -9,13 +9,14 @@ const SIDES = [
 ] as const;
 const QUOTED_LETTERS = 60;
 
-export function ParagraphMenu({
-  paragraphKey,
-  onClose,
-}: {
+interface ParagraphMenuProps {
   paragraphKey: number;
+  /** Those that the bar has no room for. */
+  formats: MenuItemProps[];
   onClose(): void;
-}) {
+}
+
+export function ParagraphMenu({ paragraphKey, formats, onClose }: ParagraphMenuProps) {
   const { file, caret, finding, addParagraph, deleteParagraph } = useWriting();
   const letters = Array.from(textOfSpans(caret.spansOf(paragraphKey)).replace(/\s+/g, ' ').trim());
   const opening =
@@ -42,6 +43,7 @@ export function ParagraphMenu({
       title="Paragraph"
       subtitle={opening}
       groups={[
+        formats,
         adding(),
         file.paragraph(paragraphKey).isInTable ? adding(true) : [],
         [deleting],

@@ -23,7 +23,7 @@ export function Crop({ page }: { page: ScanPage }) {
   if (error) {
     return (
       <Screen fill="stage">
-        <Header title="Crop" way="close" />
+        <Header align="left" title="Crop" way="close" />
         <ErrorState error={error} />
       </Screen>
     );
@@ -31,7 +31,7 @@ export function Crop({ page }: { page: ScanPage }) {
 
   return (
     <Screen fill="stage">
-      <Header title="Crop" way="close" onLeave={close}>
+      <Header align="left" title="Crop" way="close" onLeave={close}>
         <Button label="Apply" isInBar onPress={apply} />
       </Header>
       <View onLayout={onLayout} style={styles.room}>

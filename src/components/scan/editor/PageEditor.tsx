@@ -38,7 +38,7 @@ export function PageEditor({ scan, onExport }: PageEditorProps) {
   if (!page) {
     return (
       <Screen>
-        <Header title="Edit pages" />
+        <Header align="left" title="Edit pages" />
         <View style={styles.body}>
           <EmptyState
             icon="documents-outline"
@@ -56,7 +56,11 @@ export function PageEditor({ scan, onExport }: PageEditorProps) {
   const crop = () => openScanPage('crop', page);
   return (
     <Screen>
-      <Header title="Edit pages" subtitle={pages.length > 1 ? 'Hold a page to move it' : undefined}>
+      <Header
+        align="left"
+        title="Edit pages"
+        subtitle={pages.length > 1 ? 'Hold a page to move it' : undefined}
+      >
         <Button label="Export" isInBar onPress={onExport} />
       </Header>
       <View onLayout={onLayout} style={[styles.body, isWide && styles.sideBySide]}>
