@@ -76,7 +76,8 @@ export async function withoutOrphans(before: Parts, after: Parts, task: Task): P
   for (const name of orphans.values()) changes[name] = changes[relationshipsPartOf(name)] = null;
 
   const types = await after.readXml(CONTENT_TYPES_PART, task);
-  const kept = types.children.filter((one) => !orphans.has(partKeyOf(one)));
+  const gone = new Set(Object.keys(changes).map(keyOf));
+  const kept = types.children.filter((one) => !gone.has(partKeyOf(one)));
   if (kept.length < types.children.length) changes[CONTENT_TYPES_PART] = withChildren(types, kept);
   return after.with(changes);
 }

@@ -2,15 +2,17 @@ import { AppError } from '@/domain/errors';
 import type { Task } from '@/domain/task';
 
 import { withoutOrphans } from '../../package/contentTypes';
+import type { OfficePackage } from '../../package/openPackage';
 import { keyOf, PACKAGE_ROOT } from '../../package/partNames';
 import {
+  findRelated,
   readRelationships,
   type Relationship,
   withoutRelationships,
 } from '../../package/relationships';
 import { rewrite } from '../../xml/build';
 import { skipDamaged } from '../../xml/syntax';
-import { attribute, descendants, type XmlElement } from '../../xml/tree';
+import { attribute, descend, descendants, type XmlElement } from '../../xml/tree';
 import type { Deck } from '../deck';
 import { withoutTitleFrom, withSummary } from './properties';
 import { foreignValuesOf, withPartXml } from './references';
@@ -29,6 +31,17 @@ function zoomsTo(id: string, presentation: XmlElement) {
   return (one: XmlElement) => one.tag === 'AlternateContent' && leadsThere(one);
 }
 
+/** PowerPoint logs who changed each slide and shape, and when. */
+async function withoutChangeLogOf(id: string, { parts, mainPart }: OfficePackage, task: Task) {
+  const name = await findRelated(parts, mainPart, 'changesInfo', task);
+  const log = name && (await parts.readXml(name, task).catch(skipDamaged));
+  const isItsEntry = (one: XmlElement) =>
+    one.tag === 'sldChg' && attribute(descend(one, 'sldMkLst', 'sldMk'), 'sldId') === id;
+  return log
+    ? parts.with({ [name]: rewrite(log, (one) => (isItsEntry(one) ? null : one)) })
+    : parts;
+}
+
 /** Its notes, charts and pictures go with it, and so does every link, section entry and show that names it. */
 export async function withoutSlide(deck: Deck, index: number, task: Task) {
   if (deck.slides.length === 1) {
@@ -36,8 +49,8 @@ export async function withoutSlide(deck: Deck, index: number, task: Task) {
   }
   const { id, partName } = deck.slides[index];
   const isZoom = zoomsTo(id, deck.presentation);
-  const slide = await deck.parts.readXml(partName, task).catch(skipDamaged);
-  let parts = await withoutTitleFrom(slide, deck.parts, task);
+  let parts = await withoutTitleFrom(deck, index, task);
+  parts = await withoutChangeLogOf(id, { parts, mainPart: deck.mainPart }, task);
   const idsIn = async (source: string, isWanted: (one: Relationship) => boolean) =>
     [...(await readRelationships(parts, source, task)).values()]
       .filter(isWanted)

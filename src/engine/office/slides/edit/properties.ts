@@ -2,10 +2,11 @@ import type { Task } from '@/domain/task';
 
 import { PACKAGE_ROOT } from '../../package/partNames';
 import type { Parts } from '../../package/parts';
-import { findRelated } from '../../package/relationships';
+import { findRelated, readRelated } from '../../package/relationships';
 import { rewrite, withChildren } from '../../xml/build';
 import { skipDamaged } from '../../xml/syntax';
-import { descendants, textOf, type XmlElement } from '../../xml/tree';
+import { child, descendants, textOf, type XmlElement } from '../../xml/tree';
+import type { Deck } from '../deck';
 import { textOfBody } from './bodyText';
 
 /** These repeat the slides' titles and the addresses of their links. */
@@ -32,11 +33,25 @@ export async function withSummary(parts: Parts, slideCount: number, task: Task):
   return withProperties(usual, 'extendedProperties', update, task);
 }
 
-/** PowerPoint gives a file the title of its first slide. */
-export function withoutTitleFrom(slide: XmlElement | undefined, parts: Parts, task: Task) {
-  const lettersOf = (text: string) => text.replace(/\s/g, '');
-  const texts = descendants(slide, 'txBody').map(textOfBody).map(lettersOf).filter(Boolean);
-  const isTrace = (one: XmlElement) =>
-    one.tag === 'title' && texts.includes(lettersOf(textOf(one)));
-  return withProperties(parts, 'core-properties', (one) => (isTrace(one) ? null : one), task);
+const lettersOf = (text: string) => text.replace(/\s/g, '');
+
+/** PowerPoint gives a file the title of its first slide. It goes with the last slide that shows it. */
+export async function withoutTitleFrom({ parts, slides }: Deck, index: number, task: Task) {
+  const core = await readRelated(parts, PACKAGE_ROOT, 'core-properties', task).catch(skipDamaged);
+  const title = child(core, 'title');
+  const letters = lettersOf(textOf(title));
+
+  async function showsTitle({ partName }: Deck['slides'][number]) {
+    const slide = await parts.readXml(partName, task).catch(skipDamaged);
+    return descendants(slide, 'txBody')
+      .map(textOfBody)
+      .some((text) => [text, ...text.split('\n')].map(lettersOf).includes(letters));
+  }
+
+  if (!letters || !(await showsTitle(slides[index]))) return parts;
+  for (const other of slides) {
+    await task.checkpoint();
+    if (other !== slides[index] && (await showsTitle(other))) return parts;
+  }
+  return withProperties(parts, 'core-properties', (one) => (one === title ? null : one), task);
 }

@@ -130,6 +130,33 @@ test('a deleted slide takes with it the title and links that it gave the file’
   const saved = await edited(titled, { kind: 'delete', slide: 0 });
   expect(partText(saved, 'core.xml')).toContain('<core><subject>Kept</subject></core>');
   expect(allText(saved)).not.toContain('quagga');
+
+  const first = { kind: 'delete', slide: 0 } as const;
+  expect(partText(await edited(titled, typing(0, 0, 'Draft\n'), first), 'core.xml')).not.toContain(
+    title,
+  );
+  expect(
+    partText(await edited(titled, { kind: 'duplicate', slide: 0 }, first), 'core.xml'),
+  ).toContain(title);
+});
+
+test('a deleted slide leaves the log of changes, and its list of relationships loses its type', async () => {
+  const entry = (id: string, author: string) =>
+    `<sldChg><chgData name="${author}"/><sldMkLst><docMk/><sldMk sldId="${id}"/></sldMkLst></sldChg>`;
+  const [first, second] = (await open(TALK)).slideIds();
+  const logged = changing({
+    '[Content_Types].xml': (xml) =>
+      xml.replace(
+        '</Types',
+        '<Override PartName="/ppt/slides/_rels/slide1.xml.rels" ContentType="a/b"/>$&',
+      ),
+    'ppt/_rels/presentation.xml.rels': (xml) =>
+      xml.replace('</Rel', '<Relationship Id="a" Type="a/changesInfo" Target="log.xml"/>$&'),
+    'ppt/log.xml': () => `<chgInfo>${entry(first, 'quagga')}${entry(second, 'Kept')}</chgInfo>`,
+  });
+  const saved = await edited(logged, { kind: 'delete', slide: 0 });
+  expect(partText(saved, 'ppt/log.xml')).toContain(`<chgInfo>${entry(second, 'Kept')}</chgInfo>`);
+  expect(allText(saved)).not.toContain('/slide1.xml');
 });
 
 test('an animation follows its paragraph, and names none that is gone', async () => {
