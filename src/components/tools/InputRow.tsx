@@ -6,6 +6,7 @@ import { DocumentThumbnail } from '@/components/library/DocumentThumbnail';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { Document } from '@/domain/document';
+import { useIsTypeLarge } from '@/hooks/useIsTypeLarge';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
 import { TYPE } from '@/theme/type';
@@ -23,6 +24,7 @@ export const useInputRowHeight = () =>
 
 export function InputRow({ document, moves, action }: InputRowProps) {
   const colors = useColors();
+  const isTypeLarge = useIsTypeLarge();
   const { name, warning } = document;
   return (
     <View
@@ -34,7 +36,7 @@ export function InputRow({ document, moves, action }: InputRowProps) {
       <View style={moves ? styles.grip : styles.noGrip}>
         {moves && <Icon name="reorder-two-outline" size={24} color="faintText" />}
       </View>
-      <DocumentThumbnail document={document} style={styles.thumbnail} />
+      {!isTypeLarge && <DocumentThumbnail document={document} style={styles.thumbnail} />}
       <View accessible {...moves} style={styles.words}>
         <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
           {name}
@@ -58,6 +60,12 @@ const styles = StyleSheet.create({
   },
   grip: { width: TOUCH_TARGET, alignItems: 'center' },
   noGrip: { width: SPACE.md },
-  thumbnail: { width: 40, height: 50, borderWidth: 1, borderRadius: RADIUS.thumbnail },
-  words: { flex: 1, gap: 2, marginLeft: SPACE.md },
+  thumbnail: {
+    width: 40,
+    height: 50,
+    marginRight: SPACE.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.thumbnail,
+  },
+  words: { flex: 1, gap: 2 },
 });

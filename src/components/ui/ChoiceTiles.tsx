@@ -12,8 +12,7 @@ interface ChoiceTilesProps<Value> {
   label: string;
   tiles: readonly { value: Value; label: string; hint?: string; picture?: ReactNode }[];
   chosen: Value;
-  /** Left out where there is only one. */
-  onChoose?(value: Value): void;
+  onChoose(value: Value): void;
 }
 
 /** A labelled row of equal tiles, of which one is chosen. */
@@ -33,7 +32,7 @@ export function ChoiceTiles<Value>({ label, tiles, chosen, onChoose }: ChoiceTil
               key={tile.label}
               role="radio"
               aria-checked={isChosen}
-              onPress={() => onChoose?.(tile.value)}
+              onPress={() => onChoose(tile.value)}
               style={[styles.tile, !isTypeLarge && styles.equal, isChosen ? active : resting]}
             >
               {!isTypeLarge && tile.picture}

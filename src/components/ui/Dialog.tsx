@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useBottomClearance } from '@/hooks/useBottomClearance';
 import { RADIUS, SHADOW, SPACE } from '@/theme/metrics';
@@ -26,7 +26,7 @@ export function Dialog({ title, onClose, children, footer }: DialogProps) {
             {title}
           </Text>
         }
-        foot={footer}
+        foot={<View style={styles.footer}>{footer}</View>}
         style={[styles.dialog, { marginBottom }]}
         contentStyle={styles.content}
       >
@@ -39,10 +39,10 @@ export function Dialog({ title, onClose, children, footer }: DialogProps) {
 const styles = StyleSheet.create({
   dialog: {
     maxWidth: 340,
-    gap: SPACE.md,
     padding: SPACE.xxl,
     borderRadius: RADIUS.card,
     boxShadow: SHADOW.dialog,
   },
-  content: { gap: SPACE.sm, paddingBottom: SPACE.sm },
+  content: { gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  footer: { paddingTop: SPACE.md },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useIsTypeLarge } from '@/hooks/useIsTypeLarge';
 import { useColors } from '@/theme/palette';
 
 interface ModalCardProps {
@@ -15,6 +16,8 @@ interface ModalCardProps {
 /** The body of a dialog or a sheet. Its content scrolls between a head and a foot that stay in view. */
 export function ModalCard({ label, head, children, foot, style, contentStyle }: ModalCardProps) {
   const backgroundColor = useColors().card;
+  // In large type, a head and a foot would together leave the content no room.
+  const isHeadPinned = !useIsTypeLarge();
   return (
     <View
       role="dialog"
@@ -22,13 +25,10 @@ export function ModalCard({ label, head, children, foot, style, contentStyle }: 
       aria-modal
       style={[styles.card, { backgroundColor }, style]}
     >
-      {head}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={contentStyle}
-      >
-        {children}
+      {isHeadPinned && head}
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller}>
+        {!isHeadPinned && head}
+        <View style={contentStyle}>{children}</View>
       </ScrollView>
       {foot}
     </View>

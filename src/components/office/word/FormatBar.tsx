@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 
 import { BarButton } from '@/components/ui/BarButton';
-import { EMPHASES, type Emphasis } from '@/domain/word';
 import type { MenuItemProps } from '@/components/ui/MenuItem';
+import { EMPHASES, type Emphasis } from '@/domain/word';
 import type { Editing } from '@/hooks/office/editing';
 import { useWriting, useWritten } from '@/hooks/office/word/writing';
 import { useBackButton } from '@/hooks/useBackButton';
