@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Licences, Work } from '../src/domain/licences';
-import { ANDROID_LIBRARIES, type Embedded, ENGINES } from './embedded';
+import { ANDROID_LIBRARIES, CLOSED_LIBRARIES, type Embedded, ENGINES } from './embedded';
 import { MODULES, noticesIn, readJson, readNotice, standardNotices } from './notices';
 
 /** The folders under node_modules whose code or files reach a release. */
@@ -37,6 +37,16 @@ const embeddedIn = (group: Work['group'], works: Embedded[]) =>
     return { name, group, detail, licence, notices: standardNotices(licence, holder) };
   });
 
+const closedLibraries = () =>
+  CLOSED_LIBRARIES.map(([name, detail, licence, address]): Noticed => {
+    const notices = [
+      'Copyright © Google LLC',
+      `This library is not open source. It is used under the ${licence}, which Google publishes at ${address}.`,
+      'It is part of the app, and runs on this phone. Deckle has no permission to go online.',
+    ];
+    return { name, group: 'Android libraries', detail, licence, notices };
+  });
+
 const pdfium = (): Noticed => ({
   name: 'PDFium',
   group: 'Engines',
@@ -60,6 +70,7 @@ export function collectLicences(): Licences {
     ...folders.filter((folder) => folder.startsWith('@expo-google-fonts/')).map(fontIn),
     ...embeddedIn('Fonts', [['Ionicons', 'Icons', 'MIT', 'Ionic']]),
     ...embeddedIn('Android libraries', ANDROID_LIBRARIES),
+    ...closedLibraries(),
     ...folders.map(packageIn).sort((a, b) => a.name.localeCompare(b.name, 'en')),
   ];
   const texts = [...new Set(noticed.flatMap(({ notices }) => notices))];

@@ -29,6 +29,7 @@ export const ANDROID_LIBRARIES: Embedded[] = [
   ['Boost', 'Part of React Native', 'BSL-1.0', 'The Boost authors'],
   ['Brotli', 'Compression', 'MIT', 'The Brotli Authors'],
   ['double-conversion', 'Part of React Native', 'BSD-3-Clause', 'The V8 project authors'],
+  ['Firebase DataTransport and Encoders', 'Part of ML Kit', 'Apache-2.0', 'Google LLC'],
   ['fmt', 'Part of React Native', 'MIT', 'Victor Zverovich and {fmt} contributors'],
   [
     'Folly, Fresco, fbjni and SoLoader',
@@ -42,4 +43,20 @@ export const ANDROID_LIBRARIES: Embedded[] = [
   ['Kotlin', 'Standard library', 'Apache-2.0', 'JetBrains s.r.o. and contributors'],
   ['Material Components', 'System controls', 'Apache-2.0', 'The Android Open Source Project'],
   ['OkHttp and Okio', 'Part of React Native', 'Apache-2.0', 'Square, Inc.'],
+  ['Zstandard', 'Part of Expo', 'BSD-3-Clause', 'Meta Platforms, Inc. and affiliates'],
+];
+
+const ML_KIT_TERMS = ['ML Kit Terms of Service', 'developers.google.com/ml-kit/terms'] as const;
+
+/** Google's code that is not open source: its name, its job, its terms, and where those are published. */
+export const CLOSED_LIBRARIES: [name: string, job: string, terms: string, address: string][] = [
+  ['ML Kit Text Recognition', 'Reads text', ...ML_KIT_TERMS],
+  ['ML Kit Barcode Scanning', 'Comes with the camera, unused', ...ML_KIT_TERMS],
+  ['Google Code Scanner', 'Comes with the camera, unused', ...ML_KIT_TERMS],
+  [
+    'Google Play services libraries',
+    'Part of ML Kit',
+    'Android Software Development Kit License',
+    'developer.android.com/studio/terms',
+  ],
 ];

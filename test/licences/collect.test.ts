@@ -24,6 +24,10 @@ test('every work has the text of its licence, PDFium and the fonts included', ()
   for (const font of ['Inter', 'Noto Sans']) expect(textOf(font)).toMatch(/SIL Open Font/i);
 });
 
+test('ML Kit is listed as closed code, with where its terms are', () => {
+  expect(textOf('ML Kit Text Recognition')).toMatch(/not open source.*ml-kit\/terms/);
+});
+
 test('wrapped lines are joined, while headings and list items keep their own', () => {
   const long = 'A line that is as long as a terminal is wide, or nearly';
   expect(reflow(`  Title\r\nBy someone\n\n\n// ${long}\n// so. ${long}\n * An item\n`)).toBe(

@@ -36,7 +36,7 @@ export function LicenceList() {
           contentContainerStyle={styles.content}
           ListHeaderComponent={
             <Text color="secondText" style={styles.thanks}>
-              Deckle is built on these open-source projects. Tap one to read its licence.
+              Deckle is built on the work of these projects. Tap one to read its licence.
             </Text>
           }
           renderItem={({ item, index }) => (
