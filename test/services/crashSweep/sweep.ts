@@ -21,8 +21,8 @@ export async function readState({ phone, services }: Running) {
 
   async function readFolder(folderId: string | null, place: string): Promise<string[]> {
     const lines = (await library.listDocuments({ folderId })).map(
-      ({ name, type, pageCount, sizeBytes, path }) =>
-        `${place}${name} ${[type, pageCount, sizeBytes]} ${contentOf(path)}`,
+      ({ name, type, pageCount, sizeBytes, isFavorite, path }) =>
+        `${place}${name} ${[type, pageCount, sizeBytes, isFavorite]} ${contentOf(path)}`,
     );
     for (const { id, name } of await library.listFolders(folderId)) {
       lines.push(...(await readFolder(id, `${place}${name}/`)));
@@ -41,7 +41,11 @@ export async function readState({ phone, services }: Running) {
   for (const { id } of await phone.sql<{ id: string }>('SELECT id FROM scanSessions')) {
     const { session, pages } = (await scans.get(id))!;
     if (session.status === 'done') continue;
-    lines.push(`scan of ${pages.map((page) => contentOf(page.sourcePath))}`);
+    const described = pages.map(
+      ({ sourcePath, filter, rotation, cropSource, corners }) =>
+        `${contentOf(sourcePath)} ${filter} ${rotation} ${cropSource === 'user' && corners}`,
+    );
+    lines.push(`scan of ${described}`);
   }
   lines.push(...(await readMarkedState({ phone, services })));
   const readings = await phone.sql<{ text: string }>('SELECT text FROM readings');
