@@ -1,5 +1,6 @@
 import { AppError, toSaveError } from '@/domain/errors';
 import type { SqlConnection, SqlValue } from '@/domain/ports/database';
+import { createTurns } from '@/utils/turns';
 
 /** What a query needs: the database itself, or one of its transactions. */
 export interface Sql {
@@ -43,12 +44,7 @@ function createSql(connection: SqlConnection, schedule: Schedule): Sql {
 
 /** One connection behind one queue, so that no query ever joins another's transaction. */
 export function createDatabase(connection: SqlConnection): Database {
-  let last: Promise<unknown> = Promise.resolve();
-  const inTurn: Schedule = (step) => {
-    const result = last.then(step);
-    last = result.catch(() => {});
-    return result;
-  };
+  const inTurn = createTurns().take;
   const tx = createSql(connection, (step) => step());
 
   return {

@@ -5,6 +5,7 @@ import {
   PAGES_MEASURED_ON_OPENING,
   type PdfReader,
 } from '@/domain/ports/pdfReader';
+import { createTurns } from '@/utils/turns';
 
 import type { Method, ParamsOf } from '../../pdf-host/messages';
 import { confirmPages, toPages } from '../../pdf-host/stretches';
@@ -16,16 +17,10 @@ export function createHostedPdfReader(
   openChannel: OpenChannel,
 ): PdfReader {
   let host: PdfHost | undefined;
-  let lastTurn: Promise<unknown> = Promise.resolve();
   let lastDocumentId = 0;
 
   // Calls wait here and not in the host, so a host that dies takes only one of them with it.
-  function inTurn<Result>(work: () => Promise<Result>) {
-    const result = lastTurn.then(work);
-    const forget = () => {};
-    lastTurn = result.then(forget, forget);
-    return result;
-  }
+  const inTurn = createTurns().take;
 
   return {
     async open(path) {

@@ -2,6 +2,7 @@ import TextRecognition, { TextRecognitionScript } from '@react-native-ml-kit/tex
 
 import type { Files } from '@/domain/ports/files';
 import type { Script, TextRecogniser } from '@/domain/ports/recogniser';
+import { createTurns } from '@/utils/turns';
 
 import { linesOf } from './mlKitLines';
 
@@ -16,17 +17,11 @@ const MODELS: Record<Script, TextRecognitionScript> = {
 /** The models are in the app. The wrapper would download an `http` address, and is given only `file` ones. */
 export function createMlKitRecogniser(files: Files): TextRecogniser {
   // Each call decodes its picture at once, so a second waits here, where it is only a path.
-  let last: Promise<unknown> = Promise.resolve();
+  const turns = createTurns();
   return {
-    recognise(picture, script) {
-      const result = last.then(() =>
-        TextRecognition.recognize(files.uriOf(picture), MODELS[script]),
-      );
-      last = result.then(
-        () => {},
-        () => {},
-      );
-      return result.then(linesOf);
-    },
+    recognise: (picture, script) =>
+      turns
+        .take(() => TextRecognition.recognize(files.uriOf(picture), MODELS[script]))
+        .then(linesOf),
   };
 }

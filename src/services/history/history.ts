@@ -13,10 +13,10 @@ import {
 import { deleteEditOps, flipEditOp, insertEditOp, selectPosition, trimEditOps } from '@/db/editOps';
 import type { DocumentType } from '@/domain/document';
 import { AppError } from '@/domain/errors';
+import { createLines } from '@/utils/turns';
 
 import type { Core } from '../core';
 import type { Thumbnails } from '../library/thumbnails';
-import { createLines } from '../scans/lines';
 import type { Storage } from '../storage/storage';
 import type { Editor } from './editor';
 

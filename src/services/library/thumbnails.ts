@@ -8,6 +8,7 @@ import {
 import { hasCode } from '@/domain/errors';
 import type { StoredPath } from '@/domain/ports/files';
 import { createTask, nextTurn } from '@/utils/task';
+import { createTurns } from '@/utils/turns';
 
 import type { Core } from '../core';
 import { fileAsSeen } from '../marks/asSeen';
@@ -23,7 +24,7 @@ export type Thumbnails = ReturnType<typeof createThumbnails>;
 export function createThumbnails(core: Core) {
   const { db, engine, storage, changes, background, clock } = core;
   const failedPaths: StoredPath[] = [];
-  let lastRound: Promise<unknown> = Promise.resolve();
+  const rounds = createTurns();
 
   async function inspect({ path, type }: AwaitingThumbnail) {
     const facts = await engine.inspect(path).catch((error: unknown) => {
@@ -63,6 +64,6 @@ export function createThumbnails(core: Core) {
   }
 
   return {
-    catchUp: () => background.run(() => (lastRound = lastRound.then(makeAll, makeAll))),
+    catchUp: () => background.run(() => rounds.take(makeAll)),
   };
 }

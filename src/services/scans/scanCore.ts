@@ -2,11 +2,11 @@ import type { Sql } from '@/db/database';
 import { saveDetectedCrop, selectSessionIdOfPage } from '@/db/scanPages';
 import { moveSession, selectScan } from '@/db/scanSessions';
 import type { Scan } from '@/domain/scan';
+import { createLines } from '@/utils/turns';
 
 import type { Core } from '../core';
 import { createDarkroom } from './darkroom/darkroom';
 import { pageGoneError } from './errors';
-import { createLines } from './lines';
 
 export type ScanCore = ReturnType<typeof createScanCore>;
 

@@ -4,6 +4,7 @@ import type { Drawn } from '@/domain/drawing';
 import type { Graphics } from '@/domain/ports/graphics';
 import type { Task } from '@/domain/task';
 import { createTask } from '@/utils/task';
+import { createTurns } from '@/utils/turns';
 
 import { shapeItems } from '../../typeset/shapeAhead';
 import type { DrawingPorts } from '../pdf/drawings';
@@ -16,7 +17,7 @@ const MOST_KEPT_BYTES = 48 * 1024 * 1024;
 
 const createStudio = () => ({
   cache: createImageCache(),
-  lastTurn: Promise.resolve() as Promise<unknown>,
+  turns: createTurns(),
   /** One slice for all, so that a long queue of short paintings still lets the screen run. */
   slices: createTask(),
 });
@@ -35,12 +36,10 @@ function inTurn<Result>(
   }
   const studio = studios.get(graphics) ?? createStudio();
   studios.set(graphics, studio);
-  const turn = studio.lastTurn.then(studio.slices.checkpoint).then(() => work(studio));
-  studio.lastTurn = turn.then(
-    () => undefined,
-    () => undefined,
-  );
-  return turn;
+  return studio.turns.take(async () => {
+    await studio.slices.checkpoint();
+    return work(studio);
+  });
 }
 
 /**
