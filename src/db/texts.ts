@@ -4,7 +4,7 @@ import type { Script } from '@/domain/ports/recogniser';
 
 import { LIST, type Sql } from './database';
 
-// So that a file on which the PDF reader stops does not stop it at every start.
+// So that a file on which a reader stops does not stop it at every start.
 export const TEXT_TRIES = 3;
 
 export interface TextRow {
@@ -20,7 +20,8 @@ export type AwaitingText = Pick<Document, 'id' | 'path' | 'type'>;
 export const selectAwaitingText = (sql: Sql, exceptIds: string[]) =>
   sql.first<AwaitingText>(
     `SELECT id, path, type FROM documents
-     WHERE textTriesLeft > 0 AND type IN ('pdf', 'txt') AND warning IS NULL AND id NOT IN ${LIST}
+     WHERE textTriesLeft > 0 AND type NOT IN ('jpeg', 'png') AND warning IS NULL
+       AND id NOT IN ${LIST}
      ORDER BY modifiedAt DESC LIMIT 1`,
     [JSON.stringify(exceptIds)],
   );

@@ -47,5 +47,12 @@ export interface OfficeEngine {
     path: StoredPath,
     task: Task,
   ): Promise<OfficeFiles[Type]>;
+  /** Its words in pieces of a few pages, for the Library's search. A deck has a piece for each slide. */
+  readOfficeTexts(
+    type: OfficeType,
+    path: StoredPath,
+    mostLength: number,
+    task: Task,
+  ): Promise<string[]>;
   writeBlank(type: OfficeType, target: StoredPath, task: Task): Promise<void>;
 }

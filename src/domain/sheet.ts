@@ -94,6 +94,8 @@ export interface OpenWorkbook extends Editable<SheetEdit> {
   readonly firstTab: number;
   /** The sheet as it stands. Ask again after each edit. */
   viewSheet(sheet: number, task: Task): Promise<SheetView>;
+  /** The first cell that shows this text, as the Library's search matches it. */
+  findCell(query: string, task: Task): Promise<CellPlace | null>;
   /** For a sheet that has been viewed. */
   describeCell(place: CellPlace): CellFacts;
   /**

@@ -9,7 +9,7 @@ export function goBack() {
   else router.replace('/');
 }
 
-/** With the Library's search, a PDF opens on the line that matched it. */
+/** With the Library's search, a document opens on the line that matched it. */
 export const openDocument = (id: string, search?: string) =>
   router.navigate({ pathname: '/document/[id]', params: search ? { id, search } : { id } });
 

@@ -8,7 +8,9 @@ export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) =>
 }
 
 /** The same, for keys that come and go: a value is forgotten with its key. */
-export function memoizeWeakly<Key extends object, Value extends {}>(compute: (key: Key) => Value) {
+export function memoizeWeakly<Key extends object, Value extends NonNullable<unknown>>(
+  compute: (key: Key) => Value,
+) {
   const known = new WeakMap<Key, Value>();
   return (key: Key): Value => {
     let value = known.get(key);

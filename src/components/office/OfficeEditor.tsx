@@ -9,7 +9,8 @@ import { ToastBar } from '@/components/ui/ToastBar';
 import { ViewerFailure } from '@/components/viewer/ViewerFailure';
 import type { Document } from '@/domain/document';
 import type { OfficeType } from '@/domain/office';
-import type { Editing } from '@/hooks/office/editing';
+import { useOpeningLine } from '@/hooks/library/useFoundLine';
+import type { EditorProps } from '@/hooks/office/editing';
 import { useEditing } from '@/hooks/office/useEditing';
 import { useServices } from '@/hooks/useServices';
 import { attempt } from '@/store/notices';
@@ -17,7 +18,7 @@ import { useColors } from '@/theme/palette';
 
 import { EditorHeader } from './EditorHeader';
 
-type Editors = { [Type in OfficeType]: ComponentType<{ editing: Editing<Type> }> };
+type Editors = { [Type in OfficeType]: ComponentType<EditorProps<Type>> };
 
 const EDITORS: Editors = {
   docx: lazy(async () => ({ default: (await import('./word/WordEditor')).WordEditor })),
@@ -38,7 +39,8 @@ export function OfficeEditor<Type extends OfficeType>(props: OfficeEditorProps<T
   const colors = useColors();
   const { sharing } = useServices();
   const { editing, error } = useEditing(document.id, type);
-  const Editor: ComponentType<{ editing: Editing<Type> }> = EDITORS[type];
+  const foundLine = useOpeningLine(document);
+  const Editor: ComponentType<EditorProps<Type>> = EDITORS[type];
   const opening = <Spinner label="Opening" />;
 
   return (
@@ -56,7 +58,9 @@ export function OfficeEditor<Type extends OfficeType>(props: OfficeEditorProps<T
             onShare={() => attempt(sharing.shareDocument(document.id, 'original'))}
           />
         ) : (
-          <Suspense fallback={opening}>{editing ? <Editor editing={editing} /> : opening}</Suspense>
+          <Suspense fallback={opening}>
+            {editing ? <Editor editing={editing} foundLine={foundLine} /> : opening}
+          </Suspense>
         )}
         <ToastBar bottom={TOAST_BOTTOMS[type]} />
       </View>

@@ -7,6 +7,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { ToastBar } from '@/components/ui/ToastBar';
 import type { Document } from '@/domain/document';
+import { useOpeningLine } from '@/hooks/library/useFoundLine';
 import { useTextFile } from '@/hooks/textFile/useTextFile';
 import { tintOf } from '@/theme/colors';
 import { SPACE } from '@/theme/metrics';
@@ -14,8 +15,9 @@ import { SPACE } from '@/theme/metrics';
 import { LongText } from './LongText';
 import { TextFileBar } from './TextFileBar';
 
-export function TextFileView({ document }: { document: Pick<Document, 'path'> }) {
-  const { part, error, goToPart, retry } = useTextFile(document.path);
+export function TextFileView({ document }: { document: Document }) {
+  const line = useOpeningLine(document);
+  const { part, error, goToPart, retry } = useTextFile(document.path, line?.pageIndex ?? 0);
   if (error) {
     return (
       <ErrorState error={error}>
@@ -44,7 +46,12 @@ export function TextFileView({ document }: { document: Pick<Document, 'path'> })
         </View>
       ) : null}
       <View style={styles.fill}>
-        <LongText key={partIndex} text={text} footer={readOn} />
+        <LongText
+          key={partIndex}
+          text={text}
+          sought={line?.pageIndex === partIndex ? line.query : undefined}
+          footer={readOn}
+        />
         <ToastBar />
       </View>
       <TextFileBar part={part} onGoTo={goToPart} />

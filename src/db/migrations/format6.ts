@@ -23,7 +23,7 @@ CREATE TABLE readings (
 ALTER TABLE documents ADD COLUMN textTriesLeft INTEGER NOT NULL DEFAULT 0;
 UPDATE documents SET textTriesLeft = 3;
 CREATE INDEX documentsAwaitingText ON documents (modifiedAt DESC)
-  WHERE textTriesLeft > 0 AND type IN ('pdf', 'txt') AND warning IS NULL;
+  WHERE textTriesLeft > 0 AND type NOT IN ('jpeg', 'png') AND warning IS NULL;
 
 CREATE TRIGGER textFileChanged AFTER UPDATE OF path ON documents WHEN NEW.path <> OLD.path BEGIN
   DELETE FROM texts WHERE documentId = OLD.id;

@@ -16,10 +16,11 @@ const BLANKS = {
   pptx: async () => (await import('./slides/edit/blank')).BLANK_PRESENTATION,
 };
 
-export const bindOffice = ({ bind }: Binder): OfficeEngine => ({
+export const bindOffice = ({ bind, bindLazily }: Binder): OfficeEngine => ({
   openOffice: bind(async (ports, type: OfficeType, path: StoredPath, task: Task) =>
     (await OPENERS[type]())(ports, path, task),
   ) as OfficeEngine['openOffice'],
+  readOfficeTexts: bindLazily(async () => (await import('./text/readOfficeTexts')).readOfficeTexts),
   writeBlank: bind(async ({ files }, type, target, task) => {
     const { newPackage } = await import('./package/newPackage');
     const parts = await newPackage(await BLANKS[type](), task);

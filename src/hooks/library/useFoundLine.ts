@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import type { Document } from '@/domain/document';
@@ -24,3 +25,7 @@ export function useFoundLine({ id, name }: Pick<Document, 'id' | 'name'>, search
   // The line of the last search stays until the next arrives, but not in a row that is reused.
   return found?.id === id ? found.line : null;
 }
+
+/** The line on which a document opens, if the Library's search found it by its text. */
+export const useOpeningLine = (document: Pick<Document, 'id' | 'name'>) =>
+  useFoundLine(document, useLocalSearchParams<{ search?: string }>().search ?? '');

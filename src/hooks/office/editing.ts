@@ -5,6 +5,7 @@ import { AppError, hasCode, toAppError } from '@/domain/errors';
 import type { OfficeEdits, OfficeFiles, OfficeType } from '@/domain/office';
 import type { OfficeSession } from '@/services/office/session';
 import type { Services } from '@/services/openServices';
+import type { FoundLine } from '@/services/texts/findLine';
 import { ask } from '@/store/notices';
 
 // After a longer pause, typing starts a new phrase.
@@ -20,6 +21,12 @@ interface EditingState<Type extends OfficeType> extends HistoryState {
   lastChange: Change<Type> | null;
   /** Edits that are on their way to the database, and typing that is held. */
   landingCount: number;
+}
+
+export interface EditorProps<Type extends OfficeType> {
+  editing: Editing<Type>;
+  /** Where the Library's search found the document. The editor goes there. */
+  foundLine: FoundLine | null;
 }
 
 /** An open Office document, as its editor sees it. It stays the same object through Save. */

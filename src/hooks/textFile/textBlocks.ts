@@ -1,3 +1,5 @@
+import { findInText } from '@/engine/pageText/find';
+
 // On Android a selection cannot leave its text view, so a text of a few pages stays in one.
 const WHOLE = { characters: 16_000, lines: 400 };
 // A few screens of text, which Android lays out without holding up a scroll.
@@ -35,4 +37,19 @@ export function textBlocks(text: string, limits = BLOCK): string[] {
     blocks.push(blockAt(text, start, limits));
   }
   return blocks;
+}
+
+/** The block in which a query's first match starts, cut around that match. */
+export function findInBlocks(blocks: string[], query: string) {
+  const range = findInText(blocks.join(''), query).at(0);
+  if (!range) return null;
+  let [index, start] = [0, range.start];
+  while (start >= blocks[index].length) start -= blocks[index++].length;
+  const [block, end] = [blocks[index], start + range.end - range.start];
+  return {
+    index,
+    before: block.slice(0, start),
+    match: block.slice(start, end),
+    after: block.slice(end),
+  };
 }

@@ -11,28 +11,29 @@ export interface ShownPart extends TextPart {
 }
 
 /** One part of a text file at a time. It stays on screen until the next one has been read. */
-export function useTextFile(path: StoredPath) {
+export function useTextFile(path: StoredPath, firstPartIndex: number) {
   const { textFiles } = useServices();
-  const [wanted, setWanted] = useState({ partIndex: 0 });
+  const [wanted, setWanted] = useState<{ partIndex: number }>();
   const [reading, setReading] = useState<{ part?: ShownPart; error?: AppError }>({});
+  const partIndex = wanted?.partIndex ?? firstPartIndex;
 
   useEffect(() => {
     let isWanted = true;
     void textFiles
-      .readPart(path, wanted.partIndex)
+      .readPart(path, partIndex)
       .then(
-        (part) => ({ part: { ...part, ...wanted } }),
+        (part) => ({ part: { ...part, partIndex } }),
         (error: unknown) => ({ error: toAppError(error) }),
       )
       .then((read) => isWanted && setReading(read));
     return () => {
       isWanted = false;
     };
-  }, [textFiles, path, wanted]);
+  }, [textFiles, path, partIndex, wanted]);
 
   return {
     ...reading,
-    goToPart: (partIndex: number) => setWanted({ partIndex }),
-    retry: () => setWanted({ ...wanted }),
+    goToPart: (index: number) => setWanted({ partIndex: index }),
+    retry: () => setWanted({ partIndex }),
   };
 }

@@ -11,7 +11,7 @@ import type { Core } from '../core';
 import { readStoredText } from './storedText';
 
 export interface FoundLine extends Excerpt {
-  /** In a TXT, its part. */
+  /** In a TXT its part, and in a deck its slide. */
   pageIndex: number;
   /** What matched: all that was typed, or else one word of it. */
   query: string;

@@ -6,7 +6,7 @@ import type { Files, StoredPath } from '@/domain/ports/files';
 import type { Write } from '../storage/storage';
 
 export interface StoredText {
-  /** Pages that follow one another, or one part of a TXT. */
+  /** Pages or slides that follow one another, or pieces of a text that has none. */
   pages: string[];
   /** Of a recognised page: its words, with their places. */
   paragraphs?: ReadParagraph[];

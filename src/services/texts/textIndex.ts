@@ -7,6 +7,7 @@ import {
 } from '@/db/texts';
 import type { Engine } from '@/domain/engine';
 import { hasCode } from '@/domain/errors';
+import { isOfficeType } from '@/domain/office';
 import type { Task } from '@/domain/task';
 import { createWordList } from '@/engine/pageText/wordList';
 import { createTask, nextTurn } from '@/utils/task';
@@ -28,7 +29,15 @@ interface Source {
   close?(): Promise<void>;
 }
 
-async function openSource(engine: Engine, { type, path }: AwaitingText): Promise<Source> {
+async function openSource(
+  engine: Engine,
+  { type, path }: AwaitingText,
+  task: Task,
+): Promise<Source> {
+  if (isOfficeType(type)) {
+    const texts = await engine.readOfficeTexts(type, path, MOST_INDEXED_LENGTH, task);
+    return { readFrom: async (index) => texts.slice(index) };
+  }
   if (type === 'pdf') {
     const pdf = await engine.openPdf(path);
     return {
@@ -47,7 +56,7 @@ async function openSource(engine: Engine, { type, path }: AwaitingText): Promise
   };
 }
 
-/** Stores the text of each PDF and TXT for the Library's search, whenever nothing else is going on. */
+/** Stores each document's own text for the Library's search, whenever nothing else is going on. */
 export function createTextIndex({ db, files, engine, storage, background, changes, clock }: Core) {
   const failedIds: string[] = [];
   let lastRound: Promise<unknown> = Promise.resolve();
@@ -83,7 +92,7 @@ export function createTextIndex({ db, files, engine, storage, background, change
 
   const index = (document: AwaitingText, task: Task) =>
     storage.write(async (write) => {
-      const source = await openSource(engine, document);
+      const source = await openSource(engine, document, task);
       const rows = await writeStretches(source, write, task).finally(source.close);
       await write.commit((tx) => replaceOwnText(tx, document.path, rows));
     });
@@ -94,7 +103,9 @@ export function createTextIndex({ db, files, engine, storage, background, change
     let announcedAt = clock.now();
     let next = await selectAwaitingText(db, failedIds);
     while (next) {
-      const { id, path } = next;
+      const { id, path, type } = next;
+      // Counted beforehand too: it is read in the app's own memory, and a huge one could end the app.
+      if (isOfficeType(type)) await countTextTry(db, path);
       await index(next, task).catch((error: unknown) => {
         if (hasCode(error, 'notEnoughSpace')) throw error;
         failedIds.push(id);

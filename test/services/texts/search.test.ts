@@ -10,16 +10,23 @@ import { addScannedPdf, namesFound, readDocument } from '../../support/ocr';
 import { createTestPhone, startTestPhone } from '../../support/testPhone';
 import { addText } from '../../support/tools';
 
-test('PDFs, text files and pages that OCR has read are found by their text, after those found by name', async () => {
+test('PDFs, text and Office files, and pages that OCR has read are found by their text, after those found by name', async () => {
   const app = await startTestPhone();
   await addPdf(app, 'Deposit slip', 'nothing of note');
   await addPdf(app, 'Lease', 'The deposit is held in trust');
   await addText(app, 'Notes', '%TXT ask about the deposit');
+  await addText(app, 'Terms', '%DOCX a deposit of five weeks');
   const scan = await addScannedPdf(app, 'Letter', 'your deposit is enclosed');
   await addScannedPdf(app, 'Unread', 'another deposit');
   await readDocument(app, scan);
 
-  expect(await namesFound(app, 'deposit')).toEqual(['Deposit slip', 'Letter', 'Notes', 'Lease']);
+  expect(await namesFound(app, 'deposit')).toEqual([
+    'Deposit slip',
+    'Letter',
+    'Terms',
+    'Notes',
+    'Lease',
+  ]);
   expect(await namesFound(app, 'lease trust')).toEqual(['Lease']);
   expect(await namesFound(app, 'trust enclosed')).toEqual([]);
 });

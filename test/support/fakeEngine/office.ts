@@ -22,6 +22,10 @@ export const fakeMethods = ({ read, write, work }: FakeBench): OfficeEngine & Co
     };
     return file as never;
   },
+  async readOfficeTexts(_type, path) {
+    await work('readOfficeTexts', path);
+    return [await read(path)];
+  },
   async writeBlank(type, target, task) {
     await work('writeBlank', target, task);
     await write(target, `%${type.toUpperCase()}`);

@@ -3,13 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { keepPictures } from '@/engine/drawing/paint/keepPictures';
-import type { Editing } from '@/hooks/office/editing';
+import type { EditorProps } from '@/hooks/office/editing';
 import { createSheetDesk } from '@/hooks/office/sheet/sheetDesk';
 import { factsOf, placeOf } from '@/hooks/office/sheet/sheetState';
 import { useGuidance } from '@/hooks/office/sheet/useGuidance';
 import { useBackButton } from '@/hooks/useBackButton';
 import { usePorts } from '@/hooks/usePorts';
 import { useSceneChange } from '@/hooks/useSceneChange';
+import { attempt } from '@/store/notices';
 import { useColors } from '@/theme/palette';
 
 import { CellChoices } from './CellChoices';
@@ -23,12 +24,15 @@ import { SheetTools } from './SheetTools';
 // On a lower screen, the keyboard leaves no room for the tabs.
 const TALL_SCREEN = 640;
 
-export function SheetEditor({ editing }: { editing: Editing<'xlsx'> }) {
+export function SheetEditor({ editing, foundLine }: EditorProps<'xlsx'>) {
   const colors = useColors();
   const { clock } = usePorts();
   const window = useWindowDimensions();
   const desk = useMemo(() => createSheetDesk(editing, clock), [editing, clock]);
   useEffect(() => desk.start(), [desk]);
+  useEffect(() => {
+    if (foundLine) attempt(desk.showText(foundLine.query));
+  }, [desk, foundLine]);
   useEffect(() => keepPictures(), []);
 
   const sheet = useStore(desk.store, (state) => state.sheet);

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Stepper } from '@/components/ui/Stepper';
 import type { SlideTextBox } from '@/domain/slides';
-import type { Editing } from '@/hooks/office/editing';
+import type { EditorProps } from '@/hooks/office/editing';
 import { isTyping } from '@/hooks/office/slides/boxTyping';
 import { useShownSlide, useSlides } from '@/hooks/office/slides/useSlides';
 import { useBusy } from '@/hooks/useBusy';
@@ -26,8 +26,8 @@ import { SlideStrip } from './SlideStrip';
 // Of the height, or of the width on a phone that lies on its side.
 const STAGE_SHARE = { upright: 0.45, sideways: 0.55 };
 
-function Slides({ editing }: { editing: Editing<'pptx'> }) {
-  const deck = useSlides(editing);
+function Slides({ editing, foundLine }: EditorProps<'pptx'>) {
+  const deck = useSlides(editing, foundLine?.pageIndex ?? 0);
   const { slides, index } = deck;
   const slide = useShownSlide(editing, slides[index].id);
   const [chosen, setChosen] = useState<SlideTextBox | null>(null);
@@ -133,8 +133,8 @@ function Slides({ editing }: { editing: Editing<'pptx'> }) {
   );
 }
 
-export function SlideEditor({ editing }: { editing: Editing<'pptx'> }) {
-  if (editing.file.slideIds().length > 0) return <Slides editing={editing} />;
+export function SlideEditor(props: EditorProps<'pptx'>) {
+  if (props.editing.file.slideIds().length > 0) return <Slides {...props} />;
   return (
     <EmptyState
       icon="easel-outline"

@@ -9,7 +9,7 @@ const HEADLINES = { idle: '', searching: 'Searching…', done: 'No matches' };
 
 export function DocumentSearch() {
   const { finding, caret } = useWriting();
-  const { stage, matches, current } = useStore(finding.store);
+  const { stage, query, matches, current } = useStore(finding.store);
   const isLocked = useWritten(
     ({ file }, { match }) => match !== null && file.paragraph(match.key).isLocked,
   );
@@ -18,6 +18,7 @@ export function DocumentSearch() {
 
   return (
     <FindBar
+      firstQuery={query}
       headline={
         length > 0
           ? `${current + 1} of ${length}${length < MOST_MATCHES ? '' : '+'}`

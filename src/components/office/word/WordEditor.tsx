@@ -2,11 +2,12 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { Editing } from '@/hooks/office/editing';
+import type { EditorProps } from '@/hooks/office/editing';
 import { takingKeys } from '@/hooks/office/shortcuts';
 import { pressShortcut } from '@/hooks/office/word/keys';
 import { createWriting, WritingContext } from '@/hooks/office/word/writing';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { attempt } from '@/store/notices';
 
 import { DocumentSearch } from './DocumentSearch';
 import { FormatBar } from './FormatBar';
@@ -15,7 +16,7 @@ import { Paper } from './Paper';
 // The keyboard of a phone on its side leaves less, and the bars would then hide every line.
 const LEAST_HEIGHT_FOR_BARS = 170;
 
-export function WordEditor({ editing }: { editing: Editing<'docx'> }) {
+export function WordEditor({ editing, foundLine }: EditorProps<'docx'>) {
   const [writing] = useState(() => createWriting(editing));
   useEffect(() => {
     const { file, caret } = writing;
@@ -24,6 +25,9 @@ export function WordEditor({ editing }: { editing: Editing<'docx'> }) {
     if (isBlank) caret.put(file.keyAt(0)!);
     return writing.followHistory();
   }, [writing]);
+  useEffect(() => {
+    if (foundLine) attempt(writing.finding.search(foundLine.match));
+  }, [writing, foundLine]);
 
   const isFinding = useStore(writing.finding.store, ({ stage }) => stage !== 'closed');
   const [size, onLayout] = useLayoutSize();

@@ -7,6 +7,7 @@ import { loadBook } from './loadBook';
 import type { Workbook } from './model';
 import { workbookOf } from './readWorkbook';
 import { partsToSave } from './save/partsToSave';
+import { findCell } from './shownText';
 import { describeCell } from './typing/formulaBar';
 import { readTyped } from './typing/readTyped';
 import { createGuidance } from './validation/guidance';
@@ -23,12 +24,14 @@ export async function editWorkbook(
   const { tabs, firstTab } = loading.book.source;
   await loading.loadSheets(task, [firstTab]);
   const { book, prepare } = createVersions(loading);
+  const workbook = workbookOf(loading, book);
   return {
-    workbook: workbookOf(loading, book),
+    workbook,
     tabs,
     firstTab,
     prepare,
     ...createGuidance(loading, book),
+    findCell: (query, own) => findCell(workbook, query, own),
     describeCell: (place) => describeCell(book(), place),
     readTyped: (place, text, thisYear) => readTyped(book(), place, text, thisYear),
     write: async (target, own) => (await partsToSave(book(), own)).write(files, target, own),

@@ -130,6 +130,11 @@ export function createSheetDesk(editing: Editing<'xlsx'>, clock: Clock) {
     showTab(sheet: number) {
       if (isPointing() || typing.finish()) goTo(sheet);
     },
+    /** Chooses the first cell that shows this text, unless the user has begun to type meanwhile. */
+    async showText(query: string) {
+      const place = await file.findCell(query, createTask());
+      if (place && !store.getState().typing) goTo(place.sheet, choiceOf(place));
+    },
     /** A place below zero is on the headings. A second tap on a cell types in it. */
     tapAt(xPt: number, yPt: number) {
       const { view, sheet, choice } = store.getState();

@@ -1,6 +1,6 @@
 import { cellName } from '@/domain/cellNames';
 import { AppError } from '@/domain/errors';
-import type { CellEdit, SheetEdit } from '@/domain/sheet';
+import type { CellEdit, ClearEdit, LinesEdit, SheetEdit } from '@/domain/sheet';
 import { choose, showToast } from '@/store/notices';
 import { createTask } from '@/utils/task';
 import { createTurns } from '@/utils/turns';
@@ -33,15 +33,17 @@ export function createSheetEdits(editing: Editing<'xlsx'>, store: SheetStore) {
     return isMade;
   }
 
+  function inTurn(kind: SheetEdit['kind'], make: () => Promise<boolean>) {
+    store.setState(({ waiting }) => ({ waiting: [...waiting, kind] }));
+    return turns.take(() =>
+      make().finally(() => store.setState(({ waiting }) => ({ waiting: waiting.slice(1) }))),
+    );
+  }
+
   return {
     whenDone: turns.whenDone,
-    make(edit: SheetEdit): Promise<boolean> {
-      store.setState(({ waiting }) => ({ waiting: [...waiting, edit] }));
-      return turns.take(() =>
-        (edit.kind === 'cell' ? enter(edit) : editing.edit(edit)).finally(() =>
-          store.setState(({ waiting }) => ({ waiting: waiting.slice(1) })),
-        ),
-      );
-    },
+    /** It is read when its turn comes, as the entry before it may have grown a table or a total. */
+    enter: (read: () => CellEdit) => inTurn('cell', async () => enter(read())),
+    make: (edit: ClearEdit | LinesEdit) => inTurn(edit.kind, () => editing.edit(edit)),
   };
 }

@@ -44,14 +44,14 @@ export interface SheetState {
   /** An entry stays in sight until a later view is drawn, so that the old value does not flash up. */
   sent: { place: CellPlace; text: string; view: SheetView | null } | null;
   /** The edits that the file does not have yet. */
-  waiting: SheetEdit[];
+  waiting: SheetEdit['kind'][];
 }
 
 export type SheetStore = StoreApi<SheetState>;
 
 /** The cells on screen are about to get other addresses. */
 export const areLinesMoving = ({ waiting }: SheetState) =>
-  waiting.some(({ kind }) => kind !== 'cell' && kind !== 'clear');
+  waiting.some((kind) => kind !== 'cell' && kind !== 'clear');
 
 export const choiceOf = (cell: CellAddress): Choice => ({ cell, range: rangeOfCell(cell) });
 

@@ -1,7 +1,7 @@
 import { cellName } from '@/domain/cellNames';
 import { toAppError } from '@/domain/errors';
 import type { Clock } from '@/domain/ports/system';
-import type { CellEdit, CellRange } from '@/domain/sheet';
+import type { CellRange } from '@/domain/sheet';
 import { ask } from '@/store/notices';
 import { createTask } from '@/utils/task';
 import { changeBetween } from '@/utils/textChange';
@@ -94,21 +94,21 @@ export function createTyping({ editing, store, edits, clock, goTo }: Surrounding
       refuse(typing, error);
       throw error;
     };
-    let edit: CellEdit | undefined;
+    const thisYear = new Date(clock.now()).getFullYear();
+    const read = () => file.readTyped(typing.place, typing.text, thisYear);
+    const isChanged = typing.text !== typing.original;
     try {
-      const thisYear = new Date(clock.now()).getFullYear();
-      if (typing.text !== typing.original)
-        edit = file.readTyped(typing.place, typing.text, thisYear);
+      if (isChanged) read();
     } catch (error) {
       fail(error);
     }
     set(null);
     goTo(typing.place.sheet);
-    if (!edit) return Promise.resolve();
+    if (!isChanged) return Promise.resolve();
     const sent = { place: typing.place, text: typing.text, view: store.getState().view };
     const unsend = () => store.getState().sent === sent && store.setState({ sent: null });
     store.setState({ sent });
-    return edits.make(edit).then(
+    return edits.enter(read).then(
       (isMade) => void (isMade || unsend()),
       (error: unknown) => {
         unsend();

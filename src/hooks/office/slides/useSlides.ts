@@ -21,8 +21,11 @@ function slideAfter({ way, edit }: Change<'pptx'>): number {
 const slidesOf = ({ file }: Editing<'pptx'>) => file.slideIds().map((id) => ({ id }));
 
 /** The deck's slides and the current one, which follows each edit, Undo and Redo. */
-export function useSlides(editing: Editing<'pptx'>) {
-  const [{ slides, index }, setDeck] = useState(() => ({ slides: slidesOf(editing), index: 0 }));
+export function useSlides(editing: Editing<'pptx'>, firstIndex: number) {
+  const [deck, setDeck] = useState<{ slides: Slide[]; index?: number }>(() => ({
+    slides: slidesOf(editing),
+  }));
+  const { slides, index = Math.min(firstIndex, slides.length - 1) } = deck;
 
   useEffect(
     () =>
@@ -42,9 +45,9 @@ export function useSlides(editing: Editing<'pptx'>) {
     slides,
     index,
     select: (chosen: number) =>
-      setDeck((deck) => (deck.slides[chosen] ? { ...deck, index: chosen } : deck)),
+      setDeck((now) => (now.slides[chosen] ? { ...now, index: chosen } : now)),
     move: async (slide: Slide, to: number) =>
-      editing.edit({ kind: 'move', slide: await placeOf(slide), to }),
+      void (await editing.edit({ kind: 'move', slide: await placeOf(slide), to })),
     change: async (kind: 'add' | 'duplicate' | 'delete') =>
       editing.edit({ kind, slide: await placeOf(slides[index]) }),
   };

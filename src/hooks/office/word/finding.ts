@@ -10,19 +10,20 @@ export const MOST_MATCHES = 500;
 
 interface FindingState {
   stage: 'closed' | 'idle' | 'searching' | 'done';
+  query: string;
   matches: Stretch[];
   current: number;
 }
 
-const nothing = (stage: FindingState['stage']) => ({ stage, matches: [], current: 0 });
+const nothing = (stage: FindingState['stage']) => ({ stage, query: '', matches: [], current: 0 });
 
 /** The present match is the caret's selection, so that it can be typed over. */
 export function createFinding({ file, whenLanded }: Editing<'docx'>, caret: Caret) {
   const store = createStore<FindingState>(() => nothing('closed'));
   let searchCount = 0;
 
-  function reset(stage: FindingState['stage']) {
-    store.setState(nothing(stage));
+  function reset(stage: FindingState['stage'], query = '') {
+    store.setState({ ...nothing(stage), query });
     if (caret.store.getState().match) caret.store.setState({ match: null });
     return ++searchCount;
   }
@@ -38,7 +39,7 @@ export function createFinding({ file, whenLanded }: Editing<'docx'>, caret: Care
     open: () => void (store.getState().stage === 'closed' && reset('idle')),
     close: () => void reset('closed'),
     async search(query: string) {
-      const own = reset(query.trim() ? 'searching' : 'idle');
+      const own = reset(query.trim() ? 'searching' : 'idle', query);
       if (!query.trim()) return;
       await whenLanded();
       const task = createTask({ isCancelled: () => own !== searchCount });

@@ -1,15 +1,14 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
 import type { Document } from '@/domain/document';
 import { attempt } from '@/store/notices';
 
-import { useFoundLine } from '../../library/useFoundLine';
+import { useOpeningLine } from '../../library/useFoundLine';
 import type { Finding } from './createFinding';
 
-/** A document that the Library found by its text opens on that match. */
+/** A PDF that the Library found by its text opens on that match. */
 export function useLibraryMatch(document: Document, finding: Finding) {
-  const line = useFoundLine(document, useLocalSearchParams<{ search?: string }>().search ?? '');
+  const line = useOpeningLine(document);
   useEffect(() => {
     if (!line) return;
     finding.open(line.query);

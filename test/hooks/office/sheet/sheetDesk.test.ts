@@ -54,6 +54,19 @@ test('Enter moves down at once, so a column of figures can be typed faster than 
   expect((await cell('B8')).shown).toBe('321');
 });
 
+test('a total takes in every figure of a column that is typed faster than it is stored', async () => {
+  const { tap, typing, cell } = await openDesk(
+    oneSheet([[1], [2], [3], [], [], [['SUM(A1:A3)', 6]]]),
+  );
+  await tap('A4');
+  for (const figure of ['10', '100']) {
+    typing.type(figure);
+    typing.enter();
+  }
+  typing.finish();
+  expect(await cell('A6')).toMatchObject({ typed: '=SUM(A1:A5)', shown: '116' });
+});
+
 test('a refused entry keeps its text and its cell, and says why', async () => {
   const { tap, typing, chosen, state, showTab } = await openBudget();
   await tap('B5');
