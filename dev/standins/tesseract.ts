@@ -3,7 +3,7 @@ import type { Line, PSM, Worker, WorkerOptions } from 'tesseract.js';
 import type { Files } from '@/domain/ports/files';
 import type { Script, TextRecogniser } from '@/domain/ports/recogniser';
 
-import { runsDown, toLine, worthOf } from './tesseractLines';
+import { findRuledRows, runsDown, toLine, worthOf } from './tesseractLines';
 
 /** The names of the `@tesseract.js-data` packages. */
 export const LANGUAGES: Record<Script, string[]> = {
@@ -47,6 +47,20 @@ function mayLackFigures(lines: Line[]): boolean {
   return falling.length > 0 || (worth >= RECEIPT.least && worth <= RECEIPT.most);
 }
 
+const betterOf = (first: Line[], second: Line[]) =>
+  worthOf(second) > worthOf(first) * LEAST_GAIN ? second : first;
+
+async function readPage(worker: Worker, picture: Uint8Array): Promise<Line[]> {
+  const lines = await readLines(worker, picture, 'AUTO');
+  if (mayLackFigures(lines))
+    return betterOf(lines, await readLines(worker, picture, 'SINGLE_COLUMN'));
+  const isInTable = findRuledRows(lines);
+  if (!isInTable) return lines;
+  // The whole page again: asked for a rectangle, Tesseract reads the wrong part of the picture.
+  const rows = (await readLines(worker, picture, 'SINGLE_BLOCK')).filter(isInTable);
+  return [...lines.filter((line) => !isInTable(line)), ...betterOf(lines.filter(isInTable), rows)];
+}
+
 export function createTesseractRecogniser(
   files: Files,
   workerFor: (script: Script) => Promise<Worker>,
@@ -54,10 +68,7 @@ export function createTesseractRecogniser(
   return {
     async recognise(path, script) {
       const [picture, worker] = await Promise.all([files.read(path), workerFor(script)]);
-      const lines = await readLines(worker, picture, 'AUTO');
-      if (!mayLackFigures(lines)) return lines.flatMap(toLine);
-      const inRows = await readLines(worker, picture, 'SINGLE_COLUMN');
-      return (worthOf(inRows) > worthOf(lines) * LEAST_GAIN ? inRows : lines).flatMap(toLine);
+      return (await readPage(worker, picture)).flatMap(toLine);
     },
   };
 }

@@ -1,10 +1,14 @@
 import type { Bbox, Line } from 'tesseract.js';
 
 import { type PixelPoint, type RecognisedLine, uprightQuad } from '@/domain/ports/recogniser';
+import { median } from '@/engine/ocr/layout/pieces';
 
 // Tesseract finds letters in anything. The port has no confidence, so its guesses are dropped here.
 const SURE_LINE = 55;
 const SURE_WORD = 70;
+const CLEAN_LINE = 85;
+// In heights of the page's usual line.
+const SWOLLEN_LINE = 1.6;
 
 export const runsDown = ({ baseline: { x0, y0, x1, y1 } }: Line) =>
   Math.abs(y1 - y0) > Math.abs(x1 - x0);
@@ -21,6 +25,19 @@ const around = (a: Bbox, b: Bbox): Bbox => ({
   x1: Math.max(a.x1, b.x1),
   y1: Math.max(a.y1, b.y1),
 });
+
+const heightOf = ({ bbox }: Line) => bbox.y1 - bbox.y0;
+
+/** The wavy rules of a photographed table are taken for part of its lines, which swell and read badly. */
+export function findRuledRows(lines: Line[]): ((line: Line) => boolean) | null {
+  const long = lines.filter((line) => line.words.length > 3 && !runsDown(line));
+  const usual = median(long.map(heightOf));
+  const swollen = long.filter((line) => heightOf(line) > usual * SWOLLEN_LINE);
+  if (swollen.length < 2 || swollen.every(({ confidence }) => confidence >= CLEAN_LINE))
+    return null;
+  const { y0, y1 } = swollen.map(({ bbox }) => bbox).reduce(around);
+  return ({ bbox }) => bbox.y0 + bbox.y1 > 2 * y0 && bbox.y0 + bbox.y1 < 2 * y1;
+}
 
 /** Tesseract cuts Korean into syllables, and only the line's text shows where the spaces are. */
 function wordsOf({ words, text, confidence }: Line): RecognisedLine['words'] {

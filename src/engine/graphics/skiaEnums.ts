@@ -20,6 +20,7 @@ export const BLEND_COLOR_DODGE: BlendMode.ColorDodge = 18;
 export const CLIP_INTERSECT: ClipOp.Intersect = 1;
 export const COLOR_RGBA_8888: ColorType.RGBA_8888 = 4;
 export const COLOR_GRAY_8: ColorType.Gray_8 = 14;
+export const FILTER_NEAREST: FilterMode.Nearest = 0;
 export const FILTER_LINEAR: FilterMode.Linear = 1;
 export const MIPMAP_NONE: MipmapMode.None = 0;
 export const MIPMAP_NEAREST: MipmapMode.Nearest = 1;

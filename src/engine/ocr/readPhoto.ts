@@ -36,25 +36,31 @@ export async function readCutPage(
   return arrange(await recognisePage(ports, picture, terms, task));
 }
 
-/** The page that a photo shows, and then what lies around it, if anything does. */
-const drawParts = (ports: OcrPorts, sourcePath: StoredPath, task: Task) =>
+/** The recogniser reads what lies around the photo's page, if anything does, while the page is drawn. */
+const drawPageAndReadAround = (
+  ports: OcrPorts,
+  sourcePath: StoredPath,
+  terms: ReadTerms,
+  task: Task,
+) =>
   withPhoto(ports, sourcePath, task, async (photo) => {
     const { graphics } = ports;
     const read = (size: PixelSize) => readScaled(graphics, photo, size);
     const found = await findPage({ widthPx: photo.width(), heightPx: photo.height(), read }, task);
     const { corners } = cropOf(found);
     const isCropped = String(corners) !== String(WHOLE_PHOTO);
-    return {
-      page: await evenOut(graphics, photo, { corners, rotation: 0 }, task),
-      around: isCropped && (await drawSurroundings(graphics, photo, corners, task)),
-    };
+    const around = isCropped ? await drawSurroundings(graphics, photo, corners, task) : null;
+    const reading = around && recogniseIfLegible(ports, around, terms, task);
+    const drawing = evenOut(graphics, photo, { corners, rotation: 0 }, task);
+    // If one fails, the other must still end before the photo is freed.
+    await Promise.allSettled([reading, drawing]);
+    return { page: await drawing, outside: await reading };
   });
 
 async function readUpright(ports: OcrPorts, sourcePath: StoredPath, terms: ReadTerms, task: Task) {
-  const { page, around } = await drawParts(ports, sourcePath, task);
+  const { page, outside } = await drawPageAndReadAround(ports, sourcePath, terms, task);
   const inside = await recognisePage(ports, page, terms, task);
-  if (!around) return arrange(inside);
-  const outside = await recogniseIfLegible(ports, around, terms, task);
+  if (!outside) return arrange(inside);
   const inParts = [...arrange(inside), ...arrange(outside)];
   if (outside.flat().length < inside.flat().length * MOST_OUTSIDE_SHARE) return inParts;
   const asOne = await readCutPage(

@@ -69,6 +69,47 @@ test('a form keeps each value with its label, and an address and a list keep the
   expect(read(printed(0, 0, ...list))).toBe(list.join('\n'));
 });
 
+const LABELS = [
+  'Name of the policy holder',
+  'Address of the insured home',
+  'Date on which cover starts',
+];
+const VALUES = [
+  'The Odd Turnip Limited',
+  '41 Folio Street, Quireford',
+  'The first day of September',
+];
+const padded = (lines: string[]) => lines.flatMap((line) => [line, '']);
+
+test.each([
+  ['long labels in padded rows', padded(LABELS), padded(VALUES)],
+  ['long labels with colons', LABELS.map((label) => `${label}:`), VALUES],
+  [
+    'values in small letters',
+    padded(['Colour', 'Fabric', 'Washing']),
+    padded([
+      'dark blue with stripes',
+      'cotton with some linen',
+      'by hand, in water that is only warm',
+    ]),
+  ],
+])('a table of %s is read by rows', (_, labels, values) => {
+  const text = read([...printed(0, 0, ...labels), ...printed(180, 0, ...values)]);
+
+  expect(text.split(/\n+/)).toEqual(
+    labels.flatMap((label, row) => (label ? `${label} ${values[row]}` : [])),
+  );
+});
+
+test('two addresses side by side are read one after the other', () => {
+  const from = ['The Odd Turnip Limited', 'Unit 4, 41 Folio Street', 'Quireford on the Water'];
+  const to = ['Wobbly Wheel Cycle Works', 'Unit 7, Lower Ream Road', 'Quireford under the Hill'];
+
+  expect(read([...printed(0, 0, ...from), ...printed(180, 0, ...to)])).toBe(
+    `${from.join('\n')}\n\n${to.join('\n')}`,
+  );
+});
+
 test('short columns under a table are read as columns, and the table by rows', () => {
   const lines = [
     ...printed(0, 0, 'Pay', 'Tax', 'Dues', 'Loan', 'Net'),
@@ -118,6 +159,13 @@ test('a note up the margin follows the page, and is not mixed into its lines', (
   expect(plainText(arrange([...margin, ...placed(TWO_COLUMNS)]))).toBe(
     `${TWO_COLUMNS_TEXT}\n\nReceived on Tuesday`,
   );
+});
+
+test('a line whose words turn, as around a seal, is read', () => {
+  const [line] = placed(printed(0, 0, 'Paid in full'));
+  const curved = line.map((word, index) => ({ ...word, angleDeg: index === 0 ? 0 : 60 }));
+
+  expect(plainText(arrange([curved])).split(/\s+/)).toEqual(['Paid', 'in', 'full']);
 });
 
 test('what XML cannot hold is dropped from a recognised word', () => {

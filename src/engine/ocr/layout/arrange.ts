@@ -14,8 +14,9 @@ const angleFrom = (baseDeg: number, angleDeg: number) =>
 export const runAlike = (aDeg: number, bDeg: number) =>
   Math.abs(angleFrom(aDeg, bDeg)) <= MOST_SLANT_DEG;
 
+/** A line runs as its first word does, and counts once for each word. */
 export function commonestAngle(lines: ReadWord[][]): number {
-  const angles = lines.flat().map(({ angleDeg }) => angleDeg);
+  const angles = lines.flatMap((words) => words.map(() => words[0].angleDeg));
   const [largest] = [0, 45, 90, 135, 180, 225, 270, 315]
     .map((baseDeg) => angles.filter((angleDeg) => runAlike(baseDeg, angleDeg)))
     .sort((a, b) => b.length - a.length);

@@ -1,21 +1,8 @@
-import {
-  countLetters,
-  gapBetween,
-  joinPieces,
-  median,
-  type Piece,
-  type Row,
-  startsSmall,
-  widthOf,
-} from './pieces';
+import { gapBetween, joinPieces, type Piece, type Row } from './pieces';
 import { intoRows } from './rows';
-import { lineText } from './spell';
+import { areColumns, type Sides } from './sides';
 
-// These three are in heights of the line. A newspaper's column is wider, and a form's label narrower.
-const NARROWEST_COLUMN = 9;
-// Bullets and clause numbers are narrower.
-const NARROWEST_SIDE = 2.5;
-// Sets a running head or a page number apart from the columns.
+// In heights of the line. It sets a running head or a page number apart from the columns.
 const MARGIN_GAP = 1.6;
 const MOST_MARGIN_ROWS = 2;
 const FEWEST_ROWS = 3;
@@ -25,28 +12,6 @@ interface Zone {
   gutterPt: number;
   start: number;
   end: number;
-}
-
-function describeSide(pieces: Piece[]) {
-  const text = pieces.map(({ words }) => lineText(words)).join('');
-  const width = median(pieces.map((piece) => widthOf(piece) / piece.heightPt));
-  const carriedOn = pieces.filter(({ words }) => startsSmall(words));
-  return {
-    count: pieces.length,
-    isWords: width >= NARROWEST_SIDE && countLetters(text) > text.length / 2,
-    isWide: width >= NARROWEST_COLUMN,
-    runsOn: width >= NARROWEST_COLUMN && carriedOn.length > pieces.length / 2,
-  };
-}
-
-/** Two texts side by side, where a table or a receipt has cells that belong to their rows. */
-function areColumns(left: Piece[], right: Piece[]): boolean {
-  if (Math.min(left.length, right.length) < 2) return false;
-  const [a, b] = [describeSide(left), describeSide(right)];
-  if (!a.isWords || !b.isWords) return false;
-  // The edge of a facing page is narrow, but has about as many lines.
-  const [prose, other] = a.runsOn ? [a, b] : [b, a];
-  return (a.isWide && b.isWide) || (prose.runsOn && other.count > prose.count * 0.6);
 }
 
 function withoutMargins(lines: Piece[], { gutterPt, start, end }: Zone, heightPt: number): Zone {
@@ -96,17 +61,18 @@ function findGutter(rows: Row[]): Zone | null {
       withBlocks(lines, zone, heightPt),
     )) {
       const zone = withoutMargins(lines, whole, heightPt);
-      const [left, right]: Piece[][] = [[], []];
-      let placeSum = 0;
+      const sides: Sides[] = [];
+      let [placeSum, leftCount, rightCount] = [0, 0, 0];
       for (const row of rows.slice(zone.start, zone.end)) {
         let place = 0;
         while (place < row.length && row[place].leftPt < gutterPt) place++;
-        if (place > 0) left.push(row[place - 1]);
-        if (place < row.length) right.push(row[place]);
+        sides.push([row[place - 1], row[place]]);
+        if (place > 0) leftCount++;
+        if (place < row.length) rightCount++;
         placeSum += place;
       }
-      const [key, count] = [`${zone.start} ${zone.end} ${placeSum}`, left.length * right.length];
-      if (count > best.count && !tried.has(key) && areColumns(left, right)) best = { zone, count };
+      const [key, count] = [`${zone.start} ${zone.end} ${placeSum}`, leftCount * rightCount];
+      if (count > best.count && !tried.has(key) && areColumns(sides)) best = { zone, count };
       tried.add(key);
     }
   }

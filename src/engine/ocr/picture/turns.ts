@@ -4,10 +4,8 @@ import type { PixelPoint } from '@/domain/ports/recogniser';
 import type { Rotation } from '@/domain/scan';
 import type { Task } from '@/domain/task';
 
-import { encodePixels } from '../../graphics/encode';
-import { type Pixels, readCanvas, readScaled } from '../../graphics/pixels';
-import { wholeBands } from '../../scan/render/bands';
-import { JPEG_QUALITY, type SheetPicture, withImage } from './sheetPicture';
+import { type Pixels, readScaled } from '../../graphics/pixels';
+import { drawInGrey, type SheetPicture, withImage } from './sheetPicture';
 
 export type Lie = 'level' | 'sideways' | 'unclear';
 
@@ -63,26 +61,11 @@ export const drawTurned = (
     const { widthPx, heightPx } = picture;
     const size =
       rotation === 180 ? { widthPx, heightPx } : { widthPx: heightPx, heightPx: widthPx };
-    const pixels = { ...size, grey: new Uint8Array(widthPx * heightPx) };
-    for (const band of wholeBands(size)) {
-      await task.checkpoint();
-      const bandSize = { widthPx: size.widthPx, heightPx: band.heightPx };
-      const { rgba } = graphics.withSurface(bandSize, (surface) => {
-        const canvas = surface.getCanvas();
-        canvas.translate(size.widthPx / 2, size.heightPx / 2 - band.topPx);
-        canvas.rotate(rotation, 0, 0);
-        canvas.drawImage(photo, -widthPx / 2, -heightPx / 2);
-        return readCanvas(canvas, bandSize);
-      });
-      // Setting bytes from words keeps each word's first byte. In red, red ink would vanish.
-      rgba.copyWithin(0, 1);
-      pixels.grey.set(
-        new Int32Array(rgba.buffer, rgba.byteOffset, rgba.length / 4),
-        band.topPx * size.widthPx,
-      );
-    }
-    await task.giveWay();
-    return encodePixels(graphics, pixels, 'jpeg', JPEG_QUALITY);
+    return drawInGrey(graphics, size, task, (canvas) => {
+      canvas.translate(size.widthPx / 2, size.heightPx / 2);
+      canvas.rotate(rotation, 0, 0);
+      canvas.drawImage(photo, -widthPx / 2, -heightPx / 2);
+    });
   });
 
 /** The way from a point of the turned picture to the page. */
