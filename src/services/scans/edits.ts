@@ -16,14 +16,15 @@ import { badCropError, scanFullError } from './errors';
 import { markChanged, requireSessionIdOf, type ScanCore } from './scanCore';
 
 /** Each edit joins the database's queue as it is called, so quick taps land in their order. */
-export function createEdits({ db, storage, clock, darkroom, announce }: ScanCore) {
+export function createEdits({ db, storage, clock, darkroom, tell }: ScanCore) {
   async function save(changeRows: (tx: Sql) => Promise<string>, commit = db.transaction) {
-    const sessionId = await commit(async (tx) => {
+    const { sessionId, scan } = await commit(async (tx) => {
       const changedId = await changeRows(tx);
       await markChanged(tx, changedId);
-      return changedId;
+      // Read before the commit, so that no stored edit is reported as failed.
+      return { sessionId: changedId, scan: await selectScan(tx, changedId) };
     });
-    await announce(sessionId);
+    tell(sessionId, scan);
   }
 
   // Each query is a turn of the thread, and the darkroom would take a slice between every two.

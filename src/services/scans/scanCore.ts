@@ -18,18 +18,21 @@ export function createScanCore(core: Core) {
   });
 
   /** Tells the darkroom, and then the screens, how a scan now stands. */
-  async function announce(sessionId: string): Promise<Scan | null> {
-    const scan = await selectScan(core.db, sessionId);
+  function tell(sessionId: string, scan: Scan | null): Scan | null {
     darkroom.follow(sessionId, scan);
     core.changes.emit('scans', 'previews');
     return scan;
   }
+
+  const announce = async (sessionId: string) =>
+    tell(sessionId, await selectScan(core.db, sessionId));
 
   const inLine = createLines();
 
   return {
     ...core,
     darkroom,
+    tell,
     announce,
     /** By session id, so that neither an export nor a tidy-up overtakes photos on their way in. */
     inLine,

@@ -1,3 +1,4 @@
+import type { EnginePorts } from '@/domain/ports';
 import type { Files } from '@/domain/ports/files';
 import { joinBytes } from '@/engine/image/bytes';
 
@@ -16,4 +17,10 @@ export function memoryFiles(inputs: Inputs): Files {
       await files.write(path, joinBytes(parts));
     },
   };
+}
+
+/** For a file with no picture, which needs neither Skia nor the photo codec. Its faces are inputs. */
+export function portsWithFonts(inputs: Inputs) {
+  const fonts: EnginePorts['fonts'] = { read: (face) => inputs[face] };
+  return { files: memoryFiles(inputs), fonts } as EnginePorts;
 }

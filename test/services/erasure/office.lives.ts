@@ -24,4 +24,16 @@ export const lives: Record<string, Life> = {
     const made = [blank, await letter.saveAsCopy(NAME), ...documents];
     return () => app.services.eraser.eraseDocuments(made.map(({ id }) => id));
   },
+
+  async 'a copy that took the edits of a file which stays, in the recycler'(app) {
+    const { history, sharing, recycler, eraser, whenIdle } = app.services;
+    const { id } = await addLetter(app);
+    const letter = await openLetter(app, id);
+    await letter.type(CONTENT);
+    await history.keepDraft(id).then(whenIdle);
+    await sharing.shareDocument(id);
+    const copy = await letter.saveAsCopy(NAME);
+    await recycler.delete([id]);
+    return () => eraser.eraseDocuments([copy.id]);
+  },
 };

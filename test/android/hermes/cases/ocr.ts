@@ -1,11 +1,13 @@
 import { unzipSync } from 'fflate';
 
+import { OFFICE_TYPES } from '@/domain/office';
 import { createHiddenText } from '@/engine/ocr/layer/hiddenText';
 import { arrange } from '@/engine/ocr/layout/arrange';
 import { plainText } from '@/engine/ocr/layout/spell';
 import { measureLegibility } from '@/engine/ocr/legibility';
 import { readAhead } from '@/engine/ocr/readAhead';
 import { writeText } from '@/engine/ocr/writeText';
+import { readOfficeTexts } from '@/engine/office/text/readOfficeTexts';
 import { createWordList } from '@/engine/pageText/wordList';
 import { fresh } from '@/engine/pdf/objects';
 import { createTask } from '@/utils/task';
@@ -40,6 +42,19 @@ export const cases: Cases = {
     ]);
     return { pages, font: String(await hidden.buildFont((object) => object)) };
   },
+
+  'the words of Office files are read for the Library’s search': (inputs) =>
+    Promise.all(
+      OFFICE_TYPES.map((type) =>
+        readOfficeTexts(
+          { files: memoryFiles(inputs) },
+          type,
+          `data/${type}`,
+          Infinity,
+          createTask(),
+        ),
+      ),
+    ),
 
   async 'text is saved as TXT and as DOCX'() {
     const files = memoryFiles({});

@@ -1,13 +1,13 @@
 import { unzipSync } from 'fflate';
 
-import type { EnginePorts } from '@/domain/ports';
 import type { SlideEdit } from '@/domain/slides';
+import { drawCover } from '@/engine/convert/slides/cover';
 import { slidesToPdf } from '@/engine/convert/slides/slidesToPdf';
 import { openPresentation } from '@/engine/office/slides/edit/openPresentation';
 import { createTask } from '@/utils/task';
 
 import type { Cases } from '../../../../dev/hermes/cases';
-import { memoryFiles } from '../memoryFiles';
+import { memoryFiles, portsWithFonts } from '../memoryFiles';
 
 const EDITS: SlideEdit[] = [
   { kind: 'text', slide: 1, box: 0, changes: [{ start: 0, end: 3, text: 'Zoë’s 😀\n<&>' }] },
@@ -27,15 +27,11 @@ export const cases: Cases = {
     return unzipSync(await files.read('data/saved'));
   },
 
-  async 'a talk with bullets, a chart, a table and shapes becomes a PDF'(inputs) {
-    const files = memoryFiles(inputs);
-    // With no picture, it needs neither Skia nor the photo codec.
-    const ports = {
-      files,
-      fonts: { read: (face: string) => inputs[face] },
-    } as unknown as EnginePorts;
+  async 'a talk with bullets, a chart, a table and shapes becomes a PDF and a thumbnail'(inputs) {
+    const ports = portsWithFonts(inputs);
     const source = { path: 'data/talk', name: 'Talk', type: 'pptx', fitsWidth: false } as const;
     const converted = await slidesToPdf(ports, source, 'data/pdf', createTask());
-    return { ...converted, pdf: await files.read('data/pdf') };
+    const { items } = await drawCover(ports, source.path, createTask());
+    return { ...converted, items, pdf: await ports.files.read('data/pdf') };
   },
 };

@@ -1,4 +1,7 @@
+import type { AppError } from '@/domain/errors';
 import type { EnginePorts } from '@/domain/ports';
+import { newPackage } from '@/engine/office/package/newPackage';
+import { BLANK_DOCUMENT } from '@/engine/office/word/edit/blank';
 import { openWordDocument } from '@/engine/office/word/edit/openWordDocument';
 import { createTask } from '@/utils/task';
 
@@ -26,4 +29,12 @@ const editing = (name: string) => async (inputs: Inputs) => {
 export const cases: Cases = {
   'a Word document is edited, saved and opened again': editing('plain'),
   'the same under Track Changes': editing('tracked'),
+  async 'a blank document is made, and refused once it is cut short'() {
+    const [files, task] = [memoryFiles({}), createTask()];
+    await (await newPackage(BLANK_DOCUMENT, task)).write(files, 'data/blank', task);
+    const open = () => openWordDocument({ files } as EnginePorts, 'data/blank', task);
+    const paragraphCount = (await open()).paragraphCount();
+    await files.write('data/blank', (await files.read('data/blank')).slice(0, -40));
+    return [paragraphCount, await open().catch((error: AppError) => error.reason)];
+  },
 };

@@ -1,21 +1,16 @@
-import type { EnginePorts } from '@/domain/ports';
+import { drawCover } from '@/engine/convert/word/cover';
 import { wordToPdf } from '@/engine/convert/word/wordToPdf';
 import { createTask } from '@/utils/task';
 
 import type { Cases } from '../../../../dev/hermes/cases';
-import { memoryFiles } from '../memoryFiles';
+import { portsWithFonts } from '../memoryFiles';
 
 export const cases: Cases = {
-  async 'a document with a list, a table and a footnote becomes a PDF'(inputs) {
-    const ports = { files: memoryFiles(inputs), fonts: { read: (face: string) => inputs[face] } };
+  async 'a document with a list, a table and a footnote becomes a PDF and a thumbnail'(inputs) {
+    const ports = portsWithFonts(inputs);
     const source = { path: 'data/terms', name: 'Terms', type: 'docx', fitsWidth: false } as const;
-    // With no picture, it needs neither Skia nor the photo codec.
-    const converted = await wordToPdf(
-      ports as unknown as EnginePorts,
-      source,
-      'data/pdf',
-      createTask(),
-    );
-    return { ...converted, pdf: await ports.files.read('data/pdf') };
+    const converted = await wordToPdf(ports, source, 'data/pdf', createTask());
+    const { items } = await drawCover(ports, source.path, createTask());
+    return { ...converted, items, pdf: await ports.files.read('data/pdf') };
   },
 };

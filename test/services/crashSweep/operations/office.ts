@@ -24,6 +24,9 @@ export const operations: Operation[] = [
   onDraft('typing on', (letter) => letter.type('more', { joinsLast: true })),
   onDraft('undoing', (letter) => letter.undo()),
   onDraft('discarding', (_, { services }, { id }) => services.history.discard(id)),
+  onDraft('sharing a draft, and keeping it', (_, { services }, { id }) =>
+    services.sharing.shareDocument(id).then(() => services.history.keepDraft(id)),
+  ),
   onDraft('converting a draft', (_, app, document) =>
     startTool(app, { kind: 'convert', from: 'docx', fitsWidth: false }, [document]),
   ),
