@@ -37,6 +37,7 @@ async function openPage(browser: Browser, complain: (text: string) => void) {
     hasTouch: true,
     extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
   });
+  page.setDefaultTimeout(60_000);
   page.setDefaultNavigationTimeout(180_000);
   await page.addInitScript(`localStorage.setItem('deckle.panel', 'hidden')`);
   await page.addInitScript(spareThePage);
@@ -81,9 +82,12 @@ export async function walk(
   // Playwright's own screenshot takes twice as long, and hides the caret.
   const session = await page.context().newCDPSession(page);
 
-  async function photograph(stop: Stop, { name: view }: View, faults: string[]) {
+  async function photograph(stop: Stop, { name: view }: View, auditing?: Promise<string[]>) {
     const file = `${stop.name}.${view}.jpg`;
-    const { data } = await session.send('Page.captureScreenshot', { format: 'jpeg', quality: 85 });
+    const [{ data }, faults = []] = await Promise.all([
+      session.send('Page.captureScreenshot', { format: 'jpeg', quality: 85 }),
+      auditing,
+    ]);
     await writeFile(`${folder}/${file}`, data, 'base64');
     stop.pictures.push({ view, file });
     for (const fault of new Set([...faults, ...complaints.splice(0)])) {
@@ -102,7 +106,7 @@ export async function walk(
     await page.waitForTimeout(SETTLE_MS);
     for (const [index, view] of views.entries()) {
       await changeView(page, views[index - 1] ?? WALKED, view);
-      await photograph(stop, view, await audit(page, view, views.slice(0, index)));
+      await photograph(stop, view, audit(page, view, views.slice(0, index)));
     }
     await changeView(page, views.at(-1)!, WALKED);
     await page.evaluate(() => tour.setPosing(false));
@@ -115,7 +119,7 @@ export async function walk(
   } catch (error) {
     complaints.push(`The leg stopped here. ${error}`);
   }
-  if (complaints.length > 0) await photograph(arriveAt('end'), WALKED, []);
+  if (complaints.length > 0) await photograph(arriveAt('end'), WALKED);
   await page.close();
   return stops;
 }

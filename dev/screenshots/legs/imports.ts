@@ -1,6 +1,6 @@
 import { sample, type Visitor } from '../visitor';
 
-export async function imports({ page, tap, shot, hand }: Visitor) {
+export async function imports({ page, tap, shot, hand, see }: Visitor) {
   const notes = sample('text/moving.txt');
   const files = {
     'Moving day.txt': notes,
@@ -13,7 +13,7 @@ export async function imports({ page, tap, shot, hand }: Visitor) {
 
   await tap('Library', 'tab');
   await hand('Import', files);
-  await page.getByText('3 files have a problem').waitFor();
+  await see('3 files have a problem');
   await shot('import-summary');
   await tap('OK');
 
@@ -27,7 +27,7 @@ export async function imports({ page, tap, shot, hand }: Visitor) {
 
   await tap('Settings', 'tab');
   await tap(/Open-source licences/);
-  await page.getByText('PDFium').waitFor();
+  await see('PDFium');
   await shot('licences');
   await tap(/^PDFium/);
   await shot('licence');

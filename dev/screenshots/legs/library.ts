@@ -55,7 +55,7 @@ async function find({ page, tap, shot }: Visitor) {
   await tap('All', 'radio');
 }
 
-async function recycle({ page, tap, shot }: Visitor) {
+async function recycle({ page, tap, shot, see }: Visitor) {
   await tap('More for Café receipt');
   await tap('Delete');
   await shot('library-undo');
@@ -73,7 +73,7 @@ async function recycle({ page, tap, shot }: Visitor) {
   await tap('Empty recycler');
   await shot('recycler-question');
   await tap('Empty recycler');
-  await page.getByText('The recycler is empty').waitFor();
+  await see('The recycler is empty');
   await shot('recycler-empty');
   await tap('Back');
 }

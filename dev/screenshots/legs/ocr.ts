@@ -1,17 +1,17 @@
 import type { Visitor } from '../visitor';
 
-async function readPhotos({ page, tap, shot, pick, setDisk }: Visitor) {
+async function readPhotos({ page, tap, shot, pick, setDisk, see }: Visitor) {
   await tap('OCR');
   await shot('ocr-empty');
   await pick('Gallery', 'images/harbour.png');
   await tap('Read text');
-  await page.getByText('No text found').waitFor();
+  await see('No text found');
   await shot('ocr-no-text');
 
   await tap('Change options');
   await tap('Change');
   await tap('Camera');
-  await page.getByText('Fill the frame').waitFor();
+  await see('Fill the frame');
   await shot('ocr-camera');
   await tap('Take photo');
   await tap('Change');
@@ -20,12 +20,12 @@ async function readPhotos({ page, tap, shot, pick, setDisk }: Visitor) {
   await shot('ocr-form');
   await setDisk('stalled');
   await tap('Read text');
-  await page.getByText('Reading the text').waitFor();
+  await see('Reading the text');
   await shot('ocr-reading');
   await tap('Back');
   await tap('Back');
   await setDisk('sound');
-  await page.getByText('Its text has been read').waitFor();
+  await see('Its text has been read');
   await shot('ocr-on-home');
 
   await tap('Open');
@@ -38,7 +38,7 @@ async function readPhotos({ page, tap, shot, pick, setDisk }: Visitor) {
   await tap('Dismiss');
 }
 
-async function readPdf({ page, tap, shot, pick }: Visitor) {
+async function readPdf({ page, tap, shot, pick, see }: Visitor) {
   await tap('OCR');
   await shot('ocr-earlier-results');
   await tap('Choose a file');
@@ -50,15 +50,16 @@ async function readPdf({ page, tap, shot, pick }: Visitor) {
   await tap('Select all');
   await shot('ocr-all-selected');
   await tap('More');
+  await shot('ocr-menu');
   await tap('Make searchable');
   await shot('make-searchable');
   await tap('Make searchable');
-  await page.getByText('Nothing to save').waitFor();
+  await see('Nothing to save');
   await shot('make-searchable-nothing-to-add');
   await page.goto('/');
 }
 
-async function findScan({ page, tap, shot, pick, setDisk }: Visitor) {
+async function findScan({ page, tap, shot, pick, setDisk, see }: Visitor) {
   await tap('Scan', 'tab');
   await pick('Gallery', 'photos/lease.jpg');
   await tap('Export');
@@ -68,7 +69,7 @@ async function findScan({ page, tap, shot, pick, setDisk }: Visitor) {
   await tap('Search');
   await setDisk('stalled');
   await page.getByRole('searchbox').fill('tenant');
-  await page.getByText('Reading scanned page').waitFor();
+  await see('Reading scanned page');
   await shot('viewer-reading-scan');
   await setDisk('sound');
   await page.getByTestId('current-match').waitFor();
@@ -81,7 +82,7 @@ async function findScan({ page, tap, shot, pick, setDisk }: Visitor) {
   await tap('Done');
   await tap(/^Search/);
   await page.getByRole('searchbox').fill('deposit');
-  await page.getByText(/^Page \d+: /).waitFor();
+  await see(/^Page \d+: /);
   await shot('library-text-search');
   await tap(/^lease PDF/);
   await page.getByTestId('current-match').waitFor();
@@ -89,6 +90,5 @@ async function findScan({ page, tap, shot, pick, setDisk }: Visitor) {
 }
 
 export async function ocr(visitor: Visitor) {
-  visitor.page.setDefaultTimeout(90_000);
   for (const stretch of [readPhotos, readPdf, findScan]) await stretch(visitor);
 }

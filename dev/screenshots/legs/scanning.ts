@@ -1,6 +1,6 @@
 import type { Visitor } from '../visitor';
 
-export async function scanning({ page, tap, shot, rest }: Visitor) {
+export async function scanning({ page, tap, shot, rest, pick }: Visitor) {
   await shot('home-empty');
   await tap('Scan', 'tab');
   await shot('capture-empty');
@@ -13,6 +13,9 @@ export async function scanning({ page, tap, shot, rest }: Visitor) {
   await tap('Home', 'tab');
   await rest();
   await shot('home-unfinished');
+  await tap('Discard');
+  await shot('discard-scan');
+  await tap('Cancel');
   await tap('Scan', 'tab');
   await shot('capture-offer');
   await tap('Resume');
@@ -63,4 +66,10 @@ export async function scanning({ page, tap, shot, rest }: Visitor) {
   await shot('home');
   await tap('Library', 'tab');
   await shot('library');
+
+  await tap('Scan', 'tab');
+  await pick('Gallery', 'images/harbour.png');
+  await page.getByRole('img', { name: 'Preview' }).waitFor();
+  await tap('Delete');
+  await shot('editor-empty');
 }

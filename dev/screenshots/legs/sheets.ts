@@ -1,17 +1,23 @@
 import { goToCell, grid } from '../../../test/browser/sheetSteps';
-import type { Visitor } from '../visitor';
+import { sample, type Visitor } from '../visitor';
 
-export async function sheets({ page, tap, shot, rest, pick }: Visitor) {
+export async function sheets({ page, tap, shot, rest, hand, see }: Visitor) {
   const type = (text: string) => page.getByLabel('Value or formula').fill(text);
 
   await tap('Library', 'tab');
-  await pick('Import', 'xlsx/budget.xlsx');
-  await tap(/^budget/);
+  await hand('Import', { 'Budget.xlsx': sample('xlsx/budget.xlsx') });
+  await tap(/^Budget/);
   await goToCell(page, 'B5:C7');
   await shot('sheet');
   await tap('Insert');
   await shot('sheet-insert');
   await tap('Close');
+  await tap('Delete');
+  await shot('sheet-delete');
+  await tap('Close');
+  await goToCell(page, 'Rent');
+  await shot('sheet-go-to');
+  await tap('Cancel');
 
   await goToCell(page, 'N20');
   await tap('Sum');
@@ -21,7 +27,7 @@ export async function sheets({ page, tap, shot, rest, pick }: Visitor) {
   await shot('sheet-refused');
   await type('=CUBEVALUE("Sales",N19)');
   await tap('Done');
-  await page.getByText(/^Not recalculated/).waitFor();
+  await see(/^Not recalculated/);
   await shot('sheet-not-recalculated');
 
   await tap('Summary', 'tab');
@@ -30,11 +36,8 @@ export async function sheets({ page, tap, shot, rest, pick }: Visitor) {
   await shot('sheet-chart');
   await tap('Back');
   await tap('Keep draft');
+  await see('All files');
 
-  await page
-    .getByRole('button', { name: /^budget/ })
-    .first()
-    .waitFor();
   await tap('More');
   await tap('New Excel workbook');
   await tap('Create');

@@ -1,16 +1,16 @@
-import type { Visitor } from '../visitor';
+import { sample, type Visitor } from '../visitor';
 
-export async function slides({ page, tap, shot, rest, pick }: Visitor) {
+export async function slides({ page, tap, shot, rest, hand, see }: Visitor) {
   await tap('Library', 'tab');
-  await pick('Import', 'pptx/talk.pptx');
-  await tap(/^talk/);
+  await hand('Import', { 'Spring talk.pptx': sample('pptx/talk.pptx') });
+  await tap(/^Spring talk/);
   await tap(/^Slide 3/, 'tab');
   await rest();
   await shot('slides');
   await tap(/^Slide 2/, 'tab');
   await tap(/^Text:/);
   await page.keyboard.type('\nA line typed on the phone');
-  await page.getByText('Edited').waitFor();
+  await see('Edited');
   await shot('slides-typing');
   await tap('Done');
   await tap('Move');
@@ -25,6 +25,7 @@ export async function slides({ page, tap, shot, rest, pick }: Visitor) {
   await tap('Cancel');
   await tap('Back');
   await tap('Keep draft');
+  await see('All files');
 
   await tap('More');
   await shot('new-file');

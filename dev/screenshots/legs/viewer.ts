@@ -29,6 +29,9 @@ export async function viewer({ page, tap, shot, hand }: Visitor) {
   await tap(/^Flat 3 lease/);
   await whenDrawn(paper(page, 1));
   await shot('reading');
+  await tap(/Go to page$/);
+  await shot('go-to-page');
+  await tap('Cancel');
 
   await tap('Search');
   await page.getByRole('searchbox', { name: 'Find in document' }).fill('deposit');

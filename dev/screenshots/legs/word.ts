@@ -1,18 +1,24 @@
-import type { Visitor } from '../visitor';
+import { sample, type Visitor } from '../visitor';
 
-export async function word({ page, tap, shot, rest, pick }: Visitor) {
+export async function word({ page, tap, shot, rest, hand, see }: Visitor) {
   await tap('Library', 'tab');
-  await pick('Import', 'docx/agreement.docx');
-  await tap(/^agreement/);
+  await hand('Import', { 'Berth 14.docx': sample('docx/agreement.docx') });
+  await tap(/^Berth 14/);
   await page.getByRole('textbox').first().waitFor();
   await rest();
   await shot('word');
+  await tap('Find');
+  await page.getByRole('searchbox').fill('berth');
+  await see(/^1 of \d+$/);
+  await shot('word-find');
+  await tap('Close search');
   await tap('Table cell', 'textbox');
   await shot('word-table');
-  await tap('Add or delete a paragraph');
+  await tap('More tools');
   await shot('word-paragraph-menu');
   await tap('Close');
   await tap('Back');
+  await see('All files');
 
   await tap('More');
   await tap('New Word document');
