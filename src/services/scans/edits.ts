@@ -7,7 +7,7 @@ import {
   updatePageFilter,
   updatePagePosition,
 } from '@/db/scanPages';
-import { countPages, updateEveryFilter } from '@/db/scanSessions';
+import { countPages, selectScan, updateEveryFilter } from '@/db/scanSessions';
 import { type Corners, isValidCrop } from '@/domain/geometry';
 import { LIMITS } from '@/domain/limits';
 import { cropOf, type Detection, type ScanFilter } from '@/domain/scan';
