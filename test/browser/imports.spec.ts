@@ -87,7 +87,7 @@ test('one summary names the bad files among many, and Cancel stops a long import
   await pick(page, notes(1000));
   await tap(page, 'Cancel');
   const toast = await page.getByText(/^Stopped after \d+ of 1000 files/).innerText();
-  const stored = (await storedFiles(page)).filter((path) => path.startsWith('data/'));
+  const stored = (await storedFiles(page)).filter((path) => path.startsWith('data/documents/'));
   expect(stored).toHaveLength(18 + Number(/\d+/.exec(toast)));
 });
 
