@@ -4,6 +4,11 @@ import type { Files, StoredPath } from '@/domain/ports/files';
 /** A test sets the free space by putting a number of bytes in `localStorage` under this key. */
 export const FREE_BYTES_KEY = 'deckle.freeBytes';
 
+// A thumbnail may be replaced while the page still loads it, and Chromium would log an error.
+// So the address of a small picture is that of a copy, and outlives the file for a moment.
+const SMALL_BYTES = 200_000;
+const LOADING_MS = 5000;
+
 const unlessMissing =
   <Fallback>(fallback: Fallback) =>
   (error: DOMException) => {
@@ -42,7 +47,7 @@ export async function createBrowserFiles(): Promise<Files> {
   function forget(path: string) {
     for (const [known, address] of addresses) {
       if (known !== path && !known.startsWith(`${path}/`)) continue;
-      URL.revokeObjectURL(address);
+      setTimeout(() => URL.revokeObjectURL(address), LOADING_MS);
       addresses.delete(known);
     }
   }
@@ -66,7 +71,10 @@ export async function createBrowserFiles(): Promise<Files> {
       });
       await stream.close();
       if (addresses.has(path)) forget(path);
-      await remember(path, handle);
+      const file = await handle.getFile();
+      const isSmallPicture = file.size < SMALL_BYTES && file.type.startsWith('image/');
+      const content = isSmallPicture ? new Blob([await file.arrayBuffer()], file) : file;
+      addresses.set(path, URL.createObjectURL(content));
     } catch (error) {
       throw toSaveError(error);
     }

@@ -11,6 +11,12 @@ interface StoredImageProps extends Omit<ImageProps, 'source' | 'cachePolicy'> {
 export function StoredImage({ path, ...rest }: StoredImageProps) {
   const { files } = usePorts();
   return (
-    <Image source={{ uri: files.uriOf(path) }} cachePolicy="memory" draggable={false} {...rest} />
+    <Image
+      source={{ uri: files.uriOf(path) }}
+      cachePolicy="memory"
+      draggable={false}
+      loading="eager"
+      {...rest}
+    />
   );
 }
