@@ -56,7 +56,11 @@ export function usePageEditor(scan: Scan) {
     setFilter: ({ id }: ScanPage, filter: ScanFilter) =>
       setFilter(filter, applyAllOn ? 'all' : { id }),
     rotate: ({ id }: ScanPage) => attempt(scans.rotate(id)),
-    move: ({ id }: ScanPage, toIndex: number) => scans.movePage(id, toIndex),
+    async move({ id }: ScanPage, toIndex: number) {
+      await scans.movePage(id, toIndex);
+      // Its place before the move, from which the current page follows it.
+      setIndex(pages.findIndex((other) => other.id === id));
+    },
     remove: ({ id }: ScanPage) => attempt(deletePage(id, index + 1)),
   };
 }
