@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import { compoundFile, lockedOfficeFile } from '../support/officeFiles';
 import { control, shared, storedFiles, tap } from './app';
 import { expect, test } from './fixtures';
+import { grid } from './sheetSteps';
 
 const sample = (file: string) => readFileSync(`dev/samples/files/${file}`);
 const NOTES = String(sample('text/moving.txt'));
@@ -121,6 +122,40 @@ test('text can be selected and copied, is read in parts at 20 MB, and names a wr
 
   await rowOf(page, 'Legacy').tap();
   await expect(page.getByText(/saved in an older text encoding/)).toBeVisible();
+});
+
+test('Office and text files are found by their words, and open on them', async ({ page }) => {
+  await pick(page, {
+    'agreement.docx': sample('docx/agreement.docx'),
+    'budget.xlsx': sample('xlsx/budget.xlsx'),
+    'talk.pptx': sample('pptx/talk.pptx'),
+    'log.txt': `${'Nothing to report.\n'.repeat(300)}A heron on the jetty.\n`,
+  });
+  await expect(rowOf(page, 'log')).toBeVisible();
+  await tap(page, 'Search');
+
+  const finds = [
+    [
+      'keys by noon',
+      /^agreement.*keys by noon/,
+      page.getByRole('textbox').filter({ hasText: 'by noon' }),
+    ],
+    [
+      'quiet months',
+      /^budget.*quiet months/,
+      grid(page).and(page.getByLabel(/^Summary.*quiet months/)),
+    ],
+    ['twelve bicycles', /^talk.*Slide 5: .*twelve bicycles/, page.getByText('New engines').last()],
+    ['heron', /^log.*A heron/, page.getByTestId('current-match')],
+  ] as const;
+  for (const [words, row, match] of finds) {
+    await page.getByRole('searchbox').fill(words);
+    await tap(page, row);
+    await expect(control(page, row)).toBeHidden();
+    await expect(match).toBeInViewport();
+    await tap(page, 'Back');
+    await expect(control(page, row)).toBeVisible();
+  }
 });
 
 test('Settings leads to the licences, and each opens its text', async ({ page }) => {

@@ -27,7 +27,7 @@ const copied = (page: Page) => () => page.evaluate(() => navigator.clipboard.rea
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
-test('acceptance check 4: OCR result', async ({ page }) => {
+test('OCR result', async ({ page }) => {
   const sentence = 'Harbour dues are paid at the office on the first day of each month.';
   await page.goto('/');
   await tap(page, 'OCR');
