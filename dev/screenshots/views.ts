@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 export interface View {
   name: string;
@@ -20,6 +20,19 @@ export const VIEWS: View[] = [
   { name: 'type-200', viewport: SMALL, colorScheme: 'light', fontScale: 2 },
 ];
 
+// Chromium drops the change's event if the page reads the theme in that very frame.
+async function changeTheme(page: Page, from: View, to: View) {
+  const ground = () => page.locator('#root').evaluate(({ style }) => style.backgroundColor);
+  const before = await ground();
+  await expect(async () => {
+    for (const { colorScheme } of [from, to]) {
+      await page.emulateMedia({ colorScheme });
+      await page.evaluate(() => tour.whenStill());
+    }
+    expect(await ground()).not.toBe(before);
+  }).toPass({ timeout: 30_000 });
+}
+
 export async function changeView(page: Page, from: View, to: View) {
   if (to.fontScale !== from.fontScale) {
     await page.evaluate((scale) => {
@@ -28,6 +41,6 @@ export async function changeView(page: Page, from: View, to: View) {
     }, to.fontScale);
   }
   if (to.viewport !== from.viewport) await page.setViewportSize(to.viewport);
-  if (to.colorScheme !== from.colorScheme) await page.emulateMedia({ colorScheme: to.colorScheme });
+  if (to.colorScheme !== from.colorScheme) await changeTheme(page, from, to);
   await page.evaluate(() => tour.whenStill());
 }

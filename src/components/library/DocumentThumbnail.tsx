@@ -13,6 +13,10 @@ interface DocumentThumbnailProps {
   style: StyleProp<ViewStyle>;
 }
 
+// A slide is much wider than its frame, which would cut its title.
+const WHOLE = { contentFit: 'contain' } as const;
+const FROM_THE_TOP = { contentPosition: 'top' } as const;
+
 export function DocumentThumbnail({ document, style }: DocumentThumbnailProps) {
   const colors = useColors();
   const { id, type, thumbnailPath } = document;
@@ -26,7 +30,7 @@ export function DocumentThumbnail({ document, style }: DocumentThumbnailProps) {
         <StoredImage
           path={thumbnailPath}
           recyclingKey={id}
-          contentPosition="top"
+          {...(type === 'pptx' ? WHOLE : FROM_THE_TOP)}
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -88,7 +88,7 @@ function MoreButton({ document }: { document: Document }) {
   return (
     <>
       <IconButton
-        icon="ellipsis-horizontal"
+        icon="ellipsis-vertical"
         label="More"
         fill="panel"
         onPress={() => setIsOpen(true)}

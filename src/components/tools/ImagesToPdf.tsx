@@ -16,7 +16,7 @@ const PAPERS = [
 ] as const;
 
 export function ImagesToPdf() {
-  const form = useToolForm(TOOLS.imagesToPdf, ' PDF');
+  const form = useToolForm(TOOLS.imagesToPdf);
   const [paper, setPaper] = useState<PaperChoice>(DEFAULT_PAPER);
   const importFiles = useImport();
   const { types, route } = TOOLS.imagesToPdf;

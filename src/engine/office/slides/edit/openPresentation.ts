@@ -35,6 +35,10 @@ const LABELS = new Map(
 const labelOf = ({ owner, placeholderType = '' }: SlideText) =>
   owner.tag === 'tc' ? 'Table cell' : (LABELS.get(placeholderType) ?? 'Text');
 
+/** It follows the slide's place, and typing over it would end that. */
+const isBareNumber = ({ placeholderType, body }: SlideText) =>
+  placeholderType === 'sldNum' && /^(‹.*›|\d*)$/.test(textOfBody(body).trim());
+
 async function partsAfter(deck: Deck, edit: SlideEdit, task: Task): Promise<Parts> {
   const { parts, slides } = deck;
   const { slide } = edit;
@@ -87,7 +91,7 @@ export async function openPresentation(
       );
       const boxes = drawn.texts.flatMap((one) => {
         const number = numbers.get(one.owner);
-        if (number === undefined) return [];
+        if (number === undefined || isBareNumber(one)) return [];
         return {
           number,
           label: labelOf(one),
