@@ -156,3 +156,9 @@ body,
 .drawer button:active {
   opacity: 0.7;
 }
+
+/* As on a phone, a covered screen keeps its size. A list of rows without height would render them all. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
