@@ -63,7 +63,7 @@ export interface SearchablePage {
 
 export interface OcrEngine {
   /** Reads a JPEG or PNG: the page that it shows, or else all of it. */
-  readPhoto(path: StoredPath, terms: ReadTerms, task: Task): Promise<string>;
+  ocr(path: StoredPath, terms: ReadTerms, task: Task): Promise<string>;
   /** A line of the text is a paragraph, and an empty line is a gap or a new page. */
   readPdfPages(
     path: StoredPath,

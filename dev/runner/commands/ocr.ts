@@ -16,7 +16,7 @@ export const ocr: Command = {
       const { type, pageCount, warning } = await identifyFile(engine, path, input);
       requireType(type, READABLE_TYPES);
       if (warning) throw new AppError('cannotOpen', warning);
-      if (type !== 'pdf') return { text: await engine.readPhoto(path, terms, task) };
+      if (type !== 'pdf') return { text: await engine.ocr(path, terms, task) };
       const pageIndexes = pageIndexesOf({ first: 1, last: pageCount ?? 0 });
       const { text, notes } = await engine.readPdfPages(path, pageIndexes, terms, task);
       return notes.length > 0 ? { text, notes } : { text };

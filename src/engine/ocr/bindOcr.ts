@@ -7,7 +7,7 @@ import { readScannedPage } from './readScannedPage';
 import { writeText } from './writeText';
 
 export const bindOcr = ({ bind, bindLazily }: Binder): OcrEngine => ({
-  readPhoto: bind(readPhoto),
+  ocr: bind(readPhoto),
   readPdfPages: bind(readPdfPages),
   readScannedPage: bind(readScannedPage),
   makeSearchable: bindLazily(async () => (await import('./layer/makeSearchable')).makeSearchable),

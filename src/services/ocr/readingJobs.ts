@@ -38,7 +38,7 @@ async function read(core: Core, document: Document, params: ReadParams, context:
   const { script, ranges } = params;
   const asStored = { script, keeper: createPageKeeper(core, document, { script }) };
   if (document.type !== 'pdf') {
-    return { text: await engine.readPhoto(document.path, asStored, task), notes: [] };
+    return { text: await engine.ocr(document.path, asStored, task), notes: [] };
   }
 
   const quietTask = { ...task, report() {} };

@@ -82,7 +82,7 @@ async function workOnPicture(bench: Bench) {
   const { engine, tryTo } = bench;
   await tryTo('add to a scan', () => engine.takePhotoIn(INPUT, OUTPUT));
   await tryTo('place on a page', () => engine.takePictureIn(INPUT, OUTPUT));
-  await tryTo('read', () => engine.readPhoto(INPUT, LATIN, task));
+  await tryTo('read', () => engine.ocr(INPUT, LATIN, task));
   await tryTo('make a PDF', async () => {
     await engine.imagesToPdf([SOURCE], 'a4', OUTPUT, task);
     await checkWrittenPdf(bench);

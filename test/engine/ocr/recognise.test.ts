@@ -123,7 +123,7 @@ test('Cancel does not wait for the recogniser, and leaves no picture behind', as
   const path = await store(makeJpeg(84, 118, () => [240, 240, 240]));
 
   await expect(
-    engine.readPhoto(path, LATIN, createTask({ isCancelled: () => isCancelled })),
+    engine.ocr(path, LATIN, createTask({ isCancelled: () => isCancelled })),
   ).rejects.toMatchObject({ code: 'cancelled' });
   expect(await files.list('data/scratch')).toEqual([]);
 });
@@ -163,6 +163,6 @@ test.each([
     makeJpeg(240, 320, (x, y) => (isOnPage(x, y) ? [240, 240, 235] : [70, 50, 30])),
   );
 
-  expect(await engine.readPhoto(path, LATIN, createTask())).toBe(text);
+  expect(await engine.ocr(path, LATIN, createTask())).toBe(text);
   expect(answers).toEqual([]);
 });

@@ -42,7 +42,7 @@ export function fakeMethods({ read, write, work }: FakeBench): OcrEngine {
   }
 
   return {
-    readPhoto: async (path, terms, task) =>
+    ocr: async (path, terms, task) =>
       plainText(await recognise(path, await read(path), 0, terms, task)),
     readPdfPages: async (path, pageIndexes, terms, task) => ({
       text: (await textsOf(path, pageIndexes, terms, task)).filter(Boolean).join('\n\n'),
