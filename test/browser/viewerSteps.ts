@@ -10,7 +10,7 @@ export const whenDrawn = (sheet: Locator) => sheet.locator('img').first().waitFo
 export const chooseTool = (page: Page, name: string) => tap(page, name, 'radio');
 
 /** Through the sample panel, with these bytes in place of the sample's if any are given. */
-export async function addLease(page: Page, bytes?: Uint8Array) {
+async function addLease(page: Page, bytes?: Uint8Array) {
   if (bytes) {
     await page.route('**/pdf/lease.pdf', (route) => route.fulfill({ body: Buffer.from(bytes) }));
   }

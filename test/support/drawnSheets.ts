@@ -21,7 +21,7 @@ import { createMemoryFiles } from './memoryFiles';
 type Written = string | number | null;
 export type Cells = Record<string, Written | [value: Written, style: number]>;
 
-export const FONTS = { read: readFace } as EnginePorts['fonts'];
+const FONTS = { read: readFace } as EnginePorts['fonts'];
 
 /** Give the cells in reading order. `rows` holds attributes, by the row's number. */
 export function cellsOf(cells: Cells, rows: Record<number, string> = {}) {

@@ -178,7 +178,8 @@ test('a chart is drawn from its cells, and not from the copy that it stores', as
 
 test('a form keeps its check boxes, their ticks and their captions', async () => {
   const box = (caption: string, row: number, state: string) =>
-    `<v:shape><v:textbox><div><font size="160">${caption}<br></font></div></v:textbox><x:ClientData ObjectType="Checkbox"><x:Anchor>0,0,${row},0,3,0,${row + 2},0</x:Anchor>${state}</x:ClientData></v:shape>`;
+    `<v:shape><v:textbox><div><font size="160">${caption}<br></font></div></v:textbox>` +
+    `<x:ClientData ObjectType="Checkbox"><x:Anchor>0,0,${row},0,3,0,${row + 2},0</x:Anchor>${state}</x:ClientData></v:shape>`;
   const book = await openSheets({
     sheets: [
       {
