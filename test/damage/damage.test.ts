@@ -29,6 +29,7 @@ const lettersOf = (text = '') => text.replace(/\s/g, '').length;
 test.each([
   ['a row of endless height', 'budget.xlsx', SHEET, / ht="[^"]*"/, ' ht="Infinity"'],
   ['a column of endless width', 'budget.xlsx', SHEET, / width="[^"]*"/, ' width="1e308"'],
+  ['endless frozen rows', 'budget.xlsx', SHEET, / ySplit="[^"]*"/, ' ySplit="1e308"'],
   ['a cell with no true name', 'budget.xlsx', SHEET, /<c r="\w+"/, '<c r="constructor"'],
   ['a table without its grid', 'talk.pptx', 'ppt/slides/slide4.xml', /<a:gridCol[^>]*>/g, ''],
   ['a slide’s list cut short', 'talk.pptx', 'ppt/slides/_rels/slide4.xml.rels', /<\/Rel.*/, ''],
@@ -60,6 +61,15 @@ test('a workbook that has lost the way to its sheets is refused as damaged', asy
   const lost = withPart('budget.xlsx', 'xl/_rels/workbook.xml.rels', LOSSES.gone);
   const { refusals } = await watchdog.outcomeOf(lost);
   expect(refusals).toMatchObject({ open: 'It is damaged.', convert: 'It is damaged.' });
+});
+
+test('a sheet that has lost its cells takes no edit, and says why', async () => {
+  const lost = withPart('budget.xlsx', SHEET, (xml) =>
+    xml.replace(/<sheetData>.*<.sheetData>/s, ''),
+  );
+  const { faults, refusals } = await watchdog.outcomeOf(lost);
+  expect(faults).toEqual([]);
+  expect(Object.values(refusals)).toContain('This sheet is damaged: its cells are missing.');
 });
 
 test('a PDF whose pages lack their type is read', async () => {

@@ -1,3 +1,4 @@
+import { LIMITS } from '@/domain/limits';
 import type { Mark } from '@/domain/marks';
 import { isOfficeType, type OfficeType } from '@/domain/office';
 import type { OpenPdf } from '@/domain/openPdf';
@@ -61,6 +62,8 @@ async function workOnPdf(bench: Bench, pageCount: number) {
     }),
   );
   await writing('mark', () => engine.writeMarks(SOURCE, MARKS, OUTPUT, task));
+  // The app refuses these before a tool starts.
+  if (pageCount > LIMITS.toolInputPages) return;
   await writing('merge', () => engine.merge([SOURCE, SOURCE], OUTPUT, task));
   await writing('split', () => engine.split(SOURCE, [{ pageIndexes, target: OUTPUT }], task));
   await writing(

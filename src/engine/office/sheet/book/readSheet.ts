@@ -89,12 +89,16 @@ async function readTablesAndPivots({ parts }: Book, part: string, task: Task) {
   return { tables, pivots };
 }
 
+/** A chart's sheet has no rows, and nor may a damaged one. */
+export const cutIntoRows = async (text: string, task: Task) =>
+  (await cutXml(text, 'sheetData', task)) ?? { head: text, pieces: [], tail: '' };
+
 /** Cuts a sheet into rows, and parses none of them. */
 export async function readSheet(book: Book, index: number, cellsLeft: number, task: Task) {
   const { sheetParts, tabs, strings, is1904 } = book.source;
   const part = sheetParts[index] ?? '';
   const text = part ? await book.parts.readText(part, task) : '<worksheet/>';
-  const cut = (await cutXml(text, 'sheetData', task)) ?? { head: text, pieces: [], tail: '' };
+  const cut = await cutIntoRows(text, task);
   const xml = parseXml(cut.head + cut.tail);
   const prefix = prefixOf(findTag(cut.head, 'sheetData')) || xml.prefix;
   const { rows, cellCount, strangers } = await placeRows(cut.pieces, prefix, cellsLeft, task);

@@ -26,8 +26,10 @@ export function protectionOf(sheet: Sheet) {
 export const isProtected = (book: Book, sheet: Sheet, style: number) =>
   protectionOf(sheet) !== undefined && isLocked(book, style);
 
-const noCells = ({ source }: Book, { index }: Sheet) =>
-  source.tabs[index].kind === 'grid' ? undefined : 'This sheet has no cells to change.';
+function noCells({ source }: Book, { index, xml }: Sheet) {
+  if (source.tabs[index].kind !== 'grid') return 'This sheet has no cells to change.';
+  return child(xml, 'sheetData') ? undefined : 'This sheet is damaged: its cells are missing.';
+}
 
 function partOfArray(array: Anchor): string {
   const { kind } = array.formula;

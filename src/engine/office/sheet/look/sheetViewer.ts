@@ -1,7 +1,8 @@
-import { cellName, parseRange, rangesMeet } from '@/domain/cellNames';
+import { cellName, parseRange, rangesMeet, SHEET_COLUMNS, SHEET_ROWS } from '@/domain/cellNames';
 import type { EnginePorts } from '@/domain/ports';
 import type { LineCounts, SheetView } from '@/domain/sheetLook';
 import type { Task } from '@/domain/task';
+import { clamp } from '@/utils/numbers';
 
 import { createTypesetter } from '../../../typeset/typesetter';
 import {
@@ -41,9 +42,9 @@ function usedLinesOf({ sheet, objects }: SheetLook): LineCounts {
 function frozenLinesOf({ sheet }: SheetLook): LineCounts {
   const pane = child(windowOf(sheet), 'pane');
   const isFrozen = attribute(pane, 'state')?.startsWith('frozen');
-  const countOf = (name: string) =>
-    isFrozen ? Math.max(0, Math.floor(numberAttribute(pane, name) ?? 0)) : 0;
-  return { rows: countOf('ySplit'), columns: countOf('xSplit') };
+  const countOf = (name: string, most: number) =>
+    isFrozen ? clamp(Math.floor(numberAttribute(pane, name) ?? 0), 0, most) : 0;
+  return { rows: countOf('ySplit', SHEET_ROWS), columns: countOf('xSplit', SHEET_COLUMNS) };
 }
 
 async function viewOf(look: SheetLook, task: Task): Promise<Omit<SheetView, 'settle'>> {

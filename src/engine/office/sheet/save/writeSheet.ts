@@ -1,7 +1,7 @@
 import { cellName, rangeName } from '@/domain/cellNames';
 import type { Task } from '@/domain/task';
 
-import { cutXml, joinXml } from '../../xml/cut';
+import { joinXml } from '../../xml/cut';
 import { writeXml } from '../../xml/syntax';
 import { child } from '../../xml/tree';
 import type { Sheet } from '../book/book';
@@ -9,6 +9,7 @@ import { lacksStoredResult } from '../book/cellChanges';
 import type { StoredCell } from '../book/cells';
 import { columnCountOf, rangeIn } from '../book/layout';
 import { enclose, firstTagOf, tagWith, withTag } from '../book/rawTags';
+import { cutIntoRows } from '../book/readSheet';
 import { cellsIn, eachRow, type Row } from '../book/rows';
 
 const OWN_EXTENSIONS = /<(?:\w+:)?extLst[\s>](?![^]*<\/(?:\w+:)?c>)[^]*(?=<\/)/;
@@ -67,8 +68,7 @@ export async function writeSheet(sheet: Sheet, task: Task) {
   });
 
   const { original, xml } = sheet;
-  const { head, tail } =
-    xml === original.xml ? original : (await cutXml(writeXml(xml), 'sheetData', task))!;
+  const { head, tail } = xml === original.xml ? original : await cutIntoRows(writeXml(xml), task);
   const sized = withTag(head, 'dimension', { ref: rangeName(used) });
   return { xml: joinXml({ head: sized, pieces, tail }), lacksResults };
 }

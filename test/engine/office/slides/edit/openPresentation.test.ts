@@ -251,3 +251,8 @@ test('200 random edits keep the deck and its sections in order, and as many undo
   for (const step of steps.reverse()) await step?.revert(task);
   expect(changedParts(TALK, await bytesOf(file))).toEqual([]);
 });
+
+test('a slide’s bare number is not offered for typing', async () => {
+  const { boxes } = await (await open(TALK)).show(CHART_SLIDE, task);
+  expect(boxes.map(({ label }) => label)).toEqual(['Title']);
+});
