@@ -1,7 +1,7 @@
 import type { DocumentType } from './document';
 import { AppError } from './errors';
+import type { ReadTerms } from './ocr';
 import type { StoredPath } from './ports/files';
-import type { Script } from './ports/recogniser';
 import type { Task } from './task';
 import type { ToolInput, ToolOutcome } from './tools';
 
@@ -21,8 +21,8 @@ export interface ConvertRequest extends ToolInput {
   type: ConvertibleType;
   /** For a workbook: shrinks each sheet to one page's width, whatever its own scaling. */
   fitsWidth: boolean;
-  /** For a PDF: what its scanned pages are read as. */
-  script?: Script;
+  /** For a PDF: how its scanned pages are read. */
+  reading?: ReadTerms;
 }
 
 export interface Converted extends ToolOutcome {

@@ -8,6 +8,7 @@ import type { CompressLevel, PaperChoice, ToolInput } from '@/domain/tools';
 import type { Core } from '../core';
 import type { JobContext, JobOutput, JobResult } from '../jobs/handler';
 import { makeSearchable } from '../ocr/makeSearchable';
+import { createKeeperAsSeen } from '../texts/pageKeeper';
 import { planSplit } from './planSplit';
 
 export type ToolOptions =
@@ -63,7 +64,8 @@ export async function runTool(
   switch (options.kind) {
     case 'convert': {
       const { ocrScript: script } = await selectSettings(db);
-      const source = { ...inputs[0], type: options.from, fitsWidth: options.fitsWidth, script };
+      const reading = { script, keeper: await createKeeperAsSeen(core, documents[0], script) };
+      const source = { ...inputs[0], type: options.from, fitsWidth: options.fitsWidth, reading };
       const converted = await engine.convert(source, path, task);
       return {
         outputs: [{ ...outputs[0], pageCount: converted.pageCount }],

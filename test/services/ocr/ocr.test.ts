@@ -49,6 +49,18 @@ test('a page is recognised once for every tool, and again only in another script
   ]);
 });
 
+test('PDF to Word is handed the pages that were read', async () => {
+  const app = await startTestPhone();
+  const scan = await addScannedPdf(app, 'Chapter', 'one');
+  await readDocument(app, scan);
+  const convert = vi.spyOn(app.phone.engine, 'convert');
+
+  await finishTool(app, { kind: 'convert', from: 'pdf', fitsWidth: false }, [scan]);
+
+  const [{ reading }] = convert.mock.calls[0];
+  expect(await reading?.keeper?.recall(0)).toMatchObject([{ lines: [[{ text: 'one' }]] }]);
+});
+
 test('typed marks are in the result, and not among the words that are kept for the page', async () => {
   const app = await startTestPhone();
   const scan = await addScannedPdf(app, 'Form', 'printed');

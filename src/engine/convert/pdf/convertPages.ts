@@ -1,7 +1,7 @@
 import { hasCode } from '@/domain/errors';
+import type { ReadTerms } from '@/domain/ocr';
 import type { OpenPdf } from '@/domain/openPdf';
 import type { EnginePorts } from '@/domain/ports';
-import type { Script } from '@/domain/ports/recogniser';
 import type { Task } from '@/domain/task';
 
 import { createNotes } from '../../drawing/notes';
@@ -25,11 +25,11 @@ const figuresOn = ({ blocks, pictures }: WordPage) =>
   );
 
 /** Reads and lays out each page in turn. It fails only if it is cancelled, or no page can be read. */
-export async function convertPages(ports: EnginePorts, pdf: OpenPdf, script: Script, task: Task) {
+export async function convertPages(ports: EnginePorts, pdf: OpenPdf, terms: ReadTerms, task: Task) {
   const sizes = await pdf.measurePages();
   const [notes, pageNotes, album] = [createNotes(), createPageNotes(), createAlbum()];
   const [ruler, vocabulary] = [createRuler(createTypesetter(ports.fonts)), createVocabulary()];
-  const readPage = createPageReader({ ports, pdf, script, ruler, notes, pageNotes, task });
+  const readPage = createPageReader({ ports, pdf, terms, ruler, notes, pageNotes, task });
   const pages: WordPage[] = [];
   const edgeWords: EdgeWord[][] = [];
   const waiting: (Sheet | null)[] = [];

@@ -15,9 +15,9 @@ export async function pdfToWord(
   target: StoredPath,
   task: Task,
 ): Promise<Converted> {
-  const { script = DEFAULT_SCRIPT } = source;
+  const { reading = { script: DEFAULT_SCRIPT } } = source;
   const pdf = await ports.pdfReader.open(source.path);
-  const { pages, album, notes } = await convertPages(ports, pdf, script, task).finally(pdf.close);
+  const { pages, album, notes } = await convertPages(ports, pdf, reading, task).finally(pdf.close);
   const document = await buildDocument(pages, album, withoutForbidden(source.name), task);
   await writeDocx(ports.files, document, target, task, album.tickets);
   task.report(pages.length, pages.length);

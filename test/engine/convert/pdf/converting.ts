@@ -7,6 +7,7 @@ import {
 } from '@cantoo/pdf-lib';
 import { expect } from 'vitest';
 
+import type { ReadTerms } from '@/domain/ocr';
 import type { EnginePorts } from '@/domain/ports';
 import { pdfToWord } from '@/engine/convert/pdf/pdfToWord';
 import { unescapeXml } from '@/engine/office/xml/escape';
@@ -75,10 +76,11 @@ export async function convert(
   pdf: PDFDocument,
   change: (ports: EnginePorts) => Partial<EnginePorts> = () => ({}),
   task = createTask(),
+  reading?: ReadTerms,
 ) {
   const ports = await openRealEngine();
   const [path, target] = [await ports.store(await pdf.save()), ports.freshPath()];
-  const source = { path, name: 'Mill', type: 'pdf', fitsWidth: false } as const;
+  const source = { path, name: 'Mill', type: 'pdf', fitsWidth: false, reading } as const;
   const { notes } = await pdfToWord({ ...ports, ...change(ports) }, source, target, task);
   const zip = await ports.files.read(target);
   expect([...packageFaults(zip), ...wordFaults(zip)]).toEqual([]);

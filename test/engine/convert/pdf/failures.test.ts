@@ -1,9 +1,11 @@
 import { rgb, TextRenderingMode } from '@cantoo/pdf-lib';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { AppError } from '@/domain/errors';
+import type { PageKeeper, ReadParagraph } from '@/domain/ocr';
 import type { OpenPdf } from '@/domain/openPdf';
 import type { EnginePorts } from '@/domain/ports';
+import { uprightQuad } from '@/domain/ports/recogniser';
 import { createTask } from '@/utils/task';
 
 import { cameraJpeg } from '../../../support/pictures';
@@ -87,6 +89,29 @@ test("a searchable scan's words become text, and the rest of its picture stays",
   expect(texts).toEqual([text]);
   expect(media).toHaveLength(1);
   expect(notes).toEqual(['The text of page 1 was read from a scan. Check it for mistakes.']);
+});
+
+test('a short scan with a long typed footer becomes text, and is recognised only once', async () => {
+  const { pdf, write } = await scannedPage();
+  write('Downloaded from the register of mills and waterworks', 62, 158, { size: 2 });
+  const words = ['Certificate', 'concerning', 'watermills'].map((text, at) => ({
+    text,
+    quad: uprightQuad(20 + 90 * at, 40, 104 + 90 * at, 56),
+  }));
+  const recognise = vi.fn(async () => [{ quad: uprightQuad(20, 40, 284, 56), words }]);
+  const kept = new Map<number, ReadParagraph[]>();
+  const keeper: PageKeeper = {
+    recall: async (page) => kept.get(page) ?? null,
+    keep: async (page, paragraphs) => void kept.set(page, paragraphs),
+  };
+  const run = () =>
+    convert(pdf, () => ({ recogniser: { recognise } }), createTask(), { script: 'latin', keeper });
+
+  const { texts } = await run();
+  expect(texts).toContain('Certificate concerning watermills');
+  recognise.mockClear();
+  expect((await run()).texts).toEqual(texts);
+  expect(recognise).not.toHaveBeenCalled();
 });
 
 test('a scan stays a picture when the recogniser fails', async () => {

@@ -1,9 +1,8 @@
 import { hasCode } from '@/domain/errors';
-import type { ReadWord } from '@/domain/ocr';
+import type { ReadTerms, ReadWord } from '@/domain/ocr';
 import type { OpenPdf } from '@/domain/openPdf';
 import type { PageContent } from '@/domain/pageContent';
 import type { EnginePorts } from '@/domain/ports';
-import type { Script } from '@/domain/ports/recogniser';
 import type { Task } from '@/domain/task';
 import { sumOf } from '@/utils/numbers';
 import { areaOf, boxOfPage } from '@/utils/pageBoxes';
@@ -21,6 +20,8 @@ import { readSheet, type Sheet, toSheet } from './sheet';
 const LEAST_SCAN_SHARE = 0.25;
 // Fewer are a sign in a photo, which is better left whole.
 const LEAST_SCANNED_LETTERS = 20;
+// With more lines of its own, the picture may be a figure, unless it holds most of the page's text.
+const MOST_STAMPED_LINES = 2;
 
 // A slide or a cover has a title of its own over its picture, and a scan at most a stamp.
 const SMALLEST_TITLE_PT = 18;
@@ -29,7 +30,7 @@ const SHORTEST_TITLE = 7;
 interface Tools {
   ports: EnginePorts;
   pdf: OpenPdf;
-  script: Script;
+  terms: ReadTerms;
   ruler: Ruler;
   notes: Notes;
   pageNotes: PageNotes;
@@ -37,7 +38,7 @@ interface Tools {
 }
 
 /** Gives the function that reads a page, printed or scanned. */
-export function createPageReader({ ports, pdf, script, ruler, notes, pageNotes, task }: Tools) {
+export function createPageReader({ ports, pdf, terms, ruler, notes, pageNotes, task }: Tools) {
   const lookOf = createLooks(ruler, notes);
   const quietTask: Task = { ...task, report() {} };
 
@@ -45,7 +46,7 @@ export function createPageReader({ ports, pdf, script, ruler, notes, pageNotes, 
     // Text in a font that names no characters is as good as none.
     const own = lines.length === 0 ? { text: '', runs: [] } : undefined;
     try {
-      const read = await readScannedPage(ports, pdf, pageIndex, { script, own }, quietTask);
+      const read = await readScannedPage(ports, pdf, pageIndex, { ...terms, own }, quietTask);
       return (read ?? [])
         .flatMap((paragraph) => paragraph.lines.map((line) => line.filter(({ isOwn }) => !isOwn)))
         .filter(({ length }) => length > 0);
@@ -73,7 +74,9 @@ export function createPageReader({ ports, pdf, script, ruler, notes, pageNotes, 
       ...unpaintedLinesOf(content),
       ...(isDesigned ? [] : await recognise(content, pageIndex)),
     ];
-    const least = Math.max(LEAST_SCANNED_LETTERS, 3 * sumOf(painted, ([text]) => text.length));
+    const ownLetters =
+      lines.length > MOST_STAMPED_LINES ? sumOf(painted, ([text]) => text.length) : 0;
+    const least = Math.max(LEAST_SCANNED_LETTERS, 3 * ownLetters);
     return sumOf(read.flat(), ({ text }) => text.length) >= least ? read : [];
   }
 
