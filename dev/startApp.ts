@@ -5,6 +5,7 @@ import type { Services } from '@/services/openServices';
 import { useStartUp } from '@/store/startUp';
 
 import { chosenCamera, mountDevPage } from './page';
+import { letFieldsSetSelection } from './standins/browser/fieldSelection';
 import { followBrowserFontSize } from './standins/browser/fontScale';
 import { keepHeldTouchesFromScrolling } from './standins/browser/heldTouch';
 import { createBrowserPorts } from './standins/browser/ports';
@@ -17,6 +18,7 @@ export async function startApp() {
     addSample: async (file) => void (await (await opening).library.addFile(file, null)),
   });
   keepHeldTouchesFromScrolling();
+  letFieldsSetSelection();
   followBrowserFontSize();
   registerRootComponent(createApp(await createBrowserPorts(chosenCamera())));
 }

@@ -34,6 +34,7 @@ export function ReadText({ text }: { text: string }) {
   /** A selection shows only while its field has the focus. */
   function selectAll() {
     field.current?.focus();
+    field.current?.setSelection(0, part.text.length);
     choice.selectAll();
   }
 
@@ -57,7 +58,6 @@ export function ReadText({ text }: { text: string }) {
           aria-label="Recognised text"
           multiline
           value={part.text}
-          selection={choice.selection}
           onSelectionChange={({ nativeEvent }) => choice.select(nativeEvent.selection)}
           inputMode="none"
           caretHidden

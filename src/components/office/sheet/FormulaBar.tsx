@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { GoToDialog } from '@/components/ui/GoToDialog';
@@ -13,6 +13,7 @@ import type { SheetDesk } from '@/hooks/office/sheet/sheetDesk';
 import { choiceOfRange } from '@/hooks/office/sheet/sheetState';
 import { choiceName } from '@/hooks/office/sheet/wording';
 import { takingKeys } from '@/hooks/office/shortcuts';
+import { releaseIdleFocus } from '@/hooks/releaseIdleFocus';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/theme/metrics';
 import { useColors } from '@/theme/palette';
 import { BAR_SCALE, TYPE } from '@/theme/type';
@@ -39,8 +40,7 @@ export function FormulaBar({ desk, facts, hasNumberPad }: FormulaBarProps) {
   useEffect(() => {
     if (!isTyping) field.current?.blur();
     if (!caret) return;
-    // Back hides Android's keyboard and leaves the focus, and only a new focus brings it up again.
-    if (!Keyboard.isVisible()) field.current?.blur();
+    releaseIdleFocus();
     field.current?.focus();
   }, [isTyping, caret]);
 

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AddButton } from '@/components/ui/AddButton';
 import type { WordBlock } from '@/domain/word';
@@ -13,6 +13,7 @@ import { SPACE } from '@/theme/metrics';
 import { PaletteContext, useColors } from '@/theme/palette';
 
 import { Aside } from './Aside';
+import { Margin } from './Margin';
 import { ParagraphView } from './ParagraphView';
 import { RestrictionNotice } from './RestrictionNotice';
 import { TableView } from './TableView';
@@ -42,12 +43,7 @@ function Foot({ height }: { height: number }) {
   const canAdd = file.restriction === 'none' || file.restriction === 'tracked';
   return (
     <View style={[styles.foot, { minHeight: height }]}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        style={StyleSheet.absoluteFill}
-        onPress={() => caret.put(lastKey)}
-      />
+      <Margin paragraphKey={lastKey} />
       {canAdd && !(hasEmptyEnd && file.paragraphCount() === 1) && (
         <AddButton label="Add paragraph" onPress={append} />
       )}

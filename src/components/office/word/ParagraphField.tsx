@@ -1,4 +1,4 @@
-import { use, useLayoutEffect, useRef } from 'react';
+import { use, useLayoutEffect, useRef, useState } from 'react';
 import { type StyleProp, StyleSheet, Text, TextInput, type TextStyle, View } from 'react-native';
 
 import type { ShownParagraph, ShownSpan } from '@/domain/word';
@@ -43,6 +43,8 @@ export function ParagraphField({
   const placement = useWritten((_, state) =>
     state.placement?.key === key ? state.placement : undefined,
   );
+  // Android shows no keyboard for a field that is focused before it is on the screen.
+  const [startsFocused] = useState(placement?.takesFocus);
   const isAtRest = useWritten((_, { caret }) => type.isMixed && caret?.key !== key);
   const isAlone = useWritten(({ file }) => file.paragraphCount() === 1);
 
@@ -55,8 +57,9 @@ export function ParagraphField({
   useLayoutEffect(() => {
     if (!placement) return;
     lastSelection.current = placement;
+    // The `selection` prop would send the text again, and Android then drops its line height.
+    inputRef.current?.setSelection(placement.start, placement.end);
     if (placement.takesFocus) inputRef.current?.focus();
-    // Left in place, it would pull the caret back after each letter.
     writing.store.setState({ placement: null });
   }, [placement, writing]);
 
@@ -88,7 +91,7 @@ export function ParagraphField({
         aria-label={nameOf(paragraph)}
         multiline
         value={text}
-        selection={placement}
+        autoFocus={startsFocused}
         readOnly={paragraph.isLocked}
         placeholder={isAlone && !paragraph.isLocked ? 'Start typing' : undefined}
         placeholderTextColor={LIGHT.faintText}

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { ShownCell, ShownTable, WordBlock } from '@/domain/word';
 import { useSharedScroll } from '@/hooks/office/word/useSharedScroll';
-import { useWriting, useWritten } from '@/hooks/office/word/writing';
+import { useWritten } from '@/hooks/office/word/writing';
 import { ON_DOCUMENT } from '@/theme/documentInks';
 import { SPACE } from '@/theme/metrics';
 
+import { Margin } from './Margin';
 import { bordersOf, columnWidthsOf } from './measures';
 
 interface TableViewProps {
@@ -51,7 +52,6 @@ function Sideways(props: {
 
 /** A few rows of a table. */
 export function TableView({ blockKey, width, showBlock }: TableViewProps) {
-  const { caret } = useWriting();
   const table = useWritten(({ file }) => file.table(blockKey));
   const { isFirst, isLast, isRightToLeft } = table;
   const widths = columnWidthsOf(table.columns, width, useWindowDimensions().fontScale);
@@ -76,14 +76,7 @@ export function TableView({ blockKey, width, showBlock }: TableViewProps) {
     const last = blocks.filter(({ kind }) => kind === 'paragraph').pop();
     return (
       <View key={cell.column} style={[styles.cell, bordersOf({ top, left, bottom, right }), look]}>
-        {last && (
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            style={StyleSheet.absoluteFill}
-            onPress={() => caret.put(last.key)}
-          />
-        )}
+        {last && <Margin paragraphKey={last.key} />}
         {blocks.map((block) => showBlock(block, cellWidth - 2 * (CELL_PADDING + 1)))}
       </View>
     );
