@@ -6,6 +6,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { JobCard } from '@/domain/job';
 import { goHome } from '@/hooks/navigation';
+import { useIsTypeLarge } from '@/hooks/useIsTypeLarge';
 import { useServices } from '@/hooks/useServices';
 import { attempt } from '@/store/notices';
 
@@ -22,6 +23,7 @@ interface JobSheetProps {
 /** A job's progress and then its result, over the screen that started it. */
 export function JobSheet({ card, backLabel, onBack, onDone }: JobSheetProps) {
   const { jobs } = useServices();
+  const isTypeLarge = useIsTypeLarge();
   // The result waits under the viewer, so that Back returns to it.
   if (!useIsFocused()) return null;
 
@@ -48,23 +50,26 @@ export function JobSheet({ card, backLabel, onBack, onDone }: JobSheetProps) {
     if (!(isDone && hasOutput)) attempt(jobs.dismiss(card.id));
     way();
   };
+  // At large type these scroll with the card, or they would hide its own buttons.
+  const ways = (
+    <ButtonRow>
+      <Button label={backLabel} look="plain" onPress={leaveBy(onBack)} />
+      {isDone && <Button label="Done" look="tinted" onPress={leaveBy(onDone)} />}
+    </ButtonRow>
+  );
   return (
     <Sheet
       title={!isDone ? 'Not saved' : hasOutput ? doneTitle : 'Nothing to save'}
       onClose={leaveBy(isDone ? onDone : onBack)}
       ignoresBackdrop
-      footer={
-        <ButtonRow>
-          <Button label={backLabel} look="plain" onPress={leaveBy(onBack)} />
-          {isDone && <Button label="Done" look="tinted" onPress={leaveBy(onDone)} />}
-        </ButtonRow>
-      }
+      footer={isTypeLarge ? undefined : ways}
     >
       {isDeleted ? (
         <Text color="secondText">Restore it from the Recycler, or make it again.</Text>
       ) : (
         <JobStatusCard card={card} />
       )}
+      {isTypeLarge && ways}
     </Sheet>
   );
 }

@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    gap: SPACE.md,
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.control,
   },

@@ -81,7 +81,7 @@ export function Recycler() {
             ) : (
               <View style={styles.strip}>
                 <View style={styles.fill}>
-                  <Text variant="strong" numberOfLines={1}>
+                  <Text variant="strong">
                     {recycled.documentCount > 0
                       ? joinFacts(
                           countOf(recycled.documentCount, 'file'),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsTypeLarge } from '@/hooks/useIsTypeLarge';
 import { type Accent, tintOf } from '@/theme/colors';
 import { RADIUS, SPACE } from '@/theme/metrics';
 
@@ -18,11 +19,14 @@ interface EmptyStateProps {
 
 /** Says why there is nothing to show, and what to do next. */
 export function EmptyState({ icon, accent = 'blue', title, hint, children }: EmptyStateProps) {
+  const isTypeLarge = useIsTypeLarge();
   return (
     <ScrollView contentContainerStyle={styles.state}>
-      <View style={[styles.disc, { backgroundColor: tintOf(accent) }]}>
-        <Icon name={icon} accent={accent} size={48} />
-      </View>
+      {!isTypeLarge && (
+        <View style={[styles.disc, { backgroundColor: tintOf(accent) }]}>
+          <Icon name={icon} accent={accent} size={48} />
+        </View>
+      )}
       {title ? (
         <Text role="heading" variant="title" isCentered>
           {title}
