@@ -27,7 +27,8 @@ type Grip = { page: PlacedPage; from: PagePoint; to: PagePoint } & (
   | { kind: 'ink' | 'highlight' }
   /** `aim` is the place in the text for which the finger stands, as a handle hangs below it. */
   | { kind: 'selection'; aim: PagePoint }
-  | { kind: 'mark'; mark: BoxedMark; part: 'body' | 'corner' }
+  /** `moved` is kept here, as an earlier edit that lands meanwhile resets the live mark. */
+  | { kind: 'mark'; mark: BoxedMark; moved?: BoxedMark; part: 'body' | 'corner' }
 );
 
 // In the screen's units.
@@ -128,9 +129,13 @@ export function useToolHand(markup: Markup, viewpoint: LiveViewpoint, nearPages:
       if (!isDrag) return;
       const by = [point[0] - from[0], point[1] - from[1]] as const;
       isDragging.set(true);
+      if (held.kind === 'mark') {
+        const moved = draggedMark(page, held.mark, held.part, by);
+        grip.set({ ...held, moved });
+        return liveMark.set(moved);
+      }
       grip.set({ ...held, to });
-      if (held.kind === 'mark') liveMark.set(draggedMark(page, held.mark, held.part, by));
-      else if (held.kind === 'selection') {
+      if (held.kind === 'selection') {
         scheduleOnRN(dragSelection, [held.aim[0] + by[0], held.aim[1] + by[1]] as const);
       } else scheduleOnRN(sweep, { pageIndex: page.pageIndex, point: from }, to, false);
     };
@@ -149,9 +154,9 @@ export function useToolHand(markup: Markup, viewpoint: LiveViewpoint, nearPages:
         if (how === 'dragged') scheduleOnRN(sweep, { pageIndex, point: held.from }, held.to, true);
         else scheduleOnRN(dropSweep);
       } else if (held.kind === 'mark') {
-        const moved = liveMark.get();
-        if (how === 'dragged' && moved) scheduleOnRN(putDown, moved);
-        else liveMark.set(held.mark);
+        const moved = how === 'dragged' ? held.moved : undefined;
+        liveMark.set(moved ?? held.mark);
+        if (moved) scheduleOnRN(putDown, moved);
       }
     };
 
