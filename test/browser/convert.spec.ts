@@ -30,6 +30,7 @@ test('Offline conversion', async ({ page, context, baseURL }) => {
   await expect(card).toContainText(/PDF · \d pages/);
   await card.getByRole('button', { name: 'Open' }).tap();
   await whenDrawn(paper(page, 1));
+  await context.setOffline(false);
   await context.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
