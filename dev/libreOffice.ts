@@ -17,7 +17,9 @@ export async function convertInLibreOffice(paths: string[], format: string, outF
   const options = [`-env:UserInstallation=${pathToFileURL(profile)}`, '--headless'];
   try {
     const args = [...options, '--convert-to', format, '--outdir', outFolder, ...paths];
-    if (paths.length > 0) await promisify(execFile)('soffice', args, { maxBuffer: 1 << 26 });
+    const run = () => promisify(execFile)('soffice', args, { maxBuffer: 1 << 26 });
+    // It now and then dies on files that it otherwise converts. A fault in a file fails both runs.
+    if (paths.length > 0) await run().catch(run);
   } finally {
     rmSync(profile, { recursive: true, force: true });
   }
