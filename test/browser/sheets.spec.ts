@@ -44,6 +44,10 @@ test('a figure is changed in a budget, and the shared PDF has the new totals', a
   await expect(page.getByRole('alert')).toContainText('missing');
   await field(page).fill('8,060');
   await tap(page, 'Done');
+  // The grid grows again and brings the chosen cell into view, which would undo an earlier drag.
+  await expect(grid(page)).toHaveAccessibleName('Budget, B5: 8,060');
+  await expect(control(page, 'Undo')).toBeEnabled();
+  await grid(page).hover();
 
   // The names of the rows are frozen, and the months pass under them.
   await drag(page, await pointOn(grid(page), 0.95, 0.6), await pointOn(grid(page), 0.1, 0.6));
