@@ -56,10 +56,10 @@ export function usePageEditor(scan: Scan) {
     setFilter: ({ id }: ScanPage, filter: ScanFilter) =>
       setFilter(filter, applyAllOn ? 'all' : { id }),
     rotate: ({ id }: ScanPage) => attempt(scans.rotate(id)),
-    async move({ id }: ScanPage, toIndex: number) {
-      await scans.movePage(id, toIndex);
-      // Its place before the move, from which the current page follows it.
+    move({ id }: ScanPage, toIndex: number) {
+      // At once, or the next tap could be meant for one page and reach another.
       setIndex(pages.findIndex((other) => other.id === id));
+      return scans.movePage(id, toIndex);
     },
     remove: ({ id }: ScanPage) => attempt(deletePage(id, index + 1)),
   };
