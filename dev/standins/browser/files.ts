@@ -4,9 +4,9 @@ import type { Files, StoredPath } from '@/domain/ports/files';
 /** A test sets the free space by putting a number of bytes in `localStorage` under this key. */
 export const FREE_BYTES_KEY = 'deckle.freeBytes';
 
-// A thumbnail may be replaced while the page still loads it, and Chromium would log an error.
-// So the address of a small picture is that of a copy, and outlives the file for a moment.
-const SMALL_BYTES = 200_000;
+// A picture may be erased while the page still loads it, and Chromium would log an error.
+// So the address of a small file is that of a copy, and outlives the file for a moment.
+const SMALL_BYTES = 4_000_000;
 const LOADING_MS = 5000;
 
 const unlessMissing =
@@ -72,8 +72,7 @@ export async function createBrowserFiles(): Promise<Files> {
       await stream.close();
       if (addresses.has(path)) forget(path);
       const file = await handle.getFile();
-      const isSmallPicture = file.size < SMALL_BYTES && file.type.startsWith('image/');
-      const content = isSmallPicture ? new Blob([await file.arrayBuffer()], file) : file;
+      const content = file.size < SMALL_BYTES ? new Blob([await file.arrayBuffer()], file) : file;
       addresses.set(path, URL.createObjectURL(content));
     } catch (error) {
       throw toSaveError(error);
