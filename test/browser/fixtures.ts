@@ -1,5 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
+import { stallWorkers } from './slowWorkers';
+
 export { expect };
 
 interface Watch {
@@ -38,6 +40,7 @@ export const test = base.extend<{ watch: Watch }>({
       const isOutside = (url: URL) => url.host !== '' && url.host !== new URL(baseURL!).host;
 
       await context.addInitScript(spareThePage);
+      if (process.env.DECKLE_STALLS) await context.addInitScript(stallWorkers);
       await context.route(isOutside, (route) => {
         watch.outsideRequests.push(route.request().url());
         return route.abort();
