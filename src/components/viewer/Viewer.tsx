@@ -37,7 +37,8 @@ function OpenedDocument({ document, onRetry }: { document: Document; onRetry(): 
   return (
     <>
       <Header align="left" title={document.name} subtitle={lengthOf(document)}>
-        <ShareButton isBusy={isSharing} onPress={share} />
+        {/* A PDF brings its own header, and a press on this one would be lost at that moment. */}
+        {viewed.kind !== 'opening' && <ShareButton isBusy={isSharing} onPress={share} />}
       </Header>
       <View style={[styles.rule, { backgroundColor: colors.border }]} />
       <View onLayout={onLayout} style={styles.content}>
