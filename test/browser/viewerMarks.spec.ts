@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import { numberedPdf } from '../support/readerPdfs';
 import { control, shared, storedFiles, tap } from './app';
 import { expect, test } from './fixtures';
+import { holdWorkers } from './slowWorkers';
 import { centreOf, drag, touch } from './touch';
 import { inkOnScreen, readSentPdf, screenOf } from './viewerChecks';
 import {
@@ -259,12 +260,17 @@ test('text and pictures are moved, resized, edited and deleted', async ({ page }
   const frame = selected(page, 'image');
   const placed = await boxOf(frame);
   const corner = { x: placed.x + placed.width, y: placed.y + placed.height };
+  const letResizeLand = await holdWorkers(page);
   await drag(page, corner, { x: corner.x - placed.width / 2, y: corner.y - placed.height / 2 });
   await expect.poll(async () => (await boxOf(frame)).width / placed.width).toBeCloseTo(0.5, 1);
   const target = await at(0.75, 0.62);
-  await drag(page, await centreOf(frame), target);
+  const finger = await touch(page, await centreOf(frame));
+  await finger.moveTo(target);
+  await letResizeLand();
+  await page.waitForTimeout(1000);
+  await finger.lift();
   await expect
-    .poll(() => centreOf(frame))
+    .poll(() => centreOf(frame), 'a drag outlasts the storing of the one before')
     .toEqual({ x: expect.closeTo(target.x, 0), y: expect.closeTo(target.y, 0) });
 
   const [marked] = await readSentPdf((await shared(page, 'Share')).bytes);

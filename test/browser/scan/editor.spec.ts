@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { decodeJpeg, makeJpeg } from '../../support/pictures';
 import { control, tap } from '../app';
 import { expect, test } from '../fixtures';
+import { holdWorkers } from '../slowWorkers';
 import { centreOf, drag, touch } from '../touch';
 import { editPhotos, exportedPages, file, pick, sample, shoot, thumbnails } from './scanning';
 
@@ -21,16 +22,27 @@ async function exportedNumbers(page: Page) {
   );
 }
 
+async function dragThumbnail(page: Page, from: number, to: number) {
+  const placeOf = (number: number) =>
+    centreOf(control(page, new RegExp(`^Page ${number},`), 'tab'));
+  await drag(page, await placeOf(from), await placeOf(to));
+}
+
 test('a thumbnail is dragged into another place', async ({ page }) => {
   await editPhotos(page, [1, 2, 3].map(numbered));
-  await drag(
-    page,
-    await centreOf(control(page, /^Page 1,/, 'tab')),
-    await centreOf(control(page, /^Page 3,/, 'tab')),
-  );
-
+  await dragThumbnail(page, 1, 3);
   await expect(page.getByText('Page 3 of 3')).toBeVisible();
-  expect(await exportedNumbers(page)).toEqual([2, 3, 1]);
+
+  await test.step('a switch that is set before the move is stored stays on', async () => {
+    const letMoveLand = await holdWorkers(page);
+    await dragThumbnail(page, 1, 2);
+    await tap(page, 'Apply to all', 'switch');
+    await letMoveLand();
+    await expect(page.getByText('Page 2 of 3')).toBeVisible();
+    await expect(control(page, 'Apply to all', 'switch')).toBeChecked();
+    await tap(page, 'Apply to all', 'switch');
+  });
+  expect(await exportedNumbers(page)).toEqual([3, 2, 1]);
 });
 
 test('in a long strip a held thumbnail is carried past the edge of the screen', async ({
