@@ -11,10 +11,12 @@ export interface SystemSaving {
     mimeType: string,
   ): Promise<{ uri: string; error?: string | null } | null>;
   sizeOf(uri: string): number;
-  openEmptied(uri: string): { writeBytes(bytes: Uint8Array): void; close(): void };
+  empty(uri: string): void;
+  write(uri: string, bytes: Uint8Array, options: { append: boolean }): void;
 }
 
-const PART_BYTES = 1 << 20;
+// Most copies fit in one part, as not every provider can append.
+export const PART_BYTES = 16 * 2 ** 20;
 
 function notSaved(cause: unknown): AppError {
   const isFull = toSaveError(cause).code === 'notEnoughSpace';
@@ -24,13 +26,9 @@ function notSaved(cause: unknown): AppError {
 
 export function createCheckedSaveDialog(files: Files, system: SystemSaving): SaveDialog {
   async function writeAgain(path: StoredPath, sizeBytes: number, uri: string) {
-    const handle = system.openEmptied(uri);
-    try {
-      for (let offset = 0; offset < sizeBytes; offset += PART_BYTES) {
-        handle.writeBytes(await files.readRange(path, offset, PART_BYTES));
-      }
-    } finally {
-      handle.close();
+    system.empty(uri);
+    for (let offset = 0; offset < sizeBytes; offset += PART_BYTES) {
+      system.write(uri, await files.readRange(path, offset, PART_BYTES), { append: offset > 0 });
     }
   }
 

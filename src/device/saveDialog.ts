@@ -17,5 +17,7 @@ export const createSaveDialog = (files: Files): SaveDialog =>
       }
     },
     sizeOf: (uri) => new File(uri).size,
-    openEmptied: (uri) => new File(uri).open(FileMode.Truncate),
+    empty: (uri) => new File(uri).open(FileMode.Truncate).close(),
+    // Not through that handle: it drops its descriptor, which Java's next collection then closes.
+    write: (uri, bytes, options) => new File(uri).write(bytes, options),
   });
