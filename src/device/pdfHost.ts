@@ -1,6 +1,7 @@
 import { AppError } from '@/domain/errors';
 
 import type { HostCall, HostMessage, Method, ParamsOf, ResultOf } from '../../pdf-host/messages';
+import { startTimeLimit } from './timeLimit';
 
 export interface HostEvents {
   onMessage(message: string): void;
@@ -47,14 +48,10 @@ export function startPdfHost(openChannel: OpenChannel): PdfHost {
   }
 
   function answerTo(id: number, limitS: number) {
-    // Counts ticks, not the clock: none come while the app is paused or its thread is busy.
-    let waitedS = 0;
-    const timer = setInterval(() => {
-      if (++waitedS >= limitS) end(`No answer in ${limitS} s`);
-    }, 1000);
+    const stopWaiting = startTimeLimit(limitS, () => end(`No answer in ${limitS} s`));
     return new Promise((resolve, reject) => {
       awaited = { id, resolve, reject };
-    }).finally(() => clearInterval(timer));
+    }).finally(stopWaiting);
   }
 
   function receive(message: HostMessage) {
