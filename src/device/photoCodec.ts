@@ -5,6 +5,8 @@ import { fitWithin } from '@/domain/geometry';
 import type { Files } from '@/domain/ports/files';
 import type { PhotoCodec } from '@/domain/ports/photos';
 
+import { requireWholePicture } from './savedPicture';
+
 const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
 
 /**
@@ -34,6 +36,7 @@ export function createPhotoCodec(files: Files): PhotoCodec {
         }
         const saved = await image.saveAsync({ format: SAVE_FORMATS[format], compress: quality });
         await files.takeIn(saved.uri, target);
+        await requireWholePicture(files, target, format);
         return { widthPx: saved.width, heightPx: saved.height };
       } finally {
         held.forEach((native) => native.release());
