@@ -2,6 +2,8 @@ import { useMemo } from 'react';
 import { Gesture, type TouchData } from 'react-native-gesture-handler';
 import { ReduceMotion, useSharedValue, withDecay, withTiming } from 'react-native-reanimated';
 
+import { DOUBLE_TAP_MS } from '@/store/tapShield';
+
 import type { Hand, Release } from './hand';
 import type { StagePoint } from './placedPage';
 import type { LiveViewpoint } from './useViewpoint';
@@ -130,6 +132,8 @@ export function useStageGestures(viewpoint: LiveViewpoint, hand: Hand) {
     const doubleTap = Gesture.Tap()
       .enabled(isReading)
       .numberOfTaps(2)
+      // On Android the library would wait 200 ms, which is less than the system does.
+      .maxDelay(DOUBLE_TAP_MS)
       .maxDistance(DOUBLE_TAP_REACH)
       .onStart(({ x, y }) => toggleZoom(x, y));
 
