@@ -6,6 +6,7 @@ import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-hand
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useDragReport } from '@/hooks/scan/useDragReport';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useReorder } from '@/hooks/useReorder';
 import { SPACE } from '@/theme/metrics';
@@ -33,6 +34,7 @@ export function ReorderStrip<Item extends { id: string }>(props: ReorderStripPro
   const viewLength = view?.width ?? 0;
   const pitch = itemSize.width + GAP;
   const isFocused = useIsFocused();
+  const reportDrag = useDragReport();
   const touchedAt = useSharedValue(0);
   const { shownItems, dragged, finger, pickUp, drop, onScrolled } = useReorder({
     items,
@@ -56,8 +58,14 @@ export function ReorderStrip<Item extends { id: string }>(props: ReorderStripPro
         finger.set(x);
         scheduleOnRN(pickUp, touchedAt.get());
       })
-      .onUpdate(({ x }) => finger.set(x))
-      .onEnd((_, isFinished) => scheduleOnRN(drop, finger.get(), isFinished));
+      .onUpdate(({ x }) => {
+        reportDrag(true);
+        finger.set(x);
+      })
+      .onEnd((_, isFinished) => {
+        reportDrag(false);
+        scheduleOnRN(drop, finger.get(), isFinished);
+      });
   const allFit = items.length * pitch + 2 * PADDING <= viewLength;
   const gesture = Gesture.Race(
     dragging().activateAfterLongPress(HOLD_MS),
@@ -85,6 +93,8 @@ export function ReorderStrip<Item extends { id: string }>(props: ReorderStripPro
           scrollEnabled={!allFit}
           showsHorizontalScrollIndicator={false}
           onScroll={({ nativeEvent }) => onScrolled(nativeEvent.contentOffset.x)}
+          onScrollBeginDrag={() => reportDrag(true)}
+          onScrollEndDrag={() => reportDrag(false)}
           scrollEventThrottle={16}
           contentContainerStyle={styles.content}
           renderItem={({ item, index }) => (

@@ -17,7 +17,7 @@ export function usePadGesture(wetInk: WetInk, size: Size, onStroke: (stroke: Str
   const fingerId = useSharedValue(NO_FINGER);
 
   return useMemo(() => {
-    const { beginStroke, extendStroke, lastStroke, letDry } = wetInk;
+    const { beginStroke, extendStroke, lastStroke, wipeStroke, letDry } = wetInk;
     const pad = { widthPt: size.width, heightPt: size.height };
 
     function keepStroke(id: number, points: Stroke) {
@@ -28,12 +28,6 @@ export function usePadGesture(wetInk: WetInk, size: Size, onStroke: (stroke: Str
       'worklet';
       const finger = touches.find(({ id }) => id === fingerId.get());
       return finger && heldOnPage(pad, [finger.x, finger.y]);
-    };
-    const liftWriter = () => {
-      'worklet';
-      if (fingerId.get() === NO_FINGER) return;
-      fingerId.set(NO_FINGER);
-      scheduleOnRN(keepStroke, lastStroke().id, lastStroke().points);
     };
 
     return Gesture.Pan()
@@ -47,8 +41,14 @@ export function usePadGesture(wetInk: WetInk, size: Size, onStroke: (stroke: Str
         if (point) extendStroke(point, LEAST_STEP);
       })
       .onTouchesUp(({ changedTouches }) => {
-        if (writerAmong(changedTouches)) liftWriter();
+        if (!writerAmong(changedTouches)) return;
+        fingerId.set(NO_FINGER);
+        scheduleOnRN(keepStroke, lastStroke().id, lastStroke().points);
       })
-      .onFinalize(() => liftWriter());
+      .onFinalize(() => {
+        // A finger that never lifted was taken by Android, as a Back swipe or a palm is.
+        if (fingerId.get() !== NO_FINGER) wipeStroke(lastStroke().id);
+        fingerId.set(NO_FINGER);
+      });
   }, [wetInk, size, onStroke, fingerId]);
 }

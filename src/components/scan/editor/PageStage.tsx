@@ -10,6 +10,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { ToastBar } from '@/components/ui/ToastBar';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ScanPage } from '@/domain/scan';
+import { useDragReport } from '@/hooks/scan/useDragReport';
 import { usePagePictures } from '@/hooks/scan/useScan';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { MOTION_MS, SHADOW, SPACE } from '@/theme/metrics';
@@ -34,13 +35,21 @@ export function PageStage({ page, onStep, onZoom, onCrop }: PageStageProps) {
   const [room, onLayout] = useLayoutSize();
   const preview = previews[page.filter];
 
+  const reportDrag = useDragReport();
   const pull = useSharedValue(0);
   const pulled = useAnimatedStyle(() => ({ transform: [{ translateX: pull.get() }] }));
   const swipe = Gesture.Pan()
     .activeOffsetX([-SPACE.md, SPACE.md])
-    .onUpdate(({ translationX }) => pull.set(translationX / 2))
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) > SWIPE) scheduleOnRN(onStep, translationX < 0 ? 1 : -1);
+    // Android would follow the last finger alone, and a pinch would turn the page.
+    .averageTouches(true)
+    .onUpdate(({ translationX }) => {
+      reportDrag(true);
+      pull.set(translationX / 2);
+    })
+    .onEnd(({ translationX }, isLifted) => {
+      reportDrag(false);
+      if (isLifted && Math.abs(translationX) > SWIPE)
+        scheduleOnRN(onStep, translationX < 0 ? 1 : -1);
       pull.set(withTiming(0, { duration: MOTION_MS }));
     });
   const tap = Gesture.Tap()
