@@ -16,7 +16,7 @@ import { FilterChips } from './FilterChips';
 import { ItemList } from './ItemList';
 import { LibraryBar } from './LibraryBar';
 import { ListOptions } from './ListOptions';
-import { SelectionBar } from './SelectionBar';
+import { CommandRow } from '@/components/ui/CommandRow';
 import { useItemCommands } from './useItemCommands';
 
 interface LibraryBrowserProps {
@@ -55,7 +55,8 @@ export function LibraryBrowser({ startFolderId, startsSearching = false }: Libra
   function renderSelectionBar(items: LibraryItem[]) {
     const { share, move, star, remove, more } = commandsFor(items);
     return (
-      <SelectionBar
+      <CommandRow
+        label="With the selection"
         commands={[share, move, star, remove, more]}
         canRun={(command) => (command === star ? items.some(isDocument) : items.length > 0)}
       />

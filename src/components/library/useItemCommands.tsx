@@ -59,33 +59,32 @@ export function useItemCommands(onDone: () => void) {
     };
   }
 
-  function menuOf(items: LibraryItem[]): MenuItemProps[][] {
+  function menuOf(items: LibraryItem[]) {
     const { share, move, star, rename, remove } = commandsFor(items);
-    const tools = items.every(isDocument) ? toolsFor(items) : [];
-    return [
-      [
+    const tools = (items.every(isDocument) ? toolsFor(items) : []).map(({ label, icon, open }) => ({
+      label,
+      icon,
+      onPress() {
+        onDone();
+        open();
+      },
+    }));
+    return {
+      commands: [
         share,
         ...(items.length === 1 ? [rename] : []),
         move,
         ...(items.some(isDocument) ? [star] : []),
       ],
-      tools.map(({ label, icon, open }) => ({
-        label,
-        icon,
-        onPress() {
-          onDone();
-          open();
-        },
-      })),
-      [remove],
-    ];
+      groups: [tools, [remove]],
+    };
   }
 
   function render({ what, items }: Asking) {
     const [first] = items;
     switch (what) {
       case 'menu':
-        return <MenuSheet {...headingOf(items)} groups={menuOf(items)} onClose={onClose} />;
+        return <MenuSheet {...headingOf(items)} {...menuOf(items)} onClose={onClose} />;
       case 'share':
         return <ShareItemsSheet items={items} onClose={onClose} />;
       case 'move':

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { headingOf } from '@/components/library/documentLooks';
 import { LIST_FOOT } from '@/components/library/ItemList';
 import { SelectionHeader } from '@/components/library/ModeHeaders';
-import { SelectionBar } from '@/components/library/SelectionBar';
+import { CommandRow } from '@/components/ui/CommandRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
@@ -74,7 +74,8 @@ export function Recycler() {
         {recycled && recycled.items.length > 0 && (
           <View style={styles.content}>
             {selection.ids ? (
-              <SelectionBar
+              <CommandRow
+                label="With the selection"
                 commands={commandsFor(selection.items)}
                 canRun={() => selection.items.length > 0}
               />

@@ -1,20 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import type { MenuItemProps } from '@/components/ui/MenuItem';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/theme/metrics';
 import { BAR_SCALE } from '@/theme/type';
 
-interface SelectionBarProps {
+import { Icon } from './Icon';
+import type { MenuItemProps } from './MenuItem';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface CommandRowProps {
+  label: string;
   commands: MenuItemProps[];
-  canRun(command: MenuItemProps): boolean;
+  canRun?(command: MenuItemProps): boolean;
 }
 
-export function SelectionBar({ commands, canRun }: SelectionBarProps) {
+/** A few commands side by side, each an icon over one word. */
+export function CommandRow({ label, commands, canRun = () => true }: CommandRowProps) {
   return (
-    <View role="toolbar" aria-label="With the selection" style={styles.bar}>
+    <View role="toolbar" aria-label={label} style={styles.bar}>
       {commands.map((command) => {
         const color = command.isDestructive ? 'danger' : 'text';
         return (
