@@ -7,12 +7,12 @@ export const countOf = (count: number, noun: string) => `${count} ${noun}${count
 
 const UNITS = ['B', 'kB', 'MB', 'GB'];
 
-/** In thousands, as Android counts. */
+/** In thousands, as Android counts. No line breaks before the unit. */
 export function formatSize(bytes: number): string {
   let value = bytes;
   let unit = 0;
   for (; value >= 999.5 && unit < UNITS.length - 1; unit++) value /= 1000;
-  return `${value.toFixed(unit >= 2 && value < 99.95 ? 1 : 0)} ${UNITS[unit]}`;
+  return `${value.toFixed(unit >= 2 && value < 99.95 ? 1 : 0)}\u00a0${UNITS[unit]}`;
 }
 
 export function formatDay(time: number, now: number): string {

@@ -94,7 +94,7 @@ test('gallery photos become a PDF, which Compress shrinks once and then leaves a
     await tap(page, 'Compress');
   }
   await compress('Album');
-  await expect(greenCard(page)).toContainText(/Before\d+ kBAfter\d+ kBSaved[3-9]\d%/);
+  await expect(greenCard(page)).toContainText(/Before\d+\skBAfter\d+\skBSaved[3-9]\d%/);
   await compress('Album compressed');
   await expect(control(page, 'It did not get smaller', 'group')).toBeVisible();
   await expect(greenCard(page)).toBeHidden();

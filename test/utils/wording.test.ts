@@ -6,13 +6,13 @@ import { datedName, formatDay, formatSize } from '@/utils/wording';
 const at = (text: string) => new Date(text).getTime();
 
 test.each([
-  [0, '0 B'],
-  [999, '999 B'],
-  [68_400, '68 kB'],
-  [999_700, '1.0 MB'],
-  [12_340_000, '12.3 MB'],
-  [99_990_000, '100 MB'],
-  [2_500_000_000, '2.5 GB'],
+  [0, '0\u00a0B'],
+  [999, '999\u00a0B'],
+  [68_400, '68\u00a0kB'],
+  [999_700, '1.0\u00a0MB'],
+  [12_340_000, '12.3\u00a0MB'],
+  [99_990_000, '100\u00a0MB'],
+  [2_500_000_000, '2.5\u00a0GB'],
 ])('%d bytes read as %s', (bytes, text) => expect(formatSize(bytes)).toBe(text));
 
 test.each([

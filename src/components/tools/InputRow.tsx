@@ -18,13 +18,17 @@ interface InputRowProps {
   action: ReactNode;
 }
 
-export const useInputRowHeight = () =>
-  Math.round((TYPE.rowTitle.lineHeight + TYPE.meta.lineHeight) * useWindowDimensions().fontScale) +
-  SPACE.wide;
+const useFactLines = () => (useIsTypeLarge() ? 2 : 1);
+
+export function useInputRowHeight() {
+  const words = TYPE.rowTitle.lineHeight + useFactLines() * TYPE.meta.lineHeight;
+  return Math.round(words * useWindowDimensions().fontScale) + SPACE.wide;
+}
 
 export function InputRow({ document, moves, action }: InputRowProps) {
   const colors = useColors();
   const isTypeLarge = useIsTypeLarge();
+  const factLines = useFactLines();
   const { name, warning } = document;
   return (
     <View
@@ -41,7 +45,7 @@ export function InputRow({ document, moves, action }: InputRowProps) {
         <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
           {name}
         </Text>
-        <Text variant="meta" color={warning ? 'danger' : 'secondText'} numberOfLines={1}>
+        <Text variant="meta" color={warning ? 'danger' : 'secondText'} numberOfLines={factLines}>
           {warning ?? lengthOf(document)}
         </Text>
       </View>

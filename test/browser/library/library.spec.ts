@@ -19,7 +19,7 @@ test('Import to library', async ({ page }) => {
 
   await importFiles(page, [pdfNamed('Lease', 'lease')], 'Import files');
 
-  await expect(control(page, /^Lease PDF 12 pages · \d+ kB Today/)).toBeVisible();
+  await expect(control(page, /^Lease PDF 12 pages · \d+\skB Today/)).toBeVisible();
 });
 
 test('files are sorted, renamed, starred, moved, found, shared and deleted with one Undo', async ({

@@ -46,7 +46,7 @@ test('each way of erasing says what will go and asks first, and Restore brings a
   await tap(page, 'Delete');
 
   await chooseRetention(page, 7);
-  await expect(page.getByRole('dialog')).toContainText(/1 file \(3 B\).*“Old”/);
+  await expect(page.getByRole('dialog')).toContainText(/1 file \(3\sB\).*“Old”/);
   await tap(page, 'Cancel');
   await expect(control(page, 'Recycler retention 30 days')).toBeVisible();
   await expect(control(page, 'Storage used', 'group')).toContainText('Recycler · 4 files');
