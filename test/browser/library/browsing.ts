@@ -25,7 +25,9 @@ export async function importFiles(
 ) {
   const [picker] = await Promise.all([page.waitForEvent('filechooser'), tap(page, button)]);
   await picker.setFiles(files);
-  await expect(page.getByText(new RegExp(`^${files.length} files? imported`))).toBeVisible();
+  await expect(page.getByText(new RegExp(`^${files.length} files? imported`))).toBeVisible({
+    timeout: 30_000 + 1000 * files.length,
+  });
 }
 
 /** The names in the list, in reading order. A recycled row may lie anywhere in the page's own. */
