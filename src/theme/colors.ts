@@ -13,6 +13,9 @@ const FIXED = {
   clear: 'transparent',
 };
 
+/** Too faint to see. On Android, a gesture hears a touch through any view that has no background. */
+export const TOUCH_STOP = { backgroundColor: '#00000001' };
+
 export const LIGHT = {
   ...FIXED,
   page: '#FFFFFF',

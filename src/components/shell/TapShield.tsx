@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTapShield } from '@/store/tapShield';
+import { TOUCH_STOP } from '@/theme/colors';
 
 export function TapShield() {
   const isUp = useTapShield((state) => state.isUp);
@@ -9,5 +10,5 @@ export function TapShield() {
 
 const styles = StyleSheet.create({
   // With a mouse, the second click would otherwise select the screen's text.
-  shield: { position: 'absolute', inset: 0, userSelect: 'none' },
+  shield: { ...TOUCH_STOP, position: 'absolute', inset: 0, userSelect: 'none' },
 });

@@ -1,6 +1,7 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { noteTap } from '@/store/tapShield';
+import { TOUCH_STOP } from '@/theme/colors';
 import { OPACITY, TOUCH_TARGET } from '@/theme/metrics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -22,6 +23,7 @@ export function Touchable({ role = 'button', style, disabled, onPress, ...rest }
       }}
       style={({ pressed }) => [
         LEAST_SIZE,
+        TOUCH_STOP,
         style,
         pressed && { opacity: OPACITY.pressed },
         disabled && { opacity: OPACITY.disabled },
