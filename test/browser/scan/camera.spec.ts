@@ -99,3 +99,13 @@ test('the camera is asked for only on the capture screen, and starts once it is 
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(control(page, 'Take photo')).toBeEnabled();
 });
+
+test('a camera that never opens says so', async ({ page, context }) => {
+  await context.grantPermissions(['camera']);
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = (wanted) =>
+      wanted?.video === true ? Promise.resolve(new MediaStream()) : new Promise(() => {});
+  });
+  await openCamera(page);
+  await expect(page.getByText('The camera did not start')).toBeVisible();
+});
