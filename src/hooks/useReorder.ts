@@ -14,6 +14,8 @@ interface ReorderOptions<Item> {
   viewLength: number;
   scrollTo(offset: number): void;
   onMove(item: Item, toIndex: number): Promise<void>;
+  /** For an item that was picked up and left in its place. */
+  onPutBack?(index: number): void;
 }
 
 interface Drag<Item> {
@@ -29,7 +31,7 @@ const SCROLL_ZONE = 56;
 
 /** The order of a list while one of its items is dragged. `finger` is measured along the view. */
 export function useReorder<Item extends { id: string }>(options: ReorderOptions<Item>) {
-  const { items, pitch, padding, viewLength, scrollTo, onMove } = options;
+  const { items, pitch, padding, viewLength, scrollTo, onMove, onPutBack } = options;
   const { haptics } = usePorts();
   const finger = useSharedValue(0);
   const scrolled = useRef(0);
@@ -64,7 +66,9 @@ export function useReorder<Item extends { id: string }>(options: ReorderOptions<
   function drop(at: number, isFinished: boolean) {
     const item = held.current;
     const toIndex = slotAt(at);
-    if (!item || !isFinished || items[toIndex].id === item.id) return setDrag(null);
+    setDrag(null);
+    if (!item || !isFinished) return;
+    if (items[toIndex].id === item.id) return onPutBack?.(toIndex);
     haptics.tick();
     setDrag({ item, toIndex, droppedOn: items });
     onMove(item, toIndex).catch((error) => {

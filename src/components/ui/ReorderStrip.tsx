@@ -6,7 +6,7 @@ import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-hand
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useDragReport } from '@/hooks/scan/useDragReport';
+import { useDragReport } from '@/hooks/useDragReport';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useReorder } from '@/hooks/useReorder';
 import { SPACE } from '@/theme/metrics';
@@ -19,6 +19,8 @@ interface ReorderStripProps<Item> {
   currentIndex: number;
   renderItem(item: Item, index: number): ReactElement;
   onMove(item: Item, toIndex: number): Promise<void>;
+  /** A slow press picks its item up, and so never reaches the item's own button. */
+  onSlowPress(index: number): void;
 }
 
 const GAP = SPACE.md;
@@ -28,7 +30,7 @@ const { MOUSE } = PointerType;
 
 /** A sideways list whose items are dragged into order. Where a drag could scroll, it takes a hold. */
 export function ReorderStrip<Item extends { id: string }>(props: ReorderStripProps<Item>) {
-  const { items, itemSize, currentIndex, renderItem, onMove } = props;
+  const { items, itemSize, currentIndex, renderItem, onMove, onSlowPress } = props;
   const list = useRef<FlashListRef<Item>>(null);
   const [view, onLayout] = useLayoutSize();
   const viewLength = view?.width ?? 0;
@@ -42,6 +44,7 @@ export function ReorderStrip<Item extends { id: string }>(props: ReorderStripPro
     padding: PADDING,
     viewLength,
     onMove,
+    onPutBack: onSlowPress,
     scrollTo: (offset) => list.current?.scrollToOffset({ offset, animated: false }),
   });
 

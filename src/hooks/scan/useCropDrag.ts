@@ -5,7 +5,7 @@ import { dragHandle, HANDLE_COUNT, handlePoint } from '@/domain/cropHandles';
 import { type Corners, WHOLE_PHOTO } from '@/domain/geometry';
 import type { Size } from '@/utils/fit';
 
-import { useDragReport } from './useDragReport';
+import { useDragReport } from '../useDragReport';
 
 /** Around the photo. Wider than the strip where Android's Back gesture starts, 40 at most. */
 export const CROP_MARGIN = 44;

@@ -33,6 +33,13 @@ test('a thumbnail is dragged into another place', async ({ page }) => {
   await dragThumbnail(page, 1, 3);
   await expect(page.getByText('Page 3 of 3')).toBeVisible();
 
+  await test.step('a slow press chooses its page', async () => {
+    const second = await centreOf(control(page, /^Page 2,/, 'tab'));
+    await drag(page, second, { ...second, y: second.y + 20 }, 400);
+    await expect(page.getByText('Page 2 of 3')).toBeVisible();
+    await tap(page, 'Next page');
+  });
+
   await test.step('a switch that is set before the move is stored stays on', async () => {
     const letMoveLand = await holdWorkers(page);
     await dragThumbnail(page, 1, 2);

@@ -57,6 +57,7 @@ export function SlideStrip({ editing, deck }: SlideStripProps) {
         }}
         currentIndex={deck.index}
         onMove={move}
+        onSlowPress={select}
         renderItem={(slide, index) => (
           <SlideThumbnail
             editing={editing}

@@ -10,7 +10,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { ToastBar } from '@/components/ui/ToastBar';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ScanPage } from '@/domain/scan';
-import { useDragReport } from '@/hooks/scan/useDragReport';
+import { useDragReport } from '@/hooks/useDragReport';
 import { usePagePictures } from '@/hooks/scan/useScan';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { MOTION_MS, SHADOW, SPACE } from '@/theme/metrics';

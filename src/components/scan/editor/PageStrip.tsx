@@ -55,6 +55,7 @@ export function PageStrip({ pages, currentIndex, isCompact, onSelect, onMove }: 
         currentIndex={currentIndex}
         renderItem={renderPage}
         onMove={onMove}
+        onSlowPress={onSelect}
       />
     </View>
   );

@@ -1,6 +1,6 @@
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useServices } from '../useServices';
+import { useServices } from './useServices';
 
 /**
  * A worklet that tells the darkroom whether a drag goes on. `AppShell` hears other touches, but
