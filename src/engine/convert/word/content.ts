@@ -21,10 +21,17 @@ export interface Float {
 /** A place in the text whose page must be known. */
 export interface Reference {
   kind: 'reference';
-  /** The same in every pass over a document. */
-  index: number;
+  /** A bookmark's name, or else a count. The same in every pass over a document. */
+  key: string | number;
   footnote?: SetBlock[];
+  /** Changes a field's text, where nothing but its own paragraph has to be set again. */
+  reword?(text: string): void;
 }
+
+/** The page of each reference, by its key. */
+export type Landings = ReadonlyMap<Reference['key'], PageFacts>;
+
+export const hasFootnote = ({ footnote }: Reference) => footnote !== undefined;
 
 /** What travels with a place in a paragraph's text. */
 export type Mark =
@@ -103,4 +110,5 @@ export interface PageFacts {
   numberFormat: string;
   count: number;
   countInSection: number;
+  landings: Landings;
 }

@@ -7,14 +7,16 @@ import { cutXml } from '../../office/xml/cut';
 import { damagedError, parseXml } from '../../office/xml/syntax';
 import { child } from '../../office/xml/tree';
 import type { Typesetter } from '../../typeset/typesetter';
-import type { PageFacts } from './content';
 import { createPageDrawer } from './pages/drawPages';
 import { createHeaders } from './pages/headers';
 import { paginate } from './pages/paginate';
 import { createStory } from './set/createStory';
-import { createPagedText } from './set/pageFields';
+import { createPagedText } from './set/pagedText';
 import { setBody } from './set/setBody';
 import { onGround } from './set/story';
+
+// Page numbers in the text are known only after a pass, and a longer one can move the pages again.
+const MOST_PASSES = 4;
 
 /** `onShare` is told how much of the text has been set. Draw the pages in their order. */
 export async function layOutDocument(
@@ -33,22 +35,18 @@ export async function layOutDocument(
   const story = onGround(await createStory(context, typesetter, task), background);
   const headersOf = createHeaders(story);
 
-  const layOut = async (known: Map<number, PageFacts>, report: typeof onShare) => {
-    const { paged, isRightFor } = createPagedText(known);
-    const pages = await paginate(
-      await setBody(body.pieces, story, paged, report),
-      headersOf,
-      story,
-    );
-    const found = new Map(
-      pages.flatMap(({ references, facts }) =>
-        references.map(({ index }) => [index, facts] as const),
-      ),
-    );
-    return { pages, found, isRight: isRightFor(found) };
-  };
-  // Page numbers in the body, and footnotes numbered by the page, need a second pass.
-  const first = await layOut(new Map(), onShare);
-  const { pages } = first.isRight ? first : await layOut(first.found, () => {});
+  let text = createPagedText();
+  let sections = await setBody(body.pieces, story, text.paged, onShare);
+  let pages = await paginate(sections, headersOf, story);
+  for (let pass = 1; pass < MOST_PASSES; pass++) {
+    const { landings } = pages[0].facts;
+    const state = await text.correct(landings, task);
+    if (state === 'right') break;
+    if (state === 'stale') {
+      text = createPagedText(landings);
+      sections = await setBody(body.pieces, story, text.paged, () => {});
+    }
+    pages = await paginate(sections, headersOf, story);
+  }
   return { pages, drawPage: createPageDrawer(headersOf, story, background) };
 }

@@ -1,4 +1,4 @@
-import type { Float, Reference, SetParagraph } from '../content';
+import { type Float, hasFootnote, type Reference, type SetParagraph } from '../content';
 import { borderRoomOf, drawParagraph } from './drawParagraph';
 import { type Anchor, drawFloat, fallsOff, placeFloat } from './floats';
 import { lineAt, type TextLine } from './lines';
@@ -39,7 +39,7 @@ function fitLines(paragraph: SetParagraph, start: number, topPt: number, region:
   for (let line = lineAt(paragraph, start, topPt, region); ;) {
     const own = referencesIn([line]);
     let neededPt = footnotesPt;
-    if (own.length > 0 && region.footnotesPt) {
+    if (own.some(hasFootnote) && region.footnotesPt) {
       references = references.concat(own);
       neededPt = region.footnotesPt(references, false);
       footnotesPt = region.footnotesPt(references, true);

@@ -25,7 +25,7 @@ export function createHeaders(base: Story) {
     let isPaged = false;
     const paged: PagedText = (word) => {
       isPaged = true;
-      return { text: word(facts) };
+      return { text: word(facts, facts?.landings) };
     };
     const blocks = await orElse(null, async () => {
       const drawing = await inPart(base.drawing, base.drawing.relationships.get(id)!.target);

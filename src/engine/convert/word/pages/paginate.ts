@@ -12,7 +12,6 @@ import type { Headers, PageKind } from './headers';
 export interface Page extends PageKind {
   facts: PageFacts;
   draw: Draw;
-  references: Reference[];
 }
 
 // However tall its header and footer are, this share of the room between the margins is the body's.
@@ -58,6 +57,7 @@ export async function paginate(
 ): Promise<Page[]> {
   const pages: Page[] = [];
   const counts = new Map<Section, number>();
+  const landings = new Map<Reference['key'], PageFacts>();
   let position: Position = { section: 0, cursor: START, carried: [] };
   let [number, lastSection] = [0, -1];
 
@@ -90,8 +90,10 @@ export async function paginate(
       numberFormat: section.pageNumberFormat,
       count: 0,
       countInSection: 0,
+      landings,
     };
-    pages.push({ ...kind, facts, draw: body.draw, references: body.references });
+    pages.push({ ...kind, facts, draw: body.draw });
+    for (const { key } of body.references) if (!landings.has(key)) landings.set(key, facts);
     counts.set(section, (counts.get(section) ?? 0) + 1);
     ({ lastSection } = body);
     if (lastSection > position.section)

@@ -25,6 +25,7 @@ export async function createStory(
     place: 'aside',
     gridPitchPt: 0,
     fields: [],
+    looseBookmarks: [],
     labelOf: createListCounter(context.numbering),
     paged: (word) => ({ text: word() }),
     autoColor: BLACK,

@@ -42,7 +42,7 @@ export function createNoteBook(base: Story): NoteBook {
 
   return {
     endnotes,
-    async cite({ note: kind, id, hasOwnMark }, { section, paged }) {
+    async cite({ note: kind, id, hasOwnMark }, { section, paged, onBookmark }) {
       const { byId, drawing, counts } = await open(kind);
       const {
         format = USUAL_FORMATS[kind],
@@ -61,7 +61,14 @@ export function createNoteBook(base: Story): NoteBook {
       });
       const source = byId.get(id)?.element();
       if (!source) parts.noteDamage();
-      const story = asideOf(base, { drawing, section, labelOf, noteLabel: text });
+      const story = asideOf(base, {
+        drawing,
+        section,
+        labelOf,
+        paged,
+        noteLabel: text,
+        onBookmark: kind === 'footnote' ? onBookmark : undefined,
+      });
       const blocks = source ? await story.setWhole(source, story) : [];
       if (kind === 'endnote') endnotes.push(...blocks);
       else if (tag && blocks.length > 0) tag.footnote = blocks;

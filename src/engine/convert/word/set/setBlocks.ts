@@ -1,8 +1,9 @@
 import { orElse } from '../../../office/drawingMl/orElse';
-import { blockElementsOf, readParagraph } from '../../../office/word/blocks';
+import { readParagraph } from '../../../office/word/blocks';
 import { element } from '../../../office/xml/build';
-import type { XmlElement } from '../../../office/xml/tree';
+import { attribute, type XmlElement } from '../../../office/xml/tree';
 import type { SetBlock } from '../content';
+import { blocksAndBookmarksOf } from './bookmarks';
 import { settleNeighbours } from './neighbours';
 import { setParagraph } from './setParagraph';
 import { setTable } from './setTable';
@@ -22,7 +23,11 @@ function standIn(things: string, story: Story) {
 
 /** Adds the blocks of an element, before their neighbours are known. */
 export async function setBlocks(holder: XmlElement, story: Story, blocks: SetBlock[]) {
-  for (const source of blockElementsOf(holder)) {
+  for (const source of blocksAndBookmarksOf(holder)) {
+    if (source.tag === 'bookmarkStart') {
+      story.looseBookmarks.push(attribute(source, 'name') ?? '');
+      continue;
+    }
     await story.drawing.task.checkpoint();
     const set =
       source.tag === 'altChunk'

@@ -1,19 +1,19 @@
-import { blockElementsOf } from '../../../office/word/blocks';
 import { readSection, type Section } from '../../../office/word/format/section';
 import { createListCounter } from '../../../office/word/listCounter';
 import { descend, type XmlElement } from '../../../office/xml/tree';
 import type { SetBlock, SetSection } from '../content';
+import { blocksAndBookmarksOf } from './bookmarks';
 import { settleNeighbours } from './neighbours';
 import { createNoteBook } from './noteBook';
 import { createPieceParser, type PieceParser } from './pieceParser';
 import { setBlocks } from './setBlocks';
 import type { PagedText, Story } from './story';
 
-/** A piece's paragraphs and tables, with each section's properties after its last one. */
+/** A piece's paragraphs, tables and bookmarks, with each section's properties after its last one. */
 const elementsOf = (root: XmlElement) =>
   root.tag === 'sectPr'
     ? [root]
-    : blockElementsOf(root).flatMap((block) =>
+    : blocksAndBookmarksOf(root).flatMap((block) =>
         [block].concat(descend(block, 'pPr', 'sectPr') ?? []),
       );
 
@@ -52,6 +52,7 @@ export async function setBody(
     paged,
     noteBook,
     fields: [],
+    looseBookmarks: [],
     labelOf: createListCounter(base.context.numbering),
   };
   const parse = createPieceParser(base.drawing.task);

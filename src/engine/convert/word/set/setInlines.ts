@@ -1,9 +1,10 @@
-import type { Field, Inline, Paragraph } from '../../../office/word/model';
+import type { Inline, Paragraph } from '../../../office/word/model';
 import { attribute } from '../../../office/xml/tree';
 import type { Inline as SetInline } from '../../../typeset/types';
-import type { Break, Float, Mark } from '../content';
+import type { Break, Float, Mark, Reference } from '../content';
 import { setEquations } from '../equation/setEquations';
-import { isPageField, textOfPageField } from './pageFields';
+import { keyOfBookmark } from './bookmarks';
+import { type PageField, pageFieldsIn, type Text, wordingOf } from './pageFields';
 import { checkBox, setObjects } from './setObjects';
 import { spansOf } from './spans';
 import { noteTrackedChanges, type Story } from './story';
@@ -12,6 +13,8 @@ import { noteTrackedChanges, type Story } from './story';
 export interface Passage {
   inlines: SetInline<Mark>[];
   floats: Float[];
+  /** `reword` puts other text in the field's place among the inlines. */
+  fields: { tag: Reference; reword(text: string): void }[];
   endsWith?: Break;
 }
 
@@ -19,7 +22,7 @@ const CHANGE: Mark = { kind: 'change' };
 const LOOSE_SPACE = /^[ \t\r\n]+|[ \t\r\n]+$/g;
 
 /** As Word reads a `w:t`: line ends are spaces, and those at its ends count only if it says so. */
-function shownText({ text, source }: Inline & { kind: 'text' }): string {
+function shownText({ text, source }: Text): string {
   const isLoose = source.tag === 't' && attribute(source, 'xml:space') !== 'preserve';
   const trimmed = isLoose && text !== text.trim() ? text.replace(LOOSE_SPACE, '') : text;
   return trimmed.includes('\n') || trimmed.includes('\r')
@@ -28,34 +31,48 @@ function shownText({ text, source }: Inline & { kind: 'text' }): string {
 }
 
 export async function setInlines(paragraph: Paragraph, story: Story): Promise<Passage[]> {
-  let passage: Passage = { inlines: [], floats: [] };
+  let passage: Passage = { inlines: [], floats: [], fields: [] };
   const passages = [passage];
-  let lastField: Field | undefined;
-  const add = (text: string, inline: Inline, tag?: Mark) =>
+  const pageFields = pageFieldsIn(paragraph);
+  const bare = { format: paragraph.baseFormat };
+  const add = (text: string, inline: Inline | typeof bare, tag?: Mark) =>
     passage.inlines.push(...spansOf(text, inline, story, tag));
+  const onBookmark =
+    story.onBookmark ??
+    ((name: string) => add('', bare, { kind: 'reference', key: keyOfBookmark(name) }));
 
-  function addText(inline: Inline & { kind: 'text' }) {
-    const {
-      field,
-      format: { border },
-    } = inline;
-    if (!field || !isPageField(field)) {
-      const text = shownText(inline);
-      // Word by word, so that each line finds its share of the box.
-      if (border?.widthPt)
-        text.match(/\S+\s*|\s+/g)?.forEach((word) => add(word, inline, { kind: 'boxed', border }));
-      else add(text, inline);
-    } else if (field !== lastField) {
-      const { text, tag } = story.paged((page) =>
-        page ? textOfPageField(field, page) : inline.text,
-      );
-      add(text, inline, tag);
+  function addBookmark(name: string) {
+    add('', bare, { kind: 'anchor', name });
+    onBookmark(name);
+  }
+
+  function addPageField(field: PageField, inline: Text) {
+    const { text, tag } = story.paged(wordingOf(field, field.stored.map(shownText).join('')));
+    const { inlines, fields } = passage;
+    let spans = spansOf(text, inline, story, tag);
+    inlines.push(...spans);
+    function reword(other: string) {
+      const old = spans;
+      spans = spansOf(other, inline, story, tag);
+      inlines.splice(inlines.indexOf(old[0]), old.length, ...spans);
     }
-    lastField = field;
+    if (tag) fields.push({ tag, reword });
+  }
+
+  function addText(inline: Text) {
+    const field = pageFields?.get(inline);
+    if (field?.stored[0] === inline) addPageField(field, inline);
+    if (field) return;
+    const text = shownText(inline);
+    const { border } = inline.format;
+    // Word by word, so that each line finds its share of the box.
+    if (border?.widthPt)
+      text.match(/\S+\s*|\s+/g)?.forEach((word) => add(word, inline, { kind: 'boxed', border }));
+    else add(text, inline);
   }
 
   async function addObjects(inline: Inline) {
-    for (const object of await setObjects(inline, paragraph.format, story)) {
+    for (const object of await setObjects(inline, paragraph.format, { ...story, onBookmark })) {
       if ('floating' in object) {
         passage.floats.push(object);
         add('', inline, { kind: 'float', float: object });
@@ -63,6 +80,7 @@ export async function setInlines(paragraph: Paragraph, story: Story): Promise<Pa
     }
   }
 
+  story.looseBookmarks.splice(0).forEach(addBookmark);
   for (const inline of paragraph.inlines) {
     if (inline.format.isHidden) continue;
     if (inline.change) {
@@ -81,7 +99,7 @@ export async function setInlines(paragraph: Paragraph, story: Story): Promise<Pa
           add('\n', inline, inline.clearsFloats ? { kind: 'clear' } : undefined);
         else if (story.place === 'body') {
           passage.endsWith = { kind: 'break', to: inline.type };
-          passages.push((passage = { inlines: [], floats: [] }));
+          passages.push((passage = { inlines: [], floats: [], fields: [] }));
         }
         break;
       case 'object':
@@ -91,7 +109,7 @@ export async function setInlines(paragraph: Paragraph, story: Story): Promise<Pa
         passage.inlines.push(...setEquations(inline.source, inline.format, story));
         break;
       case 'noteReference': {
-        const mark = await story.noteBook?.cite(inline, story);
+        const mark = await story.noteBook?.cite(inline, { ...story, onBookmark });
         if (mark) add(mark.text, inline, mark.tag);
         break;
       }
@@ -107,7 +125,7 @@ export async function setInlines(paragraph: Paragraph, story: Story): Promise<Pa
         story.drawing.typesetter.notes.leftOut('comments');
         break;
       case 'bookmark':
-        add('', inline, { kind: 'anchor', name: inline.name });
+        addBookmark(inline.name);
     }
   }
   return passages;

@@ -18,6 +18,18 @@ const shows = (inline: Inline<Mark>) => !('text' in inline) || inline.text !== '
 
 const isBlank = ({ inlines, floats }: Passage) => floats.length === 0 && !inlines.some(shows);
 
+const bookmarksIn = ({ inlines }: Passage) =>
+  inlines.flatMap(({ tag }) => (tag?.kind === 'anchor' ? tag.name : []));
+
+function allowRewording({ fields }: Passage, setAgain: () => void) {
+  for (const { tag, reword } of fields) {
+    tag.reword = (text) => {
+      reword(text);
+      setAgain();
+    };
+  }
+}
+
 function tabStopsOf({ format, inlines }: Paragraph, story: Story): TabStop[] {
   const { widthPt } = story.section.columns[0];
   const ownStops = inlines
@@ -117,14 +129,13 @@ export async function setParagraph(paragraph: Paragraph, outer: Story): Promise<
     const isEmpty = isBlank(passage);
     if (!isEmpty || (hasBareMark && !passage.endsWith)) {
       if (passage.inlines.some(needsShaping)) await typesetter.shapeAhead(passage.inlines, task);
-      blocks.push({
+      const lead = isFirst ? label.spans : [];
+      const typeset = () => typesetter.paragraph([...lead, ...passage.inlines], options);
+      const block: SetParagraph = {
         kind: 'paragraph',
         styleId: paragraph.styleId,
         format: formatIn(paragraph, story, isFirst ? format.firstLinePt - label.leadPt : 0),
-        text: typesetter.paragraph(
-          isFirst ? [...label.spans, ...passage.inlines] : passage.inlines,
-          options,
-        ),
+        text: typeset(),
         isEmpty,
         floats: passage.floats,
         gridPitchPt: format.snapsToGrid ? story.gridPitchPt : 0,
@@ -132,12 +143,16 @@ export async function setParagraph(paragraph: Paragraph, outer: Story): Promise<
         joinsNext: false,
         stretchesBrokenLines: settings.stretchesBrokenLines,
         heading: isFirst && story.place === 'body' ? headingOf(paragraph, label.text) : undefined,
-      });
+      };
+      // Tables, frames, notes and text boxes keep measures of their text.
+      if (story.place === 'body' && !format.frame && !isEmpty)
+        allowRewording(passage, () => (block.text = typeset()));
+      blocks.push(block);
       isFirst = false;
-    } else {
+    } else if (passage.endsWith) {
       // Its bookmarks must still lead somewhere.
-      passages[passages.indexOf(passage) + 1]?.inlines.unshift(...passage.inlines);
-    }
+      passages[passages.indexOf(passage) + 1].inlines.unshift(...passage.inlines);
+    } else if (!paragraph.sectionEnd) story.looseBookmarks.push(...bookmarksIn(passage));
     if (passage.endsWith) blocks.push(passage.endsWith);
   }
   return blocks;

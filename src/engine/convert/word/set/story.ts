@@ -7,12 +7,14 @@ import type { Section } from '../../../office/word/format/section';
 import type { createListCounter } from '../../../office/word/listCounter';
 import type { TextProperties } from '../../../office/word/styles';
 import type { XmlElement } from '../../../office/xml/tree';
-import type { PageFacts, Reference, SetBlock } from '../content';
+import type { Landings, PageFacts, Reference, SetBlock } from '../content';
 import type { NoteBook } from './noteBook';
 import type { TextStyles } from './textStyles';
 
-/** Text that depends on its page. `word` is asked without one until the page is known. */
-export type PagedText = (word: (page?: PageFacts) => string) => { text: string; tag?: Reference };
+/** Text that depends on its own page or a bookmark's. It is asked with neither until they are known. */
+export type Wording = (page?: PageFacts, landings?: Landings) => string;
+
+export type PagedText = (word: Wording) => { text: string; tag?: Reference };
 
 /** Word's name for one run of text from start to end: the body, a header, a note or a text box. */
 export interface Story {
@@ -26,6 +28,10 @@ export interface Story {
   place: 'body' | 'cell' | 'aside';
   gridPitchPt: number;
   fields: OpenField[];
+  /** Those that wait for the next paragraph. */
+  looseBookmarks: string[];
+  /** Inside a text box or a footnote, whose bookmarks count as on the page that it belongs to. */
+  onBookmark?(name: string): void;
   labelOf: ReturnType<typeof createListCounter>;
   paged: PagedText;
   /** For text that has no colour of its own. */
@@ -54,6 +60,7 @@ export const asideOf = (story: Story, changes: Partial<Story> = {}): Story => ({
   place: 'aside',
   gridPitchPt: 0,
   fields: [],
+  looseBookmarks: [],
   autoColor: BLACK,
   cell: undefined,
   noteBook: undefined,

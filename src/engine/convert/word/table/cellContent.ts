@@ -1,4 +1,4 @@
-import type { SetCell } from '../content';
+import { hasFootnote, type SetCell } from '../content';
 import { wrapsText } from '../flow/obstacles';
 import { bottomWithSpace, openRegion } from '../flow/region';
 import type { Cursor, Flow, Flowed, FootnoteMeasure } from '../flow/types';
@@ -26,7 +26,7 @@ export function fillCell(cell: SetCell, flow: Flow, room: CellRoom): CellContent
     [];
   const known = earlier.find(({ room: tried, content }) => {
     if (tried.heightPt === heightPt && tried.mustAdvance === mustAdvance) return true;
-    return !content.rest && content.heightPt <= heightPt && content.references.length === 0;
+    return !content.rest && content.heightPt <= heightPt && !content.references.some(hasFootnote);
   });
   if (known) return known.content;
 

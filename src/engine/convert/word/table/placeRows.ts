@@ -1,4 +1,4 @@
-import type { Reference, SetCell, SetRow, SetTable } from '../content';
+import { hasFootnote, type Reference, type SetCell, type SetRow, type SetTable } from '../content';
 import { type Cursor, type Flow, type Region, SLACK_PT, START } from '../flow/types';
 import { type CellContent, fillCell } from './cellContent';
 import { contentWidthsOf } from './columns';
@@ -72,7 +72,8 @@ export function createRowStack(
       mustAdvance,
       footnotesPt:
         measure &&
-        ((own, isWhole) => (own.length > 0 ? measure(above.concat(own), isWhole) - abovePt : 0)),
+        ((own, isWhole) =>
+          own.some(hasFootnote) ? measure(above.concat(own), isWhole) - abovePt : 0),
     });
   }
 
