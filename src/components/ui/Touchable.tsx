@@ -16,7 +16,8 @@ export function Touchable({ role = 'button', style, disabled, onPress, ...rest }
   return (
     <Pressable
       role={role}
-      disabled={disabled}
+      // Android enables a view again only for a plain false.
+      disabled={disabled ?? false}
       onPress={() => {
         noteTap();
         onPress();
