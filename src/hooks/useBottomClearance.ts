@@ -4,10 +4,14 @@ import { create } from 'zustand';
 
 // Kept for the whole app, as a sheet that opens over a raised keyboard would get no event.
 const useKeyboard = create(() => ({ height: 0 }));
+export const forgetKeyboard = () => useKeyboard.setState({ height: 0 });
+
 Keyboard.addListener('keyboardDidShow', ({ endCoordinates: { height } }) =>
   useKeyboard.setState({ height }),
 );
-Keyboard.addListener('keyboardDidHide', () => useKeyboard.setState({ height: 0 }));
+Keyboard.addListener('keyboardDidHide', forgetKeyboard);
+
+export const useIsKeyboardUp = () => useKeyboard(({ height }) => height > 0);
 
 /**
  * How much of the window's foot the system covers. An edge-to-edge window is not resized for the

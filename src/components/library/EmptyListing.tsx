@@ -4,6 +4,7 @@ import type { LibraryFilter } from '@/domain/listing';
 import { quoted } from '@/hooks/library/itemWording';
 import type { ShownListing } from '@/hooks/library/useListing';
 import { openCamera } from '@/hooks/navigation';
+import { useIsKeyboardUp } from '@/hooks/useBottomClearance';
 
 const PLURALS: Record<LibraryFilter, string> = {
   all: 'files or folders',
@@ -22,6 +23,7 @@ interface EmptyListingProps {
 
 export function EmptyListing({ listing, onImport, onShowAll }: EmptyListingProps) {
   const { filter = 'all', search = '' } = listing.query;
+  const isKeyboardUp = useIsKeyboardUp();
   const isInFolder = listing.trail.length > 0;
   const noneOfKind = `No ${PLURALS[filter]} ${isInFolder ? 'in this folder' : 'yet'}`;
   const importButton = <Button label="Import files" icon="download-outline" onPress={onImport} />;
@@ -31,6 +33,7 @@ export function EmptyListing({ listing, onImport, onShowAll }: EmptyListingProps
       <EmptyState
         icon="search"
         title="Nothing found"
+        isUnderKeyboard={isKeyboardUp}
         hint={`No ${PLURALS[filter]} have ${quoted(search.trim())} in their name or text. The words of a scan are found once OCR has read them.`}
       >
         {filter !== 'all' && <Button label="Search all files" look="tinted" onPress={onShowAll} />}

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ImportProgress } from '@/components/imports/ImportProgress';
 import { ShareProgress } from '@/components/library/ShareProgress';
 import { useAppFonts } from '@/hooks/useAppFonts';
+import { forgetKeyboard } from '@/hooks/useBottomClearance';
 import { useChosenPalette } from '@/hooks/useChosenPalette';
 import { useInterruptedPick } from '@/hooks/useInterruptedPick';
 import { usePorts } from '@/hooks/usePorts';
@@ -27,6 +28,8 @@ export function AppShell({ children }: { children: ReactNode }) {
   const isReady = useAppFonts() && (start.stage === 'open' || start.stage === 'failed');
 
   useEffect(() => void startUp(ports), [ports]);
+  // When Android builds the screens again, it does not say that the old ones' keyboard has gone.
+  useEffect(() => forgetKeyboard, []);
   useEffect(() => {
     if (isReady) hideSplash();
   }, [isReady]);

@@ -13,16 +13,22 @@ interface EmptyStateProps {
   accent?: Accent;
   title?: string;
   hint: string;
+  /** The keyboard covers its lower part, so the words stand at the top, without the picture. */
+  isUnderKeyboard?: boolean;
   /** The buttons that lead on. */
   children?: ReactNode;
 }
 
 /** Says why there is nothing to show, and what to do next. */
-export function EmptyState({ icon, accent = 'blue', title, hint, children }: EmptyStateProps) {
+export function EmptyState(props: EmptyStateProps) {
+  const { icon, accent = 'blue', title, hint, isUnderKeyboard, children } = props;
   const isTypeLarge = useIsTypeLarge();
   return (
-    <ScrollView contentContainerStyle={styles.state}>
-      {!isTypeLarge && (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.state, isUnderKeyboard && styles.fromTop]}
+    >
+      {!isTypeLarge && !isUnderKeyboard && (
         <View style={[styles.disc, { backgroundColor: tintOf(accent) }]}>
           <Icon name={icon} accent={accent} size={48} />
         </View>
@@ -49,6 +55,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xxl,
     paddingHorizontal: SPACE.wide,
   },
+  fromTop: { justifyContent: 'flex-start' },
   disc: {
     width: 100,
     height: 100,
