@@ -6,6 +6,26 @@ const rules = require('./dev/lint/rules');
 const APP = ['index.ts', 'app/**', 'src/**'];
 const SHIPPED = [...APP, 'pdf-host/**'];
 
+const has = (attribute) => `:has(> JSXAttribute[name.name="${attribute}"])`;
+
+/** Props that a browser honours and Android passes over. */
+const LOST_ON_ANDROID = [
+  {
+    selector: `JSXOpeningElement[name.name="View"]${has('aria-live')}:not(${has('collapsable')})`,
+    message: 'Android flattens this view, and then announces nothing. Set collapsable={false}.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(ActivityIndicator|ScrollView)$/] > JSXAttribute[name.name="aria-label"]',
+    message: 'On Android this component ignores aria-label. Use accessibilityLabel.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name="Pressable"] > JSXAttribute[name.name="disabled"]:not([value.expression.right.raw="false"])',
+    message: 'Android leaves a view disabled when this turns undefined. End it with `?? false`.',
+  },
+];
+
 module.exports = defineConfig([
   { ignores: ['android', 'build', 'out', '**/dist', '**/.expo', 'dev/public/generated'] },
   expoConfig,
@@ -36,6 +56,7 @@ module.exports = defineConfig([
       'deckle/no-disk-cache': 'error',
       'deckle/no-platform': 'error',
       'deckle/runs-on-hermes': 'error',
+      'no-restricted-syntax': ['error', ...LOST_ON_ANDROID],
     },
   },
   {

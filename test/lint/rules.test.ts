@@ -4,7 +4,8 @@ import { join } from 'node:path';
 import { ESLint } from 'eslint';
 import { describe, expect, test } from 'vitest';
 
-const OUR_RULES = /^(deckle\/|no-console|no-eval|no-new-func|@typescript-eslint\/no-explicit-any)/;
+const OUR_RULES =
+  /^(deckle\/|no-console|no-eval|no-new-func|no-restricted-syntax|@typescript-eslint\/no-explicit-any)/;
 const eslint = new ESLint({ ruleFilter: ({ ruleId }) => OUR_RULES.test(ruleId) });
 
 async function rulesBrokenBy(filePath: string, code: string) {
@@ -106,6 +107,13 @@ const REFUSED: Record<string, Example[]> = {
     `import { Image } from 'expo-image'; <Image source={uri} />;`,
     `import { Image } from 'expo-image'; <Image source={uri} cachePolicy="memory-disk" />;`,
   ),
+  'no-restricted-syntax': within(
+    'src/components/A.tsx',
+    `<View aria-live="polite" />;`,
+    `<ScrollView aria-label="Sheets" />;`,
+    `<ActivityIndicator aria-label="Opening" />;`,
+    `<Pressable disabled={isLocked || isBusy} />;`,
+  ),
   'no-console': within('src/services/a.ts', `console.warn(name);`),
   'no-eval': within('pdf-host/a.ts', `eval(text);`),
   '@typescript-eslint/no-explicit-any': within('src/services/a.ts', `let row: any;`),
@@ -118,6 +126,8 @@ const ALLOWED: Example[] = [
   ['src/components/A.tsx', `const icon = require('../../assets/icon.png');`],
   ['src/components/A.tsx', `import { Image } from 'expo-image'; <Image cachePolicy="memory" />;`],
   ['src/components/A.tsx', `const style = { backgroundColor: 'transparent' };`],
+  ['src/components/A.tsx', `<View collapsable={false} aria-live="polite" />;`],
+  ['src/components/A.tsx', `<Pressable disabled={isBusy ?? false} />;`],
   ['src/services/a.ts', `function open() {} open(); Object.values(pages).map(sizeOf);`],
   ['src/engine/a.ts', `import type { SkImage } from '@shopify/react-native-skia';`],
   ['src/engine/a.ts', `const main = 'http://schemas.openxmlformats.org/drawingml/2006/main';`],

@@ -22,7 +22,7 @@ interface GreenCardProps {
 export function GreenCard({ name, detail, figures, notes, onDismiss, children }: GreenCardProps) {
   const colors = useColors();
   return (
-    <View role="group" aria-label={`${name} is ready`} aria-live="polite">
+    <View collapsable={false} role="group" aria-label={`${name} is ready`} aria-live="polite">
       <LinearGradient
         colors={[colors.successFill, colors.successFillEnd]}
         start={[0, 0]}

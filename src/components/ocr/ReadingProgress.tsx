@@ -25,7 +25,7 @@ export function ReadingProgress({ card }: { card: JobCard }) {
   return (
     <ScrollView contentContainerStyle={styles.stage}>
       <View style={styles.column}>
-        <ActivityIndicator aria-label="Reading" size="large" color={colors.primary} />
+        <ActivityIndicator accessibilityLabel="Reading" size="large" color={colors.primary} />
         <Text role="status" aria-live="polite" variant="title" isCentered>
           {progress?.total === 1 ? 'Reading the text' : describeProgress(card, progress)}
         </Text>

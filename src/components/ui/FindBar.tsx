@@ -66,7 +66,12 @@ export function FindBar(props: FindBarProps) {
         </View>
       </View>
       <View style={styles.line}>
-        <View role="status" aria-live="polite" style={[styles.grown, styles.status]}>
+        <View
+          collapsable={false}
+          role="status"
+          aria-live="polite"
+          style={[styles.grown, styles.status]}
+        >
           {headline ? (
             <Text variant="strong" maxFontSizeMultiplier={BAR_SCALE}>
               {headline}

@@ -6,7 +6,12 @@ import { useColors } from '@/theme/palette';
 export function Spinner({ label }: { label: string }) {
   const colors = useColors();
   return (
-    <ActivityIndicator aria-label={label} size="large" color={colors.primary} style={styles.fill} />
+    <ActivityIndicator
+      accessibilityLabel={label}
+      size="large"
+      color={colors.primary}
+      style={styles.fill}
+    />
   );
 }
 

@@ -15,6 +15,8 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...r
   return (
     <NativeText
       maxFontSizeMultiplier={largestScaleOf(variant)}
+      // On Android, only a View passes `aria-live` on.
+      accessibilityLiveRegion={rest['aria-live'] === 'off' ? 'none' : rest['aria-live']}
       style={[
         TYPE[variant],
         { color: colors[color] },

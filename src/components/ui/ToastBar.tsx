@@ -37,6 +37,7 @@ export function ToastBar({ bottom = SPACE.md, isLasting }: ToastBarProps) {
   const { text, action } = toast;
   return (
     <View
+      collapsable={false}
       role="status"
       aria-live="polite"
       style={[styles.bar, { bottom, backgroundColor: colors.toast }, !action && styles.passing]}

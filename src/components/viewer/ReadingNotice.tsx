@@ -11,7 +11,7 @@ import { SOLID_PILL } from './PageIndicator';
 export function ReadingNotice({ texts }: { texts: PageTexts }) {
   const pageIndex = useStore(texts.store, ({ beingRead }) => beingRead.at(0));
   return (
-    <View aria-live="polite" style={styles.notice}>
+    <View collapsable={false} aria-live="polite" style={styles.notice}>
       {pageIndex !== undefined && (
         <Pill
           text={`Reading scanned page ${pageIndex + 1}…`}

@@ -29,7 +29,7 @@ export function CellChoices({ desk, facts, choices }: CellChoicesProps) {
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label="Choices for this cell"
+      accessibilityLabel="Choices for this cell"
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.chips}

@@ -55,7 +55,7 @@ export function QuickKeys({ typing, hasNumberPad, onSwitchPad }: QuickKeysProps)
     <ScrollView
       horizontal
       role="toolbar"
-      aria-label="Formula keys"
+      accessibilityLabel="Formula keys"
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.keys}

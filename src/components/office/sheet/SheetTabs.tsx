@@ -30,7 +30,7 @@ export const SheetTabs = memo(function SheetTabs({ tabs, current, onChoose }: Sh
       ref={scroller}
       horizontal
       role="tablist"
-      aria-label="Sheets"
+      accessibilityLabel="Sheets"
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
     >

@@ -32,7 +32,7 @@ export function ToolHint({ markup }: { markup: Markup }) {
   const tool = useStore(markup.store, (state) => state.tool);
   const isInTheWay = useStore(markup.store, (state) => state.selectedId !== null);
   return (
-    <View aria-live="polite" style={[styles.hint, isInTheWay && styles.hidden]}>
+    <View collapsable={false} aria-live="polite" style={[styles.hint, isInTheWay && styles.hidden]}>
       {tool !== 'select' && <Hint key={tool} text={HINTS[tool]} />}
     </View>
   );
