@@ -2,8 +2,8 @@ import type { JSZipStreamHelper } from 'jszip';
 
 import type { Task } from '@/domain/task';
 
-// JSZip takes 16 KB in each tick, which is a few milliseconds without a JIT.
-const TICKS_PER_STEP = 6;
+// JSZip needs one tick to resume. Then it takes 16 KB in each, which is about 5 ms without a JIT.
+const TICKS_PER_STEP = 2;
 // It gives out a whole entry at once when it writes one.
 const CHUNKS_PER_STEP = 64;
 

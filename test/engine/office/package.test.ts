@@ -1,10 +1,11 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { FILE_KINDS } from '@/domain/document';
 import { freePartName, withNewPart, withoutOrphans } from '@/engine/office/package/contentTypes';
 import { newPackage } from '@/engine/office/package/newPackage';
 import { openPackage } from '@/engine/office/package/openPackage';
 import type { Parts } from '@/engine/office/package/parts';
+import { decodePart, encodePart } from '@/engine/office/package/partText';
 import {
   findRelated,
   withoutRelationships,
@@ -94,6 +95,21 @@ test('a part is found in any case, with backslashes, and read in UTF-16', async 
   const { parts, mainPart } = await open(odd);
   expect(textOf(await parts.readXml(mainPart, task))).toBe('Zoë');
   expect(await findRelated(parts, mainPart, 'image', task)).toBe('word/media/logo.png');
+});
+
+test('a long part is written and read in steps, and no letter is cut between two', async () => {
+  // Three units and seven bytes, so that the steps end at every place in them.
+  const xml = `<document>${'租𝄞'.repeat(100_000)}</document>`;
+  const checkpoint = vi.fn(task.checkpoint);
+  const bytes = await encodePart(xml, { ...task, checkpoint });
+  expect(checkpoint.mock.calls.length).toBeGreaterThan(3);
+  expect(Buffer.from(bytes).toString().endsWith(xml)).toBe(true);
+
+  for (const written of [bytes, Buffer.from(`\ufeff${xml}`, 'utf16le')]) {
+    checkpoint.mockClear();
+    expect((await decodePart(written, { ...task, checkpoint })) === xml).toBe(true);
+    expect(checkpoint.mock.calls.length).toBeGreaterThan(3);
+  }
 });
 
 const withFlippedDigit = () => {

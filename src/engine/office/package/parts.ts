@@ -1,6 +1,3 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-
 import { hasCode } from '@/domain/errors';
 import type { Files, StoredPath } from '@/domain/ports/files';
 import type { Task } from '@/domain/task';
@@ -9,6 +6,7 @@ import { damagedError, parseXml, writeXml } from '../xml/syntax';
 import type { XmlElement } from '../xml/tree';
 import type { Archive } from './archive';
 import { keyOf } from './partNames';
+import { decodePart, encodePart } from './partText';
 
 /** A string is XML without its declaration. */
 export type PartContent = Uint8Array | string | XmlElement;
@@ -35,20 +33,17 @@ export interface Parts {
   write(files: Files, target: StoredPath, task: Task): Promise<void>;
 }
 
-const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\r\n';
-const ANY_DECLARATION = /^\s*<\?xml\s[^>]*>\s*/;
 // About one slice of parsing on the phone.
 const LONG_XML_LENGTH = 50_000;
 
 type Changes = Map<string, { name: string; content: PartContent | null }>;
 
-function bytesOf(content: PartContent): Uint8Array {
-  if (content instanceof Uint8Array) return content;
-  return utf8fromStringLoose(DECLARATION + xmlOf(content));
+async function bytesOf(content: PartContent, task: Task): Promise<Uint8Array> {
+  return content instanceof Uint8Array ? content : encodePart(await xmlOf(content, task), task);
 }
 
-function xmlOf(content: PartContent): string {
-  if (content instanceof Uint8Array) return legacyHookDecode(content).replace(ANY_DECLARATION, '');
+async function xmlOf(content: PartContent, task: Task): Promise<string> {
+  if (content instanceof Uint8Array) return decodePart(content, task);
   return typeof content === 'string' ? content : writeXml(content);
 }
 
@@ -79,7 +74,7 @@ export function partsOf(archive: Archive): Parts {
       const content = known() ?? (await contentOf(name, task));
       if (typeof content !== 'string' && !(content instanceof Uint8Array)) return content;
 
-      const xml = xmlOf(content);
+      const xml = await xmlOf(content, task);
       if (xml.length > LONG_XML_LENGTH) await task.giveWay();
       // Another reader may have got there meanwhile, and elements are compared by identity.
       const tree = known() ?? parseXml(xml);
@@ -95,8 +90,8 @@ export function partsOf(archive: Archive): Parts {
         return [...all].filter(([key]) => hasKey(key)).map(([, name]) => name.replace(/\\/g, '/'));
       },
       has: (name) => hasKey(keyOf(name)),
-      readBytes: async (name, task) => bytesOf(await contentOf(name, task)),
-      readText: async (name, task) => xmlOf(await contentOf(name, task)),
+      readBytes: async (name, task) => bytesOf(await contentOf(name, task), task),
+      readText: async (name, task) => xmlOf(await contentOf(name, task), task),
       readXml: (name, task) => readXml(name, task).catch(noteFailure),
       hasMetDamage: () => hasMetDamage,
       noteDamage: () => void (hasMetDamage = true),
@@ -110,7 +105,7 @@ export function partsOf(archive: Archive): Parts {
         for (const [key, { name, content }] of changes) {
           if (content === originalTrees.get(key)) continue;
           await task.checkpoint();
-          packed.push([name, content === null ? null : bytesOf(content)]);
+          packed.push([name, content === null ? null : await bytesOf(content, task)]);
         }
         await files.writeInParts(target, (append) => archive.pack(packed, append, task));
       },
