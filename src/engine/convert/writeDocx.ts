@@ -1,34 +1,59 @@
-import { type Document, Packer } from 'docx';
+// `docx` packs a file in one call that cannot be cut, and that takes the longer the more the file
+// holds. So it packs an empty one, and the content is put in afterwards.
+import { Document, type IPropertiesOptions, Packer } from 'docx';
 
 import type { Files, StoredPath } from '@/domain/ports/files';
 import type { Task } from '@/domain/task';
 
 import { openArchive } from '../office/package/archive';
-import { type PartContent, partsOf } from '../office/package/parts';
-import type { Tickets } from './docxTickets';
+import { CONTENT_TYPES_PART, relationshipsPartOf } from '../office/package/partNames';
+import { partsOf } from '../office/package/parts';
+import { NO_RELATIONSHIPS } from '../office/package/relationships';
+import { cutXml, joinXml } from '../office/xml/cut';
+import { writeXml } from '../office/xml/syntax';
+import { createContent, type DocxContent, MAIN_PART } from './docxContent';
 
-const MAIN_PART = 'word/document.xml';
-const MEDIA_FOLDER = 'word/media/';
+const LISTS_PART = 'word/numbering.xml';
 
-/** The document's text must have been through `withoutForbidden`. */
+export interface NewDocx {
+  /** The title must have been through `withoutForbidden`. */
+  options: Pick<IPropertiesOptions, 'title' | 'creator' | 'lastModifiedBy' | 'styles'>;
+  fill(content: DocxContent): Promise<void>;
+}
+
 export async function writeDocx(
   files: Files,
-  document: Document,
+  { options, fill }: NewDocx,
   target: StoredPath,
   task: Task,
-  tickets?: Tickets,
 ): Promise<void> {
   await task.giveWay();
-  const packed = new Uint8Array(await Packer.toArrayBuffer(document));
+  const file = new Document({ ...options, sections: [{ children: [] }] });
+  const packed = new Uint8Array(await Packer.toArrayBuffer(file));
   await task.checkpoint();
-  if (!tickets) return files.write(target, packed);
+  const empty = partsOf(await openArchive(packed));
 
-  const parts = partsOf(await openArchive(packed));
-  const redeemed: Record<string, PartContent> = {
-    [MAIN_PART]: tickets.redeemXml(await parts.readText(MAIN_PART, task)),
-  };
-  for (const name of parts.names().filter((one) => one.startsWith(MEDIA_FOLDER))) {
-    redeemed[name] = tickets.redeemPicture(await parts.readBytes(name, task));
+  const { content, gathered } = createContent(file);
+  await fill(content);
+  const { blocks, lastSection, listDefinitions, listInstances, contentTypes, parts } = gathered;
+
+  async function setChildren(name: string, tag: string, change: (own: string[]) => string[]) {
+    await task.checkpoint();
+    // Only the lists of relationships of new parts are absent.
+    const xml = empty.has(name) ? await empty.readText(name, task) : writeXml(NO_RELATIONSHIPS);
+    const cut = (await cutXml(xml, tag, task))!;
+    parts[name] = joinXml({ ...cut, pieces: change(cut.pieces) });
   }
-  await parts.with(redeemed).write(files, target, task);
+
+  await setChildren(MAIN_PART, 'body', () => blocks.concat(lastSection));
+  if (listDefinitions.length > 0) {
+    await setChildren(LISTS_PART, 'numbering', (own) => listDefinitions.concat(own, listInstances));
+  }
+  if (contentTypes.length > 0) {
+    await setChildren(CONTENT_TYPES_PART, 'Types', (own) => own.concat(contentTypes));
+  }
+  for (const [source, added] of Object.entries(gathered.relationships)) {
+    await setChildren(relationshipsPartOf(source), 'Relationships', (own) => own.concat(added));
+  }
+  await empty.with(parts).write(files, target, task);
 }

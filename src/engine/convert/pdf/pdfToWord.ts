@@ -18,8 +18,8 @@ export async function pdfToWord(
   const { reading = { script: DEFAULT_SCRIPT } } = source;
   const pdf = await ports.pdfReader.open(source.path);
   const { pages, album, notes } = await convertPages(ports, pdf, reading, task).finally(pdf.close);
-  const document = await buildDocument(pages, album, withoutForbidden(source.name), task);
-  await writeDocx(ports.files, document, target, task, album.tickets);
+  const document = await buildDocument(pages, album.images, withoutForbidden(source.name), task);
+  await writeDocx(ports.files, document, target, task);
   task.report(pages.length, pages.length);
   return { notes };
 }

@@ -40,6 +40,9 @@ async function withRelationshipsTyped(parts: Parts, task: Task): Promise<Parts> 
   return parts.with({ [CONTENT_TYPES_PART]: withChildren(types, [listing, ...types.children]) });
 }
 
+export const listingOf = (name: string, contentType: string, prefix = '') =>
+  element(prefix, 'Override', { PartName: `/${name}`, ContentType: contentType });
+
 export async function withNewPart(
   before: Parts,
   { name, content, contentType }: { name: string; content: PartContent; contentType?: string },
@@ -49,10 +52,7 @@ export async function withNewPart(
   const grown = parts.with({ [name]: content });
   if (!contentType || contentType === (await contentTypeOf(parts, name, task))) return grown;
   const types = await parts.readXml(CONTENT_TYPES_PART, task);
-  const listing = element(types.prefix, 'Override', {
-    PartName: `/${name}`,
-    ContentType: contentType,
-  });
+  const listing = listingOf(name, contentType, types.prefix);
   const others = types.children.filter((one) => partKeyOf(one) !== keyOf(name));
   return grown.with({ [CONTENT_TYPES_PART]: withChildren(types, [...others, listing]) });
 }

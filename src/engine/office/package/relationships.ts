@@ -19,7 +19,7 @@ export interface Relationship {
 const NAMESPACE = 'http://schemas.openxmlformats.org/package/2006/relationships';
 const USUAL_TYPES = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships/';
 const STRICT_TYPES = 'http://purl.oclc.org/ooxml/officeDocument/relationships/';
-const NO_RELATIONSHIPS = element('', 'Relationships', { xmlns: NAMESPACE });
+export const NO_RELATIONSHIPS = element('', 'Relationships', { xmlns: NAMESPACE });
 
 async function readList(parts: Parts, source: string, task: Task): Promise<XmlElement> {
   const name = relationshipsPartOf(source);
@@ -50,6 +50,19 @@ export async function readRelated(parts: Parts, source: string, kind: string, ta
   return name === undefined ? undefined : parts.readXml(name, task);
 }
 
+/** An entry for the list of `source`. */
+export const entryOf = (
+  source: string,
+  { id, kind, target, isExternal }: Omit<Relationship, 'type'>,
+  { prefix = '', isStrict = false } = {},
+) =>
+  element(prefix, 'Relationship', {
+    Id: id,
+    Type: (isStrict ? STRICT_TYPES : USUAL_TYPES) + kind,
+    Target: isExternal ? target : relativeTarget(source, target),
+    TargetMode: isExternal ? 'External' : undefined,
+  });
+
 export async function withRelationship(
   parts: Parts,
   source: string,
@@ -61,13 +74,11 @@ export async function withRelationship(
   let number = present.size + 1;
   while (present.has(`rId${number}`)) number++;
   const isStrict = [...present.values()].some(({ type }) => type.startsWith(STRICT_TYPES));
-  const added = element(list.prefix, 'Relationship', {
-    Id: `rId${number}`,
-    Type: (isStrict ? STRICT_TYPES : USUAL_TYPES) + kind,
-    Target: relativeTarget(source, target),
-  });
+  const id = `rId${number}`;
+  const dialect = { prefix: list.prefix, isStrict };
+  const added = entryOf(source, { id, kind, target, isExternal: false }, dialect);
   const longer = withChildren(list, [...list.children, added]);
-  return { parts: parts.with({ [relationshipsPartOf(source)]: longer }), id: `rId${number}` };
+  return { parts: parts.with({ [relationshipsPartOf(source)]: longer }), id };
 }
 
 /** Their targets stay: `withoutOrphans` takes those. */

@@ -67,6 +67,7 @@ const elementsIn = (xml: string, tag: string): string[] =>
 export const textIn = (xml: string) =>
   unescapeXml(
     xml
+      .replace(/^<\?xml.*?>\s*/, '')
       .replace(/<w:tab\/>/g, '\t')
       .replace(/<w:softHyphen\/>/g, '¬')
       .replace(/<[^>]*>/g, ''),

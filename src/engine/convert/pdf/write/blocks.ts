@@ -1,8 +1,8 @@
-import { type IParagraphOptions, Paragraph, type ParagraphChild, Table, TextRun } from 'docx';
+import { type IParagraphOptions, type Paragraph, type ParagraphChild, Table } from 'docx';
 
 import { type Block, HAIRLINE_PT, type InlinePicture } from '../blocks';
 import type { Lists } from './lists';
-import { paragraphOptionsOf, spacerOf } from './paragraphs';
+import { type ParagraphDraft, paragraphOptionsOf, spacerOf, writeParagraph } from './paragraphs';
 import { type Album, writePicture } from './pictures';
 import type { Styles } from './styles';
 import { writeTable } from './tables';
@@ -16,7 +16,7 @@ export interface Desk extends Album {
 }
 
 /** A paragraph stays as its options until it is known what else it must hold. */
-export type Draft = IParagraphOptions | Table;
+export type Draft = ParagraphDraft | Table;
 
 export const isTable = (draft?: Draft): draft is Table => draft instanceof Table;
 
@@ -42,34 +42,11 @@ function addGap(drafts: Draft[], gapPt: number) {
   } else if (last || gapPt >= HAIRLINE_PT) drafts.push(spacerOf(gapPt));
 }
 
-const selfContained = new WeakSet<Paragraph | Table>();
-
-/** True for a paragraph or table of the body that needs nothing of its file. */
-export const isSelfContained = (written: Paragraph | Table) => selfContained.has(written);
-
-function paragraphOf(options: IParagraphOptions) {
-  const paragraph = new Paragraph(options);
-  const isText = (options.children ?? []).every((child) => child instanceof TextRun);
-  if (isText && !options.numbering) selfContained.add(paragraph);
-  return paragraph;
-}
-
-function tableOf(block: Extract<Block, { kind: 'table' }>, desk: Desk) {
-  let isText = true;
-  const table = writeTable(block, (own) => {
-    const children = finish(draftBlocks(own, desk));
-    isText &&= children.every(isSelfContained);
-    return children;
-  });
-  if (isText) selfContained.add(table);
-  return table;
-}
-
 /** Word wants a paragraph at the end of every cell and section. */
 export function finish(drafts: Draft[]): (Paragraph | Table)[] {
   const isOpen = drafts.length === 0 || isTable(drafts[drafts.length - 1]);
   return [...drafts, ...(isOpen ? [spacerOf()] : [])].map((draft) =>
-    isTable(draft) ? draft : paragraphOf(draft),
+    isTable(draft) ? draft : writeParagraph(draft),
   );
 }
 
@@ -82,7 +59,7 @@ export function draftBlocks(blocks: Block[], desk: Desk): Draft[] {
     } else if (block.kind === 'picture') drafts.push(pictureOptionsOf(block, desk));
     else {
       addGap(drafts, block.beforePt);
-      drafts.push(tableOf(block, desk));
+      drafts.push(writeTable(block, (own) => finish(draftBlocks(own, desk))));
     }
   });
   return drafts;

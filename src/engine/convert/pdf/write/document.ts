@@ -1,13 +1,12 @@
-import { Document, Footer, Header, type ISectionOptions } from 'docx';
-
 import type { Task } from '@/domain/task';
 
-import type { Tickets } from '../../docxTickets';
+import type { DocxContent, Relations } from '../../docxContent';
+import type { NewDocx } from '../../writeDocx';
 import { allBlocksIn, type Band, type WordPage } from '../blocks';
-import { type Desk, draftBlocks, finish } from './blocks';
+import { draftBlocks, finish } from './blocks';
+import { writePageBookmark } from './links';
 import { createLists } from './lists';
 import type { Album } from './pictures';
-import { bookmarkOfPage } from './runs';
 import { sectionsOf } from './sections';
 import { chooseStyles } from './styles';
 
@@ -27,42 +26,46 @@ const linkedPagesOf = (pages: WordPage[]) =>
 
 export async function buildDocument(
   pages: WordPage[],
-  { images, tickets }: { images: Album['images']; tickets: Tickets },
+  images: Album['images'],
   title: string,
   task: Task,
-): Promise<Document> {
+): Promise<NewDocx> {
   await task.giveWay();
   const styles = chooseStyles(pages);
   const linkedPages = linkedPagesOf(pages);
-  const lists = createLists();
-  const sections: ISectionOptions[] = [];
-  let nextNumber = 1;
 
-  for (const [index, page] of pages.entries()) {
-    await task.checkpoint();
-    const desk: Desk = { styles, images, turnDeg: page.pictureTurnDeg };
-    // A section that names no header keeps that of the one before.
-    const changed = (side: 'header' | 'footer') =>
-      keyOf(page[side]) === keyOf(pages[index - 1]?.[side])
-        ? undefined
-        : { children: finish(draftBlocks(page[side]?.blocks ?? [], desk)) };
-    const [header, footer] = [changed('header'), changed('footer')];
-    const opening = {
-      headers: header && { default: new Header(header) },
-      footers: footer && { default: new Footer(footer) },
-      firstNumber: page.number === nextNumber ? undefined : page.number,
-      bookmark: linkedPages.has(index) ? bookmarkOfPage(index) : undefined,
-    };
-    sections.push(...sectionsOf(page, opening, { ...desk, lists }, tickets));
-    nextNumber = (page.number ?? nextNumber) + 1;
+  async function fill(content: DocxContent) {
+    const { newId } = content;
+    const inBody = { lists: createLists(content), relations: content.bodyRelations };
+    let nextNumber = 1;
+    for (const [index, page] of pages.entries()) {
+      await task.checkpoint();
+      const desk = { styles, images, newId, turnDeg: page.pictureTurnDeg };
+      // A section that names no header keeps that of the one before.
+      const changed = (side: 'header' | 'footer') =>
+        keyOf(page[side]) === keyOf(pages[index - 1]?.[side])
+          ? undefined
+          : (relations: Relations) =>
+              finish(draftBlocks(page[side]?.blocks ?? [], { ...desk, relations }));
+      const [header, footer] = [changed('header'), changed('footer')];
+      const opening = {
+        bands: {
+          headerWrapperGroup: header && { default: content.addHeader(header) },
+          footerWrapperGroup: footer && { default: content.addFooter(footer) },
+        },
+        firstNumber: page.number === nextNumber ? undefined : page.number,
+        bookmark: linkedPages.has(index) ? writePageBookmark(index, newId()) : [],
+      };
+      for (const { properties, drafts } of sectionsOf(page, opening, { ...desk, ...inBody })) {
+        content.startSection(properties);
+        for (const block of finish(drafts)) {
+          await task.checkpoint();
+          content.addBlock(block);
+        }
+      }
+      nextNumber = (page.number ?? nextNumber) + 1;
+    }
   }
-  await task.giveWay();
-  return new Document({
-    title,
-    creator: '',
-    lastModifiedBy: '',
-    styles: styles.options,
-    numbering: { config: lists.config },
-    sections,
-  });
+
+  return { options: { title, creator: '', lastModifiedBy: '', styles: styles.options }, fill };
 }

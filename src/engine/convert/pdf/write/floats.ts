@@ -26,6 +26,7 @@ const writeTextBox = (box: TextBox, order: number, desk: Desk) =>
     type: 'wps',
     transformation: { width: pixels(widthOf(box)), height: pixels(heightOf(box)) },
     floating: floatingAt(box, order, false),
+    altText: { id: String(desk.newId()) },
     bodyProperties: { margins: { top: 0, right: 0, bottom: 0, left: 0 } },
     children: finish(draftBlocks(box.blocks, { ...desk, lists: undefined })).filter(
       (one) => one instanceof Paragraph,

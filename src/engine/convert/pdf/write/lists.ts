@@ -1,12 +1,13 @@
 import type { ILevelsOptions } from 'docx';
 
+import type { DocxContent } from '../../docxContent';
 import type { Marker, Paragraph } from '../blocks';
 import { isBullet, type Numeral, numeralsOf } from '../flow/markers';
 import { differencesOf } from './styles';
 import { extentTwips } from './units';
 
 interface List {
-  reference: string;
+  id: number;
   level: number;
   nextValue: number;
 }
@@ -17,8 +18,7 @@ const SAME_INDENT_PT = 7;
 const LEVEL_STEP_PT = 18;
 
 /** Gives paragraphs the lists in which Word counts to the very numbers that the page shows. */
-export function createLists() {
-  const config: { reference: string; levels: ILevelsOptions[] }[] = [];
+export function createLists({ addList }: DocxContent) {
   const open = new Map<string, List[]>();
   let indentsPt: number[] = [];
 
@@ -29,7 +29,6 @@ export function createLists() {
 
   function define(paragraph: Paragraph, marker: Marker, level: number, numeral?: Numeral): List {
     const { look } = marker;
-    const reference = `list${config.length}`;
     // One level more than is used, so that an item can be moved in.
     const length = Math.min(DEEPEST_LEVEL, level + 1) + 1;
     const levels = Array.from({ length }, (_, at): ILevelsOptions => ({
@@ -53,8 +52,7 @@ export function createLists() {
         },
       },
     }));
-    config.push({ reference, levels });
-    return { reference, level, nextValue: numeral?.value ?? 0 };
+    return { id: addList(levels), level, nextValue: numeral?.value ?? 0 };
   }
 
   function listsLike({ text, look }: Marker, numeral?: Numeral) {
@@ -64,9 +62,8 @@ export function createLists() {
   }
 
   return {
-    config,
     /** Undefined for a number that starts no list and follows none, such as an initial. */
-    place(paragraph: Paragraph): Pick<List, 'reference' | 'level'> | undefined {
+    place(paragraph: Paragraph): Pick<List, 'id' | 'level'> | undefined {
       const { marker, startPt, firstLinePt } = paragraph;
       if (!marker) {
         indentsPt = indentsPt.filter((outerPt) => outerPt < startPt - SAME_INDENT_PT);

@@ -1,10 +1,36 @@
-import { type IParagraphOptions, LeaderType, LineRuleType } from 'docx';
+import {
+  type IContext,
+  type IParagraphOptions,
+  LeaderType,
+  LineRuleType,
+  Paragraph as DocxParagraph,
+} from 'docx';
 
+import type { Relations } from '../../docxContent';
+import { setAttributes } from '../../docxXml';
 import { HAIRLINE_PT, type Paragraph } from '../blocks';
 import type { Lists } from './lists';
 import { writeRuns } from './runs';
 import { differencesOf, type Styles } from './styles';
 import { borderOptionsOf, extentTwips, twips } from './units';
+
+export type ParagraphDraft = IParagraphOptions & { listId?: number };
+
+/** A paragraph with the `bullet` option, which is moved to a list that the file already holds. */
+class ListItem extends DocxParagraph {
+  constructor(private readonly draft: ParagraphDraft) {
+    super(draft);
+  }
+
+  override prepForXml(context: IContext) {
+    const prepared = super.prepForXml(context);
+    setAttributes(prepared, 'w:numId', { 'w:val': this.draft.listId });
+    return prepared;
+  }
+}
+
+export const writeParagraph = (draft: ParagraphDraft) =>
+  draft.listId ? new ListItem(draft) : new DocxParagraph(draft);
 
 /** An empty paragraph of this height. */
 export const spacerOf = (heightPt = HAIRLINE_PT): IParagraphOptions => ({
@@ -33,8 +59,8 @@ function indentOf(
 export function paragraphOptionsOf(
   paragraph: Paragraph,
   index: number,
-  { styles, lists }: { styles: Styles; lists?: Lists },
-): IParagraphOptions {
+  { styles, lists, relations }: { styles: Styles; lists?: Lists; relations: Relations },
+): ParagraphDraft {
   const { marker, ruleBelow, isRightToLeft, tabStops } = paragraph;
   const style = styles.styleOf(paragraph);
   const list = lists?.place(paragraph);
@@ -45,7 +71,8 @@ export function paragraphOptionsOf(
   }
   return {
     style: style.name,
-    numbering: list && { reference: list.reference, level: list.level },
+    bullet: list && { level: list.level },
+    listId: list?.id,
     alignment: paragraph.align === 'left' ? undefined : paragraph.align,
     bidirectional: isRightToLeft || undefined,
     // Word draws one border around paragraphs that follow each other with the very same indents.
@@ -62,6 +89,6 @@ export function paragraphOptionsOf(
     })),
     border: ruleBelow && { bottom: { ...borderOptionsOf(ruleBelow), space: ruleBelow.gapPt } },
     run: list && differencesOf(runs[0].look, style.look),
-    children: writeRuns(runs, style.look, isRightToLeft),
+    children: writeRuns(runs, style.look, isRightToLeft, relations),
   };
 }

@@ -1,21 +1,44 @@
-import { type IFloating, ImageRun, TextWrappingType } from 'docx';
+import {
+  type IContext,
+  type IFloating,
+  type IImageOptions,
+  ImageRun,
+  TextWrappingType,
+} from 'docx';
 
 import type { PageBox } from '@/domain/pageContent';
 import { grown, heightOf, widthOf } from '@/utils/pageBoxes';
 
+import type { Picture, Relations } from '../../docxContent';
+import { setAttributes } from '../../docxXml';
 import type { Figure } from '../items';
 import { emus, pixels } from './units';
 
-/** `data` is a ticket for its bytes. */
-export interface StoredImage {
-  type: 'jpg' | 'png';
-  data: Uint8Array;
-}
-
 export interface Album {
   /** A figure that drew nothing has none. */
-  images: Map<Figure, StoredImage>;
+  images: Map<Figure, Picture>;
   turnDeg: number;
+  relations: Relations;
+  newId(): number;
+}
+
+// `docx` would hash the real ones.
+const NO_BYTES = new Uint8Array();
+
+/** Shows a picture that the file already holds. */
+class RelatedImageRun extends ImageRun {
+  constructor(
+    private readonly relationship: string,
+    options: IImageOptions,
+  ) {
+    super(options);
+  }
+
+  override prepForXml(context: IContext) {
+    const prepared = super.prepForXml(context);
+    setAttributes(prepared, 'a:blip', { 'r:embed': this.relationship });
+    return prepared;
+  }
 }
 
 export const floatingAt = (box: PageBox, order: number, isBehindText: boolean): IFloating => ({
@@ -30,7 +53,7 @@ export const floatingAt = (box: PageBox, order: number, isBehindText: boolean): 
 export function writePicture(
   figure: Figure,
   box: PageBox,
-  { images, turnDeg }: Album,
+  { images, turnDeg, relations, newId }: Album,
   floatAt?: (box: PageBox) => IFloating,
 ): ImageRun[] {
   const image = images.get(figure);
@@ -39,15 +62,20 @@ export function writePicture(
   const swapPt = turnDeg % 180 === 0 ? 0 : (heightOf(box) - widthOf(box)) / 2;
   const unturned = grown(box, swapPt, -swapPt);
   return [
-    new ImageRun({
-      ...image,
+    new RelatedImageRun(relations.toPicture(image), {
+      type: image.type,
+      data: NO_BYTES,
       transformation: {
         width: pixels(widthOf(unturned)),
         height: pixels(heightOf(unturned)),
         rotation: turnDeg,
       },
       floating: floatAt?.(unturned),
-      altText: { name: 'Picture', description: figure.description || undefined },
+      altText: {
+        id: String(newId()),
+        name: 'Picture',
+        description: figure.description || undefined,
+      },
       run: { size: 2 },
     }),
   ];

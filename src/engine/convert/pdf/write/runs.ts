@@ -1,24 +1,14 @@
-import {
-  ExternalHyperlink,
-  InternalHyperlink,
-  type IRunOptions,
-  PageNumber,
-  type ParagraphChild,
-  SoftHyphen,
-  Tab,
-  TextRun,
-} from 'docx';
+import { type IRunOptions, PageNumber, type ParagraphChild, SoftHyphen, Tab, TextRun } from 'docx';
 
-import { withoutForbidden } from '../../../office/xml/escape';
+import type { Relations } from '../../docxContent';
 import { type Run, SOFT_HYPHEN } from '../blocks';
 import { cutBefore } from '../measures';
 import { RIGHT_TO_LEFT } from '../read/scripts';
+import { writeLink } from './links';
 import { type BaseLook, differencesOf } from './styles';
 import { shadingOf } from './units';
 
 const UP_TO_MARK = /[^\t\u00ad]*[\t\u00ad]|[^\t\u00ad]+/g;
-
-export const bookmarkOfPage = (pageIndex: number) => `_Page${pageIndex + 1}`;
 
 function writeRun(run: Run, style: BaseLook, isRightToLeft: boolean): TextRun[] {
   const { look, script } = run;
@@ -45,18 +35,14 @@ function writeRun(run: Run, style: BaseLook, isRightToLeft: boolean): TextRun[] 
   });
 }
 
-/** Word calls a file damaged if an address in it holds a space or the like. */
-const toAddress = (link: string) =>
-  withoutForbidden(link)
-    .trim()
-    .replace(/[\s"<>\\^`{|}]/g, encodeURIComponent);
-
-export const writeRuns = (runs: Run[], style: BaseLook, isRightToLeft: boolean) =>
+export const writeRuns = (
+  runs: Run[],
+  style: BaseLook,
+  isRightToLeft: boolean,
+  relations: Relations,
+) =>
   cutBefore(runs, (run, before) => run.link !== before.link).flatMap((group): ParagraphChild[] => {
     const children = group.flatMap((run) => writeRun(run, style, isRightToLeft));
     const { link } = group[0];
-    if (link === undefined) return children;
-    return typeof link === 'string'
-      ? [new ExternalHyperlink({ link: toAddress(link), children })]
-      : [new InternalHyperlink({ anchor: bookmarkOfPage(link), children })];
+    return link === undefined ? children : [writeLink(link, children, relations)];
   });

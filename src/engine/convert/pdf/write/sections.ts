@@ -1,18 +1,17 @@
 // Each page starts a section, and so does each change in its number of columns.
 import {
-  Bookmark,
   Column,
   ColumnBreak,
   type IColumnsAttributes,
-  type ISectionOptions,
+  type ISectionPropertiesOptions,
   PageOrientation,
+  type ParagraphChild,
   SectionType,
 } from 'docx';
 
-import type { Tickets } from '../../docxTickets';
 import { type Block, HAIRLINE_PT, isColumns, type Table, type WordPage } from '../blocks';
 import { cutBefore } from '../measures';
-import { type Desk, type Draft, draftBlocks, finish, isSelfContained, isTable } from './blocks';
+import { type Desk, type Draft, draftBlocks, isTable } from './blocks';
 import { writeFloats } from './floats';
 import { spacerOf } from './paragraphs';
 import { extentTwips, twips } from './units';
@@ -66,23 +65,23 @@ function paperOf({ widthPt, heightPt, body, header, footer }: WordPage) {
   };
 }
 
-export interface PageOpening extends Pick<ISectionOptions, 'headers' | 'footers'> {
+export interface PageOpening {
+  bands: Pick<ISectionPropertiesOptions, 'headerWrapperGroup' | 'footerWrapperGroup'>;
   /** Where it does not follow from the page before. */
   firstNumber?: number;
-  bookmark?: string;
+  bookmark: ParagraphChild[];
 }
 
-export function sectionsOf(
-  page: WordPage,
-  opening: PageOpening,
-  desk: Desk,
-  tickets: Tickets,
-): ISectionOptions[] {
-  const { headers, footers, firstNumber, bookmark } = opening;
+interface Section {
+  properties: ISectionPropertiesOptions;
+  drafts: Draft[];
+}
+
+export function sectionsOf(page: WordPage, opening: PageOpening, desk: Desk): Section[] {
+  const { bands, firstNumber, bookmark } = opening;
   const floats = writeFloats(page, desk);
   const stretches = draftStretches(page.blocks, { ...desk, floats });
-  const anchored = floats.get(undefined) ?? [];
-  if (bookmark) anchored.push(new Bookmark({ id: bookmark, children: [] }));
+  const anchored = [...(floats.get(undefined) ?? []), ...bookmark];
   const { drafts } = stretches[0];
   const first = drafts.length === 0 || isTable(drafts[0]) ? spacerOf() : drafts.shift()!;
   if (!isTable(first))
@@ -90,18 +89,11 @@ export function sectionsOf(
 
   const paper = paperOf(page);
   return stretches.map(({ drafts: own, column }, index) => {
-    // The last paragraph is to hold the section's properties.
-    const children = finish(own).map((child, at, { length }) =>
-      at < length - 1 && isSelfContained(child) ? tickets.forXml(child) : child,
-    );
-    if (index > 0)
-      return { properties: { type: SectionType.CONTINUOUS, page: paper, column }, children };
     const numbered = { ...paper, pageNumbers: { start: firstNumber } };
-    return {
-      properties: { type: SectionType.NEXT_PAGE, page: numbered, column },
-      headers,
-      footers,
-      children,
-    };
+    const start =
+      index === 0
+        ? { ...bands, type: SectionType.NEXT_PAGE, page: numbered }
+        : { type: SectionType.CONTINUOUS, page: paper };
+    return { properties: { ...start, column }, drafts: own };
   });
 }
