@@ -64,6 +64,7 @@ test('the green card waits on Home, across a restart, until it is opened', async
   await page.reload();
   await tap(page, 'Open');
   await expect(control(page, 'Ticket', 'heading')).toBeVisible();
+  await expect(control(page, 'Picture', 'img')).toBeVisible();
   await tap(page, 'Back');
   await expect(control(page, /^Ticket/)).toBeVisible();
   await expect(greenCard(page)).toBeHidden();
