@@ -7,12 +7,13 @@ import { findChromium, LEAN_SWITCHES } from './dev/chromium';
 
 // One Metro serves them all.
 const MOST_WORKERS = 4;
+const STEP_MS = process.env.DECKLE_STALLS ? 60_000 : 30_000;
 
 export default defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.ts',
-  timeout: 120_000,
-  expect: { timeout: 30_000 },
+  timeout: 4 * STEP_MS,
+  expect: { timeout: STEP_MS },
   fullyParallel: true,
   forbidOnly: true,
   workers: Math.min(availableParallelism(), MOST_WORKERS),
@@ -21,7 +22,7 @@ export default defineConfig({
     baseURL: DEV_ORIGIN,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
-    actionTimeout: 30_000,
+    actionTimeout: STEP_MS,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: LEAN_SWITCHES },
   },
