@@ -30,8 +30,7 @@ export async function writeDocx(
   await task.giveWay();
   const file = new Document({ ...options, sections: [{ children: [] }] });
   const packed = new Uint8Array(await Packer.toArrayBuffer(file));
-  await task.checkpoint();
-  const empty = partsOf(await openArchive(packed));
+  const empty = partsOf(await openArchive(packed, task));
 
   const { content, gathered } = createContent(file);
   await fill(content);

@@ -30,9 +30,13 @@ const largePartError = () =>
 export type Archive = Awaited<ReturnType<typeof openArchive>>;
 
 /** The ZIP under an Office file. Parts are asked for by `keyOf` their name. */
-export async function openArchive(bytes: Uint8Array) {
+export async function openArchive(bytes: Uint8Array, task: Task) {
+  await task.checkpoint();
   const directory = await readZipDirectory(readerOf(bytes));
+  await task.checkpoint();
+  // This cannot be cut, and passes over every byte of the file.
   const zip = await JSZip.loadAsync(bytes).catch(() => null);
+  await task.checkpoint();
   if (!directory || !zip) throw damagedError();
   const files = Object.entries(zip.files).filter(([, { dir }]) => !dir);
   const names = new Map(files.map(([name]) => [keyOf(name), name]));

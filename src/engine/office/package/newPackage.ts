@@ -23,7 +23,7 @@ const CONTENT_TYPES =
 
 /** The first part is the main one. */
 export async function newPackage(all: NewPart[], task: Task): Promise<Parts> {
-  const empty = await openArchive(await new JSZip().generateAsync({ type: 'uint8array' }));
+  const empty = await openArchive(await new JSZip().generateAsync({ type: 'uint8array' }), task);
   let parts = partsOf(empty).with({ [CONTENT_TYPES_PART]: CONTENT_TYPES });
   const relate = async (source: string, kind: string, target: string) => {
     ({ parts } = await withRelationship(parts, source, { kind, target }, task));

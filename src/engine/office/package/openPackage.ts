@@ -49,7 +49,7 @@ export async function openPackage(
   task: Task,
 ): Promise<OfficePackage> {
   await requireOpenable(await openFileReader(files, path), type);
-  const parts = partsOf(await openArchive(await files.read(path)));
+  const parts = partsOf(await openArchive(await files.read(path), task));
   const mainPart = await findRelated(parts, PACKAGE_ROOT, 'officeDocument', task);
   if (mainPart === undefined) throw damagedError();
   // A damaged list costs any other part its pictures and links, but this one nearly everything.
