@@ -123,9 +123,12 @@ export function readTableStyle(properties: XmlElement | undefined, context: Word
       ),
   );
 
-  /** `row` is the table's format with the row's exceptions to it. */
-  function cellAt(place: CellPlace, row: TableFormat, cellProperties: XmlElement | undefined) {
-    const parts = conditional.length > 0 ? partsAt(place, look, format) : ['wholeTable'];
+  function styleCell(
+    parts: string[],
+    place: CellPlace,
+    row: TableFormat,
+    cellProperties: XmlElement | undefined,
+  ) {
     const layers = parts.flatMap((part) =>
       layersOf(part).map(({ cell }) =>
         cell.borders ? { ...cell, borders: bordersAt(edgesIn(part, place), cell.borders) } : cell,
@@ -144,6 +147,20 @@ export function readTableStyle(properties: XmlElement | undefined, context: Word
       format: Object.assign(cell, { marginsPt, borders, ownBorders }),
       text: textOf(parts.join(' ')),
     };
+  }
+
+  // Most cells of a long table are alike.
+  const styledWith = memoize((_row: TableFormat) =>
+    memoize((_properties?: XmlElement) => new Map<string, ReturnType<typeof styleCell>>()),
+  );
+
+  /** `row` is the table's format with the row's exceptions to it. */
+  function cellAt(place: CellPlace, row: TableFormat, cellProperties: XmlElement | undefined) {
+    const parts = conditional.length > 0 ? partsAt(place, look, format) : ['wholeTable'];
+    const known = styledWith(row)(cellProperties);
+    const key = [parts, place.top, place.right, place.bottom, place.left].join();
+    if (!known.has(key)) known.set(key, styleCell(parts, place, row, cellProperties));
+    return known.get(key)!;
   }
 
   return { format, cellAt };

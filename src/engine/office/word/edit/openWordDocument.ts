@@ -51,7 +51,8 @@ export async function openWordDocument(
     return (drawer ??= createDrawer(ports.fonts, context))(object, task);
   };
   const stories = await readStories(body, context, openingTask);
-  const { follow, ...view } = createView({ file, tables, stories, draw });
+  const { follow, readFirstBlocks, ...view } = createView({ file, tables, stories, draw });
+  await readFirstBlocks(openingTask);
   const readBody = () => createBodyChange().xmlOf(body);
   const nextId = createIdSource(readBody);
   let place: Stretch = { paragraph: 0, start: 0, end: 0 };

@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { XMLParser } from 'fast-xml-parser';
+import { expect, test, vi } from 'vitest';
 
 import { openBody, p, reference, run, table } from '../../../../support/wordEditing';
 import { RICH_CONTENT, RICH_PARTS } from './richDocument';
@@ -30,6 +31,16 @@ test('a long table comes in blocks that keep its stripes', async () => {
   const cells = file.blocks().flatMap(({ key }) => file.table(key).rows.flat());
   expect(cells.map(({ shading }) => shading !== null)).toEqual(rows.map((_, row) => row % 2 === 1));
   expect(file.blockKeyOf(file.keyAt(10)!)).toBe(file.blocks().at(-1)!.key);
+});
+
+test('opening a long table reads its first rows, so that the first render need not, and no others', async () => {
+  const { file } = await openBody(table(...Array.from({ length: 200 }, (_, row) => [p(`${row}`)])));
+  const parse = vi.spyOn(XMLParser.prototype, 'parse');
+  for (let row = 0; row < 30; row++) file.paragraph(file.keyAt(row)!);
+  expect(parse).not.toHaveBeenCalled();
+  file.paragraph(file.keyAt(100)!);
+  expect(parse).toHaveBeenCalledOnce();
+  parse.mockRestore();
 });
 
 test('typing leaves the list and every other paragraph the very same objects', async () => {

@@ -1,3 +1,4 @@
+import type { Task } from '@/domain/task';
 import type { ShownParagraph } from '@/domain/word';
 import { memoize } from '@/utils/memoize';
 
@@ -18,6 +19,11 @@ import { createListing } from './listing';
 import { type Neighbourhood, showParagraph, type Viewed } from './showParagraph';
 
 const DAMAGED = { kind: 'note', label: 'Damaged paragraph', text: 'It is kept as it is.' } as const;
+
+// About as many blocks of a table as the screen mounts at first.
+const FIRST_BLOCKS = 12;
+// One cell can hold a whole document, which Share and Convert open without showing it.
+const MOST_FIRST_PARAGRAPHS = 500;
 
 const isInBody = ({ tag, parent }: Branch): boolean =>
   !parent || (WRAPPERS.includes(tag) && isInBody(parent));
@@ -84,8 +90,22 @@ export function createView(viewed: Viewed) {
     return known.paragraph;
   }
 
+  /** Reads in steps what the screen will ask for all at once, which in a table is hundreds of paragraphs. */
+  async function readFirstBlocks(task: Task) {
+    const first = blocks
+      .all()
+      .slice(0, FIRST_BLOCKS)
+      .map(({ key }) => key);
+    for (const leaf of file.paragraphs.slice(0, MOST_FIRST_PARAGRAPHS)) {
+      if (!first.includes(tables.blockKeyOf(leaf))) break;
+      await task.checkpoint();
+      paragraph(leaf.key);
+    }
+  }
+
   return {
     follow,
+    readFirstBlocks,
     indexOf,
     paragraph,
     table: (key: number) => tableOf(key),
