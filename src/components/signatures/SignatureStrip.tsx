@@ -25,6 +25,7 @@ export function SignatureStrip({ onChoose, onAdd }: SignatureStripProps) {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
       contentContainerStyle={styles.strip}
     >
       <Touchable
@@ -64,6 +65,8 @@ export function SignatureStrip({ onChoose, onAdd }: SignatureStripProps) {
 }
 
 const styles = StyleSheet.create({
+  // On Android, a child that grows stretches its tray across the screen.
+  scroller: { flexGrow: 0 },
   strip: { gap: SPACE.sm, padding: SPACE.sm },
   add: {
     flexDirection: 'row',

@@ -38,5 +38,5 @@ export function Stepper({ noun, index, count, onSelect }: StepperProps) {
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  stepper: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -79,7 +79,9 @@ export function PageEditor({ scan, onExport }: PageEditorProps) {
             onMove={editor.move}
           />
           <View style={styles.line}>
-            <Stepper noun="Page" index={index} count={pages.length} onSelect={editor.select} />
+            <View style={styles.stepper}>
+              <Stepper noun="Page" index={index} count={pages.length} onSelect={editor.select} />
+            </View>
             <Toggle
               label="Apply to all"
               isOn={editor.isApplyAll}
@@ -109,6 +111,7 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   sidePanel: { width: 360, justifyContent: 'center' },
+  stepper: { flexGrow: 1 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

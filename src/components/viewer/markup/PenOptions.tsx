@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     width: 60,
     borderRightWidth: 1,
   },
-  inks: { borderTopRightRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  // On Android, a child that grows stretches its tray across the screen.
+  inks: { flexGrow: 0, borderTopRightRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   sizes: { paddingHorizontal: 2 },
 });
