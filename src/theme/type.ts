@@ -35,5 +35,10 @@ const LARGEST_SIZE = 32;
 
 export const largestScaleOf = (variant: TypeVariant) => LARGEST_SIZE / TYPE[variant].fontSize;
 
+export const scaledBy = (scale: number, type: { fontSize: number; lineHeight: number }) => ({
+  fontSize: type.fontSize * scale,
+  lineHeight: type.lineHeight * scale,
+});
+
 /** How far text grows in a bar or over a picture, where it can neither wrap nor scroll. */
 export const BAR_SCALE = 1.3;
