@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useStore } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import type { Markup } from '@/hooks/viewer/markup/createMarkup';
 import { useArtStore } from '@/hooks/viewer/markup/markArt';
@@ -28,7 +29,7 @@ interface PdfPagesProps {
   readingPlace: number;
 }
 
-export const PdfPages = memo(function PdfPages(props: PdfPagesProps) {
+function PagesOnStage(props: PdfPagesProps) {
   const { name, markup, finding, stage, readingPlace } = props;
   const scene = usePdfStage(markup, stage, FOOTROOM, readingPlace);
   const { pages, viewpoint, pictures, nearPages, pageIndex, jumpTo } = scene;
@@ -70,4 +71,7 @@ export const PdfPages = memo(function PdfPages(props: PdfPagesProps) {
       </StageControls>
     </>
   );
-});
+}
+
+// Without a comparison, React 19.2 leaves this component's effect events as they were at its first render.
+export const PdfPages = memo(PagesOnStage, shallow);
