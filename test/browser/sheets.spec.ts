@@ -6,7 +6,7 @@ import { openSample } from './officeSteps';
 import { goToCell, grid } from './sheetSteps';
 import { drag } from './touch';
 import { readSentPdf } from './viewerChecks';
-import { pointOn, tapAt } from './viewerSteps';
+import { boxOf, pointOn, tapAt } from './viewerSteps';
 
 const field = (page: Page) => control(page, 'Value or formula', 'textbox');
 
@@ -44,14 +44,19 @@ test('a figure is changed in a budget, and the shared PDF has the new totals', a
   await expect(page.getByRole('alert')).toContainText('missing');
   await field(page).fill('8,060');
   await tap(page, 'Done');
-  // The grid grows again and brings the chosen cell into view, which would undo an earlier drag.
   await expect(grid(page)).toHaveAccessibleName('Budget, B5: 8,060');
   await expect(control(page, 'Undo')).toBeEnabled();
-  await grid(page).hover();
 
   // The names of the rows are frozen, and the months pass under them.
   await drag(page, await pointOn(grid(page), 0.95, 0.6), await pointOn(grid(page), 0.1, 0.6));
-  await tapAt(page, await pointOn(grid(page), 0.2, 0.28));
+  // As when the keyboard closes late. The scroll must outlast it.
+  const { height } = await boxOf(grid(page));
+  await page.setViewportSize({ width: 390, height: 944 });
+  await expect
+    .poll(() => boxOf(grid(page).locator('canvas')))
+    .toMatchObject({ height: height + 100 });
+  await page.waitForTimeout(500);
+  await tapAt(page, { ...middle, x: 80 });
   await expect(grid(page)).toHaveAccessibleName('Budget, A5: Drinks');
   await tapAt(page, middle);
   await expect(grid(page)).toHaveAccessibleName(/^Budget, [E-Z]5:/);

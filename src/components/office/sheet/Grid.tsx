@@ -63,7 +63,11 @@ export const Grid = memo(function Grid({ desk, sheet, view, stage, bookmarks }: 
   const area =
     marks.chosen &&
     (isWhole ? marks.chosen : areaOf(view, view.withMerges(rangeOfCell(choice.cell))));
-  const viewpoint = useGridViewpoint({ view, layout, area, choice: choice.cell }, bookmarks, sheet);
+  const viewpoint = useGridViewpoint(
+    { view, layout, area, choice: choice.cell, isTyping: typedOn !== undefined },
+    bookmarks,
+    sheet,
+  );
   const tiles = useTiles(desk, view, layout, viewpoint);
   const typedTile = useTypedTile(desk, view);
   const hand = useGridHand(desk, layout, viewpoint, marks.handled);

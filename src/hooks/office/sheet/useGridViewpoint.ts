@@ -13,9 +13,10 @@ const AT_THE_START: Viewpoint = { zoom: USUAL_ZOOM, scrollX: 0, scrollY: 0 };
 interface Shown {
   view: SheetView;
   layout: GridLayout;
-  /** The chosen cell. It is brought into view when `choice` or the stage's size changes. */
+  /** The chosen cell. It is brought into view when `choice` changes. */
   area: Box | null;
   choice: unknown;
+  isTyping: boolean;
 }
 
 /** Rows above may have grown to fit their text, and the first row in view must not move for that. */
@@ -32,6 +33,13 @@ function samePlace(before: Shown, now: Shown, from: Viewpoint): Viewpoint {
 
 const isApart = (one: Viewpoint, other: Viewpoint) =>
   Math.hypot(one.scrollX - other.scrollX, one.scrollY - other.scrollY) > 0.5;
+
+/** A new size must not undo a scroll away from the cell, unless the user is typing in it. */
+function needsRevealing(before: Shown, now: Shown, from: Viewpoint) {
+  if (now.choice !== before.choice) return true;
+  if (now.layout.extent.stage === before.layout.extent.stage || !before.area) return false;
+  return now.isTyping || !isApart(revealing(before.layout, from, before.area), from);
+}
 
 /** Where a tab was left, and what was chosen on it then. */
 export interface Bookmark {
@@ -53,8 +61,7 @@ export function useGridViewpoint(now: Shown, bookmarks: Map<number, Bookmark>, s
     const from = viewpoint.read();
     const kept = samePlace(before, now, from);
     if (isApart(kept, from)) scheduleOnUI(viewpoint.moveTo, kept);
-    if (!area || (choice === before.choice && layout.extent.stage === before.layout.extent.stage))
-      return;
+    if (!area || !needsRevealing(before, now, from)) return;
     const wanted = revealing(layout, kept, area);
     if (isApart(wanted, kept)) scheduleOnUI(viewpoint.glideTo, wanted);
   });
