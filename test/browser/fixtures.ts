@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
-import { stallWorkers } from './slowWorkers';
+import { stallWorkers, trackDatabase } from './workers';
 
 export { expect };
 
@@ -41,6 +41,7 @@ export const test = base.extend<{ watch: Watch }>({
 
       await context.addInitScript(spareThePage);
       if (process.env.DECKLE_STALLS) await context.addInitScript(stallWorkers);
+      await context.addInitScript(trackDatabase);
       await context.route(isOutside, (route) => {
         watch.outsideRequests.push(route.request().url());
         return route.abort();

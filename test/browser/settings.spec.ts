@@ -1,5 +1,6 @@
 import { control, tap } from './app';
 import { expect, test } from './fixtures';
+import { whenStored } from './workers';
 import { shoot } from './scan/scanning';
 
 const DARK_TEXT = 'rgb(15, 23, 42)';
@@ -15,6 +16,7 @@ test('the theme follows the system until one is chosen, which then lasts', async
   await tap(page, 'Theme System');
   await tap(page, 'Light slate', 'radio');
   await expect(title).toHaveCSS('color', DARK_TEXT);
+  await whenStored(page);
   await page.reload();
   await expect(title).toHaveCSS('color', DARK_TEXT);
 });

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { packageFaults, partText } from '../support/officePackages';
 import { control, shared, tap } from './app';
 import { expect, test } from './fixtures';
+import { whenStored } from './workers';
 import { fromMenu, giveName } from './library/browsing';
 import { openSample } from './officeSteps';
 import { centreOf, drag } from './touch';
@@ -29,6 +30,7 @@ test('a slide is retyped, dragged, duplicated and deleted, undone after a restar
   await tap(page, 'Delete');
   await expect(page.getByText('Slide 2 of 5')).toBeVisible();
 
+  await whenStored(page);
   await page.reload();
   await tap(page, 'Undo');
   await expect(page.getByText('Slide 2 of 6')).toBeVisible();

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { cameraJpeg } from '../support/pictures';
 import { control, shared, tap } from './app';
 import { expect, test } from './fixtures';
+import { whenStored } from './workers';
 import { file, greenCard, pick, sample } from './scan/scanning';
 import { centreOf, drag } from './touch';
 
@@ -42,6 +43,7 @@ test('Merge', async ({ page }) => {
   await tap(page, 'Cancel');
 
   await test.step('a restart keeps the files, their order and the name', async () => {
+    await whenStored(page);
     await page.goto('/');
     await expect(control(page, 'Unfinished: Merge', 'group')).toContainText('2 files');
     await tap(page, 'Resume');

@@ -57,9 +57,13 @@ export async function touch(page: Page, ...points: Point[]) {
 
 const REST_MS = 150;
 
+/** By the page's own timers, so that a shorter one of the app's has run by then. */
+const pause = (page: Page, ms: number) =>
+  page.evaluate((wait) => new Promise((resolve) => setTimeout(resolve, wait)), ms);
+
 export async function drag(page: Page, from: Point, to: Point, holdMs = 0) {
   const finger = await touch(page, from);
-  await page.waitForTimeout(holdMs);
+  if (holdMs > 0) await pause(page, holdMs);
   await finger.moveTo(to);
   // A finger that lifts while moving starts a fling, and Chromium spends the next tap stopping it.
   await page.waitForTimeout(REST_MS);

@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { numberedPdf } from '../support/readerPdfs';
 import { control, shared, storedFiles, tap } from './app';
 import { expect, test } from './fixtures';
-import { holdWorkers } from './slowWorkers';
+import { holdWorkers, whenStored } from './workers';
 import { centreOf, drag, touch } from './touch';
 import { inkOnScreen, readSentPdf, screenOf } from './viewerChecks';
 import {
@@ -47,6 +47,7 @@ test('Undo after restart', async ({ page }) => {
   await drag(page, await at(0.2, 0.5), await at(0.5, 0.6));
   await expect(highlights(page)).toHaveCount(2);
 
+  await whenStored(page);
   await page.goto('/library');
   await tap(page, /^Lease/);
   await whenDrawn(paper(page, 1));

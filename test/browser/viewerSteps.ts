@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { control, tap } from './app';
+import { control, tap, whenUnshielded } from './app';
 import { type Point, touch, write } from './touch';
 
 export const paper = (page: Page, number: number) => control(page, `Page ${number}`, 'img');
@@ -32,7 +32,11 @@ export async function pointOn(view: Locator, across: number, down: number): Prom
   return { x: x + across * width, y: y + down * height };
 }
 
-export const tapAt = async (page: Page, point: Point) => (await touch(page, point)).lift();
+/** Down and up at once, so that a busy page cannot take it for a long press. */
+export async function tapAt(page: Page, { x, y }: Point) {
+  await whenUnshielded(page);
+  await page.touchscreen.tap(x, y);
+}
 
 export async function longPress(page: Page, point: Point, until: Locator) {
   const finger = await touch(page, point);

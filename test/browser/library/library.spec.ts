@@ -2,6 +2,7 @@ import JSZip from 'jszip';
 
 import { control, shared, tap } from '../app';
 import { expect, test } from '../fixtures';
+import { whenStored } from '../workers';
 import {
   expectListed,
   fromMenu,
@@ -32,6 +33,7 @@ test('files are sorted, renamed, starred, moved, found, shared and deleted with 
   await tap(page, 'Star Note 10');
   await tap(page, 'Show as grid');
   await expect(control(page, 'Show as list')).toBeVisible();
+  await whenStored(page);
   await page.reload();
   await expectListed(page, ['Café 100%', 'Note 9', 'Note 10']);
   await tap(page, 'Show as list');

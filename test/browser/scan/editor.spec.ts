@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { decodeJpeg, makeJpeg } from '../../support/pictures';
 import { control, tap } from '../app';
 import { expect, test } from '../fixtures';
-import { holdWorkers } from '../slowWorkers';
+import { holdWorkers } from '../workers';
 import { centreOf, drag, touch } from '../touch';
 import { editPhotos, exportedPages, file, pick, sample, shoot, thumbnails } from './scanning';
 

@@ -34,3 +34,21 @@ export async function holdWorkers(page: Page) {
   });
   return () => release.evaluate((run) => run());
 }
+
+/** Runs in each page. Keeps the ids of the calls that SQLite has yet to answer. */
+export function trackDatabase() {
+  const { postMessage } = Worker.prototype;
+  const unanswered = new Set<number>();
+  const noteAnswer = ({ data }: MessageEvent) => unanswered.delete(data.id);
+  Object.assign(window, { unanswered });
+  Worker.prototype.postMessage = function (message, ...rest: unknown[]) {
+    if (message?.isSync === false) {
+      unanswered.add(message.id);
+      this.addEventListener('message', noteAnswer);
+    }
+    Reflect.apply(postMessage, this, [message, ...rest]);
+  };
+}
+
+/** Before a restart, as the screen shows some changes ahead of the database. */
+export const whenStored = (page: Page) => page.waitForFunction('unanswered.size === 0');
