@@ -12,9 +12,9 @@ import { visitRows } from '../../office/sheet/look/visitCells';
 import type { Cell } from '../../office/sheet/model';
 
 export interface Ink {
-  /** Where there is text, a border or a picture. A page that meets none of these is empty. */
+  /** Where there is text or a border. */
   patches: CellRange[];
-  /** Around them and the coloured cells. Undefined for an empty sheet. */
+  /** Around them, the objects and the coloured cells. Undefined for an empty sheet. */
   bounds: CellRange | undefined;
 }
 
@@ -46,10 +46,8 @@ function addTo(patches: CellRange[], range: CellRange) {
 
 export async function findInk(view: SheetLook, task: Task): Promise<Ink> {
   const { sheet, book, rows, columns } = view;
-  const written = view.objects.all
-    .filter(({ isPrinted }) => isPrinted)
-    .map(({ range }) => ({ ...range }));
-  const [ruled, coloured]: CellRange[][] = [[], []];
+  const objects = view.objects.all.filter(({ isPrinted }) => isPrinted).map(({ range }) => range);
+  const [written, ruled, coloured]: CellRange[][] = [[], [], []];
 
   function survey(row: number) {
     if (rows.sizeOf(row) === 0) return;
@@ -66,10 +64,10 @@ export async function findInk(view: SheetLook, task: Task): Promise<Ink> {
   await visitRows(sheet, { top: 0, bottom: SHEET_ROWS }, survey, task);
 
   const patches = written.concat(ruled);
-  if (patches.length === 0) return { patches, bounds: undefined };
-  const start = [rangeOfCell({ row: 0, column: 0 })];
+  if (patches.length + objects.length === 0) return { patches, bounds: undefined };
+  const always = [rangeOfCell({ row: 0, column: 0 })].concat(objects);
   const [needed, all] = [written, patches.concat(coloured)].map((ranges) =>
-    boundsOfRanges(start.concat(ranges)),
+    boundsOfRanges(always.concat(ranges)),
   );
   const bottom = all.bottom - needed.bottom > MOST_BARE_ROWS ? needed.bottom : all.bottom;
   const right = all.right - needed.right > MOST_BARE_COLUMNS ? needed.right : all.right;

@@ -9,7 +9,8 @@ import { lastUpTo } from '../../office/sheet/look/axis';
 import type { SheetLook } from '../../office/sheet/look/sheetLook';
 import { child, children, flagAttribute, numberAttribute } from '../../office/xml/tree';
 import { type Band, cutIntoBands, type Direction } from './bands';
-import { findInk, type Ink } from './ink';
+import { findInk } from './ink';
+import { findObjectInk } from './objectInk';
 import { LEAST_PERCENT, type PageSetup } from './pageSetup';
 
 export interface PagePlan {
@@ -59,10 +60,15 @@ function areasOf({ sheet }: SheetLook, bounds: CellRange): CellRange[] {
   return named.length > 0 ? named : [bounds];
 }
 
-function inkedPages(area: CellRange, [down, across]: Band[][], ink: Ink, isAcrossFirst: boolean) {
+function inkedPages(
+  area: CellRange,
+  [down, across]: Band[][],
+  patches: CellRange[],
+  isAcrossFirst: boolean,
+) {
   const [tops, lefts] = [down, across].map((bands) => bands.map(({ first }) => first));
   const pages = new Map<number, Pick<PagePlan, 'rows' | 'columns'>>();
-  for (const patch of ink.patches) {
+  for (const patch of patches) {
     if (!rangesMeet(patch, area)) continue;
     for (let y = Math.max(0, lastUpTo(tops, patch.top)); tops[y] <= patch.bottom; y++) {
       for (let x = Math.max(0, lastUpTo(lefts, patch.left)); lefts[x] <= patch.right; x++) {
@@ -115,7 +121,11 @@ export async function paginate(view: SheetLook, setup: PageSetup, task: Task): P
       `Even at ${LEAST_PERCENT}% of its size, “${view.sheet.name}” takes more pages than were asked for.`,
     );
   }
-  return areas
-    .flatMap((area) => inkedPages(area, bandsAt(percent, area), ink, setup.isAcrossFirst))
-    .map((page) => ({ ...page, scale: percent / 100 }));
+  const plans: PagePlan[] = [];
+  for (const area of areas) {
+    const patches = ink.patches.concat(await findObjectInk(view, area, task));
+    for (const page of inkedPages(area, bandsAt(percent, area), patches, setup.isAcrossFirst))
+      plans.push({ ...page, scale: percent / 100 });
+  }
+  return plans;
 }

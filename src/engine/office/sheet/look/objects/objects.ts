@@ -13,7 +13,7 @@ import { readControls } from './controls';
 import { readSparklines } from './sparklines';
 
 // One that ends on a cell's edge does not reach into the next cell, nor onto the next page.
-const EDGE_PT = -0.5;
+export const EDGE_PT = -0.5;
 
 export type Objects = Awaited<ReturnType<typeof readObjects>>;
 
@@ -33,24 +33,25 @@ export async function readObjects(sheet: Worksheet, lines: Lines, book: Workbook
   const objectsIn = createRangeIndex(all, ({ range }) => range);
   const drawings = new Map<Floating, Drawn[]>();
 
+  /** From its own top left. */
+  async function drawingOf(object: Floating, drawingTask: Task) {
+    if (!drawings.has(object))
+      drawings.set(object, await object.draw({ ...object.area, leftPt: 0, topPt: 0 }, drawingTask));
+    return drawings.get(object)!;
+  }
+
   async function drawIn(range: CellRange, frame: Frame, isPrinted: boolean, drawingTask: Task) {
     const items: Drawn[] = [];
     for (const object of objectsIn(range).sort((one, other) => one.order - other.order)) {
       if (isPrinted && !object.isPrinted) continue;
-      if (!drawings.has(object)) {
-        drawings.set(
-          object,
-          await object.draw({ ...object.area, leftPt: 0, topPt: 0 }, drawingTask),
-        );
-      }
       const { leftPt, topPt } = frame.place(object.area);
       items.push({
         kind: 'group',
         matrix: translation(leftPt, topPt),
-        items: drawings.get(object)!,
+        items: await drawingOf(object, drawingTask),
       });
     }
     return items;
   }
-  return { all, drawIn };
+  return { all, drawingOf, drawIn };
 }
