@@ -36,6 +36,8 @@ export interface Piece extends PageBox, Dress {
   /** What parts it from the piece before it in its row. */
   joint: '' | ' ' | '\t' | '\n';
   hasLeader?: boolean;
+  /** On a scan: the gap before it holds ink that stays a picture. */
+  followsInk?: boolean;
 }
 
 /** Pieces of one line with no wide gap between them. */

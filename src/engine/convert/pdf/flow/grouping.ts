@@ -140,7 +140,8 @@ function groupBlock(block: Row[], { room, slackPt }: Setting): Row[][] {
     }
     const isStretched =
       sharesRight(before, row) && carriesOn(before, row) && tabsOf(lines[0]).length === 0;
-    if (tabsOf(row).some(({ hasLeader }) => hasLeader || !isStretched)) return false;
+    if (tabsOf(row).some(({ hasLeader, followsInk }) => hasLeader || followsInk || !isStretched))
+      return false;
     const changesWeight = lastOf(before.pieces).look.isBold !== first.look.isBold;
     if (changesWeight && (isAllBold(before) || isAllBold(row)) && !carriesOn(before, row))
       return false;

@@ -5,13 +5,15 @@ import type { PageContent } from '@/domain/pageContent';
 import type { EnginePorts } from '@/domain/ports';
 import type { Task } from '@/domain/task';
 import { sumOf } from '@/utils/numbers';
-import { areaOf, boxOfPage } from '@/utils/pageBoxes';
+import { areaOf, boxOfPage, sharedHeight } from '@/utils/pageBoxes';
 
 import type { Notes } from '../../../drawing/notes';
 import { readScannedPage } from '../../../ocr/readScannedPage';
 import type { Figure } from '../items';
+import { isNear } from '../measures';
 import type { PageNotes } from '../pageNotes';
 import { createLooks } from './looks';
+import { withoutMisreadings } from './misreadings';
 import type { Ruler } from './ruler';
 import { inkBoxOf, unpaintedLinesOf, withReadWords } from './scan';
 import { readSheet, type Sheet, toSheet } from './sheet';
@@ -77,7 +79,7 @@ export function createPageReader({ ports, pdf, terms, ruler, notes, pageNotes, t
     const ownLetters =
       lines.length > MOST_STAMPED_LINES ? sumOf(painted, ([text]) => text.length) : 0;
     const least = Math.max(LEAST_SCANNED_LETTERS, 3 * ownLetters);
-    return sumOf(read.flat(), ({ text }) => text.length) >= least ? read : [];
+    return sumOf(read.flat(), ({ text }) => text.length) >= least ? withoutMisreadings(read) : [];
   }
 
   return async (pageIndex: number): Promise<Sheet> => {
@@ -96,6 +98,14 @@ export function createPageReader({ ports, pdf, terms, ruler, notes, pageNotes, t
       layer: -1,
       image,
     }));
+    for (const {
+      pieces: [first],
+      sizePt,
+    } of sheet.segments) {
+      first.followsInk = remains.some(
+        (one) => isNear(one.rightPt, first.leftPt, sizePt) && sharedHeight(one, first) > 0,
+      );
+    }
     return { ...sheet, remains };
   };
 }

@@ -13,7 +13,7 @@ import { grown } from '@/utils/pageBoxes';
 
 import { commonest, isNear, medianOf, turnBox, within } from '../measures';
 import type { Ruler } from './ruler';
-import { SHAPED } from './scripts';
+import { HANGUL, SHAPED } from './scripts';
 import { quarterTurnOf } from './sheet';
 
 const FAMILIES = ['Arial', 'Times New Roman', 'Calibri', 'Courier New'];
@@ -68,6 +68,19 @@ export function inkBoxOf(word: ReadWord): PageBox {
   return turnBox(grown(own, word.heightPt * WIPED_AROUND), word.angleDeg);
 }
 
+export const turnBetween = (fromDeg: number, toDeg: number) =>
+  ((toDeg - fromDeg + 540) % 360) - 180;
+
+/** The quarter turn of a scan's text, and how far it slants from that. */
+export function lieOf(words: ReadWord[]) {
+  const angleDeg = commonest(
+    words,
+    (word) => quarterTurnOf(word.angleDeg),
+    () => 1,
+  )!;
+  return { angleDeg, skewDeg: medianOf(words.map((word) => turnBetween(angleDeg, word.angleDeg))) };
+}
+
 /** The family in which the words' widths are most nearly in proportion to those on the page. */
 function likeliestFace(words: ReadWord[], ruler: Ruler) {
   const long = words.filter(({ text }) => text.length > 2);
@@ -83,12 +96,7 @@ function likeliestFace(words: ReadWord[], ruler: Ruler) {
 export function withReadWords(content: PageContent, read: ReadWord[][], ruler: Ruler): PageContent {
   const words = read.flat();
   const face = likeliestFace(words, ruler);
-  const angleDeg = commonest(
-    words,
-    (word) => quarterTurnOf(word.angleDeg),
-    () => 1,
-  )!;
-  const skewDeg = medianOf(words.map((word) => ((word.angleDeg - angleDeg + 540) % 360) - 180));
+  const { angleDeg, skewDeg } = lieOf(words);
   // The text is straightened about the page's middle, so that it stays beside its pictures.
   const middle = { xPt: content.widthPt / 2, yPt: content.heightPt / 2 };
   const [from, to] = [turnPoint(middle, -angleDeg - skewDeg), turnPoint(middle, -angleDeg)];
@@ -126,8 +134,9 @@ export function withReadWords(content: PageContent, read: ReadWord[][], ruler: R
     const placed = line.map(({ text, widthPt, heightPt }, at): ContentWord => {
       const leftPt = corners[at].xPt + to.xPt - from.xPt;
       const baselinePt = isNear(baselinesPt[at], levelPt, heightPt) ? levelPt : baselinesPt[at];
+      const mayBeBroken = at === line.length - 1 && HANGUL.test(text);
       return [
-        `${text} `,
+        mayBeBroken ? text : `${text} `,
         leftPt - bearingPt,
         leftPt + widthPt + bearingPt,
         baselinePt,
