@@ -7,6 +7,7 @@ import { type Box, createMeasurer } from '../text/boxes';
 import { LINE_END_HYPHEN, type Line, SPACE, withTextPage } from '../text/characters';
 import { findLines } from '../text/lines';
 import type { ListedPage } from './drawObjects';
+import { createEndSpaceFinder } from './endSpaces';
 import { boxAround } from './objects';
 import { rounded } from './shapes';
 import { joinSpacedLetters } from './spacedOut';
@@ -20,6 +21,7 @@ const WIDEST_JOIN = 0.7;
 const SAME_BASELINE = 0.12;
 
 const isAccent = (code: number) => code >= 0x300 && code <= 0x36f;
+const isHangul = (code: number) => code >= 0xac00 && code <= 0xd7af;
 
 /** The places in a line at which a row of leading dots begins or ends. */
 function leaderEdgesIn(line: Line, codes: number[]) {
@@ -63,6 +65,7 @@ export function readWords(
     for (const handle of findUnspelt(pdfium, { textPage, codes }))
       unspelt.add(numbers.get(handle)!);
     const measurer = createMeasurer(pdfium, page, textPage);
+    const endsInSpace = createEndSpaceFinder(pdfium, { page, objects }, textPage);
     for (const found of findLines(codes, measurer)) {
       const characters = joinSpacedLetters(found, codes, measurer);
       const leaderEdges = leaderEdgesIn(characters, codes);
@@ -95,6 +98,12 @@ export function readWords(
         if (number !== word[5])
           [word[5], word[6]] = [Math.min(word[5], number), Math.max(word[6] ?? word[5], number)];
       });
+      // Only in Korean does a line's last space tell anything: that its last word is whole.
+      if (line && word && characters.some((index) => isHangul(codes[index]))) {
+        const last = characters[characters.length - 1];
+        const number = objectAt(last) ?? word[5];
+        if (endsInSpace(last, number, line.angleDeg, styles[word[4]].sizePt)) word[0] += ' ';
+      }
     }
   });
   for (const line of lines) {

@@ -24,7 +24,10 @@ export function joinLines(above: Row, row: Row, vocabulary: Vocabulary) {
     typeof last.link === 'string' &&
     /[./]/.test(last.text) &&
     last.link.includes(last.text + first.text.slice(0, 3));
-  const isUnspaced = UNSPACED.test(last.text.slice(-1)) || UNSPACED.test(first.text[0]);
+  const isUnspaced =
+    UNSPACED.test(last.text.slice(-1)) ||
+    UNSPACED.test(first.text[0]) ||
+    vocabulary.areOneKoreanWord(last, first);
   // Word would not break an address by itself, and the page would grow.
   if (isInLink || BROKEN_ADDRESS.test(last.text)) first.joint = '\n';
   else first.joint = isUnspaced || (isAttached && /[–—/]$/.test(last.text)) ? '' : ' ';

@@ -1,4 +1,5 @@
 import type { Segment } from '../items';
+import { createKoreanWords } from './koreanWords';
 import { COMPOUND_WORD, FIRST_WORD, LAST_WORD, startsSmall } from './scripts';
 
 // Hardly any English word that starts with one of these is written without its hyphen.
@@ -9,9 +10,13 @@ const CONJUNCTIONS = ['and', 'und', 'oder', 'bzw', 'sowie'];
 /** Learns a document's words, to tell a hyphen that breaks a word from one that belongs to it. */
 export function createVocabulary() {
   const words = new Set<string>();
+  const korean = createKoreanWords();
 
   return {
+    areOneKoreanWord: korean.areOneWord,
+
     learn(segments: Segment[]) {
+      korean.learn(segments);
       let isRest = false;
       for (const { pieces } of segments) {
         for (const { text } of pieces) {
