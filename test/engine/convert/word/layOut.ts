@@ -1,6 +1,7 @@
-import type { Drawn, DrawnText, Matrix } from '@/domain/drawing';
+import type { Drawn, DrawnPath, DrawnText, Matrix } from '@/domain/drawing';
 import { layOutDocument } from '@/engine/convert/word/layOutDocument';
 import { compose, IDENTITY, transformPoint } from '@/engine/drawing/matrix';
+import { boundsOf, transformPath } from '@/engine/drawing/paths';
 import { newPackage } from '@/engine/office/package/newPackage';
 import { createTypesetter } from '@/engine/typeset/typesetter';
 import { createTask } from '@/utils/task';
@@ -33,6 +34,18 @@ const textsIn = (items: readonly Drawn[], matrix: Matrix): DrawnText[] =>
     return [{ ...item, text: item.text.trim(), xPt, yPt }];
   });
 
+const pathsIn = (items: readonly Drawn[], matrix: Matrix): DrawnPath[] =>
+  items.flatMap((item) => {
+    if (item.kind === 'group') return pathsIn(item.items, compose(item.matrix ?? IDENTITY, matrix));
+    return item.kind === 'path' ? [{ ...item, path: transformPath(item.path, matrix) }] : [];
+  });
+
+/** Left, top, width and height, in whole points. */
+export function boxOf({ path }: DrawnPath) {
+  const { leftPt, topPt, widthPt, heightPt } = boundsOf(path);
+  return [leftPt, topPt, widthPt, heightPt].map(Math.round);
+}
+
 /** `parts` holds the content of other parts, by kind. The first after the styles is `rId2`. */
 export async function layOut(body: string, parts: Record<string, string> = {}, lastSection = '') {
   const task = createTask();
@@ -51,15 +64,16 @@ export async function layOut(body: string, parts: Record<string, string> = {}, l
   );
   const typesetter = createTypesetter((await openRealEngine()).fonts);
   const laidOut = await layOutDocument({ parts: file, mainPart: main.name }, typesetter, task);
-  const texts: DrawnText[][] = [];
-  for (const page of laidOut.pages)
-    texts.push(textsIn((await laidOut.drawPage(page)).items, IDENTITY));
+  const drawn: (readonly Drawn[])[] = [];
+  for (const page of laidOut.pages) drawn.push((await laidOut.drawPage(page)).items);
+  const texts = drawn.map((items) => textsIn(items, IDENTITY));
   const all = texts.flatMap((onPage, index) =>
     onPage.map((text) => ({ ...text, page: index + 1 })),
   );
   return {
     pages: texts.map((onPage) => onPage.map(({ text }) => text).join(' ')),
     find: (start: string) => all.find(({ text }) => text.startsWith(start)),
+    paths: pathsIn(drawn.flat(), IDENTITY),
     notes: typesetter.notes.list().join(' '),
   };
 }

@@ -1,4 +1,4 @@
-import type { Box, Drawn, Point } from '@/domain/drawing';
+import type { Box, Drawn, Fill, Point } from '@/domain/drawing';
 
 import { boxOnto, compose, rotation, scaling } from '../../../drawing/matrix';
 import { boundsOf, rectPath, transformPath } from '../../../drawing/paths';
@@ -7,7 +7,7 @@ import { isVmlShape, vmlNumber } from '../../../office/word/vml/style';
 import { children, type XmlElement } from '../../../office/xml/tree';
 import type { Story } from '../set/story';
 import { outlineOf, ownSpaceOf } from './outline';
-import { drawImageData, drawStroke, fillOf } from './paint';
+import { drawImageData, drawStroke, fillOf, shadowOf } from './paint';
 import { learnShapeTypes, readShape, type VmlShape } from './shape';
 import { drawTextBox, drawTextPath } from './text';
 
@@ -45,13 +45,18 @@ async function drawShape(shape: VmlShape, box: Box, story: Story, flips: Flips):
   const image = shape.part('imagedata');
   const picture = image ? drawImageData(image, box, story.drawing) : [];
   const isPlain = picture.length === 0;
-  const path = outlineOf(shape, box);
-  const fill = path.verbs === 'ML' ? undefined : fillOf(shape, box, story.drawing, isPlain);
-  const ground: Drawn[] = fill ? [{ kind: 'path', path, fill, isEvenOdd: true }] : [];
-  const items = [...ground, ...picture, ...drawStroke(shape, path, story.drawing, isPlain)];
+  const { areas, line } = outlineOf(shape, box);
+  const filledWith = (fill: Fill | undefined) =>
+    fill ? areas.map((path): Drawn => ({ kind: 'path', path, fill, isEvenOdd: true })) : [];
+  const ground = line.verbs === 'ML' ? [] : filledWith(fillOf(shape, box, story.drawing, isPlain));
+  const items = [...ground, ...picture, ...drawStroke(shape, line, story.drawing, isPlain)];
   const matrix = compose(scaling(flips[0], flips[1], middleOf(box)), turnOf(shape, box, flips));
+  const shadow = ground.length > 0 && shadowOf(shape, story.drawing);
+  const under: Drawn[] = shadow
+    ? [{ kind: 'group', matrix: compose(matrix, shadow.shift), items: filledWith(shadow.color) }]
+    : [];
   // Its text stays upright.
-  return [{ kind: 'group', matrix, items }, ...text];
+  return [...under, { kind: 'group', matrix, items }, ...text];
 }
 
 /** Draws a shape or a group of Word's older drawing markup into a box. */

@@ -1,4 +1,4 @@
-import type { Box, Path, Point } from '@/domain/drawing';
+import type { Box, Matrix, Path, Point } from '@/domain/drawing';
 
 import { boxOnto, translation } from '../../../drawing/matrix';
 import {
@@ -6,112 +6,20 @@ import {
   createPath,
   ellipsePath,
   linePath,
-  type PathBuilder,
   polylinePath,
   rectPath,
   transformPath,
 } from '../../../drawing/paths';
 import { presetGeometry } from '../../../office/drawingMl/geometry/shapeGeometry';
-import { WHOLE } from '../../../office/drawingMl/units';
+import { radiansOf } from '../../../office/drawingMl/units';
 import { pointsOfShape } from '../../../office/word/vml/placement';
 import { vmlNumber, vmlPair } from '../../../office/word/vml/style';
-import { evaluatorOf, RADIANS_PER_UNIT } from './formulas';
-import type { VmlShape } from './shape';
+import { evaluatorOf } from './formulas';
+import { type Outline, readPath } from './readPath';
+import { hasPicture, type VmlShape } from './shape';
 
-const COMMAND = /(n[fs]|a[elrt]|w[ar]|q[xyb]|h[a-i]|[a-z])([^a-z]*)/g;
-const COUNTS = new Map(
-  Object.entries({
-    m: 2,
-    l: 2,
-    t: 2,
-    r: 2,
-    c: 6,
-    v: 6,
-    qx: 2,
-    qy: 2,
-    qb: 2,
-    ae: 6,
-    al: 6,
-    at: 8,
-    ar: 8,
-    wa: 8,
-    wr: 8,
-  }),
-);
-// How far along its sides a quarter ellipse's control points lie.
-const QUARTER_REACH = 0.5523;
-const FULL_TURN = 2 * Math.PI;
-
-/** An ellipse's box, and two points that give the directions of the arc's ends. */
-function arcInBox(
-  path: PathBuilder,
-  command: string,
-  [left, top, right, bottom, ...ends]: number[],
-) {
-  const center: Point = [(left + right) / 2, (top + bottom) / 2];
-  const radii: Point = [Math.abs(right - left) / 2 || 1, Math.abs(bottom - top) / 2 || 1];
-  const [start, end] = [0, 2].map((at) =>
-    Math.atan2((ends[at + 1] - center[1]) / radii[1], (ends[at] - center[0]) / radii[0]),
-  );
-  const clockwise = (end - start + FULL_TURN) % FULL_TURN;
-  arc(
-    path,
-    command[1] === 'r',
-    center,
-    radii,
-    start,
-    command[0] === 'w' ? clockwise || FULL_TURN : clockwise - FULL_TURN,
-  );
-}
-
-function arc(
-  path: PathBuilder,
-  startsAnew: boolean,
-  center: Point,
-  radii: Point,
-  start: number,
-  sweep: number,
-) {
-  if (startsAnew)
-    path.moveTo(center[0] + radii[0] * Math.cos(start), center[1] + radii[1] * Math.sin(start));
-  path.arc(center, radii, start, sweep);
-}
-
-function follow(path: PathBuilder, command: string, values: number[], turn: number) {
-  const pen = path.pen();
-  const isRelative = command === 't' || command === 'r' || command === 'v';
-  const [a, b, c, d, e, f] = isRelative ? values.map((value, at) => value + pen[at % 2]) : values;
-  if (command === 'm' || command === 't') path.moveTo(a, b);
-  else if (command === 'c' || command === 'v') path.curveTo(a, b, c, d, e, f);
-  else if (command === 'ae' || command === 'al') {
-    arc(path, command === 'al', [a, b], [c, d], -e * RADIANS_PER_UNIT, -f * RADIANS_PER_UNIT);
-  } else if (values.length === 8) arcInBox(path, command, values);
-  else if (command === 'qx' || command === 'qy') {
-    const [reachX, reachY] = [(a - pen[0]) * QUARTER_REACH, (b - pen[1]) * QUARTER_REACH];
-    const startsLevel = (command === 'qx') === (turn % 2 === 0);
-    if (startsLevel) path.curveTo(pen[0] + reachX, pen[1], a, b - reachY, a, b);
-    else path.curveTo(pen[0], pen[1] + reachY, a - reachX, b, a, b);
-  } else path.lineTo(a, b);
-}
-
-function readPath(written: string, valueOf: (term?: string) => number): Path {
-  const path = createPath();
-  for (const [, command, list] of written.toLowerCase().matchAll(COMMAND)) {
-    if (command === 'x') path.close();
-    const count = COUNTS.get(command);
-    // A zero may be left out between commas, and a formula needs no comma before it.
-    const terms = list.split(',').flatMap((one) => one.match(/[@#]?-?[\d.]+/g) ?? ['0']);
-    for (let at = 0; count && at < terms.length; at += count) {
-      follow(
-        path,
-        command,
-        Array.from({ length: count }, (_, index) => valueOf(terms[at + index])),
-        at / count,
-      );
-    }
-  }
-  return path.build();
-}
+// On each side, between an oval's box and the largest box inside it.
+const OVAL_RIM_SHARE = (1 - Math.SQRT1_2) / 2;
 
 /** The box that a group's children, or a shape's path, are measured in. */
 export function ownSpaceOf(shape: VmlShape): Box {
@@ -120,29 +28,80 @@ export function ownSpaceOf(shape: VmlShape): Box {
   return { leftPt, topPt, widthPt, heightPt };
 }
 
-export function outlineOf(shape: VmlShape, box: Box): Path {
+const whole = (path: Path): Outline => ({ areas: [path], line: path });
+
+const moved = ({ areas, line }: Outline, matrix: Matrix): Outline => ({
+  areas: areas.map((area) => transformPath(area, matrix)),
+  line: transformPath(line, matrix),
+});
+
+/** Its angles run clockwise from twelve o'clock, and it is filled as a wedge. */
+function arcOf(shape: VmlShape, { leftPt, topPt, widthPt, heightPt }: Box): Outline {
+  const [start, end] = [
+    vmlNumber(shape.get('startangle')) ?? 0,
+    vmlNumber(shape.get('endangle')) ?? 90,
+  ];
+  const radii: Point = [widthPt / 2, heightPt / 2];
+  const center: Point = [leftPt + radii[0], topPt + radii[1]];
+  const arc = () => createPath().arc(center, radii, radiansOf(start - 90), radiansOf(end - start));
+  return {
+    areas: [
+      arc()
+        .lineTo(...center)
+        .close()
+        .build(),
+    ],
+    line: arc().build(),
+  };
+}
+
+export function outlineOf(shape: VmlShape, box: Box): Outline {
   const { tag } = shape.source;
   const points = pointsOfShape(shape.source);
   if (points) {
     const path = polylinePath(points);
-    return transformPath(path, boxOnto(boundsOf(path), box));
+    return moved(whole(path), boxOnto(boundsOf(path), box));
   }
-  if (tag === 'oval') return ellipsePath(box);
+  if (tag === 'oval') return whole(ellipsePath(box));
+  if (tag === 'arc') return arcOf(shape, box);
   if (tag === 'roundrect') {
-    const roundness = (vmlNumber(shape.get('arcsize')) ?? 0.2) * WHOLE;
-    const [{ path }] = presetGeometry('roundRect', box, [roundness]).parts;
-    return transformPath(path, translation(box.leftPt, box.topPt));
+    const [{ path }] = presetGeometry('roundRect', box, [
+      vmlNumber(shape.get('arcsize')) ?? 0.2,
+    ]).parts;
+    return moved(whole(path), translation(box.leftPt, box.topPt));
   }
-  const written = !shape.part('imagedata') && (shape.ofPart('path', 'v') ?? shape.get('path'));
+  const written =
+    !hasPicture(shape.part('imagedata')) && (shape.ofPart('path', 'v') ?? shape.get('path'));
   if (written) {
     const space = ownSpaceOf(shape);
-    return transformPath(
+    return moved(
       readPath(written, evaluatorOf(shape, [space.widthPt, space.heightPt])),
       boxOnto(space, box),
     );
   }
   const { leftPt, topPt, widthPt, heightPt } = box;
-  return shape.get('connectortype')
-    ? linePath(leftPt, topPt, leftPt + widthPt, topPt + heightPt)
-    : rectPath(box);
+  return whole(
+    shape.get('connectortype')
+      ? linePath(leftPt, topPt, leftPt + widthPt, topPt + heightPt)
+      : rectPath(box),
+  );
+}
+
+/** The part of a shape that holds its text, such as the shaft of an arrow. */
+export function textAreaOf(shape: VmlShape, box: Box): Box {
+  if (shape.source.tag === 'oval') {
+    const [xPt, yPt] = [box.widthPt * OVAL_RIM_SHARE, box.heightPt * OVAL_RIM_SHARE];
+    return {
+      leftPt: box.leftPt + xPt,
+      topPt: box.topPt + yPt,
+      widthPt: box.widthPt - 2 * xPt,
+      heightPt: box.heightPt - 2 * yPt,
+    };
+  }
+  const edges = shape.ofPart('path', 'textboxrect')?.split(/\s*[,;]\s*/, 4);
+  if (edges?.length !== 4) return box;
+  const space = ownSpaceOf(shape);
+  const [left, top, right, bottom] = edges.map(evaluatorOf(shape, [space.widthPt, space.heightPt]));
+  if (right <= left || bottom <= top) return box;
+  return boundsOf(transformPath(linePath(left, top, right, bottom), boxOnto(space, box)));
 }

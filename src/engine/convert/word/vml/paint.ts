@@ -1,19 +1,33 @@
-import type { Box, Color, Drawn, Fill, Path, Picture, Point, Stroke } from '@/domain/drawing';
+import type {
+  Box,
+  Color,
+  Drawn,
+  Fill,
+  GradientStop,
+  Path,
+  Picture,
+  Stroke,
+} from '@/domain/drawing';
+import { clamp } from '@/utils/numbers';
 
-import { BLACK, WHITE, withAlpha } from '../../../drawing/colors';
+import { alphaOf, BLACK, WHITE, withAlpha } from '../../../drawing/colors';
 import { labelledBox } from '../../../drawing/labelledBox';
+import { translation } from '../../../drawing/matrix';
 import { strokeWithEnds } from '../../../office/drawingMl/arrowheads';
 import { pictureOf } from '../../../office/drawingMl/blip';
 import { readColor } from '../../../office/drawingMl/color';
 import type { DrawingContext } from '../../../office/drawingMl/context';
-import { radiansOf, WHOLE } from '../../../office/drawingMl/units';
+import { WHOLE } from '../../../office/drawingMl/units';
 import { mixColors } from '../../../office/word/format/paint';
-import { vmlFlag, vmlLengthPt, vmlNumber } from '../../../office/word/vml/style';
+import { vmlFlag, vmlLengthPt, vmlNumber, vmlPair } from '../../../office/word/vml/style';
 import { element } from '../../../office/xml/build';
 import { attribute, foreignAttribute, type XmlElement } from '../../../office/xml/tree';
-import type { VmlShape } from './shape';
+import { gradientOf } from './gradient';
+import { hasPicture, type VmlShape } from './shape';
 
 const USUAL_STROKE_PT = 0.75;
+const USUAL_SHADOW = { offsetPt: 2, color: '#808080' };
+const ARROW_SIZES = new Map(Object.entries({ narrow: 'sm', short: 'sm', wide: 'lg', long: 'lg' }));
 const ARROWHEADS = new Map(
   Object.entries({ block: 'triangle', classic: 'stealth', open: 'arrow' }),
 );
@@ -52,25 +66,42 @@ export function drawImageData(source: XmlElement, box: Box, context: DrawingCont
   const cut = (side: string) => vmlNumber(attribute(source, `crop${side}`)) ?? 0;
   const crop = { left: cut('left'), top: cut('top'), right: cut('right'), bottom: cut('bottom') };
   if (picture) return [{ kind: 'picture', picture, box, crop }];
-  // Word writes an empty one into shapes that have no picture.
-  if (!foreignAttribute(source, 'id') && !foreignAttribute(source, 'href')) return [];
+  if (!hasPicture(source)) return [];
   context.typesetter.notes.leftOut('pictures that are not stored in the file');
   return [labelledBox(context.typesetter, box, 'Picture')];
 }
 
-function gradient(shape: VmlShape, first: Color, second: Color, box: Box): Fill {
-  const focus = Math.abs(vmlNumber(shape.ofPart('fill', 'focus')) ?? 0);
-  const colors =
-    focus < 0.25 ? [first, second] : focus > 0.75 ? [second, first] : [first, second, first];
-  const stops = colors.map((color, index) => ({ color, offset: index / (colors.length - 1) }));
-  const radii: Point = [box.widthPt / 2, box.heightPt / 2];
-  const [x, y] = [box.leftPt + radii[0], box.topPt + radii[1]];
-  if (shape.ofPart('fill', 'type') === 'gradientRadial')
-    return { kind: 'radial', center: [x, y], radii, stops };
-  // The angle runs anticlockwise from straight up.
-  const angle = radiansOf(vmlNumber(shape.ofPart('fill', 'angle')) ?? 0);
-  const [reachX, reachY] = [-Math.sin(angle) * radii[0], -Math.cos(angle) * radii[1]];
-  return { kind: 'linear', from: [x - reachX, y - reachY], to: [x + reachX, y + reachY], stops };
+/** `colors`, as in `0 red;.5 #fc0;1 blue`, takes the place of the two end colours. */
+function stopsOf(
+  shape: VmlShape,
+  first: Color,
+  second: Color,
+  context: DrawingContext,
+): GradientStop[] {
+  const stops = new Map([
+    [0, first],
+    [1, second],
+  ]);
+  for (const stop of shape.ofPart('fill', 'colors')?.split(';') ?? []) {
+    const [place, name] = stop.trim().split(/\s+/);
+    const color = vmlColor(name, context);
+    if (color) stops.set(clamp(vmlNumber(place) ?? 0, 0, 1), withAlpha(color, alphaOf(first)));
+  }
+  return Array.from(stops, ([offset, color]) => ({ offset, color })).sort(
+    (one, other) => one.offset - other.offset,
+  );
+}
+
+/** A plain one, that is the shape moved aside. */
+export function shadowOf(shape: VmlShape, context: DrawingContext) {
+  const stated = (name: string) => shape.ofPart('shadow', name);
+  if (!vmlFlag(stated('on')) || stated('matrix')) return undefined;
+  const [xPt, yPt] = vmlPair(stated('offset'), USUAL_SHADOW.offsetPt, vmlLengthPt);
+  const color = vmlColor(stated('color'), context) ?? USUAL_SHADOW.color;
+  return {
+    color: withAlpha(color, vmlNumber(stated('opacity')) ?? 1),
+    shift: translation(xPt, yPt),
+  };
 }
 
 export function fillColorOf(shape: VmlShape, context: DrawingContext): Color {
@@ -90,7 +121,8 @@ export function fillOf(
   const type = shape.ofPart('fill', 'type') ?? 'solid';
   const color = fillColorOf(shape, context);
   const second = vmlColor(shape.ofPart('fill', 'color2'), context, color) ?? WHITE;
-  if (type.startsWith('gradient')) return gradient(shape, color, second, box);
+  if (type.startsWith('gradient'))
+    return gradientOf(shape, stopsOf(shape, color, second, context), box);
   if (type === 'pattern') return mixColors(color, second, 0.3);
   const picture = type !== 'solid' && vmlPicture(shape.part('fill'), context);
   return picture ? { kind: 'picture', picture, box } : color;
@@ -120,7 +152,10 @@ export function strokeOf(
     (length) => length * widthPt,
   );
   return {
-    color: vmlColor(stated('color'), context) ?? BLACK,
+    color: withAlpha(
+      vmlColor(stated('color'), context) ?? BLACK,
+      vmlNumber(stated('opacity')) ?? 1,
+    ),
     widthPt,
     dashPt: dashPt.some(Boolean) ? dashPt : undefined,
   };
@@ -135,7 +170,10 @@ export function drawStroke(
   const stroke = strokeOf(shape, context, isOnUsually);
   const ends = ['startarrow', 'endarrow'].map((name) => {
     const head = shape.ofPart('stroke', name) ?? '';
-    return element('', 'end', { type: ARROWHEADS.get(head) ?? head });
+    const [w, len] = ['width', 'length'].map((size) =>
+      ARROW_SIZES.get(shape.ofPart('stroke', name + size) ?? ''),
+    );
+    return element('', 'end', { type: ARROWHEADS.get(head) ?? head, w, len });
   });
   return stroke ? strokeWithEnds(path, stroke, ends) : [];
 }

@@ -19,6 +19,10 @@ export interface VmlShape {
   ofPart(tag: string, name: string): string | undefined;
 }
 
+/** Word writes an empty `imagedata` into shapes that have no picture. */
+export const hasPicture = (imageData: XmlElement | undefined) =>
+  ['id', 'relid', 'href'].some((name) => foreignAttribute(imageData, name));
+
 export function learnShapeTypes(holder: XmlElement, { shapeTypes }: Story) {
   for (const type of children(holder, 'shapetype'))
     shapeTypes.set(`#${attribute(type, 'id')}`, type);

@@ -3,14 +3,13 @@ import type { Box, Drawn } from '@/domain/drawing';
 import { boxOnto, compose, rotation, translation } from '../../../drawing/matrix';
 import { keptInside } from '../../../office/drawingMl/text/overflow';
 import { insetsOf } from '../../../office/word/vml/placement';
-import { styleOf } from '../../../office/word/vml/style';
+import { styleOf, vmlFlag } from '../../../office/word/vml/style';
 import { child } from '../../../office/xml/tree';
 import type { Story } from '../set/story';
+import { textAreaOf } from './outline';
 import { fillColorOf, strokeOf } from './paint';
 import type { VmlShape } from './shape';
 
-// On each side, between an oval's box and the largest box inside it.
-const OVAL_RIM_SHARE = (1 - Math.SQRT1_2) / 2;
 // In ems: from the top of a capital to the foot of a descender, and the baseline's place in that.
 const INK = { height: 0.95, baseline: 0.78 };
 
@@ -36,16 +35,21 @@ export function drawTextPath(shape: VmlShape, box: Box, { drawing }: Story): Dra
   return [{ kind: 'group', matrix: boxOnto({ ...box, leftPt: 0, topPt: 0, widthPt }, box), items }];
 }
 
-export async function drawTextBox(shape: VmlShape, box: Box, { drawing }: Story): Promise<Drawn[]> {
+export async function drawTextBox(
+  shape: VmlShape,
+  whole: Box,
+  { drawing }: Story,
+): Promise<Drawn[]> {
   const holder = child(shape.source, 'textbox');
   const content = child(holder, 'txbxContent');
   const css = styleOf(holder);
+  // A shape that fits its text is only as tall as the text and its insets.
+  const box = vmlFlag(css['mso-fit-shape-to-text'])
+    ? { ...textAreaOf(shape, whole), topPt: whole.topPt, heightPt: whole.heightPt }
+    : textAreaOf(shape, whole);
   const isTurned = css['layout-flow']?.startsWith('vertical');
   const [alongPt, acrossPt] = isTurned ? [box.heightPt, box.widthPt] : [box.widthPt, box.heightPt];
-  const rimShare = shape.source.tag === 'oval' ? OVAL_RIM_SHARE : 0;
-  const [left, top, right, bottom] = insetsOf(holder).map(
-    (insetPt, at) => insetPt + rimShare * (at % 2 ? acrossPt : alongPt),
-  );
+  const [left, top, right, bottom] = insetsOf(holder);
   const room = {
     widthPt: alongPt - left - right,
     isWrapped: shape.style['mso-wrap-style'] !== 'none',
