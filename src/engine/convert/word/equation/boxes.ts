@@ -19,6 +19,9 @@ export const gap = (widthPt: number): MathBox => ({
   items: [],
 });
 
+/** Stands among a row's terms where it meets the other rows. */
+export const ALIGN_MARK = gap(0);
+
 export const heightOf = ({ ascentPt, descentPt }: MathBox) => ascentPt + descentPt;
 
 export function arrange(placed: Placed[]): MathBox {

@@ -1,9 +1,7 @@
-import { linePath, polylinePath } from '../../../drawing/paths';
+import { polylinePath } from '../../../drawing/paths';
 import { isOn, valueOf } from '../../../office/word/format/values';
-import type { TrackedChange } from '../../../office/word/model';
-import { changeIn, changeOf, contentOf } from '../../../office/word/wrappers';
-import { child, children, descendants, textOf, type XmlElement } from '../../../office/xml/tree';
-import { noteTrackedChanges, type Story } from '../set/story';
+import { changeOf, contentOf } from '../../../office/word/wrappers';
+import { child, children, type XmlElement } from '../../../office/xml/tree';
 import {
   arrange,
   centredOn,
@@ -16,80 +14,14 @@ import {
   widestOf,
   withStroke,
 } from './boxes';
-
-export interface MathStyle {
-  story: Story;
-  sizePt: number;
-  color: string;
-  /** On a line of its own, with full-sized fractions and limits above and below. */
-  isDisplayed: boolean;
-  isScript?: boolean;
-  isUpright?: boolean;
-  change?: TrackedChange;
-}
+import { equationArray, matrix } from './grids';
+import { accented, framed, wideSign } from './marks';
+import { endsInOperand, setRun } from './runs';
+import { EMS, glyphs, type MathStyle, rule, smaller } from './style';
 
 type Maybe = XmlElement | undefined;
 
-// Proportions in ems, near TeX's.
-const EMS = { ascent: 0.76, descent: 0.24, axis: 0.27, rule: 0.055, clear: 0.1, thin: 0.17 };
-const SCRIPT_SIZE = 0.72;
-const SMALLEST_PT = 5;
-const TOKEN = /([A-Za-zα-ω]+)|([=+−±∓×÷<>≤≥≠≈≡→←⇒⇔∈∪∩])|[^A-Za-zα-ω=+−±∓×÷<>≤≥≠≈≡→←⇒⇔∈∪∩]+/g;
-const ACCENTS = new Map(
-  Object.entries({ '\u0302': '^', '\u0303': '~', '\u0307': '·', '\u0308': '··', '\u20d7': '→' }),
-);
-
-const smaller = (style: MathStyle): MathStyle => ({
-  ...style,
-  sizePt: Math.max(SMALLEST_PT, style.sizePt * SCRIPT_SIZE),
-  isDisplayed: false,
-  isScript: true,
-});
-
-function glyphs(
-  text: string,
-  { story, sizePt, color, change }: MathStyle,
-  isItalic = false,
-  isBold = false,
-): MathBox {
-  const { typesetter } = story.drawing;
-  const plain = { family: 'Cambria Math', sizePt, color, isItalic, isBold };
-  const style = change ? story.styles.changed(plain, change) : plain;
-  if (change) noteTrackedChanges(story);
-  const items = typesetter.label(text, style, { xPt: 0, baselinePt: 0 });
-  return {
-    widthPt: typesetter.widthOf(text, style),
-    ascentPt: EMS.ascent * sizePt,
-    descentPt: EMS.descent * sizePt,
-    items,
-  };
-}
-
-const rule = (widthPt: number, { color, sizePt }: MathStyle) =>
-  withStroke(gap(widthPt), linePath(0, 0, widthPt, 0), color, EMS.rule * sizePt);
-
-function run(source: XmlElement, outer: MathStyle): MathBox {
-  const style = { ...outer, change: changeIn(source) ?? outer.change };
-  const [properties] = descendants(source, 'rPr');
-  const look = valueOf(properties, 'sty') ?? (style.isUpright ? 'p' : 'i');
-  const text = descendants(source, 't')
-    .map(textOf)
-    .join('')
-    .replace(/[&\u2061-\u2064]/g, '');
-  if (isOn(child(properties, 'nor'))) return glyphs(text, style);
-  const space = gap(style.isScript ? 0 : EMS.thin * style.sizePt);
-  return inRow(
-    Array.from(text.replace(/-/g, '−').matchAll(TOKEN)).flatMap(([token, letters, operator]) => {
-      const box = glyphs(
-        token,
-        style,
-        Boolean(letters) && look.endsWith('i'),
-        look.startsWith('b'),
-      );
-      return operator ? [space, box, space] : box;
-    }),
-  );
-}
+const NO_TERM = /(Pr|Start|End|Err)$/;
 
 function scripted(base: MathBox, below: Maybe, above: Maybe, style: MathStyle): MathBox {
   const [lower, upper] = [below, above].map((script) => layOutMath(script, smaller(style)));
@@ -171,39 +103,46 @@ function largeSign(source: XmlElement, properties: Maybe, style: MathStyle): Mat
   );
 }
 
-function matrix(rows: XmlElement[][], style: MathStyle): MathBox {
-  const cells = rows.map((row) => row.map((cell) => layOutMath(cell, style)));
-  const widths: number[] = [];
-  for (const row of cells)
-    row.forEach(({ widthPt }, at) => (widths[at] = Math.max(widths[at] ?? 0, widthPt)));
-  const padded = (box: MathBox, at: number) => {
-    const side = gap((widths[at] - box.widthPt) / 2 + 2 * EMS.thin * style.sizePt);
-    return [side, box, side];
-  };
-  const stack = inStack(
-    cells.map((row) => inRow(row.flatMap(padded))),
-    0,
-    EMS.thin * style.sizePt,
-  );
-  return centredOn(stack, EMS.axis * style.sizePt);
+/** A brace along its text, or an arrow with a label. */
+function grouped(source: XmlElement, properties: Maybe, style: MathStyle): MathBox {
+  const isAbove = valueOf(properties, 'pos') === 'top';
+  const isLabel = isAbove !== (valueOf(properties, 'vertJc') === 'bot');
+  const base = layOutMath(child(source, 'e'), isLabel ? smaller(style) : style);
+  const sign = wideSign(valueOf(properties, 'chr') ?? '⏟', base, style);
+  const boxes = isAbove ? [sign, base] : [base, sign];
+  if (!isLabel) return inStack(boxes, boxes.indexOf(base), 0);
+  const thin = gap(EMS.thin * style.sizePt);
+  const onAxis = arrange([[inStack(boxes, boxes.indexOf(sign), 0), 0, -EMS.axis * style.sizePt]]);
+  return inRow([thin, onAxis, thin]);
+}
+
+/** What an element holds, in the pieces between which a line may end. */
+export function layOutTerms(
+  source: XmlElement,
+  outer: MathStyle,
+  followsOperand = false,
+): MathBox[] {
+  const style = { ...outer, change: changeOf(source) ?? outer.change };
+  const terms = contentOf(source).filter(({ tag }) => !NO_TERM.test(tag));
+  return terms.flatMap((term, at) => {
+    const follows = at === 0 ? followsOperand : endsInOperand(terms[at - 1]);
+    if (term.tag === 'r') return setRun(term, style, follows);
+    return changeOf(term) ? layOutTerms(term, style, follows) : layOutMath(term, style);
+  });
 }
 
 /** Any element of Office's equation markup. One that we don't know shows its content in a row. */
 export function layOutMath(source: Maybe, style: MathStyle): MathBox {
-  if (!source || source.tag.endsWith('Pr')) return gap(0);
+  if (!source) return gap(0);
   const properties = child(source, `${source.tag}Pr`);
   const part = (tag: string, partStyle = style) => layOutMath(child(source, tag), partStyle);
   const [sub, sup] = [child(source, 'sub'), child(source, 'sup')];
   const thin = gap(EMS.thin * style.sizePt);
-  const marked = (markOf: (base: MathBox) => MathBox, isAbove: boolean, gapPt: number) => {
+  const marked = (markOf: (base: MathBox) => MathBox, isAbove: boolean) => {
     const base = part('e');
-    return isAbove
-      ? inStack([markOf(base), base], 1, gapPt)
-      : inStack([base, markOf(base)], 0, gapPt);
+    return isAbove ? inStack([markOf(base), base], 1, 0) : inStack([base, markOf(base)], 0, 0);
   };
   switch (source.tag) {
-    case 'r':
-      return run(source, style);
     case 'f':
       return fraction(source, valueOf(properties, 'type'), style);
     case 'sSub':
@@ -222,28 +161,32 @@ export function layOutMath(source: Maybe, style: MathStyle): MathBox {
       return inRow([thin, part('fName', { ...style, isUpright: true }), thin, part('e')]);
     case 'limLow':
     case 'limUpp':
-      return marked(() => part('lim', smaller(style)), source.tag === 'limUpp', 0);
+      return marked(() => part('lim', smaller(style)), source.tag === 'limUpp');
     case 'bar':
+      return marked(({ widthPt }) => rule(widthPt, style), valueOf(properties, 'pos') === 'top');
     case 'groupChr':
-      return marked(({ widthPt }) => rule(widthPt, style), valueOf(properties, 'pos') === 'top', 0);
-    case 'acc': {
-      const sign = ACCENTS.get(valueOf(properties, 'chr') ?? '\u0302');
-      if (!sign) return marked(({ widthPt }) => rule(widthPt, style), true, 0);
-      return marked(() => glyphs(sign, smaller(style)), true, -0.35 * style.sizePt);
+      return grouped(source, properties, style);
+    case 'acc':
+      return accented(part('e'), valueOf(properties, 'chr') ?? '\u0302', style);
+    case 'borderBox':
+      return framed(part('e'), properties, style);
+    case 'phant': {
+      const show = child(properties, 'show');
+      return show && !isOn(show) ? { ...part('e'), items: [] } : part('e');
     }
     case 'm':
       return matrix(
-        children(source, 'mr').map((row) => children(row, 'e')),
+        children(source, 'mr').map((row) =>
+          children(row, 'e').map((cell) => layOutMath(cell, style)),
+        ),
         style,
       );
     case 'eqArr':
-      return matrix(
-        children(source, 'e').map((row) => [row]),
+      return equationArray(
+        children(source, 'e').map((row) => layOutTerms(row, { ...style, isInArray: true })),
         style,
       );
-    default: {
-      const inner = { ...style, change: changeOf(source) ?? style.change };
-      return inRow(contentOf(source).map((one) => layOutMath(one, inner)));
-    }
+    default:
+      return inRow(layOutTerms(source, style));
   }
 }

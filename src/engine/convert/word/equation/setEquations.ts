@@ -3,14 +3,13 @@ import type { ParagraphFormat } from '../../../office/word/format/paragraph';
 import type { RunFormat } from '../../../office/word/format/run';
 import { valueOf } from '../../../office/word/format/values';
 import type { Inline } from '../../../office/word/model';
-import { contentOf } from '../../../office/word/wrappers';
 import { child, children, descendants, type XmlElement } from '../../../office/xml/tree';
 import type { Inline as SetInline } from '../../../typeset/types';
 import type { Mark } from '../content';
 import { spansOf } from '../set/spans';
 import type { Story } from '../set/story';
 import { heightOf } from './boxes';
-import { layOutMath } from './layOutMath';
+import { layOutTerms } from './layOutMath';
 
 /** An equation on a line of its own is centred, whatever its paragraph says. */
 export function alignOfEquation(inlines: Inline[]): ParagraphFormat['align'] | undefined {
@@ -32,13 +31,13 @@ export function setEquations(
   const style = {
     story,
     sizePt: format.sizePt,
-    color: format.color ?? story.autoColor,
+    color: story.autoColor,
+    format: baseFormat,
     isDisplayed,
   };
   return (isDisplayed ? children(source, 'oMath') : [source]).flatMap((equation, index) => [
     ...(index > 0 ? spansOf('\n', { format }, story) : []),
-    ...contentOf(equation).map((term): SetInline<Mark> => {
-      const box = layOutMath(term, style);
+    ...layOutTerms(equation, style).map((box): SetInline<Mark> => {
       const { widthPt, descentPt, ascentPt, items } = box;
       return {
         widthPt,
