@@ -9,6 +9,8 @@ export interface ReferredCell {
   shown: string;
   formatCode: string;
   isHidden: boolean;
+  /** An error or an old result has no value either, but is not blank. */
+  isBlank: boolean;
 }
 
 // `Sheet1!A1:A9` or `'Its name'!Total`, alone or several in brackets.
@@ -29,6 +31,7 @@ function readCell(workbook: Workbook, sheet: Worksheet, row: number, column: num
     shown: workbook.show(value, formatCode).text,
     formatCode,
     isHidden,
+    isBlank: value === null && !cell?.isStale,
   };
 }
 
