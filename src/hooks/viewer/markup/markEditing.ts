@@ -51,7 +51,11 @@ export function createMarkEditing(desk: Desk) {
       change(dragged, (stored) =>
         stored.kind === 'text' ? { ...dragged, color: stored.color } : dragged,
       ),
-    remove: (mark: Mark) => land(() => marks.remove(documentId, mark.id)),
+    remove(mark: Mark) {
+      // At once, or the next tap would be spent on letting go of it.
+      if (store.getState().selectedId === mark.id) select(null);
+      return land(() => marks.remove(documentId, mark.id));
+    },
 
     addStroke(pageIndex: number, stroke: Stroke) {
       const { color, sizePt } = usePens.getState().ink;
