@@ -5,6 +5,7 @@ import { Document, type IPropertiesOptions, Packer } from 'docx';
 import type { Files, StoredPath } from '@/domain/ports/files';
 import type { Task } from '@/domain/task';
 
+import { readerOf } from '../image/bytes';
 import { openArchive } from '../office/package/archive';
 import { CONTENT_TYPES_PART, relationshipsPartOf } from '../office/package/partNames';
 import { partsOf } from '../office/package/parts';
@@ -30,7 +31,7 @@ export async function writeDocx(
   await task.giveWay();
   const file = new Document({ ...options, sections: [{ children: [] }] });
   const packed = new Uint8Array(await Packer.toArrayBuffer(file));
-  const empty = partsOf(await openArchive(packed, task));
+  const empty = partsOf(await openArchive(readerOf(packed), task));
 
   const { content, gathered } = createContent(file);
   await fill(content);

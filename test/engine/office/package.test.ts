@@ -1,4 +1,7 @@
-import { expect, test, vi } from 'vitest';
+import { randomBytes } from 'node:crypto';
+
+import JSZip from 'jszip';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { FILE_KINDS } from '@/domain/document';
 import { freePartName, withNewPart, withoutOrphans } from '@/engine/office/package/contentTypes';
@@ -112,14 +115,54 @@ test('a long part is written and read in steps, and no letter is cut between two
   }
 });
 
+const PHOTO_BYTES = 300_000;
+const PHOTOS = Object.fromEntries(
+  [1, 2, 3].map((number) => [
+    `word/media/photo${number}.png`,
+    new Uint8Array(randomBytes(PHOTO_BYTES)),
+  ]),
+);
+const withPhotos = (level?: 0) => zipOf({ ...PHOTOS, ...partsIn(SAMPLE) }, level);
+
+test.each([0, undefined] as const)(
+  'a large part is loaded alone and when needed, at level %s',
+  async (level) => {
+    const load = vi.spyOn(JSZip, 'loadAsync');
+    onTestFinished(() => load.mockRestore());
+    const photosPerLoad = () =>
+      load.mock.calls
+        .map(([bytes]) => Math.round((bytes as Uint8Array).length / PHOTO_BYTES))
+        .filter(Boolean);
+
+    const { parts } = await open(withPhotos(level));
+    expect(textOf(await parts.readXml(MAIN, task))).toBe('Rent is 950');
+    expect(photosPerLoad()).toEqual([]);
+
+    const name = 'word/media/photo2.png';
+    expect(Buffer.compare(await parts.readBytes(name, task), PHOTOS[name])).toBe(0);
+    expect(photosPerLoad()).toEqual([1]);
+
+    await files.remove('data/in');
+    expect(changedParts(withPhotos(level), await bytesOf(parts))).toEqual([]);
+    expect(photosPerLoad()).toEqual([1, 1, 1]);
+  },
+);
+
+test('a file that counts too few parts is saved with them all', async () => {
+  const miscounted = Buffer.from(SAMPLE);
+  miscounted.writeUInt16LE(3, miscounted.length - 12);
+  const { parts } = await open(new Uint8Array(miscounted));
+  expect(changedParts(SAMPLE, await bytesOf(parts))).toEqual([]);
+});
+
 const withFlippedDigit = () => {
   const stored = Buffer.from(zipOf(partsIn(SAMPLE), 0));
   stored.write('1', stored.indexOf('950'));
   return new Uint8Array(stored);
 };
-const withGarbledName = () => {
-  const stored = Buffer.from(SAMPLE);
-  stored.write('x', stored.indexOf('logo.png'));
+const garbling = (zip: Uint8Array, text: string) => {
+  const stored = Buffer.from(zip);
+  stored.write('x', stored.indexOf(text));
   return new Uint8Array(stored);
 };
 const bomb = () => zipOf({ ...partsIn(SAMPLE), [MAIN]: new Uint8Array(20e6) });
@@ -127,7 +170,8 @@ const bomb = () => zipOf({ ...partsIn(SAMPLE), [MAIN]: new Uint8Array(20e6) });
 test.each([
   ['cut short', () => SAMPLE.subarray(0, SAMPLE.length - 200), /cut short/],
   ['with a changed byte', withFlippedDigit, /damaged/],
-  ['with a garbled name', withGarbledName, /damaged/],
+  ['with a garbled name', () => garbling(SAMPLE, 'logo.png'), /damaged/],
+  ['with a large part of a garbled name', () => garbling(withPhotos(), 'photo2'), /damaged/],
   ['with a password', lockedOfficeFile, /password/],
   ['that unpacks to too much', () => declaring(SAMPLE, MAIN, 600e6), /500 MB/],
   ['that lies about its size', () => declaring(bomb(), MAIN, 100), /damaged/],

@@ -1,6 +1,6 @@
-import { isomorphicDecode } from '@exodus/bytes/encoding.js';
+import { isomorphicDecode, isomorphicEncode } from '@exodus/bytes/encoding.js';
 
-import { type ByteReader, hasTag, viewOf } from '../../image/bytes';
+import { type ByteReader, hasTag, joinBytes, viewOf } from '../../image/bytes';
 import { nullIfOutOfRange } from './outOfRange';
 
 /** What a ZIP's directory declares about one of its files. */
@@ -12,6 +12,7 @@ export interface ZipEntry {
   packedBytes: number;
   unpackedBytes: number;
   headerOffset: number;
+  record: Uint8Array;
 }
 
 const END_TAG = 'PK\x05\x06';
@@ -72,6 +73,7 @@ function parseEntry(record: Uint8Array): ZipEntry {
     unpackedBytes: numberAt(24),
     packedBytes: numberAt(20),
     headerOffset: numberAt(42),
+    record,
   };
 }
 
@@ -79,9 +81,9 @@ async function readEntries(file: ByteReader): Promise<ZipEntry[] | null> {
   const directory = await locateDirectory(file);
   if (!directory) return null;
   const entries: ZipEntry[] = [];
-  for (let { offset } = directory; entries.length < Math.min(directory.count, MOST_ENTRIES);) {
+  for (let { offset } = directory; entries.length < MOST_ENTRIES;) {
     const fixed = await file.read(offset, ENTRY_BYTES);
-    if (!hasTag(fixed, 0, ENTRY_TAG)) return null;
+    if (!hasTag(fixed, 0, ENTRY_TAG)) return entries.length < directory.count ? null : entries;
     const view = viewOf(fixed);
     // Its name, its extra fields and its comment follow.
     const length = [28, 30, 32].reduce((sum, at) => sum + view.getUint16(at, true), ENTRY_BYTES);
@@ -93,3 +95,22 @@ async function readEntries(file: ByteReader): Promise<ZipEntry[] | null> {
 
 /** Reads the directory alone, which JSZip cannot. Null when it is missing or broken. */
 export const readZipDirectory = (file: ByteReader) => readEntries(file).catch(nullIfOutOfRange);
+
+/** The directory that follows at `offset`, for entries whose place or packed size has changed. */
+export function writeZipDirectory(entries: ZipEntry[], offset: number): Uint8Array {
+  const end = isomorphicEncode(END_TAG.padEnd(END_BYTES, '\0'));
+  const directory = joinBytes([...entries.map(({ record }) => record), end]);
+  const view = viewOf(directory);
+  let at = 0;
+  for (const { record, packedBytes, headerOffset } of entries) {
+    view.setUint32(at + 20, packedBytes, true);
+    view.setUint32(at + 42, headerOffset, true);
+    at += record.length;
+  }
+  // The count on this disk and on all, then the directory's size and place.
+  view.setUint16(at + 8, entries.length, true);
+  view.setUint16(at + 10, entries.length, true);
+  view.setUint32(at + 12, at, true);
+  view.setUint32(at + 16, offset, true);
+  return directory;
+}

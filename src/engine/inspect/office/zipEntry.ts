@@ -2,7 +2,7 @@ import { isomorphicDecode } from '@exodus/bytes/encoding.js';
 import { Inflate } from 'fflate';
 
 import type { FileReader } from '../../fileReader';
-import { findTag, hasTag, viewOf } from '../../image/bytes';
+import { type ByteReader, findTag, hasTag, viewOf } from '../../image/bytes';
 import type { ZipEntry } from './zipDirectory';
 
 const HEADER_TAG = 'PK\x03\x04';
@@ -28,14 +28,20 @@ function inflateExactly(packed: Uint8Array, unpackedBytes: number): Uint8Array |
   return filledBytes === unpackedBytes ? unpacked : null;
 }
 
-/** Null when the entry is damaged, or declares more than `mostBytes`. */
-export async function readZipEntry(file: FileReader, entry: ZipEntry, mostBytes: number) {
-  const { headerOffset, packedBytes, unpackedBytes, isStored } = entry;
-  if (Math.max(packedBytes, unpackedBytes) > mostBytes) return null;
+/** Where an entry's packed bytes start. Null when its header is damaged. */
+export async function findContent(file: ByteReader, { headerOffset }: ZipEntry) {
   const header = await file.read(headerOffset, HEADER_BYTES);
   if (header.length < HEADER_BYTES || !hasTag(header, 0, HEADER_TAG)) return null;
   const view = viewOf(header);
-  const start = headerOffset + HEADER_BYTES + view.getUint16(26, true) + view.getUint16(28, true);
+  return headerOffset + HEADER_BYTES + view.getUint16(26, true) + view.getUint16(28, true);
+}
+
+/** Null when the entry is damaged, or declares more than `mostBytes`. */
+export async function readZipEntry(file: FileReader, entry: ZipEntry, mostBytes: number) {
+  const { packedBytes, unpackedBytes, isStored } = entry;
+  if (Math.max(packedBytes, unpackedBytes) > mostBytes) return null;
+  const start = await findContent(file, entry);
+  if (start === null) return null;
   const packed = await file.read(start, packedBytes);
   return isStored ? packed : inflateExactly(packed, unpackedBytes);
 }

@@ -6,10 +6,11 @@ import type { Task } from '@/domain/task';
 import { crc32 } from '@/utils/crc32';
 import { drainZip } from '@/utils/drainZip';
 
-import { joinBytes, readerOf } from '../../image/bytes';
+import { type ByteReader, joinBytes } from '../../image/bytes';
 import { readZipDirectory } from '../../inspect/office/zipDirectory';
 import { damagedError } from '../xml/syntax';
 import { keyOf } from './partNames';
+import { readVolumes } from './volumes';
 
 /** A documented method that JSZip's types leave out. */
 type Entry = JSZipObject & { internalStream(type: 'uint8array'): JSZipStreamHelper<Uint8Array> };
@@ -30,16 +31,15 @@ const largePartError = () =>
 export type Archive = Awaited<ReturnType<typeof openArchive>>;
 
 /** The ZIP under an Office file. Parts are asked for by `keyOf` their name. */
-export async function openArchive(bytes: Uint8Array, task: Task) {
+export async function openArchive(file: ByteReader, task: Task) {
   await task.checkpoint();
-  const directory = await readZipDirectory(readerOf(bytes));
-  await task.checkpoint();
-  // This cannot be cut, and passes over every byte of the file.
-  const zip = await JSZip.loadAsync(bytes).catch(() => null);
-  await task.checkpoint();
-  if (!directory || !zip) throw damagedError();
-  const files = Object.entries(zip.files).filter(([, { dir }]) => !dir);
-  const names = new Map(files.map(([name]) => [keyOf(name), name]));
+  const directory = await readZipDirectory(file);
+  if (!directory) throw damagedError();
+  const volumes = await readVolumes(file, directory, task);
+  const loaders = new Map(
+    volumes.flatMap(({ names, load }) => names.map((name) => [name, load] as const)),
+  );
+  const names = new Map(Array.from(loaders.keys(), (name) => [keyOf(name), name]));
   const checksums = new Set(directory.map(({ checksum }) => checksum));
   const mostBytes = directory.reduce((most, entry) => Math.max(most, entry.unpackedBytes), 0);
 
@@ -50,11 +50,6 @@ export async function openArchive(bytes: Uint8Array, task: Task) {
   // JSZip goes by the name in an entry's own header, and would save a part under a garbled one.
   if ([...declaredBytes].some(([key, sizeBytes]) => sizeBytes > 0 && !names.has(key)))
     throw damagedError();
-
-  // JSZip copies an entry's packed bytes when it is asked for the method that they already have.
-  for (const { name, isStored } of directory) {
-    if (isStored && zip.files[name]) zip.files[name].options.compression = 'STORE';
-  }
 
   async function unpack(key: string, task: Task): Promise<Uint8Array> {
     const allowedBytes = declaredBytes.get(key) ?? mostBytes;
@@ -71,7 +66,8 @@ export async function openArchive(bytes: Uint8Array, task: Task) {
       }
     };
     try {
-      const entry = zip!.files[names.get(key)!] as Entry;
+      const name = names.get(key)!;
+      const entry = (await loaders.get(name)!(task))[name] as Entry;
       await drainZip(entry.internalStream('uint8array'), take, task);
     } catch (error) {
       throw toAppError(error, 'cannotOpen', damagedError().reason);
@@ -81,13 +77,13 @@ export async function openArchive(bytes: Uint8Array, task: Task) {
   }
 
   /** Null removes a part. All that is not named is copied without being unpacked. */
-  function pack(
+  async function pack(
     changes: [name: string, content: Uint8Array | null][],
     append: (bytes: Uint8Array) => Promise<void>,
     task: Task,
   ): Promise<void> {
     const copy = new JSZip();
-    Object.assign(copy.files, zip!.files);
+    for (const { load } of volumes) Object.assign(copy.files, await load(task));
     for (const [newName, content] of changes) {
       const name = names.get(keyOf(newName)) ?? newName;
       const compression = PACKED_ALREADY.test(name) ? 'STORE' : 'DEFLATE';

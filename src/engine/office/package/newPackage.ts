@@ -2,6 +2,7 @@ import JSZip from 'jszip';
 
 import type { Task } from '@/domain/task';
 
+import { readerOf } from '../../image/bytes';
 import { openArchive } from './archive';
 import { withNewPart } from './contentTypes';
 import { CONTENT_TYPES_PART, PACKAGE_ROOT } from './partNames';
@@ -23,7 +24,8 @@ const CONTENT_TYPES =
 
 /** The first part is the main one. */
 export async function newPackage(all: NewPart[], task: Task): Promise<Parts> {
-  const empty = await openArchive(await new JSZip().generateAsync({ type: 'uint8array' }), task);
+  const zip = await new JSZip().generateAsync({ type: 'uint8array' });
+  const empty = await openArchive(readerOf(zip), task);
   let parts = partsOf(empty).with({ [CONTENT_TYPES_PART]: CONTENT_TYPES });
   const relate = async (source: string, kind: string, target: string) => {
     ({ parts } = await withRelationship(parts, source, { kind, target }, task));

@@ -48,8 +48,9 @@ export async function openPackage(
   type: OfficeType,
   task: Task,
 ): Promise<OfficePackage> {
-  await requireOpenable(await openFileReader(files, path), type);
-  const parts = partsOf(await openArchive(await files.read(path), task));
+  const file = await openFileReader(files, path);
+  await requireOpenable(file, type);
+  const parts = partsOf(await openArchive(file, task));
   const mainPart = await findRelated(parts, PACKAGE_ROOT, 'officeDocument', task);
   if (mainPart === undefined) throw damagedError();
   // A damaged list costs any other part its pictures and links, but this one nearly everything.
