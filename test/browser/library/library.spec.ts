@@ -37,6 +37,7 @@ test('files are sorted, renamed, starred, moved, found, shared and deleted with 
   await page.reload();
   await expectListed(page, ['Café 100%', 'Note 9', 'Note 10']);
   await tap(page, 'Show as list');
+  await expect(control(page, 'Unstar Note 10')).toBeVisible();
 
   await fromMenu(page, 'Rename', 'Note 10');
   await giveName(page, 'note 9', 'Rename');
