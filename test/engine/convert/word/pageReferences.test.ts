@@ -99,6 +99,15 @@ test.each([
   expect(pages[0].split(' line1')[0]).toBe(shown);
 });
 
+test.each(['PAGEREF Terms', 'PAGE', 'NUMPAGES'])(
+  'a %s that has lost its end swallows no text',
+  async (instruction) => {
+    const unended = mark('begin') + code(instruction) + mark('separate') + run('9');
+    const { pages } = await layOut(see(unended + run(' for more')) + lines(1) + heading('Terms'));
+    expect(pages).toEqual(['see 1 for more line1 Heading']);
+  },
+);
+
 test('a bookmark takes no room from a footnote', async () => {
   const { find } = await layOut(CITED + lines(4) + heading('Terms'), {
     footnotes: `<footnote id="1">${lines(4, 'note')}</footnote>`,

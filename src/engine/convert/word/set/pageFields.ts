@@ -33,16 +33,26 @@ const FORMATS = new Map(
   }),
 );
 
-/** Those that begin in another field's instruction, as the PAGE of `IF PAGE = 1`, and do not show. */
-function operandsIn(paragraph: XmlElement): XmlElement[] {
-  const areInstructions: boolean[] = [];
-  return descendants(paragraph, 'fldChar').filter((mark) => {
+/**
+ * Whether each field that begins in a paragraph also ends there, by its first mark. One in another
+ * field's instruction, as the PAGE of `IF PAGE = 1`, does not show and is left out.
+ */
+function endingsIn(paragraph: XmlElement): Map<XmlElement, boolean> {
+  const endings = new Map<XmlElement, boolean>();
+  const open: { opening: XmlElement; isInstruction: boolean }[] = [];
+  for (const mark of descendants(paragraph, 'fldChar')) {
     const type = attribute(mark, 'fldCharType');
-    const isOperand = type === 'begin' && areInstructions.includes(true);
-    if (type !== 'begin') areInstructions.pop();
-    if (type !== 'end') areInstructions.push(type === 'begin');
-    return isOperand;
-  });
+    if (type === 'begin') {
+      if (!open.some(({ isInstruction }) => isInstruction)) endings.set(mark, false);
+      open.push({ opening: mark, isInstruction: true });
+      continue;
+    }
+    const opening = open.pop()?.opening;
+    if (!opening) continue;
+    if (type === 'separate') open.push({ opening, isInstruction: false });
+    else if (endings.has(opening)) endings.set(opening, true);
+  }
+  return endings;
 }
 
 const isResult = (inline: Inline): inline is Text =>
@@ -61,15 +71,17 @@ export function pageFieldsIn({ source, inlines }: Paragraph): Map<Inline, PageFi
 
   const byOpening = new Map<XmlElement, PageField>();
   const found = new Map<Inline, PageField>();
-  let operands: XmlElement[] | undefined;
+  let endings: Map<XmlElement, boolean> | undefined;
   for (const inline of inlines.filter(isResult)) {
     const opening = simple.get(inline.run ?? inline.source) ?? (inline.field as OpenField).opening;
     const instruction = attribute(opening, 'instr') ?? inline.field!.instruction;
     const name = nameOfField({ instruction });
     if (name !== 'PAGEREF' && !COUNTS.has(name)) continue;
-    operands ??= operandsIn(source);
+    const isEnded = opening.tag === 'fldSimple' || (endings ??= endingsIn(source)).get(opening);
     const isLocked = name === 'PAGEREF' && flagAttribute(opening, 'fldLock');
-    if (isLocked || operands.includes(opening)) continue;
+    if (isLocked || isEnded === undefined) continue;
+    // A field that has lost its end would take all the text after it for its result.
+    if (!isEnded && (byOpening.has(opening) || !/^\d+$/.test(inline.text))) continue;
     const field = byOpening.get(opening) ?? { instruction, stored: [] };
     field.stored.push(inline);
     byOpening.set(opening, field);
