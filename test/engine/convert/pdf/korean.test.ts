@@ -10,8 +10,9 @@ const SIZE_PT = 25;
 async function converted(lines: string[]) {
   const { pdf, write } = await newPdf();
   const syllables = [...new Set(lines.join('').replace(/[ |]/g, ''))];
-  const hexOf = (letter: string) => `<${letter.charCodeAt(0).toString(16)}>`;
-  const names = syllables.map((one, at) => `${hexOf(CODES[at])} ${hexOf(one)}`);
+  const hexOf = (letter: string, digits = 2) =>
+    `<${letter.charCodeAt(0).toString(16).padStart(digits, '0')}>`;
+  const names = syllables.map((one, at) => `${hexOf(CODES[at])} ${hexOf(one, 4)}`);
   const map = pdf.context.stream(`${names.length} beginbfchar ${names.join(' ')} endbfchar`);
   const font = await pdf.embedFont(StandardFonts.Courier);
   lines.forEach((line, index) => {
@@ -46,4 +47,12 @@ test('where the file writes none, the other words show which was broken', async 
     '받고 있다',
   ];
   expect(await converted(lines)).toEqual([`${lines[0]}${lines[1]} ${lines[2]}`]);
+});
+
+test('a word in another script keeps the space before a Korean one', async () => {
+  const lines = [
+    '우리 방앗간은 물을 받고 곡식을 찧고 물을 보내고 있는 mill',
+    '고객은 아래쪽 개울을 건너고 다리를 지나고 언덕을 넘어서',
+  ];
+  expect(await converted(lines)).toEqual([lines.join(' ')]);
 });

@@ -53,7 +53,10 @@ export function createKoreanWords() {
     areOneWord(last: Piece, first: Piece): boolean {
       if (last.endsWord || !HANGUL.test(first.text[0])) return false;
       const before = last.text.slice(-1);
-      const lacksSpace = HANGUL.test(before) && spacedCount >= lineCount * LEAST_SPACED_SHARE;
+      const isKorean = HANGUL.test(before);
+      // An ending follows a foreign word or a figure only where the document shows the like.
+      if (!isKorean && !sightings.get(`${before}*`)?.[0]) return false;
+      const lacksSpace = isKorean && spacedCount >= lineCount * LEAST_SPACED_SHARE;
       // In tightly set text, the space after a wide syllable cannot be seen.
       return oddsOfJoining(before, first.text[0]) > (lacksSpace ? 1 / FAIR_ODDS : FAIR_ODDS);
     },
