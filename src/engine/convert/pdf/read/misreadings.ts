@@ -9,24 +9,33 @@ import { lieOf, turnBetween } from './scan';
 const MOST_SLANT_DEG = 8;
 // In heights of the page's usual line. Signatures and logos are taller.
 const TALLEST_PRINT = 1.8;
-const SHORT_TITLE = /^["'(“‘]?[A-ZÀ-Þ]|\d/;
+const CAPITAL_OR_FIGURE = /^["'(“‘]?[A-ZÀ-Þ]|\d/;
+const SMALL_WORD_OR_SIGN = /^((?=.*[aeiouyà-ü])[a-zà-ü]{1,3}[.:]?|[-–&%$£€¥₹§#=:])$/;
+// No scrawl is read as Greek, Cyrillic, Hebrew, Arabic or Thai: these come from a scan's own text.
+const OTHER_SCRIPT = /[\u0370-\u0e7f]/;
 const ADDRESS = /:\/\/|www\.|@/;
-const LEADING_SIGNS = /^["'([“‘]*[+<>~]?([A-Z]{0,3}[$£€#]|§+)?/;
-const TRAILING_SIGNS = /[%¢$£€#]?["')\]”’.,;:!?*+]*$/;
-const STRAY_SIGN = /[%#~¢$£€§]|(^|[^A-Za-z])&|&($|[^A-Za-z])/;
+// Print joins signs to words and figures in many ways, so only these few count as wrong.
+const STRAY_SIGNS = [
+  /[%¢$£€][%#¢$£€§]|[#§][%¢$£€]|~~/, // 1,4%%
+  /\d[%¢$£§]\d/, // 1£4
+  /[a-z][%#~¢$£€§][a-z]/, // r€nt
+  /[_*=|\\^{}]&|&[_*=|\\^{}]/, // *_&f
+];
 
-/** It has a sign where no word or figure has one, as in "1,4%%". */
 const isGarbled = ({ text }: ReadWord) =>
+  STRAY_SIGNS.some((stray) => stray.test(text)) &&
   /\w/.test(text) &&
   !ADDRESS.test(text) &&
-  measureLegibility([{ words: [{ text }] }]).soundCount === 0 &&
-  text
-    .split(/[-–/]/)
-    .some((part) => STRAY_SIGN.test(part.replace(LEADING_SIGNS, '').replace(TRAILING_SIGNS, '')));
+  measureLegibility([{ words: [{ text }] }]).soundCount === 0;
+
+/** Its words are too short to be judged as language, as in "Net pay 950 €". */
+const isShortTitle = (line: ReadWord[]) =>
+  line.some(({ text }) => CAPITAL_OR_FIGURE.test(text)) &&
+  line.every(({ text }) => CAPITAL_OR_FIGURE.test(text) || SMALL_WORD_OR_SIGN.test(text));
 
 /** A smudge breaks a figure into bits, and those beside a garbled one are no surer. */
 function withoutSmudges(line: ReadWord[]): ReadWord[] {
-  const smudged = new Set(line.filter((word) => STRAY_SIGN.test(word.text) && isGarbled(word)));
+  const smudged = new Set(line.filter(isGarbled));
   const areClose = (one: ReadWord, next: ReadWord) =>
     Math.hypot(next.leftPt - one.leftPt, next.topPt - one.topPt) < one.widthPt + one.heightPt / 2;
   for (const word of smudged) {
@@ -48,7 +57,8 @@ export function withoutMisreadings(lines: ReadWord[][]): ReadWord[][] {
   const isScrawl = (line: ReadWord[]) =>
     line[0].heightPt > tallestPt &&
     measureLegibility([{ words: line }]).soundCount === 0 &&
-    !line.every(({ text }) => SHORT_TITLE.test(text));
+    !line.some(({ text }) => OTHER_SCRIPT.test(text)) &&
+    !isShortTitle(line);
   return lines
     .filter((line) => !isStamp(line) && !isScrawl(line))
     .map(withoutSmudges)
